@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { annotationSchema } from './annotation';
+import { bundleSchema } from './bundle';
+import { comparisonSchema } from './comparison';
+import { episodeSchema } from './episode';
+import { mediaSchema } from './media';
+import { patientAliasSchema, patientSchema } from './patient';
+import { roleSchema } from './roles';
+import { shotListSchema } from './shot-list';
+import { userSchema } from './staff';
+
+export const changeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('user'), record: userSchema }),
+  z.object({ type: z.literal('patient'), record: patientSchema }),
+  z.object({ type: z.literal('patientAlias'), record: patientAliasSchema }),
+  z.object({ type: z.literal('bundle'), record: bundleSchema }),
+  z.object({ type: z.literal('shotList'), record: shotListSchema }),
+  z.object({ type: z.literal('episode'), record: episodeSchema }),
+  z.object({ type: z.literal('media'), record: mediaSchema }),
+  z.object({ type: z.literal('annotation'), record: annotationSchema }),
+  z.object({ type: z.literal('comparison'), record: comparisonSchema }),
+]);
+export type Change = z.infer<typeof changeSchema>;
+export type ChangeType = Change['type'];
+export type RecordOf<Type extends ChangeType> = Extract<Change, { type: Type }>['record'];
+
+export const syncPageSchema = z.object({
+  changes: z.array(changeSchema),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  /** The caller now holds every change up to this sequence number. */
+  position: z.number(),
+  /** The clinic's latest sequence number. */
+  head: z.number(),
+  /** The caller's role as it is now. */
+  role: roleSchema,
+  /** The server's clock, which expiry trusts more than the device's. */
+  serverTime: z.string(),
+});
+export type SyncPage = z.infer<typeof syncPageSchema>;
+
+export const HEADERS = {
+  /** On the answer to a write: a sync that has reached this position includes the write. */
+  syncPosition: 'sync-position',
+  /** On a request: the device's clock, in milliseconds since 1970. */
+  deviceTime: 'device-time',
+  /** On a request whose body is still encrypted with the device key: the name that it was sealed under. */
+  sealedAs: 'sealed-as',
+} as const;

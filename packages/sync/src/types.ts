@@ -1,0 +1,233 @@
+import type {
+  Annotation,
+  Bundle,
+  ClinicSetup,
+  Comparison,
+  Credentials,
+  DeviceEvent,
+  Episode,
+  EpisodeDetails,
+  Health,
+  InviteAcceptance,
+  Media,
+  MediaDetails,
+  NewAnnotation,
+  NewComparison,
+  NewShotList,
+  Patient,
+  PatientDetails,
+  Refile,
+  Role,
+  ShotList,
+  UploadState,
+  User,
+} from '@clinic-photos/domain';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Bytes } from './ports';
+
+/** Read it in React with zustand's `useStore`. */
+export type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+export interface SessionUser {
+  id: string;
+  email: string;
+  displayName: string;
+  role: Role;
+  clinicId: string;
+  clinicName: string;
+}
+
+export type SignOutReason = 'revoked' | 'deactivated' | 'expired' | 'roleChanged';
+
+export type SessionState =
+  | { phase: 'starting' }
+  | { phase: 'signedOut'; reason: SignOutReason | null }
+  /** The engine asks the server by itself, and signs in once the device is approved. */
+  | { phase: 'pending'; shortCode: string }
+  | { phase: 'locked'; user: SessionUser }
+  | { phase: 'active'; user: SessionUser; passwordResetAt: string | null };
+
+/** A queued file, or a queued record that the server refused. */
+export interface OutboxItem {
+  /** The media id for a file. */
+  id: string;
+  /** Null for a record with no file, and while the store is locked. */
+  media: Media | null;
+  /** What it is, such as "New patient". */
+  label: string;
+  patientId: string | null;
+  authorId: string;
+  state: Exclude<UploadState, 'stored'>;
+  sentBytes: number;
+  totalBytes: number;
+  tries: number;
+  /** Why the last try failed. */
+  problem: string | null;
+}
+
+export interface Status {
+  session: SessionState;
+  serverUrl: string | null;
+  deviceId: string | null;
+  /** Whether our own server answers. */
+  online: boolean;
+  lastSyncAt: number | null;
+  /** From 0 to 1 until the first sync has ended, then null. */
+  firstSyncProgress: number | null;
+  /** Pulled records that this version cannot read. */
+  setAsideCount: number;
+  outbox: readonly OutboxItem[];
+  /** Files that the server has not yet called stored: the badge's number. */
+  pendingFiles: number;
+  /** Files and records that exist only on this device. */
+  unsentCount: number;
+}
+
+/** The clinic-wide records, with unsent changes applied. Empty unless a doctor or therapist is signed in. */
+export interface Directory {
+  /** Sorted by `patientSearchKey`, without deleted and merged patients. */
+  patients: readonly Patient[];
+  staff: ReadonlyMap<string, User>;
+  shotLists: readonly ShotList[];
+  /** Open bundles: the Needs filing list. */
+  bundles: readonly Bundle[];
+}
+
+/** A patient's or a bundle's records, with unsent changes applied. */
+export interface Chart {
+  /** The id asked for, or the patient that it has been merged or filed into. */
+  id: string;
+  patient: Patient | null;
+  bundle: Bundle | null;
+  /** Latest procedure first. */
+  episodes: readonly Episode[];
+  /** In order of capture, without deleted media. `uploadState` is this device's own for what it is sending. */
+  media: readonly Media[];
+  deletedMedia: readonly Media[];
+  /** Once in this chart, now refiled to another patient. */
+  movedMedia: readonly Media[];
+  /** In order of version. */
+  annotations: readonly Annotation[];
+  /** Oldest first. */
+  comparisons: readonly Comparison[];
+}
+
+/** Failures reject with `ApiError`, `OfflineError` or `InputError`, whose messages can be shown as they are. */
+export interface SessionApi {
+  /** Checks that a Clinic Photo Records server answers at the typed address, and keeps it. */
+  useServer(address: string): Promise<Health>;
+  health(): Promise<Health>;
+  setUp(setup: ClinicSetup): Promise<void>;
+  /** Resolves once the session is `active` or `pending`. */
+  signIn(credentials: Credentials): Promise<void>;
+  /** Sets the password from an invite or reset code, then signs in. */
+  acceptInvite(acceptance: InviteAcceptance): Promise<void>;
+  /** Uses an admin recovery code, which also approves this device. */
+  recoverAdmin(acceptance: InviteAcceptance): Promise<void>;
+  /** Hides the clinic's data until `unlock`; syncing goes on. */
+  lock(): void;
+  /** Needs no network. A workstation takes the password; a phone asks the system. */
+  unlock(password?: string): Promise<void>;
+  /** Unsent work stays, and is still sent. Also leaves the `pending` state. */
+  signOut(): Promise<void>;
+}
+
+/** A file that is read in parts, so that it need not fit in memory. */
+export interface FileSource {
+  size: number;
+  sha256(): Promise<string>;
+  read(offset: number, length: number): Promise<Bytes>;
+}
+
+export interface NewFile {
+  details: MediaDetails;
+  content: Bytes | FileSource;
+  thumbnail: Bytes | null;
+}
+
+/**
+ * Each write resolves once it is encrypted and durable on this device, never waits for the network,
+ * and rejects with `InputError` or `StorageFullError`. A create resolves to the new record's id.
+ */
+export interface RecordWriter {
+  createPatient(details: PatientDetails): Promise<string>;
+  /** Pass only the fields that the user changed. */
+  editPatient(patientId: string, changed: Partial<PatientDetails>): Promise<void>;
+  deletePatient(patientId: string, reason: string): Promise<void>;
+  restorePatient(patientId: string): Promise<void>;
+  mergePatient(patientId: string, intoPatientId: string, reason: string): Promise<void>;
+  createEpisode(patientId: string, details: EpisodeDetails): Promise<string>;
+  editEpisode(episode: Episode, changed: Partial<EpisodeDetails>): Promise<void>;
+  addFile(file: NewFile): Promise<string>;
+  deleteMedia(media: Media, reason: string): Promise<void>;
+  /** The media all belong to one chart. */
+  refile(media: readonly Media[], correction: Omit<Refile, 'mediaIds' | 'changeId'>): Promise<void>;
+  annotate(media: Media, marks: Pick<NewAnnotation, 'items' | 'visibleDefault'>): Promise<string>;
+  fileComparison(
+    before: Media,
+    after: Media,
+    options: Pick<NewComparison, 'note' | 'mode' | 'alignment'>,
+  ): Promise<string>;
+  createShotList(list: Omit<NewShotList, 'id'>): Promise<string>;
+  /** A stand-in for a patient who is not yet known. Use its id as the `patientId` of an episode and its shots. */
+  createBundle(): Promise<string>;
+  fileBundle(bundleId: string, patientId: string): Promise<void>;
+  deleteBundle(bundleId: string, reason: string): Promise<void>;
+  /** Audits that a person was shown something, or saved a picture. */
+  logEvent(event: Omit<DeviceEvent, 'id' | 'at'>): Promise<void>;
+}
+
+export interface RecordReader {
+  directory: Live<Directory>;
+  /** By any parts of the name or MRN, in the directory's order. */
+  searchPatients(query: string): readonly Patient[];
+  /** An exact match, which may be a deleted patient. */
+  findByMrn(mrn: string): Patient | null;
+  /** Follows merges; may be a deleted patient. */
+  findPatient(patientId: string): Patient | null;
+  readChart(patientId: string): Promise<Chart>;
+  /** Calls back with the chart now and after each change. Returns a function that stops it. */
+  watchChart(patientId: string, onChart: (chart: Chart) => void, onError: (error: unknown) => void): () => void;
+}
+
+/** `thumbnail` and `preview` are JPEGs; `content` is the original. */
+export type Rendition = 'thumbnail' | 'preview' | 'content';
+
+export interface FileReader {
+  /** From this device if it is here, otherwise from the server, checked and kept. Null where it has not arrived yet. */
+  read(media: Media, rendition: Rendition): Promise<Bytes | null>;
+  /** A range of the original, for files too large to hold in memory. */
+  readRange(media: Media, offset: number, length: number): Promise<Bytes>;
+  /** Something that the server works out from a file, at `/media/:id/<path>`, kept for use offline. */
+  readDerived(media: Media, path: string): Promise<Bytes>;
+}
+
+export interface ServerCall {
+  method?: 'GET' | 'POST' | 'PATCH';
+  /** With its query, such as `/audit-events?userId=…`. */
+  path: string;
+  body?: unknown;
+  timeoutMs?: number;
+}
+
+/** For what only the server knows: admin lists, the audit log, diagnosis search. */
+export interface ServerApi {
+  json<Result>(call: ServerCall, schema: { parse(value: unknown): Result }): Promise<Result>;
+  bytes(call: ServerCall): Promise<Bytes>;
+}
+
+export interface Engine {
+  status: Live<Status>;
+  session: SessionApi;
+  records: RecordReader;
+  write: RecordWriter;
+  files: FileReader;
+  server: ServerApi;
+  /** Sends a failed item again, or all of them. */
+  retry(itemId?: string): Promise<void>;
+  /** Call when the network or the app comes back, to check the connection now. */
+  wake(): void;
+  start(): Promise<void>;
+  /** Resolves once nothing more will be written. */
+  stop(): Promise<void>;
+}
