@@ -1,0 +1,23 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { PALETTES, WIDE_FROM } from './tokens';
+import type { Palette } from './tokens';
+
+export * from './tokens';
+
+export function useScheme(): keyof typeof PALETTES {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+/** Raw colours, for the few props that take no class. */
+export function useColors(): Palette {
+  return PALETTES[useScheme()];
+}
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** Joins class names, leaving out those switched off. */
+export function cx(...classes: (string | false | null | undefined)[]): string {
+  return classes.filter(Boolean).join(' ');
+}
