@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { build, type Plugin } from 'esbuild';
+import { ROOT } from '../bootstrap/run.js';
+import { type BuildStep, filesUnder } from './inputs';
+
+const SOURCE = path.join(ROOT, 'apps', 'server', 'src');
+
+// Workspace packages are TypeScript source, so they go inside; npm packages load from node_modules.
+const npmPackagesExternal: Plugin = {
+  name: 'npm-packages-external',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^[^.]/ }, ({ kind, path: name }) =>
+      kind === 'entry-point' || name.startsWith('@clinic-photos/') ? undefined : { external: true },
+    );
+  },
+};
+
+export const serverBuild: BuildStep = {
+  name: 'server',
+  inputs: ['apps/server', 'packages/domain'],
+  output: path.join(ROOT, 'dist', 'cli.js'),
+  async build() {
+    await build({
+      entryPoints: [path.join(SOURCE, 'cli.ts'), ...filesUnder(SOURCE).filter((file) => file.endsWith('.worker.ts'))],
+      absWorkingDir: ROOT,
+      outdir: 'dist',
+      entryNames: '[name]',
+      bundle: true,
+      platform: 'node',
+      target: 'node20',
+      format: 'esm',
+      plugins: [npmPackagesExternal],
+    });
+  },
+};
