@@ -1,18 +1,20 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-import { COLUMN_WIDTHS, PALETTES, RADII, TYPE_SCALE, WEB_FONT_STACK, WIDE_FROM } from './src/theme/tokens';
-import type { Palette } from './src/theme/tokens';
+import {
+  colorVariables,
+  COLUMN_WIDTHS,
+  PALETTES,
+  RADII,
+  TYPE_SCALE,
+  WEB_FONT_STACK,
+  WIDE_FROM,
+} from './src/theme/tokens';
 
 function mapValues<From, To>(table: Record<string, From>, map: (value: From, name: string) => To): Record<string, To> {
   return Object.fromEntries(Object.entries(table).map(([name, value]) => [name, map(value, name)]));
 }
 
 const px = (points: number): string => `${points}px`;
-
-function colorVariables(palette: Palette): Record<string, string> {
-  const channels = (hex: string): string => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
-  return Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--color-${name}`, channels(hex)]));
-}
 
 export default {
   content: ['./src/**/*.{ts,tsx}'],

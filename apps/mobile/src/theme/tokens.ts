@@ -57,6 +57,12 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark } as const satisfies Record<string, Palette>;
 
+/** The CSS variables behind the colour classes. */
+export function colorVariables(palette: Palette): Record<string, string> {
+  const channels = (hex: string): string => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+  return Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--color-${name}`, channels(hex)]));
+}
+
 /** Size and line height, in points. */
 export const TYPE_SCALE = {
   largeTitle: [34, 41],

@@ -1,0 +1,58 @@
+import type { Engine } from '@clinic-photos/sync';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useEngine, useSessionUser } from '@/engine';
+import { ActionSheet } from './ActionSheet';
+import { Avatar } from './Avatar';
+import { confirm } from './confirm';
+import { errorMessage } from './error-message';
+import { ListRow } from './ListRow';
+import { ROLE_NAMES } from './role-names';
+import { toast } from './toast';
+import { Touchable } from './Touchable';
+
+/** Asks first while work exists only on this device. */
+export async function signOut(engine: Engine): Promise<void> {
+  const { unsentCount } = engine.status.getState();
+  const confirmed =
+    unsentCount === 0 ||
+    (await confirm({
+      title: `${unsentCount === 1 ? '1 item has' : `${unsentCount} items have`} not been sent yet`,
+      message: 'Unsent work stays on this device, encrypted, and is sent when the app can reach the server.',
+      confirmLabel: 'Sign out',
+    }));
+  if (confirmed) await engine.session.signOut().catch((error: unknown) => toast(errorMessage(error), 'error'));
+}
+
+export function AccountMenu(): ReactElement {
+  const engine = useEngine();
+  const user = useSessionUser();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label="Account"
+        onPress={() => setOpen(true)}
+        className="h-11 w-11 items-center justify-center rounded-full"
+      >
+        <Avatar name={user.displayName} size={32} />
+      </Touchable>
+      <ActionSheet
+        visible={open}
+        title="Account"
+        onClose={() => setOpen(false)}
+        actions={[
+          { label: 'Lock', icon: 'lock-closed-outline', onPress: () => engine.session.lock() },
+          { label: 'Sign out', icon: 'log-out-outline', destructive: true, onPress: () => signOut(engine) },
+        ]}
+      >
+        <ListRow
+          title={user.displayName}
+          subtitle={`${ROLE_NAMES[user.role]} · ${user.clinicName}`}
+          leading={<Avatar name={user.displayName} size={48} />}
+          className="mx-4 mb-2 min-h-[72px] rounded-card bg-fill/50"
+        />
+      </ActionSheet>
+    </>
+  );
+}

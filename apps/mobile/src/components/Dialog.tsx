@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useScheme } from '@/theme';
+import { SchemeArea } from './DarkArea';
+
+export interface LayerProps {
+  visible: boolean;
+  title: string;
+  role?: 'dialog' | 'alertdialog';
+  onClose: () => void;
+  /** Called on iOS and in a browser, once it has left the screen. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+/** Covers the app and holds the keyboard's focus. Esc, Android's Back and a tap outside close it. */
+export function Layer({ visible, title, role = 'dialog', onClose, onDismiss, children }: LayerProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      role={role}
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <SchemeArea scheme={useScheme()} className="flex-1">
+        <View
+          className="absolute inset-0 bg-black/50"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        {children}
+      </SchemeArea>
+    </Modal>
+  );
+}
+
+export function Dialog({ children, ...layer }: LayerProps): ReactElement {
+  return (
+    <Layer {...layer}>
+      <View pointerEvents="box-none" className="flex-1 items-center justify-center p-6">
+        <View className="max-h-full w-full max-w-[400px] overflow-hidden rounded-dialog bg-raised shadow-2xl">
+          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        </View>
+      </View>
+    </Layer>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import type { PressableProps } from 'react-native';
+import { cx } from '@/theme';
+
+export function Touchable({ className, ...pressable }: PressableProps): ReactElement {
+  return (
+    <Pressable
+      role={pressable.accessibilityRole ? undefined : 'button'}
+      className={cx(
+        'active:opacity-60',
+        !pressable.disabled && 'web:hover:brightness-95 web:dark:hover:brightness-125',
+        className,
+      )}
+      {...pressable}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+const useOpenQuestion = create<(Question & { resolve: (confirmed: boolean) => void }) | null>(() => null);
+
+function answer(confirmed: boolean): void {
+  useOpenQuestion.getState()?.resolve(confirmed);
+  useOpenQuestion.setState(null, true);
+}
+
+export function cancelQuestion(): void {
+  answer(false);
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  cancelQuestion();
+  return new Promise((resolve) => useOpenQuestion.setState({ ...question, resolve }, true));
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const question = useOpenQuestion();
+  if (!question) return null;
+  return (
+    <Dialog visible role="alertdialog" title={question.title} onClose={cancelQuestion}>
+      <View className="gap-2 p-5">
+        <Text variant="title3" heading>
+          {question.title}
+        </Text>
+        {!!question.message && (
+          <Text variant="subhead" color="secondary">
+            {question.message}
+          </Text>
+        )}
+        <View className="mt-3 flex-row flex-wrap gap-3">
+          <Button label={question.cancelLabel ?? 'Cancel'} variant="grey" className="grow" onPress={cancelQuestion} />
+          <Button
+            label={question.confirmLabel}
+            variant={question.destructive ? 'destructive' : 'filled'}
+            className="grow"
+            onPress={() => answer(true)}
+          />
+        </View>
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const SHOWN_FOR_MS = { success: 3000, error: 8000 } as const;
+const HEADER_CLEARANCE = 56;
+
+type ToastKind = keyof typeof SHOWN_FOR_MS;
+
+const useToast = create<{ message: string; kind: ToastKind } | null>(() => null);
+
+export function toast(message: string, kind: ToastKind = 'success'): void {
+  useToast.setState({ message, kind }, true);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function clearToast(): void {
+  useToast.setState(null, true);
+}
+
+export function ToastHost(): ReactElement {
+  const shown = useToast();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!shown) return undefined;
+    const timer = setTimeout(clearToast, SHOWN_FOR_MS[shown.kind]);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return (
+    <View
+      aria-live="polite"
+      pointerEvents="none"
+      className="absolute inset-x-0 items-center px-4"
+      style={{ top: top + HEADER_CLEARANCE }}
+    >
+      {shown && (
+        <View className="max-w-form flex-row items-center gap-2 rounded-dialog bg-label px-4 py-3 shadow-lg">
+          <Icon name={shown.kind === 'error' ? 'alert-circle' : 'checkmark-circle'} size={20} color="page" />
+          <Text variant="subhead" weight="medium" color="page" className="shrink">
+            {shown.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
