@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = process.env.CLINIC_PHOTOS_APP_ID ?? 'org.clinicphotos.app';
+const CAMERA_REASON = 'The camera takes clinical photos and scans wristbands and codes. Nothing goes to your gallery.';
+
+const config: ExpoConfig = {
+  name: 'Clinic Photo Records',
+  slug: 'clinic-photos',
+  scheme: 'clinicphotos',
+  version,
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Photos are sent to your clinic’s server, which may be on this network.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    // The template and libraries ask for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_REASON,
+        photosPermission: 'Photos that you choose are copied into a patient’s record.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks patient records.' }],
+    // Its backup rules also keep our files out of Android's phone-to-phone transfer, which ignores allowBackup.
+    ['expo-secure-store', { configureAndroidBackup: true }],
+    '@react-native-community/datetimepicker',
+  ],
+  extra: { serverUrl: process.env.CLINIC_PHOTOS_SERVER_URL },
+};
+
+export default config;

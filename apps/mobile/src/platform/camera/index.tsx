@@ -1,0 +1,68 @@
+import { PHOTO_LONG_EDGE } from '@clinic-photos/domain';
+import { CameraView, type PictureRef } from 'expo-camera';
+import pLimit from 'p-limit';
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { CAMERA_DID_NOT_START, CAMERA_NOT_READY } from './problems';
+import type { CameraHandleOf, CameraProps } from './types';
+
+export type { RawShot } from '../photo';
+export type { CameraAccess, CameraFrame } from './types';
+export { useCameraAccess } from './use-camera-access';
+export type CameraHandle = CameraHandleOf<PictureRef>;
+
+const SHORT_EDGE = (PHOTO_LONG_EDGE * 3) / 4;
+const LANDSCAPE = { width: PHOTO_LONG_EDGE, height: SHORT_EDGE };
+const PORTRAIT = { width: SHORT_EDGE, height: PHOTO_LONG_EDGE };
+
+export function Camera({
+  ref,
+  facing = 'back',
+  flash = 'off',
+  torch = false,
+  zoom = 0,
+  onReady,
+  onProblem,
+  style,
+}: CameraProps<PictureRef>): ReactElement {
+  const view = useRef<CameraView>(null);
+  const [started, setStarted] = useState(false);
+  const window = useWindowDimensions();
+  const frame = window.width > window.height ? LANDSCAPE : PORTRAIT;
+
+  const reportReady = useEffectEvent(onReady ?? (() => {}));
+  useEffect(() => {
+    if (started) reportReady({ ...frame, previewIsMirrored: facing === 'front' });
+  }, [started, frame, facing]);
+
+  useImperativeHandle(ref, () => {
+    // iOS refuses a shot while another is being taken.
+    const inTurn = pLimit(1);
+    return {
+      shoot: () =>
+        inTurn(async () => {
+          // A reference writes no file. With `exif` or `skipProcessing`, Android would not turn the picture upright.
+          const picture = await view.current?.takePictureAsync({ pictureRef: true, quality: 1 });
+          if (!picture) throw new Error(CAMERA_NOT_READY);
+          return { frame: picture };
+        }),
+    };
+  }, []);
+
+  return (
+    <CameraView
+      ref={view}
+      style={style}
+      facing={facing}
+      flash={flash}
+      enableTorch={torch}
+      zoom={zoom}
+      ratio="4:3"
+      mirror={false}
+      animateShutter={false}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={() => setStarted(true)}
+      onMountError={() => onProblem?.(CAMERA_DID_NOT_START)}
+    />
+  );
+}

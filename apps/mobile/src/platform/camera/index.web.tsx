@@ -1,0 +1,52 @@
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { Size } from '../photo/types';
+import type { CameraHandleOf, CameraProps } from './types';
+import { adjustWebcam, grabFrame, playWebcam } from './webcam';
+
+export type { RawShot } from '../photo/index.web';
+export type { CameraAccess, CameraFrame } from './types';
+export { useCameraAccess } from './use-camera-access';
+export type CameraHandle = CameraHandleOf<ImageBitmap>;
+
+const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' } as const;
+
+/** A webcam has no flash, so `flash` is ignored. */
+export function Camera({
+  ref,
+  facing = 'back',
+  torch = false,
+  zoom = 0,
+  onReady,
+  onProblem,
+  style,
+}: CameraProps<ImageBitmap>): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const [frameSize, setFrameSize] = useState<Size>();
+
+  const reportFrame = useEffectEvent((size: Size) => {
+    setFrameSize(size);
+    onReady?.({ ...size, previewIsMirrored: false });
+  });
+  const reportProblem = useEffectEvent((message: string) => onProblem?.(message));
+
+  useEffect(() => {
+    const playback = new AbortController();
+    const events = { onFrameSize: reportFrame, onProblem: reportProblem };
+    if (video.current) void playWebcam(video.current, facing, events, playback.signal);
+    return () => playback.abort();
+  }, [facing]);
+
+  useEffect(() => {
+    // A camera that refuses a zoom or the torch still takes photos.
+    if (video.current && frameSize) adjustWebcam(video.current, torch, zoom).catch(() => {});
+  }, [frameSize, torch, zoom]);
+
+  useImperativeHandle(ref, () => ({ shoot: async () => ({ frame: await grabFrame(video.current) }) }), []);
+
+  return (
+    <View style={style}>
+      <video ref={video} style={VIDEO_STYLE} aria-label="Camera preview" muted playsInline disablePictureInPicture />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { ShotOf, Size } from '../photo/types';
+
+export interface CameraHandleOf<Frame> {
+  /** Pass every shot to `preparePhoto`, which frees it. */
+  shoot(): Promise<ShotOf<Frame>>;
+}
+
+/** Give the camera this shape: iOS crops the photo to the preview. A phone reports only the shape, not true pixels. */
+export interface CameraFrame extends Size {
+  /** Phones preview the front camera as a mirror. The photo is never mirrored. */
+  previewIsMirrored: boolean;
+}
+
+export interface CameraProps<Frame> {
+  ref?: Ref<CameraHandleOf<Frame>>;
+  facing?: 'back' | 'front';
+  flash?: 'auto' | 'on' | 'off';
+  torch?: boolean;
+  /** From 0 to 1 of this device's own range. */
+  zoom?: number;
+  /** Called when a shot can be taken, and again when the frame changes shape. */
+  onReady?(frame: CameraFrame): void;
+  /** The message is written for the user. */
+  onProblem?(message: string): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface CameraAccess {
+  state: 'asking' | 'granted' | 'denied' | 'unavailable';
+  ask(): void;
+  /** In a browser this can only ask again. */
+  openSettings(): void;
+}
+
+/** Asks on first use, and notices a change made in the settings. */
+export type UseCameraAccess = () => CameraAccess;

@@ -1,0 +1,41 @@
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { Camera, type CameraHandle } from '../camera/index.web';
+import { createSteadyReading } from './steady-reading';
+import type { CodeScannerProps } from './types';
+import type * as Reader from './zxing-reader';
+
+export type { CodeFormat } from './types';
+
+const PAUSE_BETWEEN_FRAMES_MS = 80;
+
+export function CodeScanner({ formats, onRead, onProblem, style }: CodeScannerProps): ReactElement {
+  const camera = useRef<CameraHandle>(null);
+
+  const readFrame = useEffectEvent(async (reader: typeof Reader) => {
+    // The camera reports its own problems, and has no frame while it starts.
+    const shot = await camera.current?.shoot().catch(() => undefined);
+    return shot && 'frame' in shot ? reader.readCode(shot.frame, formats) : undefined;
+  });
+  const reportCode = useEffectEvent(onRead);
+  const reportFailure = useEffectEvent(() => onProblem?.('The code reader did not load. Type the code instead.'));
+
+  useEffect(() => {
+    let scanning = true;
+    async function scan(): Promise<void> {
+      const reader = await import('./zxing-reader');
+      await reader.loadReader();
+      const isSteady = createSteadyReading();
+      while (scanning) {
+        const text = await readFrame(reader);
+        if (scanning && text && isSteady(text, Date.now())) reportCode(text);
+        await new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_FRAMES_MS));
+      }
+    }
+    scan().catch(() => scanning && reportFailure());
+    return () => {
+      scanning = false;
+    };
+  }, []);
+
+  return <Camera ref={camera} onProblem={onProblem} style={style} />;
+}

@@ -1,0 +1,14 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import type { Haptic } from './types';
+
+const IMPACTS = {
+  light: ImpactFeedbackStyle.Light,
+  medium: ImpactFeedbackStyle.Medium,
+  heavy: ImpactFeedbackStyle.Heavy,
+};
+
+export const haptic: Haptic = (kind) => {
+  const played = kind === 'success' ? notificationAsync(NotificationFeedbackType.Success) : impactAsync(IMPACTS[kind]);
+  // Many tablets have no motor, and that must not fail the action.
+  played.catch(() => {});
+};

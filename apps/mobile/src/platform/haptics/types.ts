@@ -1,0 +1,1 @@
+export type Haptic = (kind: 'light' | 'medium' | 'heavy' | 'success') => void;

@@ -1,0 +1,9 @@
+import { getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import type { Host } from './types';
+
+export const host: Host = {
+  asksForServerAddress: true,
+  canOpenSettings: true,
+  hasPhoneCamera: true,
+  canGuardRecords: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+};

@@ -1,0 +1,10 @@
+export interface Host {
+  /** A browser's server is the one that served the page. */
+  asksForServerAddress: boolean;
+  /** No page may open a browser's settings, so the screen has to say where they are. */
+  canOpenSettings: boolean;
+  /** Flash, torch, and a back and a front camera. */
+  hasPhoneCamera: boolean;
+  /** False on a phone with no passcode, where nothing would guard the records. */
+  canGuardRecords(): Promise<boolean>;
+}

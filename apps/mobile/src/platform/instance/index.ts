@@ -1,0 +1,5 @@
+import type { ClaimInstance, TakeOver } from './types';
+
+// A phone runs one copy of an app.
+export const claimInstance: ClaimInstance = () => Promise.resolve();
+export const takeOver: TakeOver = () => {};

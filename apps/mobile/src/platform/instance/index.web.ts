@@ -1,0 +1,5 @@
+import { askForLock, holdLock } from './tab-lock';
+import type { ClaimInstance, TakeOver } from './types';
+
+export const claimInstance: ClaimInstance = holdLock;
+export const takeOver: TakeOver = askForLock;

@@ -1,0 +1,50 @@
+import type { InstanceEvents } from './types';
+
+const LOCK_NAME = 'clinic-photos.engine';
+const ASK_AGAIN_MS = 500;
+
+const listeners: InstanceEvents[] = [];
+let claim: Promise<void> | undefined;
+let waiting = false;
+
+async function holdUntilAsked(onHeld: () => void): Promise<void> {
+  waiting = false;
+  const channel = new BroadcastChannel(LOCK_NAME);
+  const asked = new Promise((resolve) => channel.addEventListener('message', resolve));
+  onHeld();
+  await asked;
+  channel.close();
+  // In order, so that the engine has stopped before its storage closes.
+  for (const listener of listeners) await Promise.allSettled([listener.onEvicted?.()]);
+}
+
+async function requestLock(onHeld: () => void): Promise<void> {
+  if (!window.isSecureContext) {
+    throw new Error('Open this page at its https:// address. Browsers cannot encrypt records on a plain http:// page.');
+  }
+  await navigator.locks.request(LOCK_NAME, { ifAvailable: true }, (lock) => {
+    if (lock) return holdUntilAsked(onHeld);
+    waiting = true;
+    for (const listener of listeners) listener.onWaiting?.();
+    return navigator.locks.request(LOCK_NAME, () => holdUntilAsked(onHeld));
+  });
+}
+
+/** Two engines on one database would overwrite each other's outbox. Every caller in a tab shares one claim. */
+export function holdLock(events: InstanceEvents = {}): Promise<void> {
+  listeners.push(events);
+  if (waiting) events.onWaiting?.();
+  claim ??= new Promise((resolve, reject) => {
+    requestLock(resolve).catch(reject);
+  });
+  return claim;
+}
+
+/** Keeps asking, because the lock goes first to any tab that has waited longer. */
+export function askForLock(): void {
+  if (!waiting) return;
+  const channel = new BroadcastChannel(LOCK_NAME);
+  channel.postMessage('stop');
+  channel.close();
+  setTimeout(askForLock, ASK_AGAIN_MS);
+}

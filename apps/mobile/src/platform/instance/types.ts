@@ -1,0 +1,12 @@
+export interface InstanceEvents {
+  /** Another tab runs the engine. */
+  onWaiting?(): void;
+  /** Another tab takes over once this has finished. Storage is then closed here, and only a reload opens it again. */
+  onEvicted?(): void | Promise<void>;
+}
+
+/** Resolves once this copy of the app may run the engine. */
+export type ClaimInstance = (events?: InstanceEvents) => Promise<void>;
+
+/** Asks the copy that runs the engine to stop. */
+export type TakeOver = () => void;

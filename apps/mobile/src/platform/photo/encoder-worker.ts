@@ -1,0 +1,13 @@
+import { encodePhoto, type EncodingJob } from './canvas-encoder';
+import type { PreparedPhoto } from './types';
+
+export type EncodingReply = { photo: PreparedPhoto } | { problem: string };
+
+self.addEventListener('message', ({ data, ports: [replyPort] }: MessageEvent<EncodingJob>) => {
+  const reply = (message: EncodingReply): void => replyPort?.postMessage(message);
+  encodePhoto(data).then(
+    (photo) => reply({ photo }),
+    (error: Error) => reply({ problem: error.message }),
+  );
+});
+self.postMessage('ready');

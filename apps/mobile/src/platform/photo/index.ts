@@ -1,0 +1,79 @@
+import { PHOTO_LONG_EDGE, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
+import type { Bytes } from '@clinic-photos/sync';
+import type { PictureRef } from 'expo-camera';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { reportingFullStorage } from '../storage-full';
+import { PHOTO_QUALITY, reductionSteps, THUMBNAIL_QUALITY } from './sizing';
+import type { PreparedPhoto, PreparePhoto, ShotOf, Size, SweepPlainFiles } from './types';
+
+export type { PreparedPhoto } from './types';
+export type RawShot = ShotOf<PictureRef>;
+
+const LIBRARY_FOLDERS = ['Camera', 'ImageManipulator', 'ImagePicker', 'DocumentPicker'];
+
+let photosInProgress = 0;
+let sweepIsDue = false;
+
+async function encode(image: ImageRef, quality: number): Promise<Bytes> {
+  // The manipulator can encode only to a file.
+  const saved = await reportingFullStorage(() => image.saveAsync({ format: SaveFormat.JPEG, compress: quality }));
+  const file = new File(saved.uri);
+  try {
+    return await file.bytes();
+  } finally {
+    file.delete();
+  }
+}
+
+async function develop(shot: RawShot): Promise<PreparedPhoto> {
+  // A bitmap is tens of megabytes that the garbage collector cannot see. Steps may share one, so all go at the end.
+  const held: { release(): void }[] = 'frame' in shot ? [shot.frame] : [];
+  async function render(source: PictureRef | ImageRef | string, steps: Size[]): Promise<ImageRef> {
+    const context = ImageManipulator.manipulate(source);
+    held.push(context);
+    for (const size of steps) context.resize(size);
+    const image = await context.renderAsync();
+    held.push(image);
+    return image;
+  }
+
+  try {
+    // Measured only once it is upright: a source may report its size before rotation.
+    const upright = await render('frame' in shot ? shot.frame : shot.picked.uri, []);
+    const photo = await render(upright, reductionSteps(upright, PHOTO_LONG_EDGE));
+    const small = await render(photo, reductionSteps(photo, THUMBNAIL_LONG_EDGE));
+    const jpeg = await encode(photo, PHOTO_QUALITY);
+    return { jpeg, thumbnail: await encode(small, THUMBNAIL_QUALITY), width: photo.width, height: photo.height };
+  } finally {
+    for (const object of held) object.release();
+  }
+}
+
+/** Only a picker's copy is ours to delete, never the user's own file. */
+function deleteCopy(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const copy = new File(uri);
+  if (copy.exists) copy.delete();
+}
+
+export const preparePhoto: PreparePhoto<PictureRef> = async (shot) => {
+  photosInProgress += 1;
+  try {
+    return await develop(shot);
+  } finally {
+    photosInProgress -= 1;
+    if ('picked' in shot) deleteCopy(shot.picked.uri);
+    if (sweepIsDue) sweepPlainFiles();
+  }
+};
+
+export const sweepPlainFiles: SweepPlainFiles = () => {
+  // A lock must not take the file from under a shot that is being saved.
+  sweepIsDue = photosInProgress > 0;
+  if (sweepIsDue) return;
+  for (const name of LIBRARY_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+};

@@ -1,0 +1,35 @@
+import { PHOTO_LONG_EDGE, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
+import { encodePhoto, type EncodingJob } from './canvas-encoder';
+import type { EncodingReply } from './encoder-worker';
+import type { PreparedPhoto, PreparePhoto, ShotOf, SweepPlainFiles } from './types';
+
+export type { PreparedPhoto } from './types';
+export type RawShot = ShotOf<ImageBitmap>;
+
+// Started with the page, since the network may be gone by the first shot.
+const worker = new Worker(new URL('./encoder-worker', window.location.href));
+let workerIsReady = false;
+worker.addEventListener('message', () => (workerIsReady = true), { once: true });
+
+function encodeInWorker(job: EncodingJob): Promise<PreparedPhoto> {
+  const { port1, port2 } = new MessageChannel();
+  return new Promise((resolve, reject) => {
+    port1.onmessage = ({ data }: MessageEvent<EncodingReply>): void => {
+      port1.close();
+      if ('photo' in data) resolve(data.photo);
+      else reject(new Error(data.problem));
+    };
+    worker.postMessage(job, job.source instanceof Blob ? [port2] : [port2, job.source]);
+  });
+}
+
+export const preparePhoto: PreparePhoto<ImageBitmap> = async (shot) => {
+  const source = 'frame' in shot ? shot.frame : shot.picked.file;
+  if (!source) throw new Error('The chosen file could not be read');
+  const job = { source, photoEdge: PHOTO_LONG_EDGE, thumbnailEdge: THUMBNAIL_LONG_EDGE };
+  // A shot never waits for a script that may not arrive.
+  return workerIsReady ? encodeInWorker(job) : encodePhoto(job);
+};
+
+/** In a browser no picture is ever written to a plain file. */
+export const sweepPlainFiles: SweepPlainFiles = () => {};

@@ -1,0 +1,3 @@
+import type { Ports } from '@clinic-photos/sync';
+
+export type OpenPorts = () => Promise<Ports>;
