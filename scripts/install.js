@@ -1,0 +1,8 @@
+import { ensureBrowser } from './bootstrap/browser.js';
+import { ensurePackages } from './bootstrap/packages.js';
+import { main } from './bootstrap/run.js';
+
+await main(async () => {
+  await ensurePackages();
+  await ensureBrowser();
+});
