@@ -1,0 +1,40 @@
+import type { Patient } from '@clinic-photos/domain';
+import type { Chart } from '@clinic-photos/sync';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { SkeletonRows } from '@/components/Skeleton';
+import { useStatus } from '@/engine';
+import { useChart } from '@/hooks/useChart';
+import type { Navigation } from '@/navigation/routes';
+
+interface ChartGateProps {
+  patientId: string;
+  children: (chart: Chart, patient: Patient) => ReactNode;
+}
+
+/** Shows its children once the patient's chart is read, and otherwise says why it cannot. */
+export function ChartGate({ patientId, children }: ChartGateProps): ReactElement {
+  const { chart, error, retry } = useChart(patientId);
+  const firstSync = useStatus((status) => status.firstSyncProgress !== null);
+  const navigation = useNavigation<Navigation>();
+
+  if (error) return <ErrorState title="This chart could not be opened" error={error} onRetry={retry} />;
+  if (!chart || (!chart.patient && firstSync)) return <SkeletonRows count={4} />;
+  if (!chart.patient || chart.patient.deleted) {
+    return (
+      <EmptyState
+        icon="person-outline"
+        title={chart.patient ? 'This patient was deleted' : 'Patient not found'}
+        message={chart.patient?.deleteReason ?? 'A patient added on another device appears here once both have synced.'}
+      >
+        <Button label="All patients" variant="tinted" onPress={() => navigation.popTo('PatientList')} />
+      </EmptyState>
+    );
+  }
+  // The key keeps what was typed or chosen for one patient from passing to the next.
+  return <Fragment key={patientId}>{children(chart, chart.patient)}</Fragment>;
+}

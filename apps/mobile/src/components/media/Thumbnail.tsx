@@ -1,0 +1,19 @@
+import type { Media } from '@clinic-photos/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { useMediaImage } from '@/hooks/useMediaImage';
+import { Picture } from './Picture';
+
+const KIND_ICONS = { photo: 'image-outline', dicom: 'scan-outline', document: 'document-text-outline' } as const;
+
+/** Fills its parent with the file's thumbnail, or with a sign of its kind where there is none. */
+export function Thumbnail({ media }: { media: Media }): ReactElement {
+  const { uri, loading } = useMediaImage(media);
+  return (
+    <View className="absolute inset-0 items-center justify-center bg-fill">
+      {uri ? <Picture uri={uri} fit="cover" /> : null}
+      {!uri && !loading && <Icon name={KIND_ICONS[media.kind]} size={26} color="secondary" />}
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Bytes } from '@clinic-photos/sync';
+
+interface ImageSource {
+  uri: string;
+  release(): void;
+}
+
+interface Entry {
+  source: ImageSource;
+  size: number;
+  holders: number;
+}
+
+/**
+ * Decrypted pictures, in memory only. Past its budget it drops the least recently used ones that
+ * nothing on screen holds.
+ */
+export class ImageCache {
+  // A Map iterates in order of insertion, so the least recently used entry comes first.
+  private readonly entries = new Map<string, Entry>();
+  private readonly loads = new Map<string, Promise<Bytes | null>>();
+  private size = 0;
+
+  constructor(
+    private readonly budgetBytes: number,
+    private readonly createSource: (jpeg: Bytes) => ImageSource,
+  ) {}
+
+  peek(key: string): string | null {
+    return this.entries.get(key)?.source.uri ?? null;
+  }
+
+  /**
+   * Resolves to the picture's address, which stays valid until `signal` aborts; or to null where
+   * there is no picture yet, or it is no longer wanted.
+   */
+  async hold(key: string, read: () => Promise<Bytes | null>, signal: AbortSignal): Promise<string | null> {
+    let entry = this.entries.get(key);
+    if (!entry) {
+      const load = this.loads.get(key) ?? read();
+      this.loads.set(key, load);
+      try {
+        const jpeg = await load;
+        // `clear` forgets the loads under way, so that nothing decrypted before a lock is kept after it.
+        const isCurrent = this.loads.get(key) === load;
+        entry = this.entries.get(key) ?? (jpeg && isCurrent ? this.add(key, jpeg) : undefined);
+      } finally {
+        if (this.loads.get(key) === load) this.loads.delete(key);
+      }
+    }
+    const uri = entry && !signal.aborted ? this.pin(key, entry, signal) : null;
+    this.trim();
+    return uri;
+  }
+
+  clear(): void {
+    this.loads.clear();
+    for (const [key, entry] of this.entries) this.drop(key, entry);
+  }
+
+  private add(key: string, jpeg: Bytes): Entry {
+    const entry = { source: this.createSource(jpeg), size: jpeg.byteLength, holders: 0 };
+    this.entries.set(key, entry);
+    this.size += entry.size;
+    return entry;
+  }
+
+  private pin(key: string, entry: Entry, signal: AbortSignal): string {
+    entry.holders += 1;
+    this.entries.delete(key);
+    this.entries.set(key, entry);
+    signal.addEventListener('abort', () => {
+      entry.holders -= 1;
+    });
+    return entry.source.uri;
+  }
+
+  private trim(): void {
+    for (const [key, entry] of this.entries) {
+      if (this.size <= this.budgetBytes) return;
+      if (entry.holders === 0) this.drop(key, entry);
+    }
+  }
+
+  private drop(key: string, entry: Entry): void {
+    this.entries.delete(key);
+    this.size -= entry.size;
+    entry.source.release();
+  }
+}

@@ -1,0 +1,71 @@
+import type { Media } from '@clinic-photos/domain';
+import type { Rendition } from '@clinic-photos/sync';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useEngine, useStatus } from '@/engine';
+import { createImageSource } from '@/platform/image-source';
+import { ImageCache } from './image-cache';
+import { perEngine } from './per-engine';
+
+const CACHE_BUDGET_BYTES = 48 * 1024 * 1024;
+const BY_SHARPNESS: readonly Rendition[] = ['thumbnail', 'preview', 'content'];
+
+const imageCacheOf = perEngine((engine) => {
+  const cache = new ImageCache(CACHE_BUDGET_BYTES, createImageSource);
+  engine.status.subscribe(({ session }) => {
+    if (session.phase !== 'active') cache.clear();
+  });
+  return cache;
+});
+
+export interface MediaImage {
+  /** The sharpest picture so far. */
+  uri: string | null;
+  rendition: Rendition | null;
+  loading: boolean;
+  /** Why the sharpest rendition that was asked for could not be read. */
+  error: unknown;
+}
+
+const NOTHING_YET: MediaImage = { uri: null, rendition: null, loading: true, error: null };
+
+/** The renditions to read in turn, from the sharpest one that is already in memory. */
+function renditionsToRead(cache: ImageCache, media: Media, upTo: Rendition): Rendition[] {
+  const wanted = BY_SHARPNESS.slice(0, BY_SHARPNESS.indexOf(upTo) + 1).filter(
+    (rendition) => rendition !== 'content' || media.kind === 'photo',
+  );
+  const inMemory = wanted.map((rendition) => cache.peek(`${media.id}/${rendition}`) !== null);
+  return wanted.slice(Math.max(0, inMemory.lastIndexOf(true)));
+}
+
+/** The thumbnail at once, then each sharper picture up to `upTo` as it is read. */
+export function useMediaImage(media: Media, upTo: Rendition = 'thumbnail'): MediaImage {
+  const engine = useEngine();
+  const online = useStatus((status) => status.online);
+  const [shown, setShown] = useState({ mediaId: media.id, image: NOTHING_YET });
+
+  const load = useEffectEvent(async (signal: AbortSignal): Promise<void> => {
+    const cache = imageCacheOf(engine);
+    const renditions = renditionsToRead(cache, media, upTo);
+    let image = NOTHING_YET;
+    for (const rendition of renditions) {
+      const read = (): ReturnType<typeof engine.files.read> => engine.files.read(media, rendition);
+      try {
+        const uri = await cache.hold(`${media.id}/${rendition}`, read, signal);
+        if (uri) image = { ...image, uri, rendition, error: null };
+      } catch (error) {
+        image = { ...image, error };
+      }
+      if (signal.aborted) return;
+      setShown({ mediaId: media.id, image: { ...image, loading: rendition !== renditions.at(-1) } });
+    }
+  });
+
+  // A picture that was missing may be there once the record has changed or the server answers again.
+  useEffect(() => {
+    const controller = new AbortController();
+    void load(controller.signal);
+    return () => controller.abort();
+  }, [media.id, media.seq, media.uploadState, upTo, online]);
+
+  return shown.mediaId === media.id ? shown.image : NOTHING_YET;
+}

@@ -1,0 +1,24 @@
+import type { DeviceEvent } from '@clinic-photos/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { errorMessage } from '@/components/error-message';
+import { toast } from '@/components/toast';
+import { useEngine } from '@/engine';
+
+type ViewTarget = Pick<DeviceEvent, 'targetType' | 'targetId' | 'patientId'>;
+
+/** Audits a view each time that `shown` turns true on the front screen, so that loading ahead never counts. */
+export function useViewLog({ targetType, targetId, patientId }: ViewTarget, shown = true): void {
+  const { write } = useEngine();
+  const focused = useIsFocused();
+  const loggedId = useRef<string | null>(null);
+
+  useEffect(() => {
+    if (!shown) loggedId.current = null;
+    if (!shown || !focused || loggedId.current === targetId) return;
+    loggedId.current = targetId;
+    write.logEvent({ action: 'view', targetType, targetId, patientId }).catch((error: unknown) => {
+      toast(`This view could not be logged. ${errorMessage(error)}`, 'error');
+    });
+  }, [write, shown, focused, targetType, targetId, patientId]);
+}

@@ -1,0 +1,58 @@
+import type { Patient } from '@clinic-photos/domain';
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatCaptureDate } from '@/format/dates';
+import { formatIdentifiers } from '@/format/patient';
+import { cx } from '@/theme';
+import { Identifiers } from './Identifiers';
+
+interface PatientRowProps {
+  patient: Patient;
+  height: number;
+  /** Its place in its letter's card. */
+  first: boolean;
+  last: boolean;
+  besideRail: boolean;
+  selected: boolean;
+  onOpen: (patientId: string) => void;
+}
+
+export const PatientRow = memo(function PatientRow(props: PatientRowProps): ReactElement {
+  const { patient, height, first, last, besideRail, selected, onOpen } = props;
+  const lastMedia = patient.lastMediaAt && formatCaptureDate(patient.lastMediaAt);
+  return (
+    <Touchable
+      testID="patient-row"
+      accessibilityLabel={`${patient.fullName}, ${formatIdentifiers(patient)}, ${lastMedia ? `last media ${lastMedia}` : 'no media'}`}
+      onPress={() => onOpen(patient.id)}
+      className={cx(
+        'ml-4 pl-3',
+        besideRail ? 'mr-7' : 'mr-4',
+        selected ? 'bg-accent-tint' : 'bg-surface',
+        first && 'rounded-t-card',
+        last && 'rounded-b-card',
+      )}
+    >
+      <View className="flex-row items-center gap-3" style={{ height }}>
+        <Avatar name={patient.fullName} size={40} />
+        <View className={cx('h-full flex-1 justify-center gap-0.5 pr-3', !last && 'border-b border-fill')}>
+          <View className="flex-row items-center gap-1">
+            <Text variant="callout" weight="semibold" numberOfLines={1} className="flex-1">
+              {patient.fullName}
+            </Text>
+            {lastMedia ? <Icon name="camera-outline" size={14} color="secondary" /> : null}
+            <Text variant="caption" color="secondary">
+              {lastMedia ?? 'No media'}
+            </Text>
+          </View>
+          <Identifiers patient={patient} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});

@@ -1,0 +1,90 @@
+import type { Patient } from '@clinic-photos/domain';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FLOATING_PILL_CLEARANCE } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { formatCount } from '@/format/numbers';
+import { LETTER_ROW_HEIGHT, PATIENT_ROW_HEIGHT, rowLayout, sectionByLetter, sectionFor } from './letter-sections';
+import type { ListRow } from './letter-sections';
+import { LetterRail } from './LetterRail';
+import { PatientRow } from './PatientRow';
+
+const RAIL_FROM_PATIENTS = 30;
+
+interface PatientSectionsProps {
+  patients: readonly Patient[];
+  /** A new query scrolls back to the top. */
+  query: string;
+  selectedId: string | undefined;
+  onOpen: (patientId: string) => void;
+}
+
+/** Rows have known heights, so any letter is reached without measuring the rows above it. */
+export const PatientSections = memo(function PatientSections({
+  patients,
+  query,
+  selectedId,
+  onOpen,
+}: PatientSectionsProps): ReactElement {
+  const listView = useRef<FlatList<ListRow>>(null);
+  const list = useMemo(() => sectionByLetter(patients), [patients]);
+  const textScale = Math.max(1, useWindowDimensions().fontScale);
+  const hasRail = patients.length >= RAIL_FROM_PATIENTS;
+
+  useEffect(() => listView.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  function jumpTo(letter: string): void {
+    const section = sectionFor(list, letter);
+    if (section) listView.current?.scrollToIndex({ index: section.row, animated: false });
+  }
+
+  function renderRow({ item, index }: { item: ListRow; index: number }): ReactElement {
+    if (typeof item === 'string') {
+      return (
+        <View className="justify-center bg-page px-8" style={{ height: LETTER_ROW_HEIGHT * textScale }}>
+          <Text variant="footnote" color="secondary" weight="semibold">
+            {item}
+          </Text>
+        </View>
+      );
+    }
+    return (
+      <PatientRow
+        patient={item}
+        height={PATIENT_ROW_HEIGHT * textScale}
+        first={typeof list.rows[index - 1] === 'string'}
+        last={typeof list.rows[index + 1] !== 'object'}
+        besideRail={hasRail}
+        selected={item.id === selectedId}
+        onOpen={onOpen}
+      />
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <FlatList
+        ref={listView}
+        data={list.rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemLayout={(_rows, index) => ({ ...rowLayout(list, index, textScale), index })}
+        stickyHeaderIndices={list.sections.map((section) => section.row)}
+        initialNumToRender={14}
+        maxToRenderPerBatch={20}
+        windowSize={3}
+        showsVerticalScrollIndicator={!hasRail}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: FLOATING_PILL_CLEARANCE }}
+        ListFooterComponent={
+          <Text variant="footnote" color="secondary" className="py-4 text-center">
+            {formatCount(patients.length, 'patient')}
+          </Text>
+        }
+      />
+      {hasRail && <LetterRail onLetter={jumpTo} />}
+    </View>
+  );
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { ChartGate } from '@/components/chart/ChartGate';
+import { DarkArea } from '@/components/DarkArea';
+import type { ScreenProps } from '@/navigation/routes';
+import { Viewer } from './Viewer';
+
+export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewer'>): ReactElement {
+  const { patientId, mediaId } = route.params;
+
+  function close(): void {
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace('PatientDetail', { patientId });
+  }
+
+  return (
+    <DarkArea testID="viewer" className="flex-1 bg-black">
+      <ChartGate patientId={patientId}>
+        {(chart, patient) => (
+          <Viewer
+            chart={chart}
+            patient={patient}
+            mediaId={mediaId}
+            onShow={(media) => navigation.setParams({ mediaId: media.id })}
+            onClose={close}
+          />
+        )}
+      </ChartGate>
+    </DarkArea>
+  );
+}
