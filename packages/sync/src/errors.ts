@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@clinic-photos/domain';
+import type { ZodType } from 'zod';
 
 /** Our own server's refusal. */
 export class ApiError extends Error {
@@ -33,4 +34,11 @@ export class InputError extends Error {
     super(message);
     this.name = 'InputError';
   }
+}
+
+export function parseInput<Value>(schema: ZodType<Value>, input: unknown): Value {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  throw new InputError(issue?.message ?? parsed.error.message, issue?.path[0]?.toString());
 }

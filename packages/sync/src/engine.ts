@@ -1,0 +1,83 @@
+import { createDeviceState } from './device-state';
+import { InputError } from './errors';
+import { readJson, type Reply } from './net/transport';
+import type { OpenCharts } from './open-charts';
+import { type Sending, startSending } from './outbox/sending';
+import { createWriter } from './outbox/writer';
+import type { Ports } from './ports';
+import { Identity } from './session/identity';
+import type { LiveSession } from './session/live-session';
+import { Sessions } from './session/sessions';
+import { createSignIn, type SignIn } from './session/sign-in';
+import { watchStanding } from './session/standing-watch';
+import type { Engine, RecordReader, ServerCall } from './types';
+
+/** One device: its session, replica, outbox and files. Nothing is shared between two engines. */
+export function createEngine(ports: Ports): Engine {
+  const stopping = new AbortController();
+  const device = createDeviceState(ports, stopping.signal);
+  const { connection, outbox, status } = device;
+  const identity = new Identity(ports);
+  const sessions = new Sessions(device, identity);
+  const signIn: SignIn = createSignIn(connection, identity, sessions);
+  const sending: Sending = startSending(device, identity, sessions);
+
+  function requireSession(): LiveSession {
+    if (!sessions.live) throw new InputError('You are signed out. Sign in again.');
+    return sessions.live;
+  }
+
+  function requireCharts(): OpenCharts {
+    const { charts } = requireSession();
+    if (!charts) throw new InputError('Your role cannot see patient records');
+    return charts;
+  }
+
+  const records: RecordReader = {
+    directory: device.directory,
+    searchPatients: (query) => sessions.live?.charts?.view.index.search(query) ?? [],
+    findByMrn: (mrn) => sessions.live?.charts?.view.index.findByMrn(mrn) ?? null,
+    findPatient: (patientId) => sessions.live?.charts?.view.findPatient(patientId) ?? null,
+    readChart: async (patientId) => requireCharts().readChart(patientId),
+    watchChart: (...watcher) => sessions.live?.charts?.watchChart(...watcher) ?? (() => undefined),
+  };
+
+  const callServer = async (call: ServerCall): Promise<Reply> => requireSession().access.send(call);
+  const publishConnection = (): void => status.setState({ online: connection.online, serverUrl: connection.serverUrl });
+  connection.changed.on(publishConnection);
+
+  return {
+    status,
+    session: signIn.api,
+    records,
+    write: createWriter({
+      ports,
+      outbox,
+      records,
+      author: () => ({ key: requireCharts().key, user: requireSession().user, deviceId: identity.deviceId }),
+    }),
+    files: {
+      read: async (media, rendition) => requireCharts().files.read(media, rendition),
+      readRange: async (media, offset, length) => requireCharts().files.readRange(media, offset, length),
+      readDerived: async (media, path) => requireCharts().files.readDerived(media, path),
+    },
+    server: {
+      json: async (call, schema) => readJson(await callServer(call), schema),
+      bytes: async (call) => (await callServer(call)).bytes,
+    },
+    retry: (itemId) => sending.retry(itemId),
+    wake: () => void connection.probe(),
+    async start() {
+      await Promise.all([identity.load(), connection.load(), outbox.load(), device.credentials.load()]);
+      publishConnection();
+      await sessions.restore();
+      void watchStanding(device, identity, sessions, () => signIn.finishPending());
+    },
+    async stop() {
+      stopping.abort();
+      await sessions.stop();
+      await sending.finish();
+      await device.copies.idle();
+    },
+  };
+}

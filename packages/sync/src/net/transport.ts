@@ -1,0 +1,75 @@
+import { errorBodySchema, HEADERS } from '@clinic-photos/domain';
+import { decodeJson, encodeJson } from '../bytes';
+import { ApiError, OfflineError } from '../errors';
+import type { Bytes, HttpResponse, Ports } from '../ports';
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+/** For a part of a file or a page of changes, on a slow link that other transfers share. */
+export const TRANSFER_TIMEOUT_MS = 120_000;
+
+export interface Call {
+  method?: string;
+  path: string;
+  /** Sent as JSON. */
+  body?: unknown;
+  /** Sent as it is, with the content type given in `headers`. */
+  rawBody?: Bytes;
+  headers?: Record<string, string>;
+  token?: string;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export interface Reply {
+  headers: HttpResponse['headers'];
+  bytes: Bytes;
+}
+
+export type Send = (call: Call) => Promise<Reply>;
+
+export interface Parser<Result> {
+  parse(value: unknown): Result;
+}
+
+/** Only our server's own JSON means anything: a login page that answers 200 is no answer. */
+export function readJson<Result>(reply: Reply, schema: Parser<Result>): Result {
+  try {
+    return schema.parse(decodeJson(reply.bytes));
+  } catch {
+    throw new OfflineError();
+  }
+}
+
+/** Rejects with `ApiError` for our server's refusal and with `OfflineError` for everything else. */
+export async function sendTo(serverUrl: string, ports: Pick<Ports, 'fetch' | 'clock'>, call: Call): Promise<Reply> {
+  const body = call.rawBody ?? (call.body === undefined ? undefined : encodeJson(call.body));
+  const headers = {
+    [HEADERS.deviceTime]: String(Math.round(ports.clock.now())),
+    ...(body && { 'content-type': 'application/json' }),
+    ...(call.token && { authorization: `Bearer ${call.token}` }),
+    ...call.headers,
+  };
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  const cancelTimeout = ports.clock.after(call.timeoutMs ?? DEFAULT_TIMEOUT_MS, abort);
+  if (call.signal?.aborted) abort();
+  call.signal?.addEventListener('abort', abort);
+
+  let response: HttpResponse;
+  let bytes: Bytes;
+  try {
+    const method = call.method ?? (body ? 'POST' : 'GET');
+    response = await ports.fetch(serverUrl + call.path, { method, headers, body, signal: request.signal });
+    bytes = new Uint8Array(await response.arrayBuffer());
+  } catch {
+    throw new OfflineError();
+  } finally {
+    cancelTimeout();
+    call.signal?.removeEventListener('abort', abort);
+  }
+
+  const reply = { headers: response.headers, bytes };
+  if (response.status >= 300) throw new ApiError(response.status, readJson(reply, errorBodySchema));
+  if (response.headers.get('content-type')?.startsWith('text/html')) throw new OfflineError();
+  return reply;
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import type { DeviceState } from './device-state';
+import { MediaFiles } from './files/media-files';
+import { readJson, type Send } from './net/transport';
+import { Replica } from './replica/replica';
+import { type DeviceKey, SealedStore } from './storage/sealed-store';
+import type { Chart } from './types';
+import { buildChart } from './view/chart';
+import { watchChart } from './view/chart-watch';
+import { DirectoryView, EMPTY_DIRECTORY } from './view/directory-view';
+
+const chartAnswerSchema = z.object({ changes: z.array(z.unknown()) });
+
+/** The clinic's data on this device, readable for as long as its key is in memory. */
+export class OpenCharts {
+  readonly view: DirectoryView;
+  readonly files: MediaFiles;
+  private readonly subscriptions = new Set<() => void>();
+
+  private constructor(
+    private readonly device: DeviceState,
+    private readonly send: Send,
+    readonly key: DeviceKey,
+    readonly replica: Replica,
+  ) {
+    const { outbox, copies, ports, directory } = device;
+    this.files = new MediaFiles({ key, crypto: ports.crypto, outbox, copies, send });
+    this.view = new DirectoryView(replica, outbox);
+    directory.setState(this.view.directory, true);
+    const refresh: DirectoryView['refresh'] = (pulled) => {
+      this.view.refresh(pulled);
+      directory.setState(this.view.directory, true);
+    };
+    this.subscriptions.add(replica.changed.on(({ changes }) => refresh(changes)));
+    this.subscriptions.add(outbox.changed.on(({ progressOnly }) => !progressOnly && refresh([])));
+  }
+
+  static async open(device: DeviceState, send: Send, key: DeviceKey): Promise<OpenCharts> {
+    const replica = await Replica.open(new SealedStore(device.ports.store, key.cipher));
+    await device.outbox.reveal(key);
+    return new OpenCharts(device, send, key, replica);
+  }
+
+  async readChart(patientId: string): Promise<Chart> {
+    await this.fetchAheadOfFirstSync(patientId);
+    return buildChart(patientId, this.replica, this.device.outbox.entries);
+  }
+
+  watchChart(patientId: string, onChart: (chart: Chart) => void, onError: (error: unknown) => void): () => void {
+    void this.fetchAheadOfFirstSync(patientId);
+    const stop = watchChart(patientId, { replica: this.replica, outbox: this.device.outbox }, onChart, onError);
+    this.subscriptions.add(stop);
+    return () => {
+      this.subscriptions.delete(stop);
+      stop();
+    };
+  }
+
+  async close(): Promise<void> {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.files.close();
+    this.device.outbox.conceal();
+    this.device.directory.setState(EMPTY_DIRECTORY, true);
+    await this.replica.close();
+  }
+
+  /** Where this fails, the first sync brings the chart all the same. */
+  private async fetchAheadOfFirstSync(patientId: string): Promise<void> {
+    if (this.replica.bookmark.firstSyncDone || !this.device.connection.online) return;
+    await this.send({ path: `/patients/${encodeURIComponent(patientId)}/chart` })
+      .then((reply) => this.replica.apply(readJson(reply, chartAnswerSchema).changes))
+      .catch(() => undefined);
+  }
+}

@@ -1,0 +1,52 @@
+import type { Links, Operation, OperationKind } from './operations';
+
+export const OUTBOX_FORMAT = 1;
+
+/**
+ * A queued item as it is stored. It holds no patient data and is not sealed, so a device that is
+ * signed out, locked or revoked can still send the sealed body and file that it points to.
+ */
+export interface Envelope extends Links {
+  format: typeof OUTBOX_FORMAT;
+  /** The created record's id, or the edit's `changeId`. */
+  id: string;
+  order: number;
+  kind: OperationKind;
+  authorId: string;
+  deviceId: string;
+  clinicId: string;
+  /** The key that sealed its body and file. */
+  keyId: string;
+  queuedAt: number;
+  fileBytes: number | null;
+  /** The server has the record; its file may still be on the way. */
+  recordSent: boolean;
+  /** Set once the server has all of it. The item stays until the replica has pulled this far. */
+  doneAtPosition: number | null;
+  tries: number;
+  /** Waits for a manual retry. */
+  failed: boolean;
+  problem: string | null;
+}
+
+export interface Entry {
+  envelope: Envelope;
+  /** Null without the key, or where the body is damaged. A thumbnail is left on disk. */
+  operation: Operation | null;
+  /** The bytes that the server holds; null until it has said so in this run. */
+  offset: number | null;
+  /** The highest offset so far. Only passing it counts as progress. */
+  furthestOffset: number;
+  inFlight: boolean;
+  /** Waiting out a backoff. */
+  resting: boolean;
+}
+
+export function isUnsent({ envelope }: Entry): boolean {
+  return envelope.doneAtPosition === null;
+}
+
+export function uploadStateOf(entry: Entry): 'queued' | 'uploading' | 'failed' {
+  if (entry.envelope.failed) return 'failed';
+  return entry.inFlight || (entry.offset && !entry.resting) ? 'uploading' : 'queued';
+}

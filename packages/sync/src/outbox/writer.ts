@@ -1,0 +1,165 @@
+import { DUPLICATE_MRN_MESSAGE, fileSizeProblem, localInstant, type Permission, roleCan } from '@clinic-photos/domain';
+import { toBase64 } from '../bytes';
+import { InputError, parseInput } from '../errors';
+import type { Bytes, Ports } from '../ports';
+import type { DeviceKey } from '../storage/sealed-store';
+import type { FileSource, RecordReader, RecordWriter, SessionUser } from '../types';
+import { type BodyOf, type Links, type Operation, type OperationKind, OPERATIONS } from './operations';
+import type { Outbox } from './outbox';
+
+export interface Author {
+  user: SessionUser;
+  deviceId: string;
+  key: DeviceKey;
+}
+
+export interface WriterParts {
+  ports: Pick<Ports, 'crypto' | 'clock'>;
+  outbox: Outbox;
+  records: Pick<RecordReader, 'findByMrn'>;
+  /** Throws where nobody with access to charts is signed in. */
+  author(): Author;
+}
+
+/** Turns what a user does into outbox items. */
+export function createWriter(parts: WriterParts): RecordWriter {
+  const { crypto, clock } = parts.ports;
+
+  function authorWho(permission: Permission): Author {
+    const author = parts.author();
+    if (!roleCan(author.user.role, permission)) throw new InputError('Your role cannot change patient records');
+    return author;
+  }
+
+  async function enqueue(
+    author: Author,
+    id: string,
+    unchecked: Operation,
+    links: Partial<Links>,
+    file?: FileSource,
+  ): Promise<string> {
+    const { kind } = unchecked;
+    const operation = { kind, body: parseInput<unknown>(OPERATIONS[kind].schema, unchecked.body) } as Operation;
+    const { user, deviceId, key } = author;
+    const stamp = { authorId: user.id, clinicId: user.clinicId, deviceId, keyId: key.id, queuedAt: clock.now() };
+    const noLinks = { creates: null, alters: [], needs: [], chartIds: [] };
+    await parts.outbox.add({ id, kind, ...stamp, ...noLinks, ...links }, operation, key, file);
+    return id;
+  }
+
+  async function create<Kind extends OperationKind>(
+    kind: Kind,
+    body: Omit<BodyOf<Kind>, 'id'>,
+    links: Partial<Links> = {},
+    permission: Permission = 'writeCharts',
+  ): Promise<string> {
+    const id = crypto.randomUuid();
+    return enqueue(authorWho(permission), id, { kind, body: { ...body, id } } as Operation, { creates: id, ...links });
+  }
+
+  async function alter<Kind extends OperationKind>(
+    kind: Kind,
+    body: BodyOf<Kind>,
+    links: Partial<Links>,
+  ): Promise<void> {
+    const changeId = crypto.randomUuid();
+    await enqueue(authorWho('writeCharts'), changeId, { kind, body: { ...body, changeId } } as Operation, links);
+  }
+
+  function requireFreeMrn(mrn: string | undefined, ownerId?: string): void {
+    const holder = mrn === undefined ? null : parts.records.findByMrn(mrn);
+    if (holder && holder.id !== ownerId) throw new InputError(DUPLICATE_MRN_MESSAGE, 'mrn');
+  }
+
+  function sourceOf(bytes: Bytes): FileSource {
+    return {
+      size: bytes.length,
+      sha256: () => crypto.sha256(bytes),
+      read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
+    };
+  }
+
+  const ofChart = (id: string): Partial<Links> => ({ alters: [id], chartIds: [id] });
+  const joining = (id: string, intoId: string): Partial<Links> => ({
+    alters: [id],
+    needs: [intoId],
+    chartIds: [id, intoId],
+  });
+
+  return {
+    async createPatient(details) {
+      requireFreeMrn(details.mrn);
+      return create('createPatient', { ...details, queued: true });
+    },
+    async editPatient(patientId, changed) {
+      requireFreeMrn(changed.mrn, patientId);
+      if (Object.keys(changed).length > 0) await alter('editPatient', changed, ofChart(patientId));
+    },
+    deletePatient: (patientId, reason) => alter('deletePatient', { reason }, ofChart(patientId)),
+    restorePatient: (patientId) => alter('restorePatient', {}, ofChart(patientId)),
+    async mergePatient(patientId, intoPatientId, reason) {
+      if (patientId === intoPatientId) throw new InputError('Choose another patient to merge into');
+      await alter('mergePatient', { intoPatientId, reason }, joining(patientId, intoPatientId));
+    },
+
+    createEpisode: (patientId, details) =>
+      create('createEpisode', { ...details, patientId }, { needs: [patientId], chartIds: [patientId] }),
+    editEpisode: (episode, changed) =>
+      alter('editEpisode', changed, { alters: [episode.id], chartIds: [episode.patientId] }),
+
+    async addFile({ details, content, thumbnail }) {
+      const author = authorWho('writeCharts');
+      const file = 'sha256' in content ? content : sourceOf(content);
+      const problem = fileSizeProblem(details.kind, file.size);
+      if (problem) throw new InputError(problem);
+      const id = crypto.randomUuid();
+      const body = {
+        ...details,
+        id,
+        sha256: await file.sha256(),
+        bytes: file.size,
+        thumbnail: thumbnail && toBase64(thumbnail),
+      };
+      const links = { creates: id, needs: [details.patientId, details.episodeId], chartIds: [details.patientId] };
+      return enqueue(author, id, { kind: 'createMedia', body }, links, file);
+    },
+    deleteMedia: (media, reason) =>
+      alter('deleteMedia', { reason }, { alters: [media.id], chartIds: [media.patientId] }),
+    async refile(media, correction) {
+      const { patientId, episodeId, reason } = correction;
+      if (patientId && !reason?.trim() && media.some((item) => item.patientId !== patientId)) {
+        throw new InputError('Give the reason for the change of patient', 'reason');
+      }
+      const mediaIds = media.map(({ id }) => id);
+      const chartIds = [...new Set([...media.map((item) => item.patientId), ...(patientId ? [patientId] : [])])];
+      await alter(
+        'refile',
+        { ...correction, mediaIds },
+        { alters: mediaIds, needs: episodeId ? [episodeId] : [], chartIds },
+      );
+    },
+
+    annotate: (media, marks) =>
+      create('annotate', { ...marks, mediaId: media.id }, { alters: [media.id], chartIds: [media.patientId] }),
+    async fileComparison(before, after, options) {
+      if (before.patientId !== after.patientId) throw new InputError('Compare needs two photos of the same patient');
+      const pair = { episodeId: after.episodeId, beforeMediaId: before.id, afterMediaId: after.id };
+      return create(
+        'fileComparison',
+        { ...options, ...pair },
+        { alters: [before.id, after.id], chartIds: [after.patientId] },
+      );
+    },
+    createShotList: (list) => create('createShotList', list),
+
+    createBundle: () => create('createBundle', {}),
+    fileBundle: (bundleId, patientId) => alter('fileBundle', { patientId }, joining(bundleId, patientId)),
+    deleteBundle: (bundleId, reason) => alter('deleteBundle', { reason }, ofChart(bundleId)),
+
+    async logEvent(event) {
+      const permission = event.action === 'view' ? 'readCharts' : 'exportPictures';
+      const links = { needs: [event.patientId, event.targetId] };
+      await create('logEvent', { ...event, at: localInstant(clock.now()) }, links, permission);
+    },
+  };
+}

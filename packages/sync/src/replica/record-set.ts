@@ -1,0 +1,51 @@
+import type { Change, ChangeType, RecordOf } from '@clinic-photos/domain';
+
+/** Records by type and id, optionally laid over another set that it never alters. */
+export class RecordSet {
+  private readonly tables = new Map<ChangeType, Map<string, Change['record']>>();
+
+  constructor(private readonly base?: RecordSet) {}
+
+  get<Type extends ChangeType>(type: Type, id: string): RecordOf<Type> | undefined {
+    return (this.tables.get(type)?.get(id) as RecordOf<Type> | undefined) ?? this.base?.get(type, id);
+  }
+
+  /** This set's own records, without those of its base. */
+  own<Type extends ChangeType>(type: Type): RecordOf<Type>[] {
+    return [...(this.tables.get(type)?.values() ?? [])] as RecordOf<Type>[];
+  }
+
+  all<Type extends ChangeType>(type: Type): RecordOf<Type>[] {
+    const shadowing = this.tables.get(type);
+    const inherited = this.base?.all(type).filter(({ id }) => !shadowing?.has(id)) ?? [];
+    return [...inherited, ...this.own(type)];
+  }
+
+  put<Type extends ChangeType>(type: Type, record: RecordOf<Type>): void {
+    const table = this.tables.get(type) ?? new Map<string, Change['record']>();
+    this.tables.set(type, table.set(record.id, record));
+  }
+
+  /** Answers arrive in any order, so a record replaces only an older one. */
+  putIfNewer({ type, record }: Change): void {
+    const held = this.get(type, record.id);
+    if (!held || held.seq <= record.seq) this.put(type, record);
+  }
+
+  changes(): Change[] {
+    return [...this.tables].flatMap(([type, table]) =>
+      [...table.values()].map((record) => ({ type, record }) as Change),
+    );
+  }
+
+  /** The patient that an id means now, after any merges and filings. */
+  resolvePatientId(id: string): string {
+    const visited = new Set<string>();
+    let current = id;
+    while (!visited.has(current)) {
+      visited.add(current);
+      current = this.get('patientAlias', current)?.patientId ?? current;
+    }
+    return current;
+  }
+}

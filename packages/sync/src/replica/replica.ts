@@ -1,0 +1,154 @@
+import { type Change, changeSchema } from '@clinic-photos/domain';
+import pLimit from 'p-limit';
+import { Emitter } from '../signals';
+import { DamagedDataError, type SealedStore } from '../storage/sealed-store';
+import { DirectoryLog } from './directory-log';
+import { RecordSet } from './record-set';
+
+const REPLICA_FORMAT = 1;
+const REPLICA_PREFIX = 'replica/';
+const BOOKMARK_KEY = 'replica/bookmark';
+const SET_ASIDE_KEY = 'replica/set-aside';
+
+/** How far the replica has pulled. It is saved in one commit with the records that it covers. */
+export interface Bookmark {
+  cursor: string | null;
+  position: number;
+  firstSyncDone: boolean;
+  lastSyncAt: number | null;
+}
+
+const NEW_BOOKMARK: Bookmark = { cursor: null, position: 0, firstSyncDone: false, lastSyncAt: null };
+
+export interface ReplicaChange {
+  /** Null when everything may have changed. */
+  changes: readonly Change[] | null;
+  chartIds: ReadonlySet<string>;
+}
+
+function chartKey(patientId: string): string {
+  return `replica/chart/${patientId}`;
+}
+
+/** The charts that hold a record; none for a clinic-wide one. A refiled photo stays known to its former charts. */
+function chartsHolding(change: Change): string[] {
+  switch (change.type) {
+    case 'media':
+      return [change.record.patientId, ...change.record.patientChanges.map((move) => move.fromPatientId)];
+    case 'episode':
+    case 'annotation':
+    case 'comparison':
+      return [change.record.patientId];
+    default:
+      return [];
+  }
+}
+
+/** What the server has told this device. Charts stay on disk, one document each, until they are opened. */
+export class Replica {
+  bookmark = NEW_BOOKMARK;
+  /** Pulled changes that this version cannot read, kept for one that can. */
+  setAside: readonly unknown[] = [];
+  readonly changed = new Emitter<ReplicaChange>();
+  private log = new DirectoryLog();
+  private readonly oneAtATime = pLimit(1);
+  private closed = false;
+
+  private constructor(private readonly store: SealedStore) {}
+
+  static async open(store: SealedStore): Promise<Replica> {
+    const replica = new Replica(store);
+    try {
+      await replica.load();
+    } catch (error) {
+      // Everything here can be pulled again. Another clinic's replica looks damaged too, since its key differs.
+      if (!(error instanceof DamagedDataError)) throw error;
+      await replica.reset();
+    }
+    return replica;
+  }
+
+  get directory(): RecordSet {
+    return this.log.records;
+  }
+
+  async readCharts(patientIds: readonly string[]): Promise<Change[]> {
+    return (await this.store.read<Change[]>(patientIds.map(chartKey))).flatMap((chart) => chart ?? []);
+  }
+
+  /** Saves changes as the server sent them, with the bookmark that covers them if there is one. */
+  apply(received: readonly unknown[], bookmark?: Bookmark): Promise<void> {
+    return this.write(() => this.save(received, this.setAside, bookmark ?? this.bookmark));
+  }
+
+  reset(): Promise<void> {
+    return this.write(async () => {
+      await this.store.commit(new Map((await this.store.keys(REPLICA_PREFIX)).map((key) => [key, null])));
+      this.log = new DirectoryLog();
+      this.bookmark = NEW_BOOKMARK;
+      this.setAside = [];
+      this.changed.emit({ changes: null, chartIds: new Set() });
+    });
+  }
+
+  /** Resolves once nothing more will be written. */
+  close(): Promise<void> {
+    this.closed = true;
+    return this.oneAtATime(() => undefined);
+  }
+
+  private write(task: () => Promise<void>): Promise<void> {
+    return this.oneAtATime(() => (this.closed ? undefined : task()));
+  }
+
+  private async load(): Promise<void> {
+    const [saved] = await this.store.read<{ format: number; bookmark: Bookmark }>([BOOKMARK_KEY]);
+    if (saved?.format !== REPLICA_FORMAT) return this.reset();
+    this.bookmark = saved.bookmark;
+    this.log = await DirectoryLog.load(this.store);
+    const [setAside] = await this.store.read<unknown[]>([SET_ASIDE_KEY]);
+    this.setAside = setAside ?? [];
+    if (this.setAside.some((raw) => changeSchema.safeParse(raw).success)) {
+      await this.save(this.setAside, [], this.bookmark);
+    }
+  }
+
+  private async save(
+    received: readonly unknown[],
+    earlierAside: readonly unknown[],
+    bookmark: Bookmark,
+  ): Promise<void> {
+    const changes: Change[] = [];
+    const setAside = [...earlierAside];
+    for (const raw of received) {
+      const parsed = changeSchema.safeParse(raw);
+      if (parsed.success) changes.push(parsed.data);
+      else setAside.push(raw);
+    }
+
+    const batch = new Map<string, unknown>([[BOOKMARK_KEY, { format: REPLICA_FORMAT, bookmark }]]);
+    if (setAside.length !== this.setAside.length) batch.set(SET_ASIDE_KEY, setAside);
+    const chartIds = await this.stageCharts(changes, batch);
+    const clinicWide = changes.filter((change) => chartsHolding(change).length === 0);
+    const keepInMemory = this.log.stage(clinicWide, batch);
+    await this.store.commit(batch);
+
+    keepInMemory();
+    this.bookmark = bookmark;
+    this.setAside = setAside;
+    this.changed.emit({ changes: clinicWide, chartIds });
+  }
+
+  private async stageCharts(changes: readonly Change[], batch: Map<string, unknown>): Promise<Set<string>> {
+    const chartIds = [...new Set(changes.flatMap(chartsHolding))];
+    const held = await this.store.read<Change[]>(chartIds.map(chartKey));
+    const charts = new Map(chartIds.map((id) => [id, new RecordSet()]));
+    chartIds.forEach((id, index) => held[index]?.forEach((change) => charts.get(id)?.putIfNewer(change)));
+    for (const change of changes) for (const id of chartsHolding(change)) charts.get(id)?.putIfNewer(change);
+
+    for (const [id, chart] of charts) batch.set(chartKey(id), chart.changes());
+    // The server sends a merged chart's records again under their new patient.
+    for (const { type, record } of changes) if (type === 'patientAlias') batch.set(chartKey(record.id), null);
+    return new Set(chartIds);
+  }
+}

@@ -1,0 +1,101 @@
+import { MINUTE_MS, type Role, roleCan } from '@clinic-photos/domain';
+import { fromBase64 } from '../bytes';
+import { type DeviceState, NO_SYNC_STATUS } from '../device-state';
+import { OpenCharts } from '../open-charts';
+import { pullChanges, type Pulled } from '../replica/puller';
+import type { SessionUser, SignOutReason } from '../types';
+import { Access } from './access';
+import type { SavedSession } from './vault';
+
+const EXPIRY_INTERVAL_MS = 60 * MINUTE_MS;
+
+export interface LiveSessionListener {
+  /** The saved session or the user's role has changed. */
+  onChanged(session: LiveSession): Promise<void>;
+  onEnded(session: LiveSession, reason: SignOutReason): void;
+  onPulled(): void;
+}
+
+/** A signed-in user whose secrets are in memory. It syncs until it is closed, locked or not. */
+export class LiveSession {
+  readonly access: Access;
+  /** Null for an admin. */
+  charts: OpenCharts | null = null;
+  private readonly closing = new AbortController();
+  private lastExpiryAt = -Infinity;
+
+  constructor(
+    private readonly device: DeviceState,
+    public saved: SavedSession,
+    accessToken: string | null,
+    private readonly listener: LiveSessionListener,
+  ) {
+    this.access = new Access(device.connection, saved.refreshToken, accessToken, {
+      onRefreshed: (refreshToken, role) => this.update({ refreshToken }, role),
+      onEnded: (reason) => listener.onEnded(this, reason),
+    });
+  }
+
+  get user(): SessionUser {
+    return this.saved.user;
+  }
+
+  async open(keyId: string): Promise<void> {
+    const { ports, connection, status } = this.device;
+    if (this.saved.deviceKey) {
+      const key = { id: keyId, cipher: await ports.crypto.cipher(fromBase64(this.saved.deviceKey)) };
+      this.charts = await OpenCharts.open(this.device, this.access.send, key);
+      const { replica } = this.charts;
+      const { lastSyncAt, firstSyncDone } = replica.bookmark;
+      status.setState({
+        lastSyncAt,
+        firstSyncProgress: firstSyncDone ? null : 0,
+        setAsideCount: replica.setAside.length,
+      });
+    }
+    void pullChanges(
+      {
+        connection,
+        clock: ports.clock,
+        send: this.access.send,
+        replica: this.charts?.replica ?? null,
+        unsentCount: () => status.getState().unsentCount,
+        onPulled: (pulled) => this.notePull(pulled),
+      },
+      this.closing.signal,
+    );
+  }
+
+  async close(): Promise<void> {
+    this.closing.abort();
+    await this.charts?.close();
+    this.device.status.setState(NO_SYNC_STATUS);
+  }
+
+  private notePull({ role, position, head, hasMore }: Pulled): void {
+    if (this.closing.signal.aborted) return;
+    const { status, connection, copies, ports } = this.device;
+    const replica = this.charts?.replica;
+    status.setState({
+      ...(!hasMore && { lastSyncAt: ports.clock.now() }),
+      firstSyncProgress: !replica || replica.bookmark.firstSyncDone ? null : position / Math.max(head, 1),
+      setAsideCount: replica?.setAside.length ?? 0,
+    });
+    // The next pull tells the role again, should saving it fail.
+    if (role !== this.user.role) this.update({}, role).catch(() => undefined);
+    if (connection.serverNow() - this.lastExpiryAt > EXPIRY_INTERVAL_MS) {
+      this.lastExpiryAt = connection.serverNow();
+      void copies.expire();
+    }
+    this.listener.onPulled();
+  }
+
+  private async update(secrets: { refreshToken?: string }, role: Role): Promise<void> {
+    // The device key is released only at sign-in, and an admin must not keep it.
+    if (roleCan(role, 'readCharts') !== roleCan(this.user.role, 'readCharts')) {
+      return this.listener.onEnded(this, 'roleChanged');
+    }
+    this.saved = { ...this.saved, ...secrets, user: role === this.user.role ? this.user : { ...this.user, role } };
+    await this.listener.onChanged(this);
+  }
+}

@@ -1,0 +1,132 @@
+import type { SignInResult } from '@clinic-photos/domain';
+import pLimit from 'p-limit';
+import type { DeviceState } from '../device-state';
+import { OUTBOX_PREFIX } from '../outbox/outbox';
+import { Emitter } from '../signals';
+import { deletions } from '../storage/sealed-store';
+import type { SessionState, SignOutReason } from '../types';
+import type { Identity } from './identity';
+import { LiveSession } from './live-session';
+import { type SavedSession, SessionVault } from './vault';
+
+/** Who is signed in on this device. Every change of that runs alone, so none can interleave with a wipe. */
+export class Sessions {
+  live: LiveSession | null = null;
+  /** A session began or ended. */
+  readonly changed = new Emitter();
+  readonly pulled = new Emitter();
+  private readonly vault: SessionVault;
+  private readonly oneAtATime = pLimit(1);
+
+  constructor(
+    private readonly device: DeviceState,
+    private readonly identity: Identity,
+  ) {
+    this.vault = new SessionVault(device.ports);
+  }
+
+  get state(): SessionState {
+    return this.device.status.getState().session;
+  }
+
+  /** A phone syncs behind its lock screen; a workstation cannot until it has the password. */
+  restore(): Promise<void> {
+    return this.oneAtATime(async () => {
+      const saved = await this.vault.peek();
+      if (saved?.secrets) await this.open({ user: saved.user, ...saved.secrets }, null);
+      this.show(saved ? { phase: 'locked', user: saved.user } : { phase: 'signedOut', reason: null });
+    });
+  }
+
+  begin(result: SignInResult, password: string): Promise<void> {
+    return this.oneAtATime(async () => {
+      await this.closeLive();
+      const { id, email, displayName, role } = result.user;
+      const user = { id, email, displayName, role, clinicId: result.clinic.id, clinicName: result.clinic.name };
+      const saved = { user, refreshToken: result.refreshToken, deviceKey: result.deviceKey };
+      if (result.uploadToken) {
+        const keyId = this.identity.keyIdFor(user.clinicId);
+        await this.device.credentials.keep({ keyId, authorId: id, token: result.uploadToken });
+      }
+      await this.vault.create(saved, password);
+      await this.open(saved, result.accessToken);
+      this.show({ phase: 'active', user, passwordResetAt: result.passwordResetAt });
+    });
+  }
+
+  lock(): void {
+    const { state } = this;
+    if (state.phase === 'active') this.show({ phase: 'locked', user: state.user });
+  }
+
+  /** The system's prompt may stay open for long, so a revocation does not wait behind it. */
+  async unlock(password: string): Promise<void> {
+    const saved = await this.vault.unlock(password);
+    await this.oneAtATime(async () => {
+      if (this.state.phase !== 'locked' || this.state.user.id !== saved.user.id) return;
+      if (!this.live) await this.open(saved, null);
+      this.show({ phase: 'active', user: this.live?.user ?? saved.user, passwordResetAt: null });
+    });
+  }
+
+  showPending(shortCode: string): void {
+    this.show({ phase: 'pending', shortCode });
+  }
+
+  /** With `ending`, only that session is ended: a late refusal must not sign out the next user. */
+  end(reason: SignOutReason | null, ending?: LiveSession): Promise<void> {
+    return this.oneAtATime(async () => {
+      if (ending && ending !== this.live) return;
+      try {
+        await this.closeLive();
+        await this.vault.clear();
+        if (reason === 'revoked' || reason === 'roleChanged') await this.wipe();
+        // Last, so that a crash before it leaves a device that learns of its revocation again.
+        if (reason === 'revoked') await this.identity.renew();
+      } finally {
+        this.show({ phase: 'signedOut', reason });
+      }
+    });
+  }
+
+  stop(): Promise<void> {
+    return this.oneAtATime(() => this.closeLive());
+  }
+
+  private async open(saved: SavedSession, accessToken: string | null): Promise<void> {
+    const live = new LiveSession(this.device, saved, accessToken, {
+      onChanged: (session) => this.oneAtATime(() => this.save(session)),
+      // A wipe that fails is done again when the device next asks for its standing.
+      onEnded: (session, reason) => void this.end(reason, session).catch(() => undefined),
+      onPulled: () => this.pulled.emit(),
+    });
+    await live.open(this.identity.keyIdFor(saved.user.clinicId));
+    this.live = live;
+  }
+
+  private async save(session: LiveSession): Promise<void> {
+    if (session !== this.live) return;
+    const { state } = this;
+    if ('user' in state && state.user.role !== session.user.role) this.show({ ...state, user: session.user });
+    await this.vault.save(session.saved);
+  }
+
+  private async closeLive(): Promise<void> {
+    const { live } = this;
+    this.live = null;
+    await live?.close();
+  }
+
+  private async wipe(): Promise<void> {
+    const { ports, copies } = this.device;
+    await copies.idle();
+    await ports.cache.clear();
+    const keys = await ports.store.keys('');
+    await ports.store.commit(deletions(keys.filter((key) => !key.startsWith(OUTBOX_PREFIX))));
+  }
+
+  private show(session: SessionState): void {
+    this.device.status.setState({ session, deviceId: this.identity.deviceId });
+    this.changed.emit();
+  }
+}

@@ -1,0 +1,83 @@
+import {
+  acceptedInviteSchema,
+  clinicSetupSchema,
+  type Credentials,
+  credentialsSchema,
+  ERROR_CODES,
+  inviteAcceptanceSchema,
+  signInResultSchema,
+} from '@clinic-photos/domain';
+import { ApiError, parseInput } from '../errors';
+import type { Connection } from '../net/connection';
+import { readJson } from '../net/transport';
+import type { SessionApi } from '../types';
+import type { Identity } from './identity';
+import type { Sessions } from './sessions';
+
+export interface SignIn {
+  api: SessionApi;
+  /** Signs in the user who is waiting on the pending screen. */
+  finishPending(): Promise<void>;
+}
+
+function hasCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** The ways into a session. */
+export function createSignIn(connection: Connection, identity: Identity, sessions: Sessions): SignIn {
+  /** Only in memory, and only while the device waits for approval. */
+  let waiting: Credentials | null = null;
+
+  async function enter(path: string, fields: { password: string }): Promise<void> {
+    const reply = await connection.send({ path, body: { ...fields, ...identity.fields } });
+    const result = readJson(reply, signInResultSchema);
+    waiting = null;
+    await identity.markEnrolled();
+    await sessions.begin(result, fields.password);
+  }
+
+  async function signIn(typed: Credentials): Promise<void> {
+    const credentials = parseInput(credentialsSchema, typed);
+    try {
+      await enter('/auth/login', credentials);
+    } catch (error) {
+      if (hasCode(error, ERROR_CODES.deviceRevoked)) await sessions.end('revoked');
+      if (!hasCode(error, ERROR_CODES.devicePending)) throw error;
+      await identity.markEnrolled();
+      if (sessions.state.phase === 'locked' || sessions.live) await sessions.end(null);
+      waiting = credentials;
+      sessions.showPending(error.body.shortCode ?? '');
+    }
+  }
+
+  return {
+    async finishPending() {
+      if (!waiting || sessions.state.phase !== 'pending') return;
+      await signIn(waiting).catch(async (error: unknown) => {
+        // The password or the account changed during the wait.
+        if (!(error instanceof ApiError) || error.status !== 401) throw error;
+        waiting = null;
+        if (sessions.state.phase === 'pending') await sessions.end('expired');
+      });
+    },
+    api: {
+      useServer: (address) => connection.useServer(address),
+      health: () => connection.health(),
+      setUp: async (setup) => enter('/setup', parseInput(clinicSetupSchema, setup)),
+      signIn,
+      async acceptInvite(typed) {
+        const acceptance = parseInput(inviteAcceptanceSchema, typed);
+        const reply = await connection.send({ path: '/auth/accept-invite', body: acceptance });
+        await signIn({ email: readJson(reply, acceptedInviteSchema).email, password: acceptance.password });
+      },
+      recoverAdmin: async (typed) => enter('/auth/recover', parseInput(inviteAcceptanceSchema, typed)),
+      lock: () => sessions.lock(),
+      unlock: (password = '') => sessions.unlock(password),
+      signOut() {
+        waiting = null;
+        return sessions.end(null);
+      },
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { Media } from '@clinic-photos/domain';
+import type { Entry } from '../outbox/entry';
+import { RecordSet } from '../replica/record-set';
+import type { Replica } from '../replica/replica';
+import type { Chart } from '../types';
+import { applyUnsent } from './unsent-changes';
+
+/** The chart, and every other that an unsent refile, merge or filing moves records to or from. */
+export function linkedChartIds(chartId: string, directory: RecordSet, entries: readonly Entry[]): Set<string> {
+  const linked = new Set([directory.resolvePatientId(chartId)]);
+  const links = entries
+    .filter(({ envelope }) => envelope.chartIds.length > 1)
+    .map(({ envelope }) => envelope.chartIds.map((id) => directory.resolvePatientId(id)));
+  for (const id of linked) {
+    for (const link of links) if (link.includes(id)) for (const other of link) linked.add(other);
+  }
+  return linked;
+}
+
+function byCapture(first: Media, second: Media): number {
+  return Date.parse(first.capturedAt) - Date.parse(second.capturedAt) || (first.id < second.id ? -1 : 1);
+}
+
+export async function buildChart(chartId: string, replica: Replica, entries: readonly Entry[]): Promise<Chart> {
+  const synced = new RecordSet(replica.directory);
+  const stored = await replica.readCharts([...linkedChartIds(chartId, replica.directory, entries)]);
+  for (const change of stored) synced.putIfNewer(change);
+  const records = new RecordSet(synced);
+  applyUnsent(records, entries);
+
+  const id = records.resolvePatientId(chartId);
+  const isHere = (patientId: string): boolean => records.resolvePatientId(patientId) === id;
+  const inChart = <Item extends { patientId: string }>(items: Item[]): Item[] =>
+    items
+      .filter((item) => isHere(item.patientId))
+      .map((item) => (item.patientId === id ? item : { ...item, patientId: id }));
+
+  const allMedia = records.all('media').sort(byCapture);
+  const media = inChart(allMedia);
+  const mediaIds = new Set(media.map((item) => item.id));
+  return {
+    id,
+    patient: records.get('patient', id) ?? null,
+    bundle: records.get('bundle', id) ?? null,
+    episodes: inChart(records.all('episode')).sort(
+      (first, second) =>
+        second.procedureDate.localeCompare(first.procedureDate) ||
+        Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+        first.id.localeCompare(second.id),
+    ),
+    media: media.filter((item) => !item.deleted),
+    deletedMedia: media.filter((item) => item.deleted),
+    movedMedia: allMedia.filter(
+      (item) => !mediaIds.has(item.id) && item.patientChanges.some((move) => isHere(move.fromPatientId)),
+    ),
+    annotations: records
+      .all('annotation')
+      .filter(({ mediaId }) => mediaIds.has(mediaId))
+      .sort((first, second) => first.version - second.version || first.id.localeCompare(second.id)),
+    comparisons: inChart(records.all('comparison')).sort(
+      (first, second) =>
+        Date.parse(first.createdAt) - Date.parse(second.createdAt) || first.id.localeCompare(second.id),
+    ),
+  };
+}
