@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useR
 import { View } from 'react-native';
 import type { Size } from '../photo/types';
 import type { CameraHandleOf, CameraProps } from './types';
-import { adjustWebcam, grabFrame, playWebcam } from './webcam';
+import { adjustWebcam, grabFrame, playWebcam } from '../web/webcam';
 
 export type { RawShot } from '../photo/index.web';
 export type { CameraAccess, CameraFrame } from './types';

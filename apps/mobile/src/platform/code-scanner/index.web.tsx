@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Camera, type CameraHandle } from '../camera/index.web';
 import { createSteadyReading } from './steady-reading';
 import type { CodeScannerProps } from './types';
-import type * as Reader from './zxing-reader';
+import type * as Reader from '../web/zxing-reader';
 
 export type { CodeFormat } from './types';
 
@@ -22,7 +22,7 @@ export function CodeScanner({ formats, onRead, onProblem, style }: CodeScannerPr
   useEffect(() => {
     let scanning = true;
     async function scan(): Promise<void> {
-      const reader = await import('./zxing-reader');
+      const reader = await import('../web/zxing-reader');
       await reader.loadReader();
       const isSteady = createSteadyReading();
       while (scanning) {

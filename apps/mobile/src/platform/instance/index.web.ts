@@ -1,4 +1,4 @@
-import { askForLock, holdLock } from './tab-lock';
+import { askForLock, holdLock } from '../web/tab-lock';
 import type { ClaimInstance, TakeOver } from './types';
 
 export const claimInstance: ClaimInstance = holdLock;

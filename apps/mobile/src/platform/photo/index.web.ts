@@ -1,13 +1,13 @@
 import { PHOTO_LONG_EDGE, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
-import { encodePhoto, type EncodingJob } from './canvas-encoder';
-import type { EncodingReply } from './encoder-worker';
+import { encodePhoto, type EncodingJob } from '../web/canvas-encoder';
+import type { EncodingReply } from '../web/encoder-worker';
 import type { PreparedPhoto, PreparePhoto, ShotOf, SweepPlainFiles } from './types';
 
 export type { PreparedPhoto } from './types';
 export type RawShot = ShotOf<ImageBitmap>;
 
 // Started with the page, since the network may be gone by the first shot.
-const worker = new Worker(new URL('./encoder-worker', window.location.href));
+const worker = new Worker(new URL('../web/encoder-worker', window.location.href));
 let workerIsReady = false;
 worker.addEventListener('message', () => (workerIsReady = true), { once: true });
 

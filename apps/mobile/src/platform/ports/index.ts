@@ -4,11 +4,11 @@ import { deviceName, DeviceType, deviceType, modelName } from 'expo-device';
 import { fetch } from 'expo/fetch';
 import { sweepPlainFiles } from '../photo';
 import { systemClock } from './clock';
-import { phoneCrypto } from './phone/crypto';
-import { openFileCache } from './phone/file-cache';
-import { openInstallation } from './phone/installation';
-import { keychainSecrets } from './phone/keychain';
-import { confirmOwner } from './phone/owner';
+import { phoneCrypto } from '../phone/crypto';
+import { openFileCache } from '../phone/file-cache';
+import { openInstallation } from '../phone/installation';
+import { keychainSecrets } from '../phone/keychain';
+import { confirmOwner } from '../phone/owner';
 import type { OpenPorts } from './types';
 
 const MAX_LABEL_LENGTH = 100;

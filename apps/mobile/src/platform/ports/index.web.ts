@@ -1,7 +1,7 @@
-import { holdLock } from '../instance/tab-lock';
-import { browserCrypto, deriveKey } from './browser/crypto';
-import { describeBrowser } from './browser/device';
-import { openBrowserStorage } from './browser/storage';
+import { holdLock } from '../web/tab-lock';
+import { browserCrypto, deriveKey } from '../web/crypto';
+import { describeBrowser } from '../web/device';
+import { openBrowserStorage } from '../web/storage';
 import { systemClock } from './clock';
 import type { OpenPorts } from './types';
 

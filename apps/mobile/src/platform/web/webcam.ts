@@ -1,6 +1,6 @@
 import { PHOTO_LONG_EDGE } from '@clinic-photos/domain';
 import type { Size } from '../photo/types';
-import { CAMERA_DID_NOT_START, CAMERA_NOT_READY, CAMERA_STOPPED } from './problems';
+import { CAMERA_DID_NOT_START, CAMERA_NOT_READY, CAMERA_STOPPED } from '../camera/problems';
 
 /** From the Image Capture standard, which TypeScript's DOM types lack. */
 interface LensCapabilities extends MediaTrackCapabilities {

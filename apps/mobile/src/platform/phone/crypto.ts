@@ -9,7 +9,7 @@ import {
   getRandomValues,
   randomUUID,
 } from 'expo-crypto';
-import { NONCE_BYTES, TAG_BYTES, toHex, toUtf8 } from '../encoding';
+import { NONCE_BYTES, TAG_BYTES, toHex, toUtf8 } from '../ports/encoding';
 
 async function createCipher(keyBytes: Bytes): Promise<Cipher> {
   const key = await AESEncryptionKey.import(keyBytes);

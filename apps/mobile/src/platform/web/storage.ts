@@ -1,7 +1,7 @@
 import type { Bytes, Ports } from '@clinic-photos/sync';
 import { type IDBPDatabase, openDB } from 'idb';
-import { reportingFullStorage } from '../../storage-full';
-import { AFTER_ASCII } from '../encoding';
+import { reportingFullStorage } from '../storage-full';
+import { AFTER_ASCII } from '../ports/encoding';
 
 const FORMAT_VERSION = 1;
 const TABLE = 'entries';

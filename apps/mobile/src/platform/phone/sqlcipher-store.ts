@@ -1,8 +1,8 @@
 import type { Bytes, DurableStore, StoreWrite } from '@clinic-photos/sync';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import pLimit from 'p-limit';
-import { reportingFullStorage } from '../../storage-full';
-import { AFTER_ASCII } from '../encoding';
+import { reportingFullStorage } from '../storage-full';
+import { AFTER_ASCII } from '../ports/encoding';
 
 const FORMAT_VERSION = 1;
 

@@ -1,7 +1,7 @@
 import { prepareZXingModule, purgeZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import { fitWithin } from '../photo/sizing';
-import type { CodeFormat } from './types';
+import type { CodeFormat } from '../code-scanner/types';
 
 const ZXING_FORMATS = { qr: 'QRCode', code128: 'Code128', code39: 'Code39', datamatrix: 'DataMatrix' } as const;
 const SCAN_LONG_EDGE = 1920;

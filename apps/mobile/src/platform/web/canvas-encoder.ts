@@ -1,6 +1,6 @@
 import type { Bytes } from '@clinic-photos/sync';
-import { fitWithin, PHOTO_QUALITY, THUMBNAIL_QUALITY } from './sizing';
-import type { PreparedPhoto, Size } from './types';
+import { fitWithin, PHOTO_QUALITY, THUMBNAIL_QUALITY } from '../photo/sizing';
+import type { PreparedPhoto, Size } from '../photo/types';
 
 /** Carries the limits, which keeps the domain package and its schemas out of the worker's bundle. */
 export interface EncodingJob {

@@ -1,5 +1,5 @@
 import { authenticateAsync } from 'expo-local-authentication';
-import { host } from '../../host';
+import { host } from '../host';
 
 export async function confirmOwner(): Promise<boolean> {
   if (!(await host.canGuardRecords())) {

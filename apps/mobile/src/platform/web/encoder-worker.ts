@@ -1,5 +1,5 @@
 import { encodePhoto, type EncodingJob } from './canvas-encoder';
-import type { PreparedPhoto } from './types';
+import type { PreparedPhoto } from '../photo/types';
 
 export type EncodingReply = { photo: PreparedPhoto } | { problem: string };
 

@@ -1,6 +1,6 @@
 import { normalizePassword } from '@clinic-photos/domain';
 import type { Bytes, Cipher, Crypto } from '@clinic-photos/sync';
-import { NONCE_BYTES, toHex, toUtf8 } from '../encoding';
+import { NONCE_BYTES, toHex, toUtf8 } from '../ports/encoding';
 
 /** Part of the stored format: a key wrapped at one count does not open at another. */
 const PBKDF2_ROUNDS = 600_000;

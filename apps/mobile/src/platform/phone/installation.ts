@@ -2,7 +2,7 @@ import type { DurableStore } from '@clinic-photos/sync';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import { toHex } from '../encoding';
+import { toHex } from '../ports/encoding';
 import { phoneCrypto } from './crypto';
 import { clearKeychain, keychainSecrets } from './keychain';
 import { openSqlCipherStore } from './sqlcipher-store';

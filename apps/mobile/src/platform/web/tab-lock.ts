@@ -1,4 +1,4 @@
-import type { InstanceEvents } from './types';
+import type { InstanceEvents } from '../instance/types';
 
 const LOCK_NAME = 'clinic-photos.engine';
 const ASK_AGAIN_MS = 500;

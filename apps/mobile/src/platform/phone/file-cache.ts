@@ -1,6 +1,6 @@
 import type { FileCache } from '@clinic-photos/sync';
 import { Directory, File, Paths } from 'expo-file-system';
-import { reportingFullStorage } from '../../storage-full';
+import { reportingFullStorage } from '../storage-full';
 
 /** Neither system backs up the cache folder. Its path changes with updates, so only names are ever stored. */
 export function openFileCache(): FileCache {
