@@ -24,3 +24,14 @@ html input[dir]:focus-visible,
 html textarea:focus-visible {
   outline: none;
 }
+
+html,
+body,
+html > body > div[id='root'] {
+  height: 100%;
+  overflow: hidden;
+}
+
+html > body > div[id='root'] {
+  display: flex;
+}

@@ -9,7 +9,8 @@ export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null where there is nothing to refuse. */
+  cancelLabel?: string | null;
   destructive?: boolean;
 }
 
@@ -44,7 +45,9 @@ export function ConfirmHost(): ReactElement | null {
           </Text>
         )}
         <View className="mt-3 flex-row flex-wrap gap-3">
-          <Button label={question.cancelLabel ?? 'Cancel'} variant="grey" className="grow" onPress={cancelQuestion} />
+          {question.cancelLabel !== null && (
+            <Button label={question.cancelLabel ?? 'Cancel'} variant="grey" className="grow" onPress={cancelQuestion} />
+          )}
           <Button
             label={question.confirmLabel}
             variant={question.destructive ? 'destructive' : 'filled'}

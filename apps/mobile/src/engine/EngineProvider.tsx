@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { OpeningPage, StandalonePage } from '@/components/StandalonePage';
+import { takeOver } from '@/platform/instance';
+import { EngineContext } from './index';
+import { open, useRuntime } from './runtime';
+
+export function EngineProvider({ children }: { children: ReactNode }): ReactElement {
+  const runtime = useRuntime();
+  switch (runtime.phase) {
+    case 'opening':
+      return <OpeningPage />;
+    case 'inAnotherTab':
+      return (
+        <StandalonePage>
+          <EmptyState
+            icon="browsers-outline"
+            title="Open in another tab"
+            message="The app runs in one tab at a time, which keeps unsent photos safe."
+          >
+            <Button label="Use here" onPress={takeOver} />
+          </EmptyState>
+        </StandalonePage>
+      );
+    case 'failed':
+      return (
+        <StandalonePage>
+          <ErrorState title="This device’s storage could not be opened" error={runtime.error} onRetry={open} />
+        </StandalonePage>
+      );
+    case 'running':
+      return <EngineContext value={runtime.engine}>{children}</EngineContext>;
+  }
+}

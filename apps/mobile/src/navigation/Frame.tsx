@@ -1,0 +1,49 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmHost } from '@/components/confirm';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { COLUMNS, GROUNDS, ReportShapeContext, USUAL_SHAPE } from '@/components/Screen';
+import { ToastHost } from '@/components/toast';
+import { cx } from '@/theme';
+import { OfflineBanner } from './OfflineBanner';
+
+interface FrameProps {
+  header?: ReactNode;
+  focused?: boolean;
+  /** For a screen that shows a photo on black, right up to the status bar. */
+  black?: boolean;
+  children: ReactNode;
+}
+
+function StatusBarGap(): ReactElement {
+  return <View style={{ height: useSafeAreaInsets().top }} />;
+}
+
+/**
+ * What surrounds every screen. A native modal covers whatever is drawn around the navigator and has its own
+ * safe area, so each screen brings its own banner, dialog and toast.
+ */
+export function Frame({ header, focused = true, black = false, children }: FrameProps): ReactElement {
+  const [shape, setShape] = useState(USUAL_SHAPE);
+  return (
+    <SafeAreaProvider>
+      {/* On iOS, scroll views make room for the keyboard by themselves. */}
+      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={{ flex: 1 }}>
+        <View role="main" className={cx('flex-1', black ? 'bg-black' : GROUNDS[shape.background])}>
+          <StatusBarGap />
+          {focused && black && <StatusBar style="light" />}
+          {focused && <OfflineBanner />}
+          <View className={COLUMNS[shape.width]}>{header}</View>
+          <ErrorBoundary>
+            <ReportShapeContext value={setShape}>{children}</ReportShapeContext>
+          </ErrorBoundary>
+          {focused && <ToastHost />}
+          {focused && <ConfirmHost />}
+        </View>
+      </KeyboardAvoidingView>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import { roleCan } from '@clinic-photos/domain';
+import type { Role } from '@clinic-photos/domain';
+import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import type { InitialState, LinkingOptions, NavigationState, Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { APP_NAME } from '@/components/StandalonePage';
+import { PALETTES, useScheme } from '@/theme';
+import { Frame } from './Frame';
+import { Header } from './Header';
+import type { ParamList, RouteName } from './routes';
+import { ROUTES } from './tables';
+
+const Stack = createNativeStackNavigator<ParamList>();
+
+const THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.page } },
+} satisfies Record<string, Theme>;
+
+// A screen's title can be a patient's name, which must stay out of the browser's history.
+const FIXED_TITLE = { formatter: (): string => APP_NAME };
+const NO_STOCK_HEADER = { header: (): null => null };
+
+function routesOpenTo(role: Role | null): RouteName[] {
+  return (Object.keys(ROUTES) as RouteName[]).filter((name) => {
+    const { permission } = ROUTES[name];
+    return permission === 'signedOut' ? role === null : role !== null && roleCan(role, permission);
+  });
+}
+
+function linkingFor(names: RouteName[]): LinkingOptions<ParamList> {
+  const screens = Object.fromEntries(names.map((name) => [name, ROUTES[name].path]));
+  return { prefixes: [], config: { path: 'app', initialRouteName: names[0], screens } };
+}
+
+function RouteFrame({
+  options,
+  children,
+}: {
+  options: NativeStackNavigationOptions;
+  children: ReactNode;
+}): ReactElement {
+  const bare = options.headerShown === false;
+  return (
+    <Frame focused={useIsFocused()} black={bare} header={!bare && <Header options={options} />}>
+      {children}
+    </Frame>
+  );
+}
+
+interface NavigatorProps {
+  /** Null when nobody is signed in. */
+  role: Role | null;
+  initialState?: InitialState;
+  onStateChange?: (state: NavigationState | undefined) => void;
+}
+
+/** Holds only the screens that the role may open, so no address leads to another. */
+export function Navigator({ role, ...container }: NavigatorProps): ReactElement {
+  const names = useMemo(() => routesOpenTo(role), [role]);
+  const linking = useMemo(() => linkingFor(names), [names]);
+  return (
+    <NavigationContainer theme={THEMES[useScheme()]} linking={linking} documentTitle={FIXED_TITLE} {...container}>
+      <Stack.Navigator
+        screenOptions={NO_STOCK_HEADER}
+        screenLayout={({ options, children }) => <RouteFrame options={options}>{children}</RouteFrame>}
+      >
+        {names.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={ROUTES[name].component as ComponentType}
+            options={ROUTES[name].options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

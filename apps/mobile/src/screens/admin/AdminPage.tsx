@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { AccountMenu } from '@/components/AccountMenu';
+import { Card } from '@/components/Card';
+import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SkeletonRows } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { useSessionUser } from '@/engine';
+import type { Navigation } from '@/navigation/routes';
+
+const TABS = [
+  { value: 'AdminStaff', label: 'Staff' },
+  { value: 'AdminDevices', label: 'Devices' },
+] as const;
+
+export function ClinicName(): ReactElement {
+  return (
+    <Text variant="subhead" weight="semibold" color="secondary" numberOfLines={1} className="shrink px-2">
+      {useSessionUser().clinicName}
+    </Text>
+  );
+}
+
+export function AdminActions(): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  return (
+    <>
+      <IconButton icon="person-add-outline" label="Invite staff" onPress={() => navigation.navigate('InviteStaff')} />
+      <AccountMenu />
+    </>
+  );
+}
+
+interface AdminPageProps<Item> {
+  tab: (typeof TABS)[number]['value'];
+  list: UseQueryResult<Item[]>;
+  children: (items: Item[]) => ReactNode;
+}
+
+export function AdminPage<Item>({ tab, list, children }: AdminPageProps<Item>): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  return (
+    <Screen scroll className="gap-5 px-4 pb-8 pt-1">
+      <SegmentedControl
+        tabs
+        label="Admin sections"
+        options={TABS}
+        value={tab}
+        onChange={(chosen) => navigation.navigate(chosen, undefined, { pop: true })}
+        className="wide:w-80"
+      />
+      {list.data ? (
+        children(list.data)
+      ) : list.error ? (
+        <ErrorState title="The list could not be loaded" error={list.error} onRetry={list.refetch} />
+      ) : (
+        <Card>
+          <SkeletonRows count={3} />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+/** Draws nothing where there are no rows. */
+export function Section({ title, children }: { title: string; children: ReactElement[] }): ReactElement | null {
+  if (children.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <Text variant="footnote" weight="semibold" color="secondary" heading className="px-4">
+        {title}
+      </Text>
+      <Card>{children}</Card>
+    </View>
+  );
+}

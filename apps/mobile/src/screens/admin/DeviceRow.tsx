@@ -1,0 +1,106 @@
+import type { Device, DeviceKind } from '@clinic-photos/domain';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/confirm';
+import type { Question } from '@/components/confirm';
+import { errorMessage } from '@/components/error-message';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { useStatus } from '@/engine';
+import { cx } from '@/theme';
+import { useDeviceDecision } from './queries';
+import type { DeviceDecision } from './queries';
+
+const KINDS: Record<DeviceKind, { name: string; icon: IconName }> = {
+  phone: { name: 'Phone', icon: 'phone-portrait-outline' },
+  tablet: { name: 'Tablet', icon: 'tablet-portrait-outline' },
+  workstation: { name: 'Workstation', icon: 'desktop-outline' },
+};
+const STATUS_TONES = { pending: 'warning', approved: 'accent', revoked: 'neutral' } as const;
+const OUTCOMES = { approve: 'Device approved', revoke: 'Device revoked' } as const;
+
+function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boolean): Question {
+  if (decision === 'approve') {
+    return {
+      title: `Approve ${device.label}?`,
+      message: `Check that it shows the code ${device.shortCode}. Any of your staff can then sign in on it.`,
+      confirmLabel: 'Approve',
+    };
+  }
+  return {
+    title: `Revoke ${device.label}?`,
+    message: `${isThisDevice ? 'This is the device that you are using. ' : ''}It is signed out and its copies of the clinic’s records are erased. Photos that it has not sent yet still reach the server.`,
+    confirmLabel: 'Revoke',
+    destructive: true,
+  };
+}
+
+interface DeviceRowProps {
+  device: Device;
+  /** Who signed in on it last. */
+  userName: string | undefined;
+  divider: boolean;
+}
+
+export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactElement {
+  const isThisDevice = useStatus((status) => status.deviceId === device.id);
+  const { mutate, isPending, variables } = useDeviceDecision(device.id);
+  const kind = KINDS[device.kind];
+
+  async function decide(decision: DeviceDecision): Promise<void> {
+    if (!(await confirm(questionFor(decision, device, isThisDevice)))) return;
+    mutate(decision, {
+      onSuccess: () => toast(OUTCOMES[decision]),
+      onError: (error) => toast(errorMessage(error), 'error'),
+    });
+  }
+
+  function decisionButton(decision: DeviceDecision, label: string): ReactElement {
+    return (
+      <Button
+        label={label}
+        aria-label={`${label} ${device.label} ${device.shortCode}`}
+        size="small"
+        variant={decision === 'approve' ? 'filled' : 'plainDestructive'}
+        loading={isPending && variables === decision}
+        onPress={() => decide(decision)}
+      />
+    );
+  }
+
+  return (
+    <View
+      className={cx(
+        'flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-4 py-3',
+        divider && 'border-b border-divider/60',
+      )}
+    >
+      <View className="shrink grow basis-64 flex-row items-center gap-3">
+        <IconTile icon={kind.icon} tone={STATUS_TONES[device.status]} />
+        <View className="flex-1 gap-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="callout" weight="medium" className="shrink">
+              {device.label}
+            </Text>
+            <Badge label={device.shortCode} tone={device.status === 'pending' ? 'warning' : 'neutral'} />
+            {isThisDevice && <Badge label="This device" tone="accent" />}
+          </View>
+          <Text variant="footnote" color="secondary">
+            {[kind.name, userName, `seen ${dayjs(device.lastSeenAt).format('D MMM YYYY, HH:mm')}`]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row gap-2">
+        {device.status !== 'revoked' && decisionButton('revoke', 'Revoke')}
+        {device.status === 'pending' && decisionButton('approve', 'Approve')}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { InvitedUser } from '@clinic-photos/domain';
+import dayjs from 'dayjs';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { QrCode } from '@/components/QrCode';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { useStatus } from '@/engine';
+import { writeInviteQr } from '@/screens/session/invite-qr';
+
+export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: () => void }): ReactElement {
+  const serverUrl = useStatus((status) => status.serverUrl) ?? '';
+
+  async function copy(): Promise<void> {
+    if (await setStringAsync(invited.inviteCode)) toast('Code copied');
+    else toast('The code could not be copied. Select it and copy it by hand.', 'error');
+  }
+
+  return (
+    <Screen scroll width="form" className="gap-5 px-5 pb-8 pt-4">
+      <View className="gap-2">
+        <Text variant="title2" heading className="text-center">
+          Give this code to {invited.displayName}
+        </Text>
+        <Text variant="subhead" color="secondary" className="text-center">
+          They scan it in the phone app, or open {serverUrl} and choose “Use an invite code”.
+        </Text>
+      </View>
+      <Card className="gap-3 p-5">
+        <QrCode value={writeInviteQr(serverUrl, invited.inviteCode)} label="QR code of the invite" />
+        <Text testID="invite-code" selectable variant="title2" className="text-center tracking-wider">
+          {invited.inviteCode}
+        </Text>
+        <Text variant="footnote" color="secondary" className="text-center">
+          It works once, until {dayjs(invited.inviteExpiresAt).format('D MMM YYYY, HH:mm')}, and is not shown again.
+        </Text>
+      </Card>
+      <View className="gap-3">
+        <Button label="Copy code" icon="copy-outline" variant="tinted" onPress={copy} />
+        <Button label="Done" onPress={onDone} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { newUserSchema, roleSchema } from '@clinic-photos/domain';
+import type { Role } from '@clinic-photos/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLayoutEffect } from 'react';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { FormSegmentedField, FormTextField, useSubmit } from '@/components/form';
+import { FormScreen } from '@/components/FormScreen';
+import { INPUT_KINDS } from '@/components/input-kinds';
+import { ROLE_NAMES } from '@/components/role-names';
+import type { ScreenProps } from '@/navigation/routes';
+import { InviteCode } from './InviteCode';
+import { useInvite } from './queries';
+
+const ROLE_OPTIONS = roleSchema.options.map((value) => ({ value, label: ROLE_NAMES[value] }));
+const ROLE_HINTS: Record<Role, string> = {
+  doctor: 'Adds patients, and takes and marks up photos.',
+  therapist: 'Sees patients and photos, and changes nothing.',
+  admin: 'Manages staff and devices, and sees no photos.',
+};
+
+export function InviteScreen({ navigation }: ScreenProps<'InviteStaff'>): ReactElement {
+  const { data: invited, mutateAsync: invite } = useInvite();
+  const form = useForm({
+    resolver: zodResolver(newUserSchema),
+    defaultValues: { displayName: '', email: '', role: 'doctor' },
+  });
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+  const submit = useSubmit(form, (user) => invite(user));
+  // Once the invite exists there is nothing left to cancel.
+  useLayoutEffect(() => navigation.setOptions({ headerBackVisible: !invited }), [navigation, invited]);
+
+  if (invited) return <InviteCode invited={invited} onDone={() => navigation.goBack()} />;
+  return (
+    <FormScreen form={form} onSubmit={submit} submitLabel="Create invite">
+      <FormTextField control={control} name="displayName" label="Name" autoFocus {...INPUT_KINDS.name} />
+      <FormTextField control={control} name="email" label="E-mail" {...INPUT_KINDS.email} autoComplete="off" />
+      <FormSegmentedField control={control} name="role" label="Role" options={ROLE_OPTIONS} hint={ROLE_HINTS[role]} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { inviteAcceptanceSchema } from '@clinic-photos/domain';
+import type { InviteAcceptance } from '@clinic-photos/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Form, FormTextField, useSubmit } from '@/components/form';
+import { IconTile } from '@/components/IconTile';
+import { INPUT_KINDS } from '@/components/input-kinds';
+import { useEngine } from '@/engine';
+import { reachServer, useDraft } from './draft';
+import { ServerAddressField } from './ServerAddressField';
+import { SessionLayout } from './SessionLayout';
+
+interface CodeFormProps {
+  codeLabel: string;
+  submitLabel: string;
+  redeem: (acceptance: InviteAcceptance) => Promise<void>;
+}
+
+function CodeForm({ codeLabel, submitLabel, redeem }: CodeFormProps): ReactElement {
+  const engine = useEngine();
+  const form = useForm({ resolver: zodResolver(inviteAcceptanceSchema), defaultValues: { code: '', password: '' } });
+  const scannedCode = useDraft((draft) => draft.inviteCode);
+  useEffect(() => {
+    if (scannedCode === null) return;
+    form.setValue('code', scannedCode);
+    useDraft.setState({ inviteCode: null });
+  }, [form, scannedCode]);
+  const submit = useSubmit(form, async (acceptance) => {
+    if (await reachServer(engine)) await redeem(acceptance);
+  });
+
+  return (
+    <Form form={form} onSubmit={submit} submitLabel={submitLabel}>
+      <ServerAddressField />
+      <FormTextField control={form.control} name="code" label={codeLabel} {...INPUT_KINDS.code} />
+      <FormTextField control={form.control} name="password" label="New password" {...INPUT_KINDS.newPassword} />
+    </Form>
+  );
+}
+
+export function AcceptInviteScreen(): ReactElement {
+  const { session } = useEngine();
+  return (
+    <SessionLayout
+      emblem={<IconTile large icon="mail-open-outline" />}
+      title="Join your clinic"
+      message="Enter the code from your admin and choose a password. A password reset code works here too."
+    >
+      <CodeForm
+        codeLabel="Invite code"
+        submitLabel="Set password and sign in"
+        redeem={(acceptance) => session.acceptInvite(acceptance)}
+      />
+    </SessionLayout>
+  );
+}
+
+export function RecoverAdminScreen(): ReactElement {
+  const { session } = useEngine();
+  return (
+    <SessionLayout
+      emblem={<IconTile large icon="key-outline" />}
+      title="Recover admin access"
+      message="Whoever runs the clinic’s server can print a recovery code there. It sets a new password and approves this device."
+    >
+      <CodeForm
+        codeLabel="Recovery code"
+        submitLabel="Recover access"
+        redeem={(acceptance) => session.recoverAdmin(acceptance)}
+      />
+    </SessionLayout>
+  );
+}

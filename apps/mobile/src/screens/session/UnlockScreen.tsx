@@ -1,0 +1,51 @@
+import { credentialsSchema } from '@clinic-photos/domain';
+import type { SessionUser } from '@clinic-photos/sync';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { signOut } from '@/components/AccountMenu';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Form, FormTextField, useSubmit } from '@/components/form';
+import { INPUT_KINDS } from '@/components/input-kinds';
+import { useEngine } from '@/engine';
+import { useRuntime } from '@/engine/runtime';
+import { SessionLayout } from './SessionLayout';
+
+const passwordOnlySchema = credentialsSchema.pick({ password: true });
+
+function PasswordUnlock(): ReactElement {
+  const { session } = useEngine();
+  const form = useForm({ resolver: zodResolver(passwordOnlySchema), defaultValues: { password: '' } });
+  const submit = useSubmit(form, ({ password }) => session.unlock(password));
+  return (
+    <Form form={form} onSubmit={submit} submitLabel="Unlock">
+      <FormTextField control={form.control} name="password" label="Password" autoFocus {...INPUT_KINDS.password} />
+    </Form>
+  );
+}
+
+function SystemUnlock(): ReactElement {
+  const { session } = useEngine();
+  const form = useForm();
+  const submit = useSubmit(form, () => session.unlock());
+  const promptAtOnce = useEffectEvent(submit);
+  useEffect(() => void promptAtOnce(), []);
+  return <Form form={form} onSubmit={submit} submitLabel="Unlock" />;
+}
+
+export function UnlockScreen({ user }: { user: SessionUser }): ReactElement {
+  const engine = useEngine();
+  const withPassword = useRuntime((runtime) => runtime.phase === 'running' && runtime.unlocksWithPassword);
+  return (
+    <SessionLayout
+      emblem={<Avatar name={user.displayName} size={88} />}
+      title="Locked"
+      message={`${user.displayName} · ${user.clinicName}`}
+    >
+      {withPassword ? <PasswordUnlock /> : <SystemUnlock />}
+      <Button label="Change user" variant="plain" className="mt-3" onPress={() => signOut(engine)} />
+    </SessionLayout>
+  );
+}
