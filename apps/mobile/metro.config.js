@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+// The browser's barcode reader is then served by our own server, not by a CDN.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
   input: './global.css',
   configPath: './tailwind.config.ts',
   // One spacing step is then 4 points on a phone, as it is in a browser.

@@ -3,9 +3,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { OpeningPage, StandalonePage } from '@/components/StandalonePage';
-import { takeOver } from '@/platform/instance';
 import { EngineContext } from './index';
-import { open, useRuntime } from './runtime';
+import { useRuntime } from './runtime';
 
 export function EngineProvider({ children }: { children: ReactNode }): ReactElement {
   const runtime = useRuntime();
@@ -20,14 +19,14 @@ export function EngineProvider({ children }: { children: ReactNode }): ReactElem
             title="Open in another tab"
             message="The app runs in one tab at a time, which keeps unsent photos safe."
           >
-            <Button label="Use here" onPress={takeOver} />
+            <Button label="Use here" onPress={runtime.bringHere} />
           </EmptyState>
         </StandalonePage>
       );
     case 'failed':
       return (
         <StandalonePage>
-          <ErrorState title="This device’s storage could not be opened" error={runtime.error} onRetry={open} />
+          <ErrorState title="This device’s storage could not be opened" error={runtime.error} onRetry={runtime.retry} />
         </StandalonePage>
       );
     case 'running':

@@ -11,7 +11,7 @@ import { PALETTES, useScheme } from '@/theme';
 import { Frame } from './Frame';
 import { Header } from './Header';
 import type { ParamList, RouteName } from './routes';
-import { ROUTES } from './tables';
+import { ROOT_ROUTES, ROUTES } from './tables';
 
 const Stack = createNativeStackNavigator<ParamList>();
 
@@ -24,8 +24,9 @@ const THEMES = {
 const FIXED_TITLE = { formatter: (): string => APP_NAME };
 const NO_STOCK_HEADER = { header: (): null => null };
 
+/** The root comes first. */
 function routesOpenTo(role: Role | null): RouteName[] {
-  return (Object.keys(ROUTES) as RouteName[]).filter((name) => {
+  return [...new Set([...ROOT_ROUTES, ...(Object.keys(ROUTES) as RouteName[])])].filter((name) => {
     const { permission } = ROUTES[name];
     return permission === 'signedOut' ? role === null : role !== null && roleCan(role, permission);
   });

@@ -1,19 +1,26 @@
+import { routes as admin } from '@/screens/admin/routes';
 import { routes as capture } from '@/screens/capture/routes';
 import { routes as episodeForm } from '@/screens/episode-form/routes';
 import { routes as patientDetail } from '@/screens/patient-detail/routes';
 import { routes as patientForm } from '@/screens/patient-form/routes';
 import { routes as patientList } from '@/screens/patient-list/routes';
 import { routes as scan } from '@/screens/scan/routes';
+import { routes as session } from '@/screens/session/routes';
 import { routes as viewer } from '@/screens/viewer/routes';
 import type { RouteName, RouteTable } from './routes';
 
 /** Every feature's screens. The type refuses a declared route that is left out. */
 export const ROUTES: RouteTable<RouteName> = {
+  ...admin,
   ...capture,
   ...episodeForm,
   ...patientDetail,
   ...patientForm,
   ...patientList,
   ...scan,
+  ...session,
   ...viewer,
 };
+
+/** A person starts on the first of these that they may open. */
+export const ROOT_ROUTES: readonly RouteName[] = ['SignIn', 'PatientList', 'AdminStaff'];

@@ -1,5 +1,4 @@
 import type { Device, DeviceKind } from '@clinic-photos/domain';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
@@ -12,6 +11,7 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useStatus } from '@/engine';
+import { formatClockTime } from '@/format/clock-time';
 import { cx } from '@/theme';
 import { useDeviceDecision } from './queries';
 import type { DeviceDecision } from './queries';
@@ -91,9 +91,7 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
             {isThisDevice && <Badge label="This device" tone="accent" />}
           </View>
           <Text variant="footnote" color="secondary">
-            {[kind.name, userName, `seen ${dayjs(device.lastSeenAt).format('D MMM YYYY, HH:mm')}`]
-              .filter(Boolean)
-              .join(' · ')}
+            {[kind.name, userName, `seen ${formatClockTime(device.lastSeenAt)}`].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </View>

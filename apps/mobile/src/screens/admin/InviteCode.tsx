@@ -1,5 +1,4 @@
 import type { InvitedUser } from '@clinic-photos/domain';
-import dayjs from 'dayjs';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useStatus } from '@/engine';
+import { formatClockTime } from '@/format/clock-time';
 import { writeInviteQr } from '@/screens/session/invite-qr';
 
 export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: () => void }): ReactElement {
@@ -36,7 +36,7 @@ export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: 
           {invited.inviteCode}
         </Text>
         <Text variant="footnote" color="secondary" className="text-center">
-          It works once, until {dayjs(invited.inviteExpiresAt).format('D MMM YYYY, HH:mm')}, and is not shown again.
+          It works once, until {formatClockTime(invited.inviteExpiresAt)}, and is not shown again.
         </Text>
       </Card>
       <View className="gap-3">

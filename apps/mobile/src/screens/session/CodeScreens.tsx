@@ -8,7 +8,7 @@ import { Form, FormTextField, useSubmit } from '@/components/form';
 import { IconTile } from '@/components/IconTile';
 import { INPUT_KINDS } from '@/components/input-kinds';
 import { useEngine } from '@/engine';
-import { reachServer, useDraft } from './draft';
+import { readyToSignIn, useDraft } from './draft';
 import { ServerAddressField } from './ServerAddressField';
 import { SessionLayout } from './SessionLayout';
 
@@ -28,7 +28,7 @@ function CodeForm({ codeLabel, submitLabel, redeem }: CodeFormProps): ReactEleme
     useDraft.setState({ inviteCode: null });
   }, [form, scannedCode]);
   const submit = useSubmit(form, async (acceptance) => {
-    if (await reachServer(engine)) await redeem(acceptance);
+    if (await readyToSignIn(engine)) await redeem(acceptance);
   });
 
   return (

@@ -16,6 +16,8 @@ import { readServerQr } from './invite-qr';
 
 function QrReader({ onRead }: { onRead: (text: string) => void }): ReactElement {
   const access = useCameraAccess();
+  const [problem, setProblem] = useState<string>();
+  if (problem) return <EmptyState icon="camera-outline" title="The camera cannot be used" message={problem} />;
   if (access.state === 'denied' || access.state === 'unavailable') {
     return (
       <EmptyState
@@ -29,7 +31,9 @@ function QrReader({ onRead }: { onRead: (text: string) => void }): ReactElement 
   }
   return (
     <View className="mx-4 aspect-square overflow-hidden rounded-dialog bg-black">
-      {access.state === 'granted' && <CodeScanner formats={['qr']} onRead={onRead} style={{ flex: 1 }} />}
+      {access.state === 'granted' && (
+        <CodeScanner formats={['qr']} onRead={onRead} onProblem={setProblem} style={{ flex: 1 }} />
+      )}
     </View>
   );
 }

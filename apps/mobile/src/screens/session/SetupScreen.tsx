@@ -6,7 +6,7 @@ import { Form, FormTextField, useSubmit } from '@/components/form';
 import { INPUT_KINDS } from '@/components/input-kinds';
 import { useEngine } from '@/engine';
 import { AppMark } from './AppMark';
-import { reachServer, useDraft } from './draft';
+import { readyToSignIn, useDraft } from './draft';
 import { ServerAddressField } from './ServerAddressField';
 import { SessionLayout } from './SessionLayout';
 
@@ -19,7 +19,7 @@ export function SetupScreen(): ReactElement {
   });
   const { control } = form;
   const submit = useSubmit(form, async (setup) => {
-    if (!(await reachServer(engine))) return;
+    if (!(await readyToSignIn(engine))) return;
     await engine.session.setUp(setup);
     useDraft.setState({ setupCode: null });
   });

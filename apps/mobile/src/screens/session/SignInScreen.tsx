@@ -14,7 +14,7 @@ import { APP_NAME } from '@/components/StandalonePage';
 import { useEngine, useStatus } from '@/engine';
 import type { ScreenProps } from '@/navigation/routes';
 import { AppMark } from './AppMark';
-import { reachServer, useDraft } from './draft';
+import { readyToSignIn, useDraft } from './draft';
 import { ServerAddressField } from './ServerAddressField';
 import { SessionLayout } from './SessionLayout';
 
@@ -43,7 +43,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
   const submit = useSubmit(form, async (credentials) => {
-    if (await reachServer(engine)) await engine.session.signIn(credentials);
+    if (await readyToSignIn(engine)) await engine.session.signIn(credentials);
   });
 
   return (

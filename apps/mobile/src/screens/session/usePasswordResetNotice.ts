@@ -1,7 +1,7 @@
 import type { SessionState } from '@clinic-photos/sync';
-import dayjs from 'dayjs';
 import { useEffect, useRef } from 'react';
 import { confirm } from '@/components/confirm';
+import { formatClockTime } from '@/format/clock-time';
 
 export function usePasswordResetNotice(session: SessionState): void {
   const resetAt = session.phase === 'active' ? session.passwordResetAt : null;
@@ -11,7 +11,7 @@ export function usePasswordResetNotice(session: SessionState): void {
     toldOf.current = resetAt;
     void confirm({
       title: 'Your password was reset',
-      message: `An admin reset it on ${dayjs(resetAt).format('D MMM YYYY [at] HH:mm')}. If you did not ask for that, tell your clinic.`,
+      message: `An admin reset it on ${formatClockTime(resetAt)}. If you did not ask for that, tell your clinic.`,
       confirmLabel: 'OK',
       cancelLabel: null,
     });
