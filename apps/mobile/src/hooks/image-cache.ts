@@ -26,8 +26,8 @@ export class ImageCache {
     private readonly createSource: (jpeg: Bytes) => ImageSource,
   ) {}
 
-  peek(key: string): string | null {
-    return this.entries.get(key)?.source.uri ?? null;
+  has(key: string): boolean {
+    return this.entries.has(key);
   }
 
   /**

@@ -1,5 +1,5 @@
 import type { Media } from '@clinic-photos/domain';
-import type { Rendition } from '@clinic-photos/sync';
+import type { Engine, Rendition } from '@clinic-photos/sync';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useEngine, useStatus } from '@/engine';
 import { createImageSource } from '@/platform/image-source';
@@ -28,13 +28,38 @@ export interface MediaImage {
 
 const NOTHING_YET: MediaImage = { uri: null, rendition: null, loading: true, error: null };
 
+const cacheKey = (media: Media, rendition: Rendition): string => `${media.id}/${rendition}`;
+
 /** The renditions to read in turn, from the sharpest one that is already in memory. */
 function renditionsToRead(cache: ImageCache, media: Media, upTo: Rendition): Rendition[] {
   const wanted = BY_SHARPNESS.slice(0, BY_SHARPNESS.indexOf(upTo) + 1).filter(
     (rendition) => rendition !== 'content' || media.kind === 'photo',
   );
-  const inMemory = wanted.map((rendition) => cache.peek(`${media.id}/${rendition}`) !== null);
+  const inMemory = wanted.map((rendition) => cache.has(cacheKey(media, rendition)));
   return wanted.slice(Math.max(0, inMemory.lastIndexOf(true)));
+}
+
+async function sharpen(
+  engine: Engine,
+  media: Media,
+  upTo: Rendition,
+  signal: AbortSignal,
+  show: (image: MediaImage) => void,
+): Promise<void> {
+  const cache = imageCacheOf(engine);
+  const renditions = renditionsToRead(cache, media, upTo);
+  let image = NOTHING_YET;
+  for (const rendition of renditions) {
+    if (engine.status.getState().session.phase !== 'active') return;
+    try {
+      const uri = await cache.hold(cacheKey(media, rendition), () => engine.files.read(media, rendition), signal);
+      if (uri) image = { ...image, uri, rendition, error: null };
+    } catch (error) {
+      image = { ...image, error };
+    }
+    if (signal.aborted) return;
+    show({ ...image, loading: rendition !== renditions.at(-1) });
+  }
 }
 
 /** The thumbnail at once, then each sharper picture up to `upTo` as it is read. */
@@ -43,22 +68,9 @@ export function useMediaImage(media: Media, upTo: Rendition = 'thumbnail'): Medi
   const online = useStatus((status) => status.online);
   const [shown, setShown] = useState({ mediaId: media.id, image: NOTHING_YET });
 
-  const load = useEffectEvent(async (signal: AbortSignal): Promise<void> => {
-    const cache = imageCacheOf(engine);
-    const renditions = renditionsToRead(cache, media, upTo);
-    let image = NOTHING_YET;
-    for (const rendition of renditions) {
-      const read = (): ReturnType<typeof engine.files.read> => engine.files.read(media, rendition);
-      try {
-        const uri = await cache.hold(`${media.id}/${rendition}`, read, signal);
-        if (uri) image = { ...image, uri, rendition, error: null };
-      } catch (error) {
-        image = { ...image, error };
-      }
-      if (signal.aborted) return;
-      setShown({ mediaId: media.id, image: { ...image, loading: rendition !== renditions.at(-1) } });
-    }
-  });
+  const load = useEffectEvent((signal: AbortSignal) =>
+    sharpen(engine, media, upTo, signal, (image) => setShown({ mediaId: media.id, image })),
+  );
 
   // A picture that was missing may be there once the record has changed or the server answers again.
   useEffect(() => {
