@@ -20,7 +20,8 @@ function BackButton({ modal }: { modal: boolean }): ReactElement {
 export function Header({ options }: { options: NativeStackNavigationOptions }): ReactElement {
   const { key } = useRoute();
   const canGoBack = useNavigationState((state) => state.routes[0]?.key !== key);
-  const { title, headerLargeTitle: large, headerLeft, headerRight, headerBackVisible = true, presentation } = options;
+  const title = typeof options.headerTitle === 'string' ? options.headerTitle : options.title;
+  const { headerLargeTitle: large, headerLeft, headerRight, headerBackVisible = true, presentation } = options;
   const back = canGoBack && headerBackVisible && <BackButton modal={presentation === 'modal'} />;
   return (
     <View className="wide:pt-3">

@@ -1,5 +1,5 @@
 import { newUserSchema, roleSchema } from '@clinic-photos/domain';
-import type { Role } from '@clinic-photos/domain';
+import type { NewUser, Role } from '@clinic-photos/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
@@ -21,7 +21,7 @@ const ROLE_HINTS: Record<Role, string> = {
 
 export function InviteScreen({ navigation }: ScreenProps<'InviteStaff'>): ReactElement {
   const { data: invited, mutateAsync: invite } = useInvite();
-  const form = useForm({
+  const form = useForm<NewUser>({
     resolver: zodResolver(newUserSchema),
     defaultValues: { displayName: '', email: '', role: 'doctor' },
   });
