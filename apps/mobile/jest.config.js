@@ -1,0 +1,41 @@
+// The presets look for babel.config.js and tsconfig.json in the working directory.
+process.chdir(__dirname);
+
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'nativewind',
+  'standard-navigation',
+  'p-limit',
+  'yocto-queue',
+];
+
+function phoneProject(system) {
+  // Watch plugins are not a project's to set.
+  const { watchPlugins, ...preset } = require(`jest-expo/${system}/jest-preset`);
+  void watchPlugins;
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    rootDir: __dirname,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [transformer, { ...options, configFile: require.resolve('./babel.config.js') }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(phoneProject), testTimeout: 60_000 };

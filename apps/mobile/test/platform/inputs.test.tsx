@@ -1,0 +1,42 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { CodeScanner } from '@/platform/code-scanner';
+import { createSteadyReading } from '@/platform/code-scanner/steady-reading';
+import { DateInput } from '@/platform/date-input';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+test('the scanner reports a code once, and only after two frames agree', () => {
+  const onRead = jest.fn();
+  render(<CodeScanner formats={['code39']} onRead={onRead} />);
+  for (const [frame, data] of ['QC-151', 'QC-157', 'QC-751', 'QC-157', 'QC-157', 'QC-157'].entries()) {
+    const nativeEvent = { type: 'code39', data, cornerPoints: [{ x: frame, y: 0 }] };
+    screen.getByTestId('native-camera').props.onBarcodeScanned({ nativeEvent });
+  }
+  expect(onRead.mock.calls).toEqual([['QC-157']]);
+});
+
+test('a code that left the view is reported again', () => {
+  const isSteady = createSteadyReading();
+  expect([0, 100, 200, 9000, 9100].map((now) => isSteady('A', now))).toEqual([false, true, false, false, true]);
+});
+
+test('the date picker runs in UTC, so a date never moves with the zone', () => {
+  const onChange = jest.fn();
+  render(<DateInput value="1961-12-31" max="2027-01-06" onChange={onChange} accessibilityLabel="Date of birth" />);
+  expect(screen.getByText('31 Dec 1961')).toBeTruthy();
+  fireEvent.press(screen.getByRole('button', { name: 'Date of birth' }));
+
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.getByTestId('date-wheels').props
+      : jest.mocked(DateTimePickerAndroid.open).mock.calls[0]![0];
+  expect(picker).toMatchObject({ timeZoneName: 'UTC', value: new Date('1961-12-31T12:00:00Z') });
+  for (const instant of ['1994-12-31T00:00:00Z', '1994-12-31T23:59:00Z']) picker.onValueChange({}, new Date(instant));
+  expect(onChange.mock.calls).toEqual([['1994-12-31'], ['1994-12-31']]);
+});

@@ -1,0 +1,51 @@
+import http from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+interface RequestOptions {
+  method: string;
+  headers: [string, string][];
+  redirect: string;
+}
+
+const messages = new WeakMap<object, http.IncomingMessage>();
+
+class NativeResponse {
+  get status() {
+    return messages.get(this)!.statusCode;
+  }
+
+  get _rawHeaders() {
+    return Object.entries(messages.get(this)!.headers).map(([name, value]) => [name, String(value)]);
+  }
+
+  async arrayBuffer() {
+    return new Uint8Array(await buffer(messages.get(this)!)).buffer;
+  }
+
+  addListener() {}
+}
+
+class NativeRequest {
+  private request?: http.ClientRequest;
+
+  constructor(private readonly response: NativeResponse) {}
+
+  start(url: string, { method, headers, redirect }: RequestOptions, body: Uint8Array | null) {
+    return new Promise<void>((resolve, reject) => {
+      this.request = http.request(url, { method, headers: Object.fromEntries(headers), agent: false }, (message) => {
+        messages.set(this.response, message);
+        const { location } = message.headers;
+        if (!location || redirect === 'manual') resolve();
+        else if (redirect === 'error') reject(new Error("Redirect is not allowed when redirect mode is 'error'"));
+        else resolve(this.start(new URL(location, url).href, { method, headers, redirect }, body));
+      });
+      this.request.on('error', (error) => reject(new Error(error.message))).end(body ? Buffer.from(body) : undefined);
+    });
+  }
+
+  cancel() {
+    this.request?.destroy(new Error('Fetch request has been canceled'));
+  }
+}
+
+export const fetchModule = { NativeRequest, NativeResponse };

@@ -1,0 +1,68 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { Platform } from 'react-native';
+import { phone } from '../phone';
+
+export const pathOf = (uri: string) => decodeURIComponent(uri.replace('file://', ''));
+export const uriOf = (file: string) => `file://${encodeURI(file)}`;
+
+export function writeFile(file: string, bytes: Uint8Array) {
+  if (phone.diskIsFull) {
+    throw new Error(
+      Platform.OS === 'ios'
+        ? 'You can’t save the file because the volume “User” is out of space.'
+        : 'java.io.IOException: write failed: ENOSPC (No space left on device)',
+    );
+  }
+  fs.writeFileSync(file, bytes);
+}
+
+class Entry {
+  constructor(readonly uri: string) {}
+
+  validatePath() {
+    if (!this.uri.startsWith('file:///')) throw new Error(`URI is not absolute: ${this.uri}`);
+  }
+
+  get exists() {
+    return fs.existsSync(pathOf(this.uri));
+  }
+
+  /** Throws where there is nothing to delete, as both systems do. */
+  delete() {
+    fs.rmSync(pathOf(this.uri), { recursive: true });
+  }
+}
+
+class FileSystemFile extends Entry {
+  write(bytes: Uint8Array) {
+    writeFile(pathOf(this.uri), bytes);
+  }
+
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(pathOf(this.uri)));
+  }
+}
+
+class FileSystemDirectory extends Entry {
+  create({ idempotent = false, intermediates = false } = {}) {
+    if (!(idempotent && this.exists)) fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
+  }
+}
+
+export const fileSystemModule = {
+  FileSystemFile,
+  FileSystemDirectory,
+  FileSystemUploadTask: class {},
+  FileSystemDownloadTask: class {},
+  get documentDirectory() {
+    return uriOf(path.join(phone.folder, 'documents/'));
+  },
+  get cacheDirectory() {
+    return uriOf(path.join(phone.folder, 'cache/'));
+  },
+  get availableDiskSpace() {
+    const { bavail, bsize } = fs.statfsSync(phone.folder);
+    return phone.diskIsFull ? 0 : bavail * bsize;
+  },
+};

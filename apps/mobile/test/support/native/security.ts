@@ -1,0 +1,26 @@
+import { Platform } from 'react-native';
+import { phone } from '../phone';
+
+export const secureStoreModule = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getValueWithKeyAsync: async (key: string) => phone.keychain.get(key)?.value ?? null,
+  async setValueWithKeyAsync(value: string, key: string, options: { keychainAccessible?: number }) {
+    phone.keychain.set(key, { value, accessible: options.keychainAccessible });
+  },
+  deleteValueWithKeyAsync: async (key: string) => void phone.keychain.delete(key),
+};
+
+export const localAuthenticationModule = {
+  getEnrolledLevelAsync: async () => (phone.hasPasscode ? 1 : 0),
+  async authenticateAsync() {
+    if (!phone.hasPasscode) return { success: false, error: 'not_enrolled' };
+    return phone.ownerIsPresent ? { success: true } : { success: false, error: 'user_cancel' };
+  },
+};
+
+export const deviceModule = {
+  deviceType: 1,
+  ...(Platform.OS === 'ios'
+    ? { deviceName: 'iPhone', modelName: 'iPhone 15' }
+    : { deviceName: 'Ward 3', modelName: 'Pixel 8' }),
+};

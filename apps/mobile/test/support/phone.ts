@@ -1,0 +1,59 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+function newPhone() {
+  return {
+    /** The app's container, which holds `documents` and `cache`. */
+    folder: '',
+    keychain: new Map<string, { value: string; accessible: number | undefined }>(),
+    excludedFromBackup: [] as string[],
+    databases: [] as { close(): unknown; pragma(source: string, options: { simple: true }): unknown }[],
+    /** Decoded pictures that have not been released. */
+    bitmaps: new Set<object>(),
+    hasSqlCipher: true,
+    hasPasscode: true,
+    ownerIsPresent: true,
+    diskIsFull: false,
+    cameraIsAllowed: true,
+    /** The image file that the camera is pointed at. */
+    scene: null as Uint8Array | null,
+  };
+}
+
+/** The state behind the stand-ins for the native modules. Each test starts with a new one, and may change it. */
+export const phone = newPhone();
+
+export function installApp() {
+  phone.folder = fs.mkdtempSync(path.join(os.tmpdir(), 'clinic-photos-phone-'));
+  for (const name of ['documents', 'cache']) fs.mkdirSync(path.join(phone.folder, name));
+}
+
+export function quitApp() {
+  for (const database of phone.databases.splice(0)) database.close();
+}
+
+/** Leaves the keychain, as iOS does. */
+export function uninstallApp() {
+  quitApp();
+  fs.rmSync(phone.folder, { recursive: true, force: true });
+}
+
+/** As an iOS update does. */
+export function moveAppFolder() {
+  quitApp();
+  fs.renameSync(phone.folder, `${phone.folder}-moved`);
+  phone.folder += '-moved';
+}
+
+export function resetPhone() {
+  Object.assign(phone, newPhone());
+  installApp();
+}
+
+export function filesAtRest() {
+  return fs
+    .readdirSync(phone.folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => fs.statSync(path.join(phone.folder, name)).isFile())
+    .map((name) => ({ name, bytes: fs.readFileSync(path.join(phone.folder, name)) }));
+}

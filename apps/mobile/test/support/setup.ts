@@ -1,0 +1,34 @@
+import { aesModule, cryptoModule } from './native/crypto';
+import { fileSystemModule } from './native/file-system';
+import { cameraModule, CameraNativeView, manipulatorModule } from './native/imaging';
+import { deviceModule, localAuthenticationModule, secureStoreModule } from './native/security';
+import { sqliteModule } from './native/sqlite';
+import { resetPhone, uninstallApp } from './phone';
+
+// Only the Swift and Kotlin halves are replaced, so each library's own JavaScript still runs.
+const NATIVE_MODULES: Record<string, object> = {
+  ExpoCamera: cameraModule,
+  ExpoCrypto: cryptoModule,
+  ExpoCryptoAES: aesModule,
+  ExpoDevice: deviceModule,
+  ExpoImageManipulator: manipulatorModule,
+  ExpoLocalAuthentication: localAuthenticationModule,
+  ExpoSecureStore: secureStoreModule,
+  ExpoSQLite: sqliteModule,
+  FileSystem: fileSystemModule,
+};
+
+const core = require('expo-modules-core');
+const { requireNativeModule, requireNativeViewManager } = core;
+core.requireNativeModule = (name: string) => NATIVE_MODULES[name] ?? requireNativeModule(name);
+core.requireNativeViewManager = (name: string) =>
+  name === 'ExpoCamera' ? CameraNativeView : requireNativeViewManager(name);
+
+jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({ ExpoFetchModule: require('./native/fetch').fetchModule }));
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-blob-util', () => ({
+  ios: { excludeFromBackupKey: async (path: string) => require('./phone').phone.excludedFromBackup.push(path) },
+}));
+
+beforeEach(resetPhone);
+afterEach(uninstallApp);
