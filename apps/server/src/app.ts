@@ -1,0 +1,84 @@
+import { MAX_JSON_BODY_BYTES } from '@clinic-photos/domain';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance, type FastifyRequest, type FastifyServerOptions } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { FEATURES } from './features';
+import { guardRoutes } from './http/access';
+import { answerError } from './http/error-handler';
+import { publishOpenApi } from './http/openapi';
+import { serveWebApp } from './http/web-app';
+import type { Services } from './services';
+
+export interface AppSettings {
+  webRoot?: string;
+  tls?: { cert: Buffer; key: Buffer };
+  behindProxy?: boolean;
+  logLevel?: string;
+}
+
+const SILENT_CONNECTION_MS = 2 * 60 * 1000;
+const SHUTDOWN_GRACE_MS = 5000;
+
+// The browser itself then keeps the app from calling any other host.
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'", 'blob:', 'data:'],
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  workerSrc: ["'self'", 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+function fastifyOptions({ behindProxy, logLevel = 'warn' }: AppSettings): FastifyServerOptions {
+  return {
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    trustProxy: behindProxy,
+    frameworkErrors: answerError,
+    // A call that arrives during shutdown is still answered, with our own JSON.
+    return503OnClosing: false,
+    logger: {
+      level: logLevel,
+      // The route's pattern stands in for the address, whose query may hold a name.
+      serializers: { req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }) },
+    },
+  };
+}
+
+function closeGracefully(app: FastifyInstance, { feed }: Services): void {
+  app.addHook('preClose', async () => {
+    feed.close();
+    const idleSweep = setInterval(() => app.server.closeIdleConnections(), 20).unref();
+    const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    app.server.once('close', () => {
+      clearInterval(idleSweep);
+      clearTimeout(deadline);
+    });
+  });
+}
+
+/** The API and the web app, not yet listening. Closing it leaves the storage open. */
+export async function createApp(services: Services, settings: AppSettings = {}): Promise<FastifyInstance> {
+  const options = { ...fastifyOptions(settings), https: settings.tls };
+  const app = Fastify(options);
+  app.setValidatorCompiler(validatorCompiler);
+  // Response schemas type and document the answers; parsing each answer again would only cost time.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler(answerError);
+  app.removeContentTypeParser('text/plain');
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    strictTransportSecurity: Boolean(settings.tls || settings.behindProxy) && { includeSubDomains: false },
+  });
+  guardRoutes(app, services);
+  closeGracefully(app, services);
+  await publishOpenApi(app);
+  for (const feature of FEATURES) {
+    await app.register(async (scope) => feature(scope.withTypeProvider<ZodTypeProvider>(), services));
+  }
+  await serveWebApp(app, settings.webRoot);
+  return app;
+}

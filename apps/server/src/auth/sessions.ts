@@ -1,0 +1,99 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { DAY_MS, roleCan, type SignInResult, type Tokens } from '@clinic-photos/domain';
+import { isoTime } from '../clock';
+import { deriveKey, hashSecret, keyedHash } from '../crypto/keyring';
+import type { DeviceRow, Scope, UserRow } from '../db/schema';
+import { updateDevice } from '../devices/store';
+import { getRecord } from '../records/store';
+import type { Services } from '../services';
+import type { StaffWrite } from '../writes/write';
+import { currentRole, invalidToken } from './caller';
+
+const IDLE_SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+export interface OpenedSession extends Pick<SignInResult, 'user' | 'clinic' | 'refreshToken' | 'passwordResetAt'> {
+  id: string;
+  device: DeviceRow;
+}
+
+export async function openSession(write: StaffWrite, account: UserRow, device: DeviceRow): Promise<OpenedSession> {
+  const { db, clinicId, at } = write;
+  const id = randomUUID();
+  const refreshToken = randomBytes(32).toString('hex');
+  const expiresAt = isoTime(Date.parse(at) + IDLE_SESSION_LIFETIME_MS);
+  await db
+    .deleteFrom('sessions')
+    .where('clinicId', '=', clinicId)
+    .where('userId', '=', account.id)
+    .where('expiresAt', '<=', at)
+    .execute();
+  await db
+    .insertInto('sessions')
+    .values({ id, clinicId, userId: account.id, deviceId: device.id, refreshHash: hashSecret(refreshToken), expiresAt })
+    .execute();
+  await updateDevice(write, device.id, { userId: account.id, lastSeenAt: at });
+  await db
+    .updateTable('users')
+    .set({ passwordResetAt: null })
+    .where('clinicId', '=', clinicId)
+    .where('id', '=', account.id)
+    .execute();
+  await write.audit('signin', 'user', account.id);
+  const clinic = await db
+    .selectFrom('clinics')
+    .select(['id', 'name'])
+    .where('id', '=', clinicId)
+    .executeTakeFirstOrThrow();
+  const user = await getRecord(write, 'user', account.id);
+  return { id, device, user, clinic, refreshToken, passwordResetAt: account.passwordResetAt };
+}
+
+/** Signing is kept out of the write, which would hold the clinic's lock meanwhile. */
+export async function grantSession(
+  { tokens, keys }: Pick<Services, 'tokens' | 'keys'>,
+  { id, device, ...session }: OpenedSession,
+): Promise<SignInResult> {
+  const { role, clinicId, id: userId } = session.user;
+  const actor = { clinicId, userId, deviceId: device.id };
+  const holdsCharts = roleCan(role, 'readCharts');
+  return {
+    ...session,
+    accessToken: await tokens.signAccess(actor, role, id),
+    deviceKey: holdsCharts ? deriveKey(keys.devices, clinicId, device.id, device.secretHash).toString('base64') : null,
+    uploadToken: holdsCharts ? await tokens.signUpload(actor) : null,
+  };
+}
+
+export async function endSessions({ db, clinicId }: Scope, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('clinicId', '=', clinicId).where('userId', '=', userId).execute();
+}
+
+/**
+ * A token always has the same successor, and holds until that successor is used. So a lost reply,
+ * or ten refreshes at once, leave the device with a token that works.
+ */
+export async function refreshSession(
+  { db, keys, tokens, now }: Pick<Services, 'db' | 'keys' | 'tokens' | 'now'>,
+  presented: string,
+): Promise<Tokens> {
+  const presentedHash = hashSecret(presented);
+  const holder = db
+    .selectFrom('sessions')
+    .where((row) => row.or([row('refreshHash', '=', presentedHash), row('successorHash', '=', presentedHash)]));
+  const session = await holder.selectAll().executeTakeFirst();
+  if (!session) throw invalidToken();
+  const role = await currentRole(db, { ...session, sessionId: session.id, uploadOnly: false });
+  if (session.expiresAt <= isoTime(now())) throw invalidToken();
+
+  const refreshToken = keyedHash(keys.refresh, presented);
+  await db
+    .updateTable('sessions')
+    .set({
+      refreshHash: presentedHash,
+      successorHash: hashSecret(refreshToken),
+      expiresAt: isoTime(now() + IDLE_SESSION_LIFETIME_MS),
+    })
+    .where('id', 'in', holder.select('id'))
+    .execute();
+  return { accessToken: await tokens.signAccess(session, role, session.id), refreshToken };
+}

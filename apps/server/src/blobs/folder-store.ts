@@ -1,0 +1,79 @@
+import { constants, createReadStream } from 'node:fs';
+import { access, type FileHandle, open, rm, statfs } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { type ByteRange, runsOf } from '../crypto/chunks';
+import { DamagedDataError } from '../crypto/seal';
+import { systemCodeOf } from '../errors';
+import type { BlobStore } from './blob-store';
+import { flushFolder, makeFolder } from './durable';
+
+const IO_BYTES = 1024 * 1024;
+
+function diskFull(): Error {
+  return Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
+}
+
+async function writeAll(file: FileHandle, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
+  let written = 0;
+  for await (const run of runsOf(body, IO_BYTES)) written += (await file.writev(run)).bytesWritten;
+  // A filling disk cuts a write short without an error.
+  if (written !== bytes) throw diskFull();
+}
+
+export class FolderStore implements BlobStore {
+  private readonly shards = new Map<string, Promise<void>>();
+
+  private constructor(private readonly root: string) {}
+
+  static async open(root: string): Promise<FolderStore> {
+    await makeFolder(root);
+    return new FolderStore(root);
+  }
+
+  async put(key: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
+    const path = this.pathOf(key);
+    await this.ensureShard(dirname(path));
+    const file = await open(path, 'wx', 0o600);
+    try {
+      await writeAll(file, body, bytes);
+      await Promise.all([file.datasync(), flushFolder(dirname(path))]);
+    } catch (error) {
+      await this.remove(key);
+      throw error;
+    } finally {
+      await file.close();
+    }
+  }
+
+  async *read(key: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
+    try {
+      yield* createReadStream(this.pathOf(key), { start, end: end - 1, highWaterMark: IO_BYTES });
+    } catch (error) {
+      throw systemCodeOf(error) === 'ENOENT' ? new DamagedDataError(`Stored object ${key} is missing`) : error;
+    }
+  }
+
+  remove(key: string): Promise<void> {
+    return rm(this.pathOf(key), { force: true });
+  }
+
+  async check(): Promise<void> {
+    await access(this.root, constants.W_OK);
+    if ((await statfs(this.root)).bavail === 0) throw diskFull();
+  }
+
+  private pathOf(key: string): string {
+    return join(this.root, key.slice(0, 2), key);
+  }
+
+  private ensureShard(path: string): Promise<void> {
+    const made =
+      this.shards.get(path) ??
+      makeFolder(path).catch((error: unknown) => {
+        this.shards.delete(path);
+        throw error;
+      });
+    this.shards.set(path, made);
+    return made;
+  }
+}

@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { addClinicCommand } from './commands/add-clinic';
+import { recoverAdminCommand } from './commands/recover-admin';
+import { serveCommand } from './commands/serve';
+import { OperatorError, systemCodeOf } from './errors';
+import { VERSION } from './version';
+
+const program = new Command('clinic-photos')
+  .description('The Clinic Photo Records server')
+  .version(VERSION)
+  .addCommand(serveCommand())
+  .addCommand(addClinicCommand())
+  .addCommand(recoverAdminCommand());
+
+// Whatever the server creates is for its own user alone.
+process.umask(0o077);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError) && !systemCodeOf(error)) throw error;
+  program.error(`error: ${(error as Error).message}`);
+}

@@ -1,0 +1,32 @@
+import type { ColumnDataType, Kysely } from 'kysely';
+
+type ColumnType = Extract<ColumnDataType, 'text' | 'integer' | 'bytea'>;
+
+interface TableSpec {
+  /** Required, unless the type is given as `{ optional: type }`. */
+  columns: Record<string, ColumnType | { optional: ColumnType }>;
+  key: string[];
+  unique?: string[][];
+  indexes?: string[][];
+}
+
+/** Creates a table and its indexes in the SQL that SQLite and PostgreSQL share. */
+export async function createTable(db: Kysely<unknown>, name: string, spec: TableSpec): Promise<void> {
+  let table = db.schema
+    .createTable<string>(name)
+    .$call((builder) => builder.addPrimaryKeyConstraint(`${name}_key`, spec.key as never[]));
+  for (const [column, type] of Object.entries(spec.columns)) {
+    table =
+      typeof type === 'string'
+        ? table.addColumn(column, type, (builder) => builder.notNull())
+        : table.addColumn(column, type.optional);
+  }
+  await table.execute();
+  for (const columns of [...(spec.unique ?? []), ...(spec.indexes ?? [])]) {
+    const index = db.schema
+      .createIndex([name, ...columns].join('_'))
+      .on(name)
+      .columns(columns);
+    await (spec.unique?.includes(columns) ? index.unique() : index).execute();
+  }
+}

@@ -1,0 +1,131 @@
+import type { AuditEvent, ChangeType, DeviceKind, DeviceStatus, Role } from '@clinic-photos/domain';
+import type { Kysely } from 'kysely';
+
+/** SQLite has no boolean type. Times are ISO 8601 text in UTC, which sorts in order. */
+export type Flag = 0 | 1;
+
+export function flag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+export interface ClinicRow {
+  id: string;
+  name: string;
+  createdAt: string;
+  /** Names this history of the clinic. Cursors carry it. */
+  epoch: string;
+  seq: number;
+  auditPosition: number;
+  auditHash: string;
+}
+
+/** Every synced record, held as the JSON that devices receive. */
+export interface RecordRow {
+  clinicId: string;
+  type: ChangeType;
+  id: string;
+  seq: number;
+  /** The patient or bundle whose chart holds it. */
+  chartId: string | null;
+  /** An annotation's photo. */
+  mediaId: string | null;
+  /** What its first create said, which tells a repeat from a reused id. */
+  origin: string;
+  body: string;
+}
+
+export interface UserRow {
+  clinicId: string;
+  id: string;
+  email: string;
+  displayName: string;
+  role: Role;
+  active: Flag;
+  passwordHash: string | null;
+  passwordResetAt: string | null;
+}
+
+export interface DeviceRow {
+  clinicId: string;
+  id: string;
+  secretHash: string;
+  userId: string | null;
+  kind: DeviceKind;
+  label: string;
+  shortCode: string;
+  status: DeviceStatus;
+  stolen: Flag;
+  lastSeenAt: string;
+  lastSyncAt: string | null;
+  unsentCount: number;
+}
+
+export interface SessionRow {
+  id: string;
+  clinicId: string;
+  userId: string;
+  deviceId: string;
+  refreshHash: string;
+  successorHash: string | null;
+  expiresAt: string;
+}
+
+export interface CodeRow {
+  hash: string;
+  purpose: 'firstClinic' | 'furtherClinic' | 'password' | 'recovery';
+  clinicId: string | null;
+  userId: string | null;
+  expiresAt: string;
+}
+
+export interface MediaKey {
+  clinicId: string;
+  mediaId: string;
+}
+
+export interface FileRow extends MediaKey {
+  wrappedKey: Buffer;
+  heldBytes: number;
+  /** Rises whenever the list of parts changes. */
+  revision: number;
+}
+
+export interface StoredObject {
+  objectKey: string;
+  bytes: number;
+}
+
+export interface FilePart extends StoredObject {
+  start: number;
+}
+
+export interface AuditRow extends Omit<AuditEvent, 'mrn'> {
+  position: number;
+  hash: string;
+}
+
+export interface Tables {
+  clinics: ClinicRow;
+  records: RecordRow;
+  appliedChanges: { clinicId: string; changeId: string };
+  users: UserRow;
+  devices: DeviceRow;
+  sessions: SessionRow;
+  codes: CodeRow;
+  patientKeys: { clinicId: string; patientId: string; mrn: string; mrnKey: string; searchKey: string; deleted: Flag };
+  /** The charts that a photo has been refiled out of. */
+  formerCharts: MediaKey & { chartId: string };
+  files: FileRow;
+  fileParts: MediaKey & FilePart;
+  thumbnails: MediaKey & { sealed: Buffer };
+  previews: MediaKey & StoredObject;
+  auditEvents: AuditRow;
+}
+
+export type Db = Kysely<Tables>;
+
+/** The database as one clinic sees it. Every query through a scope filters on its `clinicId`. */
+export interface Scope {
+  db: Db;
+  clinicId: string;
+}

@@ -1,0 +1,28 @@
+import type { Episode, EpisodeEdit, NewEpisode } from '@clinic-photos/domain';
+import { authorship } from '../records/authorship';
+import { requireChart } from '../records/charts';
+import { createOnce, getRecord, saveRecord } from '../records/store';
+import type { StaffWrite } from '../writes/write';
+
+export function createEpisode(write: StaffWrite, details: NewEpisode): Promise<Episode> {
+  return createOnce(write, {
+    type: 'episode',
+    id: details.id,
+    origin: [details.patientId],
+    build: async () => {
+      await requireChart(write, details.patientId);
+      return { ...details, ...authorship(write) };
+    },
+  });
+}
+
+export async function editEpisode(
+  write: StaffWrite,
+  id: string,
+  { changeId, ...changed }: EpisodeEdit,
+): Promise<Episode> {
+  const episode = await getRecord(write, 'episode', id);
+  if (await write.isRepeat(changeId)) return episode;
+  await write.audit('edit', 'episode', id, { patientId: episode.patientId });
+  return saveRecord(write, 'episode', { ...episode, ...changed });
+}

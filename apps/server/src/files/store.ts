@@ -1,0 +1,84 @@
+import type { FilePart, FileRow, Scope, StoredObject } from '../db/schema';
+import { notFound } from '../errors';
+
+export async function createFile({ db, clinicId }: Scope, mediaId: string, wrappedKey: Buffer): Promise<void> {
+  await db.insertInto('files').values({ clinicId, mediaId, wrappedKey, heldBytes: 0, revision: 0 }).execute();
+}
+
+export function getFile({ db, clinicId }: Scope, mediaId: string): Promise<FileRow> {
+  return db
+    .selectFrom('files')
+    .selectAll()
+    .where('clinicId', '=', clinicId)
+    .where('mediaId', '=', mediaId)
+    .executeTakeFirstOrThrow(() => notFound('media'));
+}
+
+export function listParts({ db, clinicId }: Scope, mediaId: string): Promise<FilePart[]> {
+  return db
+    .selectFrom('fileParts')
+    .select(['start', 'bytes', 'objectKey'])
+    .where('clinicId', '=', clinicId)
+    .where('mediaId', '=', mediaId)
+    .orderBy('start')
+    .execute();
+}
+
+async function setHeldBytes({ db, clinicId }: Scope, mediaId: string, heldBytes: number): Promise<void> {
+  await db
+    .updateTable('files')
+    .set((row) => ({ heldBytes, revision: row('revision', '+', 1) }))
+    .where('clinicId', '=', clinicId)
+    .where('mediaId', '=', mediaId)
+    .execute();
+}
+
+export async function appendPart(scope: Scope, mediaId: string, part: FilePart): Promise<void> {
+  await scope.db
+    .insertInto('fileParts')
+    .values({ clinicId: scope.clinicId, mediaId, ...part })
+    .execute();
+  await setHeldBytes(scope, mediaId, part.start + part.bytes);
+}
+
+/** Returns the objects that the file no longer lists. */
+export async function clearParts(scope: Scope, mediaId: string): Promise<StoredObject[]> {
+  await setHeldBytes(scope, mediaId, 0);
+  return scope.db
+    .deleteFrom('fileParts')
+    .where('clinicId', '=', scope.clinicId)
+    .where('mediaId', '=', mediaId)
+    .returning(['objectKey', 'bytes'])
+    .execute();
+}
+
+export async function saveThumbnail({ db, clinicId }: Scope, mediaId: string, sealed: Buffer): Promise<void> {
+  await db.insertInto('thumbnails').values({ clinicId, mediaId, sealed }).execute();
+}
+
+export async function findThumbnail({ db, clinicId }: Scope, mediaId: string): Promise<Buffer | undefined> {
+  const row = await db
+    .selectFrom('thumbnails')
+    .select('sealed')
+    .where('clinicId', '=', clinicId)
+    .where('mediaId', '=', mediaId)
+    .executeTakeFirst();
+  return row?.sealed;
+}
+
+export function findPreview({ db, clinicId }: Scope, mediaId: string): Promise<StoredObject | undefined> {
+  return db
+    .selectFrom('previews')
+    .select(['objectKey', 'bytes'])
+    .where('clinicId', '=', clinicId)
+    .where('mediaId', '=', mediaId)
+    .executeTakeFirst();
+}
+
+export async function savePreview({ db, clinicId }: Scope, mediaId: string, preview: StoredObject): Promise<void> {
+  await db
+    .insertInto('previews')
+    .values({ clinicId, mediaId, ...preview })
+    .onConflict((conflict) => conflict.columns(['clinicId', 'mediaId']).doUpdateSet(preview))
+    .execute();
+}

@@ -1,0 +1,162 @@
+import { createHash, type Hash } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import { ERROR_CODES, type Media, type UploadProgress, type UploadState } from '@clinic-photos/domain';
+import type { ByteRange } from '../crypto/chunks';
+import { DamagedDataError } from '../crypto/seal';
+import type { FilePart, FileRow, Scope, StoredObject } from '../db/schema';
+import { Refusal } from '../errors';
+import { getRecord, saveRecord } from '../records/store';
+import type { Commit, StaffWrite } from '../writes/write';
+import { reducePicture } from './pictures';
+import { parseContentRange } from './ranges';
+import { appendPart, clearParts, getFile, listParts, saveThumbnail } from './store';
+import type { FileVault } from './vault';
+
+export interface Upload {
+  mediaId: string;
+  /** Without it, the body is the whole file, and replaces any parts sent before. */
+  contentRange: string | undefined;
+  body: Readable;
+}
+
+/** What a PUT brought. Its part is durable, and not yet listed. */
+type Delivery =
+  | { state: Extract<UploadState, 'uploading' | 'stored'>; part: FilePart; thumbnail: Buffer | null }
+  | { state: 'failed' | 'ignored' };
+
+interface Outcome {
+  progress: UploadProgress;
+  mismatched: boolean;
+  unlisted: StoredObject[];
+}
+
+class WrongLength extends Refusal {
+  constructor(expected: number) {
+    super(400, 'wrong_length', `The body must hold exactly ${expected} bytes`);
+  }
+}
+
+async function* exactly(bytes: number, body: Readable, hash: Hash | null): AsyncGenerator<Buffer> {
+  let received = 0;
+  try {
+    // The connection must outlive a refusal, or the caller would never read it.
+    for await (const piece of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      received += piece.length;
+      if (received > bytes) break;
+      hash?.update(piece);
+      yield piece;
+    }
+  } catch {
+    throw new Refusal(400, 'interrupted', 'The upload was interrupted');
+  }
+  if (received !== bytes) throw new WrongLength(bytes);
+}
+
+async function receiveMiddle(
+  vault: FileVault,
+  file: FileRow,
+  { start, end }: ByteRange,
+  body: Readable,
+): Promise<Delivery> {
+  const object = await vault.put(file, exactly(end - start, body, null), end - start);
+  return { state: 'uploading', part: { ...object, start }, thumbnail: null };
+}
+
+/** The earlier parts are hashed as they read back from storage, so no process has to remember an upload. */
+async function receiveEnd(
+  vault: FileVault,
+  media: Media,
+  file: FileRow,
+  earlier: FilePart[],
+  start: number,
+  body: Readable,
+): Promise<Delivery> {
+  const hash = createHash('sha256');
+  for await (const piece of vault.read(file, earlier, { start: 0, end: start })) hash.update(piece);
+  const bytes = media.bytes - start;
+  const part = { ...(await vault.put(file, exactly(bytes, body, hash), bytes)), start };
+  if (hash.digest('hex') !== media.sha256) {
+    await vault.discard([part]);
+    return { state: 'failed' };
+  }
+  const needsThumbnail = media.kind === 'photo' && !media.hasThumbnail;
+  const thumbnail = needsThumbnail
+    ? await reducePicture('thumbnail', () => vault.readWhole(file, [...earlier, part], media.bytes))
+    : null;
+  return { state: 'stored', part, thumbnail };
+}
+
+async function receive(
+  scope: Scope,
+  vault: FileVault,
+  file: FileRow,
+  { contentRange, body }: Upload,
+): Promise<Delivery> {
+  const media = await getRecord(scope, 'media', file.mediaId);
+  const range = contentRange === undefined ? null : parseContentRange(contentRange, media.bytes);
+  if (media.uploadState === 'stored' || (range && range.start !== file.heldBytes)) return { state: 'ignored' };
+  if (range && range.end < media.bytes) return receiveMiddle(vault, file, range, body);
+  try {
+    const earlier = range ? await listParts(scope, media.id) : [];
+    return await receiveEnd(vault, media, file, earlier, range?.start ?? 0, body);
+  } catch (error) {
+    // Neither a damaged earlier part nor a whole file of another length can match the hash.
+    if (error instanceof DamagedDataError || (error instanceof WrongLength && !range)) return { state: 'failed' };
+    throw error;
+  }
+}
+
+/** Under the clinic's lock, decides whether the delivery still fits. Nothing gets past here to change a stored file. */
+async function settle(
+  write: StaffWrite,
+  vault: FileVault,
+  seen: FileRow,
+  isWholeFile: boolean,
+  delivery: Delivery,
+): Promise<Outcome> {
+  const media = await getRecord(write, 'media', seen.mediaId);
+  const file = await getFile(write, media.id);
+  const overtaken = !isWholeFile && file.revision !== seen.revision;
+  if (delivery.state === 'ignored' || media.uploadState === 'stored' || overtaken) {
+    const progress = { offset: file.heldBytes, uploadState: media.uploadState };
+    return { progress, mismatched: false, unlisted: 'part' in delivery ? [delivery.part] : [] };
+  }
+
+  const uploadState = delivery.state;
+  const startsOver = uploadState === 'failed' || isWholeFile;
+  const unlisted = startsOver && file.heldBytes > 0 ? await clearParts(write, media.id) : [];
+  let { hasThumbnail } = media;
+  let offset = 0;
+  if ('part' in delivery) {
+    await appendPart(write, media.id, delivery.part);
+    offset = delivery.part.start + delivery.part.bytes;
+    if (delivery.thumbnail && !hasThumbnail) {
+      await saveThumbnail(write, media.id, vault.sealThumbnail(file, delivery.thumbnail));
+      hasThumbnail = true;
+    }
+  }
+  if (uploadState !== media.uploadState) await saveRecord(write, 'media', { ...media, uploadState, hasThumbnail });
+  if (uploadState === 'stored') await write.audit('upload', 'media', media.id, { patientId: media.patientId });
+  return { progress: { offset, uploadState }, mismatched: uploadState === 'failed', unlisted };
+}
+
+export async function acceptUpload(
+  scope: Scope,
+  commit: Commit,
+  vault: FileVault,
+  upload: Upload,
+): Promise<UploadProgress> {
+  const file = await getFile(scope, upload.mediaId);
+  const delivery = await receive(scope, vault, file, upload).finally(() => upload.body.resume());
+  // If the commit fails its fate is unknown, so the part's object is left where it is.
+  const outcome = await commit((write) => settle(write, vault, file, upload.contentRange === undefined, delivery));
+  await vault.discard(outcome.unlisted);
+  if (outcome.mismatched) {
+    throw new Refusal(
+      422,
+      ERROR_CODES.hashMismatch,
+      'The file does not match its SHA-256 hash and size. Send it again from the start',
+    );
+  }
+  return outcome.progress;
+}

@@ -1,0 +1,71 @@
+import { randomBytes } from 'node:crypto';
+import type { BlobStore } from '../blobs/blob-store';
+import { type ByteRange, decryptChunks, encryptChunks, sealedLength } from '../crypto/chunks';
+import { deriveKey, KEY_BYTES, type Keyring } from '../crypto/keyring';
+import { DamagedDataError, seal, unseal } from '../crypto/seal';
+import type { FilePart, FileRow, MediaKey, StoredObject } from '../db/schema';
+
+/** Ends every object's key, and so versions the chunk format. */
+const OBJECT_FORMAT = 'v1';
+
+function nameOf({ clinicId, mediaId }: MediaKey): string {
+  return `${clinicId}/${mediaId}`;
+}
+
+/** Encrypts a file's objects on their way to the blob store, and decrypts them on the way back. */
+export class FileVault {
+  constructor(
+    private readonly blobs: BlobStore,
+    private readonly keys: Pick<Keyring, 'fileKeys' | 'thumbnails'>,
+  ) {}
+
+  newWrappedKey(media: MediaKey): Buffer {
+    return seal(this.keys.fileKeys, nameOf(media), randomBytes(KEY_BYTES));
+  }
+
+  sealThumbnail(media: MediaKey, jpeg: Buffer): Buffer {
+    return seal(this.keys.thumbnails, nameOf(media), jpeg);
+  }
+
+  openThumbnail(media: MediaKey, sealed: Buffer): Buffer {
+    return unseal(this.keys.thumbnails, nameOf(media), sealed);
+  }
+
+  /** Resolves once the object is durable. It is no part of the file until the database lists it. */
+  async put(file: FileRow, plain: AsyncIterable<Buffer> | Iterable<Buffer>, bytes: number): Promise<StoredObject> {
+    const objectKey = `${randomBytes(16).toString('hex')}.${OBJECT_FORMAT}`;
+    await this.blobs.put(objectKey, encryptChunks(this.objectCipherKey(file, objectKey), plain), sealedLength(bytes));
+    return { objectKey, bytes };
+  }
+
+  /** Reads a range across parts that are in order. */
+  async *read(file: FileRow, parts: FilePart[], range: ByteRange): AsyncGenerator<Buffer> {
+    let position = range.start;
+    for (const { objectKey, start, bytes } of parts) {
+      const end = Math.min(range.end, start + bytes);
+      if (start > position || end <= position) continue;
+      const within = { start: position - start, end: end - start };
+      yield* decryptChunks(this.objectCipherKey(file, objectKey), bytes, within, (sealed) =>
+        this.blobs.read(objectKey, sealed),
+      );
+      position = end;
+    }
+    if (position < range.end) throw new DamagedDataError('A part of a stored file is missing');
+  }
+
+  async readWhole(file: FileRow, parts: FilePart[], bytes: number): Promise<Buffer> {
+    const pieces: Buffer[] = [];
+    for await (const piece of this.read(file, parts, { start: 0, end: bytes })) pieces.push(piece);
+    return Buffer.concat(pieces);
+  }
+
+  /** For objects that the database does not list. One that cannot be removed only wastes space. */
+  async discard(objects: StoredObject[]): Promise<void> {
+    await Promise.allSettled(objects.map(({ objectKey }) => this.blobs.remove(objectKey)));
+  }
+
+  // Two tries at one part may hold different bytes, so each object gets its own key from the file's.
+  private objectCipherKey(file: FileRow, objectKey: string): Buffer {
+    return deriveKey(unseal(this.keys.fileKeys, nameOf(file), file.wrappedKey), objectKey);
+  }
+}

@@ -1,0 +1,40 @@
+import { ERROR_CODES } from '@clinic-photos/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DamagedDataError } from '../crypto/seal';
+import { invalidInput, notFound, Refusal, systemCodeOf } from '../errors';
+
+const STORAGE_FAILURE =
+  /^(SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN|NOMEM)|E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE|NFILE|ACCES|NOENT|NOTDIR)$)/;
+// Zod's own messages do not name their field, as ours do.
+const GENERIC_MESSAGE = /^(Invalid|Too (big|small))/;
+
+function validationRefusal({ validation, validationContext }: FastifyError): Refusal {
+  if (validationContext === 'params') return notFound('record');
+  const { instancePath = '', message = 'Invalid input' } = validation?.[0] ?? {};
+  const field = instancePath.slice(1).replaceAll('/', '.') || undefined;
+  return invalidInput(GENERIC_MESSAGE.test(message) ? `${field ?? validationContext}: ${message}` : message, field);
+}
+
+function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.validation) return validationRefusal(error);
+  if (error.statusCode === 413) {
+    return new Refusal(413, 'too_large', `A request body can be up to ${request.routeOptions.bodyLimit} bytes`);
+  }
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal(error.statusCode, ERROR_CODES.invalidInput, error.message);
+  if (error instanceof DamagedDataError) {
+    return new Refusal(500, 'damaged_file', 'The stored file is damaged. Ask the operator to restore it from a backup');
+  }
+  if (STORAGE_FAILURE.test(systemCodeOf(error))) {
+    return new Refusal(503, 'storage_unavailable', "The server's storage is full or unavailable. Try again later");
+  }
+  return new Refusal(500, 'server_error', 'The server could not finish this request');
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalFor(error, request);
+  if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  reply.removeHeader('content-length');
+  void reply.code(refusal.status).type('application/json').send(refusal.body);
+}

@@ -1,0 +1,39 @@
+import { Tokens } from './auth/tokens';
+import type { Clock } from './clock';
+import { Presence } from './devices/presence';
+import { FileVault } from './files/vault';
+import type { Storage } from './storage';
+import { ChangeFeed } from './sync/change-feed';
+import { Writer } from './writes/writer';
+
+export interface ServiceSettings {
+  now?: Clock;
+  accessTokenSeconds?: number;
+}
+
+/** The long-lived parts of one server process. A function picks the ones that it needs. */
+export interface Services extends Storage {
+  now: Clock;
+  feed: ChangeFeed;
+  writer: Writer;
+  tokens: Tokens;
+  presence: Presence;
+  vault: FileVault;
+}
+
+export function createServices(
+  storage: Storage,
+  { now = Date.now, accessTokenSeconds = 15 * 60 }: ServiceSettings = {},
+): Services {
+  const { db, blobs, keys } = storage;
+  const feed = new ChangeFeed();
+  return {
+    ...storage,
+    now,
+    feed,
+    writer: new Writer(db, keys.audit, feed, now),
+    tokens: new Tokens(keys.tokens, now, accessTokenSeconds),
+    presence: new Presence(db, now),
+    vault: new FileVault(blobs, keys),
+  };
+}

@@ -1,0 +1,22 @@
+import { EventEmitter } from 'node:events';
+
+/** Tells held `/sync` calls to look again. It carries no data, so a spare signal does no harm. */
+export class ChangeFeed {
+  private readonly clinics = new EventEmitter().setMaxListeners(0);
+  closed = false;
+
+  announce(clinicId: string): void {
+    this.clinics.emit(clinicId);
+  }
+
+  /** Returns a function that unsubscribes. */
+  subscribe(clinicId: string, listener: () => void): () => void {
+    this.clinics.on(clinicId, listener);
+    return () => this.clinics.off(clinicId, listener);
+  }
+
+  close(): void {
+    this.closed = true;
+    for (const clinicId of this.clinics.eventNames()) this.clinics.emit(clinicId);
+  }
+}

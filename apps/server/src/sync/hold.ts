@@ -1,0 +1,41 @@
+import type { Role } from '@clinic-photos/domain';
+import { type Caller, currentRole } from '../auth/caller';
+import type { Services } from '../services';
+import { type Pull, pull } from './pull';
+
+export interface SyncQuery {
+  since?: string;
+  wait: number;
+  limit: number;
+}
+
+/** Pulls until there is something to tell, `wait` runs out, the caller hangs up or the server stops. */
+export async function holdForChanges(
+  { db, feed }: Pick<Services, 'db' | 'feed'>,
+  caller: Caller,
+  { since, wait, limit }: SyncQuery,
+  onHangUp: (listener: () => void) => void,
+): Promise<Pull & { role: Role }> {
+  let wake = (): void => undefined;
+  let over = wait === 0;
+  const end = (): void => {
+    over = true;
+    wake();
+  };
+  const timer = setTimeout(end, wait * 1000);
+  const unsubscribe = feed.subscribe(caller.clinicId, () => wake());
+  onHangUp(end);
+  try {
+    for (;;) {
+      // Armed before the reads, so that a change made during them is not slept through.
+      const woken = new Promise<void>((resolve) => (wake = resolve));
+      const role = await currentRole(db, caller);
+      const page = await pull({ db, clinicId: caller.clinicId }, role, since, limit);
+      if (page.rows.length > 0 || over || feed.closed) return { ...page, role };
+      await woken;
+    }
+  } finally {
+    clearTimeout(timer);
+    unsubscribe();
+  }
+}

@@ -1,0 +1,29 @@
+import { randomBytes } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import type { BlobStore } from '../../src/blobs/blob-store';
+import { createKeyring, KEY_BYTES } from '../../src/crypto/keyring';
+import { DamagedDataError } from '../../src/crypto/seal';
+import { migrate } from '../../src/db/migrate';
+import { IN_MEMORY, openSqlite } from '../../src/db/sqlite';
+import type { Storage } from '../../src/storage';
+
+function memoryBlobs(): BlobStore {
+  const objects = new Map<string, Buffer>();
+  return {
+    put: async (key, body) => void objects.set(key, await buffer(body)),
+    async *read(key, { start, end }) {
+      const object = objects.get(key);
+      if (!object) throw new DamagedDataError(`Stored object ${key} is missing`);
+      yield object.subarray(start, end);
+    },
+    remove: async (key) => void objects.delete(key),
+    check: async () => undefined,
+  };
+}
+
+export async function openMemoryStorage(): Promise<Storage> {
+  const keys = createKeyring(randomBytes(KEY_BYTES));
+  const db = openSqlite(IN_MEMORY, keys.database);
+  await migrate(db);
+  return { db, keys, blobs: memoryBlobs() };
+}

@@ -1,0 +1,86 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { FastifyInstance } from 'fastify';
+import { createApp } from '../../src/app';
+import { issueCode } from '../../src/auth/codes';
+import { issueFirstSetupCode } from '../../src/auth/setup';
+import { isoTime } from '../../src/clock';
+import { createServices, type Services, type ServiceSettings } from '../../src/services';
+import { openStorage } from '../../src/storage';
+import { openMemoryStorage } from './memory-storage';
+
+/** Returns the status to fail a request with, or nothing to let it through. */
+export type FailureSwitch = (request: { method: string; url: string }) => number | false | null | undefined;
+
+export interface TestServerOptions extends ServiceSettings {
+  webRoot?: string;
+  /** Keeps the database and files in memory, also across `restart`. */
+  inMemory?: boolean;
+  failWhen?: FailureSwitch;
+}
+
+export interface TestServer {
+  url: string;
+  setupCode: string;
+  dataDir: string;
+  keyFile: string;
+  /** The running server's own parts, for what the public API cannot show. */
+  readonly services: Services;
+  /** Sets the failure switch; null turns it off. */
+  failWhen(failure: FailureSwitch | null): void;
+  /** A setup code for one more clinic, as `clinic-photos add-clinic` prints. */
+  newSetupCode(): Promise<string>;
+  /** Stops, runs `whileDown`, and starts again on the same port and data. */
+  restart(whileDown?: () => unknown): Promise<void>;
+  /** Stops for good, and removes the data. */
+  stop(): Promise<void>;
+}
+
+/** The real server, in this process, on a free loopback port and a temporary folder. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const root = await mkdtemp(join(tmpdir(), 'clinic-photos-test-'));
+  const paths = { data: join(root, 'data'), keyFile: join(root, 'master.key') };
+  const memory = options.inMemory ? await openMemoryStorage() : null;
+  let failure = options.failWhen ?? null;
+  let services!: Services;
+  let app!: FastifyInstance;
+
+  async function start(port: number): Promise<string> {
+    services = createServices(memory ?? (await openStorage(paths)), options);
+    app = await createApp(services, { webRoot: options.webRoot, logLevel: 'error' });
+    app.addHook('onRequest', async ({ method, url }, reply) => {
+      const status = failure?.({ method, url });
+      if (status) await reply.code(status).send({ code: 'forced_failure', message: 'The server was made to fail' });
+    });
+    return app.listen({ host: '127.0.0.1', port });
+  }
+
+  async function halt(): Promise<void> {
+    await app.close();
+    if (!memory) await services.db.destroy();
+  }
+
+  const url = await start(0);
+  return {
+    url,
+    setupCode: (await issueFirstSetupCode(services))?.code ?? '',
+    dataDir: paths.data,
+    keyFile: paths.keyFile,
+    get services() {
+      return services;
+    },
+    failWhen: (next) => void (failure = next),
+    newSetupCode: async () => (await issueCode(services.db, 'furtherClinic', isoTime(services.now()))).code,
+    async restart(whileDown) {
+      await halt();
+      await whileDown?.();
+      await start(Number(new URL(url).port));
+    },
+    async stop() {
+      await halt();
+      await memory?.db.destroy();
+      await rm(root, { recursive: true, force: true });
+    },
+  };
+}
