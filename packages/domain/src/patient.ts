@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { latestDateOnEarth } from './dates';
 import { calendarDateSchema, changeIdField, idSchema, lineSchema, reasonSchema, syncedFields } from './fields';
 import { mrnKey, mrnSchema } from './mrn';
-import { foldText } from './search';
 
 export const sexSchema = z.enum(['F', 'M', 'X', 'unknown'], 'Sex must be F, M, X or unknown');
 export type Sex = z.infer<typeof sexSchema>;
@@ -66,10 +65,18 @@ export type PatientAlias = z.infer<typeof patientAliasSchema>;
 
 type Identity = Pick<PatientDetails, 'mrn' | 'fullName' | 'dob'>;
 
+// Stricter than search: in Indic, Thai and Japanese script a mark makes another name, so only accents go.
+function nameKey(fullName: string): string {
+  return fullName
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|[\p{P}\s]/gu, '');
+}
+
 export function isSamePerson(first: Identity, second: Identity): boolean {
   return (
     mrnKey(first.mrn) === mrnKey(second.mrn) &&
     first.dob === second.dob &&
-    foldText(first.fullName) === foldText(second.fullName)
+    nameKey(first.fullName) === nameKey(second.fullName)
   );
 }
