@@ -152,6 +152,7 @@ test('one tab runs at a time, and a tab that was taken over can no longer write'
   });
   expect(seen).toBe('first');
   await expect(firstPorts.evaluate(({ secrets }) => secrets.set('tab', 'late'))).rejects.toThrow('closing');
+  await expect(first.evaluate(() => adapters.openPorts())).rejects.toThrow('Another tab has taken over');
 });
 
 test.for([

@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = process.env.CLINIC_PHOTOS_APP_ID ?? 'org.clinicphotos.app';
+const ICON = './assets/icon.png';
+const ICON_BACKGROUND = '#0066DB';
 const CAMERA_REASON = 'The camera takes clinical photos and scans wristbands and codes. Nothing goes to your gallery.';
 
 const config: ExpoConfig = {
@@ -9,6 +11,7 @@ const config: ExpoConfig = {
   slug: 'clinic-photos',
   scheme: 'clinicphotos',
   version,
+  icon: ICON,
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -20,6 +23,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: ICON, backgroundColor: ICON_BACKGROUND },
     allowBackup: false,
     // The template and libraries ask for these. The system's pickers need none of them.
     blockedPermissions: [
@@ -46,6 +50,8 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks patient records.' }],
     // Its backup rules also keep our files out of Android's phone-to-phone transfer, which ignores allowBackup.
     ['expo-secure-store', { configureAndroidBackup: true }],
+    ['expo-sensors', { motionPermission: 'Motion sensors help you hold the camera level.' }],
+    ['expo-splash-screen', { image: ICON, imageWidth: 120, backgroundColor: ICON_BACKGROUND }],
     '@react-native-community/datetimepicker',
   ],
   extra: { serverUrl: process.env.CLINIC_PHOTOS_SERVER_URL },

@@ -7,8 +7,10 @@ import type { OpenPorts } from './types';
 
 export const openPorts: OpenPorts = async () => {
   await holdLock();
-  const { close, ...storage } = await openBrowserStorage();
-  void holdLock({ onEvicted: close });
+  const opening = openBrowserStorage();
+  // Before the wait, since another tab may take over during it.
+  await holdLock({ onEvicted: async () => (await opening).close() });
+  const { close, ...storage } = await opening;
   // Not awaited, as Firefox puts the question to the user.
   void navigator.storage.persist();
   return {

@@ -6,6 +6,7 @@ const ASK_AGAIN_MS = 500;
 const listeners: InstanceEvents[] = [];
 let claim: Promise<void> | undefined;
 let waiting = false;
+let evicted = false;
 
 async function holdUntilAsked(onHeld: () => void): Promise<void> {
   waiting = false;
@@ -16,6 +17,7 @@ async function holdUntilAsked(onHeld: () => void): Promise<void> {
   channel.close();
   // In order, so that the engine has stopped before its storage closes.
   for (const listener of listeners) await Promise.allSettled([listener.onEvicted?.()]);
+  evicted = true;
 }
 
 async function requestLock(onHeld: () => void): Promise<void> {
@@ -32,6 +34,7 @@ async function requestLock(onHeld: () => void): Promise<void> {
 
 /** Two engines on one database would overwrite each other's outbox. Every caller in a tab shares one claim. */
 export function holdLock(events: InstanceEvents = {}): Promise<void> {
+  if (evicted) return Promise.reject(new Error('Another tab has taken over. Reload this page to use it here.'));
   listeners.push(events);
   if (waiting) events.onWaiting?.();
   claim ??= new Promise((resolve, reject) => {
