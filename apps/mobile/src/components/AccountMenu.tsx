@@ -6,10 +6,10 @@ import { ActionSheet } from './ActionSheet';
 import { Avatar } from './Avatar';
 import { confirm } from './confirm';
 import { errorMessage } from './error-message';
+import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { ROLE_NAMES } from './role-names';
 import { toast } from './toast';
-import { Touchable } from './Touchable';
 
 /** Asks first while work exists only on this device. */
 export async function signOut(engine: Engine): Promise<void> {
@@ -30,13 +30,7 @@ export function AccountMenu(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable
-        aria-label="Account"
-        onPress={() => setOpen(true)}
-        className="h-11 w-11 items-center justify-center rounded-full"
-      >
-        <Avatar name={user.displayName} size={32} />
-      </Touchable>
+      <IconButton icon="person-circle-outline" label="Account" onPress={() => setOpen(true)} />
       <ActionSheet
         visible={open}
         title="Account"

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { cx } from '@/theme';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -23,8 +22,8 @@ export function Field({
         {label}
       </Text>
       {children}
-      <View id={noteId} aria-live="polite" className="min-h-6 px-1 pb-0.5 pt-1">
-        <Text variant="footnote" color={error ? 'danger' : 'secondary'} className={cx(!!hint && 'pb-2')}>
+      <View id={noteId} aria-live="polite" className="min-h-[30px] px-1 pb-2 pt-1">
+        <Text variant="footnote" color={error ? 'danger' : 'secondary'}>
           {error ?? hint}
         </Text>
       </View>

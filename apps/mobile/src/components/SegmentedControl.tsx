@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({
   tabs = false,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
-  const thumb = useScheme() === 'dark' ? 'bg-white/25' : 'bg-surface shadow-sm shadow-black/20';
+  const thumb = useScheme() === 'dark' ? 'bg-white/20' : 'bg-surface';
 
   function choose(chosen: Value): void {
     if (chosen === value) return;
@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => choose(option.value)}
             className="min-h-11 min-w-11 shrink grow basis-auto items-center justify-center rounded-card px-2.5 py-1"
           >
-            {chosen && <View className={cx('absolute inset-[3px] rounded-[9px]', thumb)} />}
+            {chosen && <View className={cx('absolute inset-[3px] rounded-[9px] shadow-sm shadow-black/20', thumb)} />}
             <Text variant="subhead" weight="medium" className="text-center">
               {option.label}
             </Text>

@@ -9,7 +9,7 @@ export function Touchable({ className, ...pressable }: PressableProps): ReactEle
       role={pressable.accessibilityRole ? undefined : 'button'}
       className={cx(
         'active:opacity-60',
-        !pressable.disabled && 'web:hover:brightness-95 web:dark:hover:brightness-125',
+        !pressable.disabled && 'web:hover:brightness-95 web:dark:hover:brightness-110',
         className,
       )}
       {...pressable}

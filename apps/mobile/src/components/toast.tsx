@@ -7,7 +7,6 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = { success: 3000, error: 8000 } as const;
-const HEADER_CLEARANCE = 56;
 
 type ToastKind = keyof typeof SHOWN_FOR_MS;
 
@@ -36,7 +35,7 @@ export function ToastHost(): ReactElement {
       aria-live="polite"
       pointerEvents="none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ top: top + HEADER_CLEARANCE }}
+      style={{ top: top + 4 }}
     >
       {shown && (
         <View className="max-w-form flex-row items-center gap-2 rounded-dialog bg-label px-4 py-3 shadow-lg">

@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AccountMenu } from '@/components/AccountMenu';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SkeletonRows } from '@/components/Skeleton';
@@ -30,7 +30,13 @@ export function AdminActions(): ReactElement {
   const navigation = useNavigation<Navigation>();
   return (
     <>
-      <IconButton icon="person-add-outline" label="Invite staff" onPress={() => navigation.navigate('InviteStaff')} />
+      <Button
+        label="Invite staff"
+        icon="add"
+        variant="plain"
+        size="small"
+        onPress={() => navigation.navigate('InviteStaff')}
+      />
       <AccountMenu />
     </>
   );

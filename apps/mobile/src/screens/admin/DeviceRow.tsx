@@ -80,7 +80,7 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
         divider && 'border-b border-divider/60',
       )}
     >
-      <View className="shrink grow basis-64 flex-row items-center gap-3">
+      <View className="shrink grow basis-52 flex-row items-center gap-3">
         <IconTile icon={kind.icon} tone={STATUS_TONES[device.status]} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -91,7 +91,8 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
             {isThisDevice && <Badge label="This device" tone="accent" />}
           </View>
           <Text variant="footnote" color="secondary">
-            {[kind.name, userName, `seen ${formatClockTime(device.lastSeenAt)}`].filter(Boolean).join(' · ')}
+            {[kind.name, userName].filter(Boolean).join(' · ')}
+            {`\nSeen ${formatClockTime(device.lastSeenAt)}`}
           </Text>
         </View>
       </View>

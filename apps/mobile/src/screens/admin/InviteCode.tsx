@@ -24,7 +24,7 @@ export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: 
     <Screen scroll width="form" className="gap-5 px-5 pb-8 pt-4">
       <View className="gap-2">
         <Text variant="title2" heading className="text-center">
-          Give this code to {invited.displayName}
+          Code for {invited.displayName}
         </Text>
         <Text variant="subhead" color="secondary" className="text-center">
           They scan it in the phone app, or open {serverUrl} and choose “Use an invite code”.

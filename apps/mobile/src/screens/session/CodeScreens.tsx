@@ -46,7 +46,7 @@ export function AcceptInviteScreen(): ReactElement {
     <SessionLayout
       emblem={<IconTile large icon="mail-open-outline" />}
       title="Join your clinic"
-      message="Enter the code from your admin and choose a password. A password reset code works here too."
+      message="Enter the invite or password reset code from your admin, and choose a password."
     >
       <CodeForm
         codeLabel="Invite code"
