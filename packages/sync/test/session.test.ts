@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { serverOrigin } from '../src/net/server-address';
+import { addChart, holdsStored, openWard, PASSWORD, shoot, until, untilChart } from './support';
+
+test('a workstation opens offline with the password, and with nothing else', async () => {
+  const ward = await openWard();
+  const desk = await ward.signedInDevice('workstation');
+  await addChart(desk);
+  await desk.goOffline();
+  await desk.restart();
+
+  expect(desk.status.session).toMatchObject({ phase: 'locked', user: { displayName: 'doctor' } });
+  await expect(desk.engine.session.unlock('not the password')).rejects.toThrow('Wrong password');
+  expect(desk.patients).toEqual([]);
+  await desk.engine.session.unlock(PASSWORD);
+  expect(desk.patients).toHaveLength(1);
+});
+
+test('a revoked device signs out, forgets the clinic and can enrol again', async () => {
+  const ward = await openWard();
+  const phone = await ward.signedInDevice();
+  const chart = await addChart(phone);
+  await shoot(phone, chart);
+  await untilChart(phone, chart.patientId, holdsStored(1));
+  const { deviceId } = phone.status;
+
+  await ward.asAdmin('POST', `/devices/${deviceId}/revoke`, {});
+  await until(() => phone.status.session.phase === 'signedOut');
+  expect(phone.status.session).toEqual({ phase: 'signedOut', reason: 'revoked' });
+  await until(() => phone.disk.store.size === 0);
+  expect(phone.disk.cache.size).toBe(0);
+  expect([...phone.disk.secrets.keys()]).toEqual(['identity']);
+
+  await ward.signIn(phone);
+  expect(phone.status.deviceId).not.toBe(deviceId);
+  expect(phone.patients).toHaveLength(1);
+});
+
+test('unsent photos keep their author across a change of user', async () => {
+  const ward = await openWard();
+  const desk = await ward.signedInDevice('workstation');
+  await desk.goOffline();
+  const chart = await addChart(desk);
+  await shoot(desk, chart);
+  await desk.engine.session.signOut();
+
+  desk.goOnline();
+  await ward.signIn(desk, 'therapist', 'therapist');
+  const { media } = await untilChart(desk, chart.patientId, (held) => holdsStored(1)(held) && held.media[0].seq > 0);
+  expect(media[0].capturedBy).toBe(ward.staff.get('doctor').id);
+  await expect(shoot(desk, chart)).rejects.toThrow('Your role cannot change patient records');
+});
+
+test.each([
+  ['photos.clinic.example', 'https://photos.clinic.example'],
+  [' HTTPS://Photos.Clinic.Example:8443/app/patients ', 'https://photos.clinic.example:8443'],
+  ['localhost:8080', 'http://localhost:8080'],
+])('the address %j means %s', (typed, origin) => expect(serverOrigin(typed)).toBe(origin));
+
+test.each(['', 'two words', 'http://photos.clinic.example'])('the address %j is refused', (typed) => {
+  expect(() => serverOrigin(typed)).toThrow(/address/);
+});

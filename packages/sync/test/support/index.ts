@@ -1,0 +1,3 @@
+export * from './memory-ports';
+export * from './test-device';
+export * from './ward';
