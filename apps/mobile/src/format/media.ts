@@ -12,5 +12,5 @@ export function mediaTitle(media: Pick<Media, 'phase' | 'kind'>): string {
 
 /** What a screen reader says for a picture. */
 export function describeMedia(media: Media): string {
-  return [mediaTitle(media), media.bodySite, formatCaptureTime(media.capturedAt)].filter(Boolean).join(', ');
+  return [mediaTitle(media), formatCaptureTime(media.capturedAt), media.bodySite].filter(Boolean).join(', ');
 }

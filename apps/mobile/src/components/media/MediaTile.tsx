@@ -24,9 +24,6 @@ export function MediaTile({ media, onPress }: MediaTileProps): ReactElement {
       className="aspect-square w-full overflow-hidden rounded-thumb"
     >
       <Thumbnail media={media} />
-      {media.uploadState !== 'stored' && (
-        <Badge label={upload.label} tone={upload.tone} className="absolute left-1 top-1" />
-      )}
       {media.bodySite ? (
         <View className="absolute inset-x-0 bottom-0 bg-black/60 px-1.5 py-0.5">
           <Text variant="caption2" color="on-fill" weight="medium" numberOfLines={1}>
@@ -34,6 +31,9 @@ export function MediaTile({ media, onPress }: MediaTileProps): ReactElement {
           </Text>
         </View>
       ) : null}
+      {media.uploadState !== 'stored' && (
+        <Badge label={upload.label} tone={upload.tone} className="absolute left-1 top-1" />
+      )}
     </Touchable>
   );
 }

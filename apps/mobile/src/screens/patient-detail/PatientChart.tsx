@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/EmptyState';
+import { PendingBadge } from '@/components/media/PendingBadge';
 import { useCan } from '@/engine';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewLog } from '@/hooks/useViewLog';
@@ -16,6 +17,7 @@ import { FactsCard } from './FactsCard';
 import { NAME_BOTTOM, PatientHeader } from './PatientHeader';
 
 const PAGE_INSET = 16;
+const BADGE_CLEARANCE = 40;
 const MIN_COLUMNS = 3;
 const MIN_TILE_WIDTH = 140;
 
@@ -49,7 +51,7 @@ export function PatientChart({ chart, patient, onNameHidden }: PatientChartProps
           maxWidth: COLUMN_WIDTHS.readable,
           alignSelf: 'center',
           paddingHorizontal: PAGE_INSET,
-          paddingBottom: bottom + PAGE_INSET,
+          paddingBottom: bottom + BADGE_CLEARANCE,
         }}
         ListHeaderComponent={
           <View className="gap-4 pb-5">
@@ -70,6 +72,13 @@ export function PatientChart({ chart, patient, onNameHidden }: PatientChartProps
           />
         }
       />
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0 items-center"
+        style={{ bottom: bottom + PAGE_INSET }}
+      >
+        <PendingBadge />
+      </View>
     </View>
   );
 }

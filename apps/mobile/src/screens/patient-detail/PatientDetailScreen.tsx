@@ -6,7 +6,6 @@ import type { Chart } from '@clinic-photos/sync';
 import { useNavigation } from '@react-navigation/native';
 import { ChartGate } from '@/components/chart/ChartGate';
 import { IconButton } from '@/components/IconButton';
-import { PendingBadge } from '@/components/media/PendingBadge';
 import { useCan } from '@/engine';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
 import { PatientChart } from './PatientChart';
@@ -23,27 +22,17 @@ export function PatientDetailScreen({ route }: ScreenProps<'PatientDetail'>): Re
 
 function ChartWithHeader({ chart, patient }: { chart: Chart; patient: Patient }): ReactElement {
   const navigation = useNavigation<Navigation>();
+  const canWrite = useCan('writeCharts');
   const [nameHidden, setNameHidden] = useState(false);
 
   useLayoutEffect(() => {
+    const edit = (): void => navigation.navigate('EditPatient', { patientId: patient.id });
     // Not `title`, which a browser keeps in its history.
     navigation.setOptions({
       headerTitle: nameHidden ? patient.fullName : '',
-      headerRight: () => (
-        <HeaderControls onEdit={() => navigation.navigate('EditPatient', { patientId: patient.id })} />
-      ),
+      headerRight: () => canWrite && <IconButton icon="create-outline" label="Edit patient" onPress={edit} />,
     });
-  }, [navigation, nameHidden, patient.fullName, patient.id]);
+  }, [navigation, canWrite, nameHidden, patient.fullName, patient.id]);
 
   return <PatientChart chart={chart} patient={patient} onNameHidden={setNameHidden} />;
-}
-
-function HeaderControls({ onEdit }: { onEdit: () => void }): ReactElement {
-  const canWrite = useCan('writeCharts');
-  return (
-    <View className="flex-row items-center gap-1">
-      <PendingBadge />
-      {canWrite && <IconButton icon="create-outline" label="Edit patient" onPress={onEdit} />}
-    </View>
-  );
 }

@@ -7,7 +7,6 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatCaptureDate } from '@/format/dates';
-import { formatIdentifiers } from '@/format/patient';
 import { cx } from '@/theme';
 import { Identifiers } from './Identifiers';
 
@@ -28,7 +27,6 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
   return (
     <Touchable
       testID="patient-row"
-      accessibilityLabel={`${patient.fullName}, ${formatIdentifiers(patient)}, ${lastMedia ? `last media ${lastMedia}` : 'no media'}`}
       onPress={() => onOpen(patient.id)}
       className={cx(
         'ml-4 pl-3',
@@ -45,10 +43,18 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
             <Text variant="callout" weight="semibold" numberOfLines={1} className="flex-1">
               {patient.fullName}
             </Text>
-            {lastMedia ? <Icon name="camera-outline" size={14} color="secondary" /> : null}
-            <Text variant="caption" color="secondary">
-              {lastMedia ?? 'No media'}
-            </Text>
+            {lastMedia ? (
+              <View role="img" aria-label={`Last media ${lastMedia}`} className="flex-row items-center gap-1">
+                <Icon name="camera-outline" size={14} color="secondary" />
+                <Text variant="caption" color="secondary">
+                  {lastMedia}
+                </Text>
+              </View>
+            ) : (
+              <Text variant="caption" color="secondary">
+                No media
+              </Text>
+            )}
           </View>
           <Identifiers patient={patient} />
         </View>

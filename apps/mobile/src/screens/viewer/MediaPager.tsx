@@ -47,6 +47,7 @@ function Pages({ pages, index, onShow, size }: PagerProps & { size: Size }): Rea
     <FlatList
       ref={list}
       testID="pager"
+      tabIndex={0}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
