@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { button, fill, shown } from './controls';
+import { button, dialog, fill, shown } from './controls';
 
 /** Gives the invite code. */
 export async function inviteFirstDoctor(page: Page, name: string, email: string): Promise<string> {
@@ -14,5 +14,5 @@ export async function inviteFirstDoctor(page: Page, name: string, email: string)
 export async function approveDevice(page: Page, shortCode: string): Promise<void> {
   await page.getByRole('tab', { name: 'Devices' }).click();
   await button(page, new RegExp(`^Approve .* ${shortCode}$`)).click();
-  await button(page.getByRole('alertdialog'), 'Approve').click();
+  await button(dialog(page), 'Approve').click();
 }

@@ -27,3 +27,7 @@ export async function fill(scope: Scope, values: Record<string, string>): Promis
 export function shown(scope: Scope, testId: string): Locator {
   return scope.getByTestId(testId).filter({ visible: true });
 }
+
+export function dialog(page: Page): Locator {
+  return page.locator('[aria-modal="true"]').last();
+}

@@ -17,6 +17,6 @@ export async function accessibilityProblems(page: Page): Promise<string[]> {
       .violations;
   });
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')} ${node.failureSummary}`),
   );
 }
