@@ -1,21 +1,13 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import { StorageFullError } from '@clinic-photos/sync';
 import { render, renderHook, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Camera, type CameraHandle, useCameraAccess } from '@/platform/camera';
 import { preparePhoto, sweepPlainFiles } from '@/platform/photo';
-import { uriOf } from '../support/native/file-system';
-import { filesAtRest, phone } from '../support/phone';
+import { filesAtRest, leaveFile, phone } from '../support/phone';
 import { cornersPicture, describePicture } from '../support/pictures';
 import { PHOTO_CONTRACT, uprightJpeg } from './photo-contract';
 
-function leaveFile(name: string, bytes: Uint8Array) {
-  const file = path.join(phone.folder, name);
-  fs.mkdirSync(path.dirname(file), { recursive: true });
-  fs.writeFileSync(file, bytes);
-  return { picked: { uri: uriOf(file) } };
-}
+const pickedFile = (name: string, bytes: Uint8Array) => ({ picked: { uri: leaveFile(name, bytes) } });
 
 function expectNothingLeftBehind() {
   expect({ files: filesAtRest().map(({ name }) => name), bitmaps: phone.bitmaps.size }).toEqual({
@@ -26,7 +18,7 @@ function expectNothingLeftBehind() {
 
 test.each(PHOTO_CONTRACT)('preparePhoto $name', async ({ source, orientation, photo, thumbnail }) => {
   const prepared = await preparePhoto(
-    leaveFile('cache/ImagePicker/a.jpg', await cornersPicture(...source, orientation)),
+    pickedFile('cache/ImagePicker/a.jpg', await cornersPicture(...source, orientation)),
   );
   expect([prepared.width, prepared.height]).toEqual(photo);
   expect(await describePicture(prepared.jpeg)).toEqual(uprightJpeg(photo));
@@ -46,22 +38,22 @@ test.each(['back', 'front'] as const)('a shot from the %s camera keeps left and 
 });
 
 test('a photo that cannot be saved says why and leaves nothing behind', async () => {
-  await expect(preparePhoto(leaveFile('cache/ImagePicker/a.jpg', Buffer.from('not a picture')))).rejects.toBeDefined();
+  await expect(preparePhoto(pickedFile('cache/ImagePicker/a.jpg', Buffer.from('not a picture')))).rejects.toBeDefined();
   phone.diskIsFull = true;
-  const shot = leaveFile('cache/ImagePicker/b.jpg', await cornersPicture(64, 48));
+  const shot = pickedFile('cache/ImagePicker/b.jpg', await cornersPicture(64, 48));
   await expect(preparePhoto(shot)).rejects.toThrow(StorageFullError);
   expectNothingLeftBehind();
 });
 
 test('a file outside the cache folder is never deleted', async () => {
-  await preparePhoto(leaveFile('documents/own.jpg', await cornersPicture(64, 48)));
+  await preparePhoto(pickedFile('documents/own.jpg', await cornersPicture(64, 48)));
   expect(filesAtRest().map(({ name }) => name)).toEqual(['documents/own.jpg']);
 });
 
 test('a sweep waits for the photo being saved, then removes what libraries left', async () => {
   const picture = await cornersPicture(64, 48);
   for (const folder of ['Camera', 'ImageManipulator', 'DocumentPicker']) leaveFile(`cache/${folder}/old.jpg`, picture);
-  const saving = preparePhoto(leaveFile('cache/ImagePicker/a.jpg', picture));
+  const saving = preparePhoto(pickedFile('cache/ImagePicker/a.jpg', picture));
   sweepPlainFiles();
   expect(await saving).toMatchObject({ width: 64, height: 48 });
   expectNothingLeftBehind();

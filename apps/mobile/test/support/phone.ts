@@ -2,6 +2,9 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+export const pathOf = (uri: string) => decodeURIComponent(uri.replace('file://', ''));
+export const uriOf = (file: string) => `file://${encodeURI(file)}`;
+
 function newPhone() {
   return {
     /** The app's container, which holds `documents` and `cache`. */
@@ -56,4 +59,12 @@ export function filesAtRest() {
     .readdirSync(phone.folder, { recursive: true, encoding: 'utf8' })
     .filter((name) => fs.statSync(path.join(phone.folder, name)).isFile())
     .map((name) => ({ name, bytes: fs.readFileSync(path.join(phone.folder, name)) }));
+}
+
+/** Writes a plain file into the app's container, as a picker does, and gives its URI. */
+export function leaveFile(name: string, bytes: Uint8Array) {
+  const file = path.join(phone.folder, name);
+  fs.mkdirSync(path.dirname(file), { recursive: true });
+  fs.writeFileSync(file, bytes);
+  return uriOf(file);
 }

@@ -32,3 +32,11 @@ export async function describePicture(jpeg: Uint8Array) {
   const corners = [0.2, 0.8].flatMap((y) => [0.2, 0.8].map((x) => colourAt(x, y)));
   return { format, width, height, corners, hasExif: exif !== undefined };
 }
+
+/** Compresses badly, so that a modest size already needs several upload parts. */
+export function noisePicture(width: number, height: number) {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
+  return sharp({ create: { width, height, channels: 3, background: 'grey', noise } })
+    .jpeg()
+    .toBuffer();
+}

@@ -1,10 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
-import { phone } from '../phone';
-
-export const pathOf = (uri: string) => decodeURIComponent(uri.replace('file://', ''));
-export const uriOf = (file: string) => `file://${encodeURI(file)}`;
+import { pathOf, phone, uriOf } from '../phone';
 
 export function writeFile(file: string, bytes: Uint8Array) {
   if (phone.diskIsFull) {

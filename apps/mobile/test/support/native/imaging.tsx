@@ -4,8 +4,8 @@ import path from 'node:path';
 import { type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import type { Sharp } from 'sharp';
-import { phone } from '../phone';
-import { pathOf, uriOf, writeFile } from './file-system';
+import { pathOf, phone, uriOf } from '../phone';
+import { writeFile } from './file-system';
 
 interface Pixels {
   data: Buffer;

@@ -1,0 +1,14 @@
+// Jest cannot load the server's ES modules, so the server runs here, in a process of its own.
+import { createTestClinic, startTestServer } from '@clinic-photos/server/testing';
+
+const server = await startTestServer({ inMemory: true });
+const clinic = await createTestClinic(server);
+const { email, password } = await clinic.addAccount('doctor');
+
+process.on('message', async ({ approve, online }) => {
+  if (approve) await clinic.approvePendingDevices();
+  if (online !== undefined) server.failWhen(online ? null : () => 503);
+  process.send('done');
+});
+process.on('disconnect', () => server.stop());
+process.send({ url: server.url, doctor: { email, password } });
