@@ -6,7 +6,6 @@ import { SchemeArea } from './DarkArea';
 export interface LayerProps {
   visible: boolean;
   title: string;
-  role?: 'dialog' | 'alertdialog';
   onClose: () => void;
   /** Called on iOS and in a browser, once it has left the screen. */
   onDismiss?: () => void;
@@ -14,14 +13,13 @@ export interface LayerProps {
 }
 
 /** Covers the app and holds the keyboard's focus. Esc, Android's Back and a tap outside close it. */
-export function Layer({ visible, title, role = 'dialog', onClose, onDismiss, children }: LayerProps): ReactElement {
+export function Layer({ visible, title, onClose, onDismiss, children }: LayerProps): ReactElement {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       visible={visible}
-      role={role}
       aria-label={title}
       onRequestClose={onClose}
       onDismiss={onDismiss}

@@ -34,8 +34,8 @@ export function ConfirmHost(): ReactElement | null {
   const question = useOpenQuestion();
   if (!question) return null;
   return (
-    <Dialog visible role="alertdialog" title={question.title} onClose={cancelQuestion}>
-      <View className="gap-2 p-5">
+    <Dialog visible title={question.title} onClose={cancelQuestion}>
+      <View role="alertdialog" aria-label={question.title} className="gap-2 p-5">
         <Text variant="title3" heading>
           {question.title}
         </Text>

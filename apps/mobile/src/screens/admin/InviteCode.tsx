@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { QrCode } from '@/components/QrCode';
-import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useStatus } from '@/engine';
@@ -21,7 +20,7 @@ export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: 
   }
 
   return (
-    <Screen scroll width="form" className="gap-5 px-5 pb-8 pt-4">
+    <View className="gap-4 px-5 pb-3">
       <View className="gap-2">
         <Text variant="title2" heading className="text-center">
           Code for {invited.displayName}
@@ -43,6 +42,6 @@ export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: 
         <Button label="Copy code" icon="copy-outline" variant="tinted" onPress={copy} />
         <Button label="Done" onPress={onDone} />
       </View>
-    </Screen>
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import { FormSegmentedField, FormTextField, useSubmit } from '@/components/form'
 import { FormScreen } from '@/components/FormScreen';
 import { INPUT_KINDS } from '@/components/input-kinds';
 import { ROLE_NAMES } from '@/components/role-names';
+import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { InviteCode } from './InviteCode';
 import { useInvite } from './queries';
@@ -31,7 +32,13 @@ export function InviteScreen({ navigation }: ScreenProps<'InviteStaff'>): ReactE
   // Once the invite exists there is nothing left to cancel.
   useLayoutEffect(() => navigation.setOptions({ headerBackVisible: !invited }), [navigation, invited]);
 
-  if (invited) return <InviteCode invited={invited} onDone={() => navigation.goBack()} />;
+  if (invited) {
+    return (
+      <Screen scroll width="form" className="py-4">
+        <InviteCode invited={invited} onDone={() => navigation.goBack()} />
+      </Screen>
+    );
+  }
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel="Create invite">
       <FormTextField control={control} name="displayName" label="Name" autoFocus {...INPUT_KINDS.name} />

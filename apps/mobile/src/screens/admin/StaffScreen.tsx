@@ -1,25 +1,15 @@
 import { roleSchema } from '@clinic-photos/domain';
-import type { User } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
-import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { ROLE_NAMES } from '@/components/role-names';
-import { useSessionUser } from '@/engine';
 import type { ScreenProps } from '@/navigation/routes';
 import { AdminPage, Section } from './AdminPage';
 import { useDevices, useStaff } from './queries';
-
-function StandingBadge({ user }: { user: User }): ReactElement | null {
-  const me = useSessionUser();
-  if (user.id === me.id) return <Badge label="You" tone="accent" />;
-  if (!user.active) return <Badge label="Deactivated" />;
-  return user.hasPassword ? null : <Badge label="Invited" tone="warning" />;
-}
+import { StaffRow } from './StaffRow';
 
 export function StaffScreen({ navigation }: ScreenProps<'AdminStaff'>): ReactElement {
   const waiting = useDevices().data?.filter((device) => device.status === 'pending').length ?? 0;
@@ -55,15 +45,7 @@ export function StaffScreen({ navigation }: ScreenProps<'AdminStaff'>): ReactEle
                 .filter((user) => user.role === role)
                 .sort((one, other) => one.displayName.localeCompare(other.displayName))
                 .map((user, at, users) => (
-                  <ListRow
-                    key={user.id}
-                    title={user.displayName}
-                    subtitle={user.email}
-                    leading={<Avatar name={user.displayName} size={44} />}
-                    trailing={<StandingBadge user={user} />}
-                    divider={at < users.length - 1}
-                    className="min-h-[68px]"
-                  />
+                  <StaffRow key={user.id} user={user} divider={at < users.length - 1} />
                 ))}
             </Section>
           ))}

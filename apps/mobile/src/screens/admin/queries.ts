@@ -11,7 +11,16 @@ function useList<Item>(path: string, itemSchema: z.ZodType<Item>): UseQueryResul
   const { server } = useEngine();
   return useQuery({
     queryKey: [path],
-    queryFn: async () => (await server.json({ path }, z.object({ items: z.array(itemSchema) }))).items,
+    queryFn: async () => {
+      const pageSchema = z.object({ items: z.array(itemSchema), nextCursor: z.string().nullish() });
+      let page = await server.json({ path }, pageSchema);
+      const { items } = page;
+      while (page.nextCursor) {
+        page = await server.json({ path: `${path}?cursor=${encodeURIComponent(page.nextCursor)}` }, pageSchema);
+        items.push(...page.items);
+      }
+      return items;
+    },
     refetchInterval: REFRESH_MS,
   });
 }
@@ -30,6 +39,14 @@ export function useInvite(): UseMutationResult<InvitedUser, Error, NewUser> {
   return useMutation({
     mutationFn: (body) => server.json({ method: 'POST', path: '/users', body }, invitedUserSchema),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['/users'] }),
+  });
+}
+
+export function useInviteRenewal(): UseMutationResult<InvitedUser, Error, User> {
+  const { server } = useEngine();
+  return useMutation({
+    mutationFn: ({ id }) =>
+      server.json({ method: 'POST', path: `/users/${id}/reset-password`, body: {} }, invitedUserSchema),
   });
 }
 

@@ -1,0 +1,137 @@
+import { approveDevice, inviteFirstDoctor } from './screens/admin';
+import { button, field, fill, heading, shown } from './screens/controls';
+import { acceptInvite, offlineBanner, pendingCode, signIn, unlock, waitUntilSignedIn } from './screens/session';
+import { accessibilityProblems, expect, PASSWORD, PATIENT, seedChart, test } from './support';
+
+const pathOf = (page: { url(): string }) => page.url().replace(/^http:\/\/[^/]+/, '');
+
+test('the setup link leads to a doctor on an approved device, and revoking it says why', async ({
+  server,
+  openNewDevice,
+}) => {
+  const code = await server.setupCode();
+  const { page: admin } = await openNewDevice({ address: `/#setup=${code}` });
+  expect(await field(admin, 'Setup code').inputValue()).toBe(code);
+  expect(admin.url()).not.toContain(code);
+  expect(await accessibilityProblems(admin)).toEqual([]);
+  await fill(admin, {
+    'Clinic name': 'Test Clinic',
+    'Your name': 'Alex Example',
+    'E-mail': 'admin@clinic.example',
+    Password: PASSWORD,
+  });
+  await field(admin, 'Password').press('Enter');
+  const lostInvite = await inviteFirstDoctor(admin, 'Dana Example', 'dana@clinic.example');
+  await button(admin, /Dana Example.*Invited/).click();
+  await button(admin, 'Make a new code').click();
+  const invite = await shown(admin, 'invite-code').innerText();
+  expect(invite).not.toBe(lostInvite);
+  await button(admin, 'Done').click();
+
+  const { page: phone } = await openNewDevice({ size: 'phone', context: { colorScheme: 'dark' } });
+  await acceptInvite(phone, invite, PASSWORD);
+  const shortCode = await pendingCode(phone);
+  expect(await accessibilityProblems(phone)).toEqual([]);
+  await button(admin, /^1 device is waiting/).waitFor();
+  expect(await accessibilityProblems(admin)).toEqual([]);
+  await approveDevice(admin, shortCode);
+  await waitUntilSignedIn(phone);
+
+  await admin.getByRole('heading', { name: 'Waiting for approval' }).waitFor({ state: 'hidden' });
+  await button(admin, new RegExp(`^Revoke .* ${shortCode}$`)).click();
+  await admin.getByRole('alertdialog').waitFor();
+  expect(await accessibilityProblems(admin)).toEqual([]);
+  await button(admin.getByRole('alertdialog'), 'Revoke').click();
+  await phone.getByText('An admin revoked this device').waitFor();
+  expect(await accessibilityProblems(phone)).toEqual([]);
+});
+
+test('a refused sign-in says why and keeps what was typed, also offline', async ({ clinic, openNewDevice }) => {
+  const device = await openNewDevice();
+  const { page } = device;
+  await signIn(page, { email: 'doctor', password: PASSWORD });
+  await page.getByText('Enter an e-mail address such as').waitFor();
+  await signIn(page, { email: clinic.doctor.email, password: 'not the password' });
+  await page.getByText('Wrong e-mail or password').waitFor();
+
+  await device.goOffline();
+  await offlineBanner(page).waitFor();
+  await button(page, 'Sign in').click();
+  await page.getByRole('alert').getByText('cannot be reached').waitFor();
+  expect(await field(page, 'E-mail').inputValue()).toBe(clinic.doctor.email);
+});
+
+test('Back, Forward, a reload and the lock keep the place, and show nothing while locked', async ({
+  clinic,
+  openDevice,
+}) => {
+  const { patient } = await seedChart(clinic);
+  const { page } = await openDevice();
+  const chart = `/app/patients/${patient.id}`;
+  await button(page, new RegExp(PATIENT.fullName)).click();
+  await expect.poll(() => pathOf(page)).toBe(chart);
+  await page.goBack();
+  await heading(page, 'Patients').waitFor();
+  await page.goForward();
+  await button(page, 'New episode').waitFor();
+  expect(await page.title()).toBe('Clinic Photo Records');
+
+  await page.reload();
+  await unlock(page, 'not the password');
+  await page.getByText('Wrong password').waitFor();
+  expect(await accessibilityProblems(page)).toEqual([]);
+  await unlock(page, PASSWORD);
+  await button(page, 'New episode').waitFor();
+  expect(pathOf(page)).toBe(chart);
+
+  await button(page, 'Back').click();
+  await button(page, 'Account').click();
+  await button(page, 'Lock').click();
+  await heading(page, 'Locked').waitFor();
+  expect(await page.content()).not.toContain(PATIENT.mrn);
+  await button(page, 'Change user').click();
+  await signIn(page, clinic.admin);
+  await heading(page, 'Staff').waitFor();
+  await expect.poll(() => pathOf(page)).toBe('/app/staff');
+
+  await page.goto(chart);
+  await unlock(page, PASSWORD);
+  await heading(page, 'Staff').waitFor();
+});
+
+test('a form shows the server’s refusal, and asks before dropping typed text', async ({ clinic, openDevice }) => {
+  const { page } = await openDevice({ role: 'admin', size: 'phone' });
+  await button(page, 'Invite staff').click();
+  await fill(page, { Name: 'Second Dana', 'E-mail': clinic.doctor.email });
+  await button(page, 'Create invite').click();
+  await expect.poll(() => field(page, 'E-mail').getAttribute('aria-invalid')).toBe('true');
+
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  expect(await field(page, 'Name').inputValue()).toBe('Second Dana');
+  await expect.poll(() => pathOf(page)).toBe('/app/staff/invite');
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+  await heading(page, 'Staff').waitFor();
+
+  await button(page, 'Account').click();
+  await page.getByRole('dialog').waitFor();
+  expect(await accessibilityProblems(page)).toEqual([]);
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+});
+
+test('one tab runs the app, and “Use here” moves it either way', async ({ openDevice }) => {
+  const { page: first, context } = await openDevice();
+  const second = await context.newPage();
+  await second.goto('/');
+  for (const [here, there] of [
+    [second, first],
+    [first, second],
+  ] as const) {
+    await button(here, 'Use here').click();
+    await heading(here, 'Locked').waitFor();
+    await heading(there, 'Open in another tab').waitFor();
+    expect(await button(there, 'Account').count()).toBe(0);
+  }
+});
