@@ -1,12 +1,14 @@
 import type { Locator, Page } from 'playwright-core';
-import { button, shown } from './controls';
+import { button, dialog, shown } from './controls';
 
 export function viewer(page: Page): Locator {
   return shown(page, 'viewer');
 }
 
-/** Opens the details of the photo on show, and gives its SHA-256. */
+/** Reads the SHA-256 of the photo on show from its details. */
 export async function shownHash(page: Page): Promise<string> {
   await button(viewer(page), 'Details').click();
-  return (await shown(page, 'media-sha256').innerText()).replace(/\s/g, '');
+  const hash = await shown(page, 'media-sha256').innerText();
+  await button(dialog(page), 'Close').click();
+  return hash.replace(/\s/g, '');
 }
