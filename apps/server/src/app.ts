@@ -6,6 +6,7 @@ import { FEATURES } from './features';
 import { guardRoutes } from './http/access';
 import { answerError } from './http/error-handler';
 import { publishOpenApi } from './http/openapi';
+import { openSealedBodies } from './http/sealed-body';
 import { serveWebApp } from './http/web-app';
 import type { Services } from './services';
 
@@ -47,6 +48,11 @@ function fastifyOptions({ behindProxy, logLevel = 'warn' }: AppSettings): Fastif
   };
 }
 
+/** `?patientId=&userId=7` filters by user alone. */
+function dropBlankParameters(request: FastifyRequest): void {
+  request.query = Object.fromEntries(Object.entries(request.query ?? {}).filter(([, value]) => value !== ''));
+}
+
 function closeGracefully(app: FastifyInstance, { feed }: Services): void {
   app.addHook('preClose', async () => {
     feed.close();
@@ -68,12 +74,14 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(answerError);
   app.removeContentTypeParser('text/plain');
+  app.addHook('preValidation', async (request) => dropBlankParameters(request));
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: Boolean(settings.tls || settings.behindProxy) && { includeSubDomains: false },
   });
   guardRoutes(app, services);
+  openSealedBodies(app, services.keys);
   closeGracefully(app, services);
   await publishOpenApi(app);
   for (const feature of FEATURES) {

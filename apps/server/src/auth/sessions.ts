@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS, roleCan, type SignInResult, type Tokens } from '@clinic-photos/domain';
 import { isoTime } from '../clock';
-import { deriveKey, hashSecret, keyedHash } from '../crypto/keyring';
+import { hashSecret, keyedHash } from '../crypto/keyring';
 import type { DeviceRow, Scope, UserRow } from '../db/schema';
+import { deviceKeyOf } from '../devices/device-key';
 import { updateDevice } from '../devices/store';
 import { getRecord } from '../records/store';
 import type { Services } from '../services';
@@ -59,7 +60,7 @@ export async function grantSession(
   return {
     ...session,
     accessToken: await tokens.signAccess(actor, role, id),
-    deviceKey: holdsCharts ? deriveKey(keys.devices, clinicId, device.id, device.secretHash).toString('base64') : null,
+    deviceKey: holdsCharts ? deviceKeyOf(keys, device).toString('base64') : null,
     uploadToken: holdsCharts ? await tokens.signUpload(actor) : null,
   };
 }

@@ -31,6 +31,7 @@ export interface RecordRow {
   mediaId: string | null;
   /** What its first create said, which tells a repeat from a reused id. */
   origin: string;
+  bodyLength: number;
   body: string;
 }
 

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { uploadProgressSchema } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { notFound } from '../errors';
@@ -22,7 +23,7 @@ export const fileRoutes: Feature = (api, { vault }) => {
 
   // Whatever its declared type, a body here is a file, and is left to stream.
   api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', (_request, _body, done) => done(null));
+  api.addContentTypeParser('*', (_request, body, done) => done(null, body));
 
   api.put(
     '/media/:id/content',
@@ -37,8 +38,12 @@ export const fileRoutes: Feature = (api, { vault }) => {
         response: { 200: uploadProgressSchema },
       },
     },
-    ({ scope, commit, params, headers, raw }) =>
-      acceptUpload(scope, commit, vault, { mediaId: params.id, contentRange: headers['content-range'], body: raw }),
+    ({ scope, commit, params, headers, body, raw }) =>
+      acceptUpload(scope, commit, vault, {
+        mediaId: params.id,
+        contentRange: headers['content-range'],
+        body: body instanceof Readable ? body : raw,
+      }),
   );
 
   api.get(

@@ -5,6 +5,7 @@ import type { ByteRange } from '../crypto/chunks';
 import { DamagedDataError } from '../crypto/seal';
 import type { FilePart, FileRow, Scope, StoredObject } from '../db/schema';
 import { Refusal } from '../errors';
+import { readUpTo } from '../http/body';
 import { getRecord, saveRecord } from '../records/store';
 import type { Commit, StaffWrite } from '../writes/write';
 import { reducePicture } from './pictures';
@@ -38,16 +39,10 @@ class WrongLength extends Refusal {
 
 async function* exactly(bytes: number, body: Readable, hash: Hash | null): AsyncGenerator<Buffer> {
   let received = 0;
-  try {
-    // The connection must outlive a refusal, or the caller would never read it.
-    for await (const piece of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-      received += piece.length;
-      if (received > bytes) break;
-      hash?.update(piece);
-      yield piece;
-    }
-  } catch {
-    throw new Refusal(400, 'interrupted', 'The upload was interrupted');
+  for await (const piece of readUpTo(bytes, body, () => new WrongLength(bytes))) {
+    received += piece.length;
+    hash?.update(piece);
+    yield piece;
   }
   if (received !== bytes) throw new WrongLength(bytes);
 }

@@ -21,6 +21,8 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
       dotfiles: 'ignore',
     });
     app.get<{ Params: { '*': string } }>('/*', { config: PUBLIC, schema: { hide: true } }, (request, reply) => {
+      // Each encoding that is tried, for the file and then for the page, listens on the response.
+      reply.raw.setMaxListeners(30);
       const path = request.params['*'] || 'index.html';
       reply.header(
         'cache-control',

@@ -84,6 +84,7 @@ export async function saveRecord<Type extends ChangeType>(
 ): Promise<RecordOf<Type>> {
   const { db, clinicId } = write;
   const record = { ...draft, clinicId, seq: write.nextSeq() };
+  const body = JSON.stringify(record);
   const mediaId = 'mediaId' in record ? String(record.mediaId) : null;
   await db
     .insertInto('records')
@@ -95,12 +96,14 @@ export async function saveRecord<Type extends ChangeType>(
       mediaId,
       seq: record.seq,
       chartId: chartIdOf(type, draft),
-      body: JSON.stringify(record),
+      bodyLength: body.length,
+      body,
     })
     .onConflict((conflict) =>
       conflict.columns(['clinicId', 'type', 'id']).doUpdateSet((row) => ({
         seq: row.ref('excluded.seq'),
         chartId: row.ref('excluded.chartId'),
+        bodyLength: row.ref('excluded.bodyLength'),
         body: row.ref('excluded.body'),
       })),
     )

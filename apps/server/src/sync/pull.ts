@@ -6,6 +6,9 @@ import { selectRecords } from '../records/store';
 
 export const MAX_PAGE_CHANGES = 2000;
 
+/** Drawings can be large, so a page is bounded by its text as well. */
+const MAX_PAGE_LENGTH = 4_000_000;
+
 export interface Pull {
   rows: ChangeRow[];
   cursor: string;
@@ -32,6 +35,18 @@ function positionOf(cursor: string | undefined, clinic: { epoch: string; seq: nu
   return cursorView === view ? Number(seq) : 0;
 }
 
+async function countThatFits(scope: Scope, after: number, limit: number): Promise<number> {
+  const rows = await selectRecords(scope)
+    .select('bodyLength')
+    .where('seq', '>', after)
+    .orderBy('seq')
+    .limit(limit)
+    .execute();
+  let length = 0;
+  const firstOver = rows.findIndex((row) => (length += row.bodyLength) > MAX_PAGE_LENGTH);
+  return firstOver < 0 ? limit : Math.max(firstOver, 1);
+}
+
 async function changedRows(scope: Scope, view: View, after: number, limit: number): Promise<ChangeRow[]> {
   const records = selectRecords(scope).select(CHANGE_COLUMNS);
   if (view === 'charts') return records.where('seq', '>', after).orderBy('seq').limit(limit).execute();
@@ -41,14 +56,16 @@ async function changedRows(scope: Scope, view: View, after: number, limit: numbe
 }
 
 /** The next page of changes. The head is read first, so all that it covers had committed before the rows were read. */
-export async function pull(scope: Scope, role: Role, since: string | undefined, limit: number): Promise<Pull> {
+export async function pull(scope: Scope, role: Role, since: string | undefined, maxChanges: number): Promise<Pull> {
   const view = roleCan(role, 'readCharts') ? 'charts' : 'staff';
   const clinic = await scope.db
     .selectFrom('clinics')
     .select(['epoch', 'seq'])
     .where('id', '=', scope.clinicId)
     .executeTakeFirstOrThrow();
-  const changed = await changedRows(scope, view, positionOf(since, clinic, view), limit + 1);
+  const after = positionOf(since, clinic, view);
+  const limit = view === 'charts' ? await countThatFits(scope, after, maxChanges) : maxChanges;
+  const changed = await changedRows(scope, view, after, limit + 1);
   const rows = changed.slice(0, limit);
   const hasMore = changed.length > limit;
   const head = Math.max(clinic.seq, changed.at(-1)?.seq ?? 0);

@@ -120,7 +120,9 @@ export class Writer {
         reports.push(done.report);
       } catch (error) {
         // A full disk ends the whole transaction, and is then the error worth reporting.
-        await sql`rollback to savepoint job`.execute(db).catch(() => Promise.reject(error));
+        await sql`rollback to savepoint job`.execute(db).catch(() => {
+          throw error;
+        });
         reports.push(() => job.fail(error));
       }
       await sql`release savepoint job`.execute(db);

@@ -77,6 +77,7 @@ async function createRecordTables(db: Kysely<unknown>): Promise<void> {
       chartId: optionalText,
       mediaId: optionalText,
       origin: text,
+      bodyLength: integer,
       body: text,
     },
     key: ['clinicId', 'type', 'id'],

@@ -1,0 +1,166 @@
+import { randomBytes } from 'node:crypto';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { expect, test, vi } from 'vitest';
+import { CHUNK_BYTES } from '../src/crypto/chunks';
+import { addChart, addMedia, drawPicture, newMedia, putPart, refusal, sha256, useWorld } from './fixtures';
+
+const world = useWorld();
+
+async function begin(content: Buffer, fields = {}) {
+  const details = newMedia(await addChart(world.api), content, fields);
+  const url: string = (await world.api.post('/media', details)).uploadUrl;
+  return {
+    details,
+    url,
+    put: (start: number, end: number, bytes = content) => putPart(world.api, url, bytes, start, end),
+    standing: () => world.api.post('/media', details),
+    expectIntact: async () => expect(sha256(await world.api.get(url))).toBe(details.sha256),
+  };
+}
+
+async function dataFiles() {
+  const entries = await readdir(world.server.dataDir, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+}
+
+test('parts of any size are stored, and any range reads back', async () => {
+  const content = randomBytes(4 * CHUNK_BYTES);
+  const nearChunkEdge = fc
+    .tuple(fc.integer({ min: 1, max: 3 }), fc.integer({ min: -1, max: 1 }))
+    .map(([chunk, off]) => chunk * CHUNK_BYTES + off);
+  const place = fc.oneof(nearChunkEdge, fc.integer({ min: 1, max: content.length - 1 }));
+  const property = fc.asyncProperty(fc.uniqueArray(place, { maxLength: 4 }), place, place, async (cuts, one, other) => {
+    const upload = await begin(content, { kind: 'dicom' });
+    let offset = 0;
+    for (const end of [...cuts.sort((a, b) => a - b), content.length])
+      offset = (await upload.put(offset, end)).body.offset;
+    await upload.expectIntact();
+    const [first, last] = [Math.min(one, other), Math.max(one, other)];
+    const answer = await world.api.call('GET', upload.url, undefined, { range: `bytes=${first}-${last}` });
+    expect([answer.status, sha256(answer.body)]).toEqual([206, sha256(content.subarray(first, last + 1))]);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 20 });
+});
+
+test('an upload resumes after a restart, and a misplaced part is ignored', async () => {
+  const upload = await begin(randomBytes(2_000_000));
+  expect((await upload.put(0, 700_000)).body).toEqual({ offset: 700_000, uploadState: 'uploading' });
+  expect((await world.api.call('GET', upload.url)).status).toBe(404);
+  await world.server.restart();
+  expect((await upload.standing()).offset).toBe(700_000);
+  expect((await upload.put(0, 700_000)).body.offset).toBe(700_000);
+  expect((await upload.put(800_000, 2_000_000)).body.offset).toBe(700_000);
+  expect((await upload.put(700_000, 2_000_000)).body).toEqual({ offset: 2_000_000, uploadState: 'stored' });
+  await upload.expectIntact();
+});
+
+test('wrong, short and long bytes are never stored, and the upload can start again', async () => {
+  const content = randomBytes(1000);
+  const upload = await begin(content);
+  await upload.put(0, 500, randomBytes(1000));
+  expect(await upload.put(500, 1000)).toMatchObject(refusal(422, 'hash_mismatch'));
+  expect(await upload.standing()).toMatchObject({ offset: 0, uploadState: 'failed' });
+  for (const wrong of [content.subarray(1), Buffer.concat([content, randomBytes(3_000_000)]), Buffer.alloc(0)]) {
+    expect(await world.api.call('PUT', upload.url, wrong)).toMatchObject(refusal(422, 'hash_mismatch'));
+  }
+  for (const range of ['bytes 0-499/1000', 'bytes 0-99/999', 'bytes 9-1/1000', 'soon']) {
+    expect((await world.api.call('PUT', upload.url, content.subarray(0, 100), { 'content-range': range })).status).toBe(
+      400,
+    );
+  }
+  await upload.put(0, 100);
+  expect(await world.api.ok('PUT', upload.url, content)).toMatchObject({ uploadState: 'stored' });
+  await upload.expectIntact();
+});
+
+test('racing and late PUTs cannot alter a stored file, and leave nothing behind', async () => {
+  const content = randomBytes(300_000);
+  const upload = await begin(content);
+  const filesBefore = (await dataFiles()).length;
+  const whole = (bytes: Buffer) => world.api.call('PUT', upload.url, bytes);
+  const junk = randomBytes(content.length);
+  await Promise.all([
+    whole(junk),
+    upload.put(0, 1000, junk),
+    whole(content),
+    whole(content),
+    whole(junk),
+    upload.put(0, 9),
+  ]);
+  expect((await whole(junk)).body).toEqual({ offset: content.length, uploadState: 'stored' });
+  await upload.expectIntact();
+  expect(await dataFiles()).toHaveLength(filesBefore + 1);
+});
+
+test('a full disk answers 503 and keeps what had arrived', async () => {
+  const upload = await begin(randomBytes(1000));
+  await upload.put(0, 400);
+  vi.spyOn(world.server.services.blobs, 'put').mockRejectedValueOnce(
+    Object.assign(new Error('full'), { code: 'ENOSPC' }),
+  );
+  expect(await upload.put(400, 1000)).toMatchObject(refusal(503, 'storage_unavailable'));
+  expect(await upload.standing()).toMatchObject({ offset: 400, uploadState: 'uploading' });
+  vi.spyOn(world.server.services.blobs, 'check').mockRejectedValueOnce(new Error('full'));
+  expect(await world.anonymous.call('GET', '/health')).toMatchObject({ status: 503, body: { status: 'failing' } });
+});
+
+test('reduced pictures are upright and bare, and a file that is no picture is still stored', async () => {
+  const chart = await addChart(world.api);
+  const sideways = await drawPicture(2000, 1000).withMetadata({ orientation: 6 }).toBuffer();
+  const { id } = await addMedia(world.api, chart, sideways, { thumbnail: btoa('not a JPEG') });
+  for (const [rendition, height] of [
+    ['thumbnail', 320],
+    ['preview', 1600],
+    ['preview', 1600],
+  ] as const) {
+    const picture = await sharp(await world.api.get(`/media/${id}/${rendition}`)).metadata();
+    expect([picture.width, picture.height, picture.exif]).toEqual([height / 2, height, undefined]);
+  }
+  const unreadable = await addMedia(world.api, chart, randomBytes(99));
+  expect(unreadable).toMatchObject({ uploadState: 'stored', hasThumbnail: false });
+  expect((await world.api.call('GET', `/media/${unreadable.id}/preview`)).status).toBe(404);
+});
+
+test("a device's thumbnail is there before the original", async () => {
+  const thumbnail = await drawPicture(32, 24).toBuffer();
+  const { details } = await begin(randomBytes(9), { thumbnail: thumbnail.toString('base64') });
+  expect(await world.api.get(`/media/${details.id}/thumbnail`)).toEqual(thumbnail);
+});
+
+test('the data folder holds no name, MRN or picture in the clear', async () => {
+  const photo = await drawPicture(640, 480)
+    .withExif({ IFD0: { Artist: 'Plain marker' } })
+    .toBuffer();
+  const media = await addMedia(
+    world.api,
+    await addChart(world.api, { fullName: 'Zelda Unmistakable', mrn: 'FIND-ME-77' }),
+    photo,
+  );
+  const pictures: Buffer[] = [
+    await world.api.get(`/media/${media.id}/preview`),
+    await world.api.get(`/media/${media.id}/thumbnail`),
+  ];
+  const stored = Buffer.concat(await Promise.all((await dataFiles()).map((path) => readFile(path))));
+  for (const secret of [
+    'Unmistakable',
+    'FIND-ME-77',
+    'Plain marker',
+    ...pictures.map((jpeg) => jpeg.subarray(0, 16)),
+  ]) {
+    expect(stored.includes(secret)).toBe(false);
+  }
+});
+
+test('a changed byte on disk is an error, never a wrong file', async () => {
+  const chart = await addChart(world.api);
+  const before = await dataFiles();
+  const media = await addMedia(world.api, chart, randomBytes(500));
+  const [path = ''] = (await dataFiles()).filter((file) => !before.includes(file));
+  const sealed = await readFile(path);
+  sealed.writeUInt8(sealed.readUInt8(7) ^ 1, 7);
+  await writeFile(path, sealed);
+  expect(await world.api.call('GET', `/media/${media.id}/content`)).toMatchObject(refusal(500, 'damaged_file'));
+});
