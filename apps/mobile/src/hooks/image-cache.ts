@@ -20,6 +20,7 @@ export class ImageCache {
   private readonly entries = new Map<string, Entry>();
   private readonly loads = new Map<string, Promise<Bytes | null>>();
   private size = 0;
+  private clearings = 0;
 
   constructor(
     private readonly budgetBytes: number,
@@ -35,17 +36,19 @@ export class ImageCache {
    * there is no picture yet, or it is no longer wanted.
    */
   async hold(key: string, read: () => Promise<Bytes | null>, signal: AbortSignal): Promise<string | null> {
+    const { clearings } = this;
+    // A read under way may be of an older record, so only its success is shared.
+    while (this.loads.has(key)) await Promise.allSettled([this.loads.get(key)]);
     let entry = this.entries.get(key);
-    if (!entry) {
-      const load = this.loads.get(key) ?? read();
+    if (!entry && !signal.aborted && clearings === this.clearings) {
+      const load = read();
       this.loads.set(key, load);
       try {
         const jpeg = await load;
-        // `clear` forgets the loads under way, so that nothing decrypted before a lock is kept after it.
-        const isCurrent = this.loads.get(key) === load;
-        entry = this.entries.get(key) ?? (jpeg && isCurrent ? this.add(key, jpeg) : undefined);
+        // Nothing that was decrypted before a lock is kept after it.
+        if (jpeg && clearings === this.clearings) entry = this.add(key, jpeg);
       } finally {
-        if (this.loads.get(key) === load) this.loads.delete(key);
+        this.loads.delete(key);
       }
     }
     const uri = entry && !signal.aborted ? this.pin(key, entry, signal) : null;
@@ -54,7 +57,7 @@ export class ImageCache {
   }
 
   clear(): void {
-    this.loads.clear();
+    this.clearings += 1;
     for (const [key, entry] of this.entries) this.drop(key, entry);
   }
 
