@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -163,4 +164,23 @@ test('a changed byte on disk is an error, never a wrong file', async () => {
   sealed.writeUInt8(sealed.readUInt8(7) ^ 1, 7);
   await writeFile(path, sealed);
   expect(await world.api.call('GET', `/media/${media.id}/content`)).toMatchObject(refusal(500, 'damaged_file'));
+});
+
+test('a connection that drops in mid-body stores nothing and leaves no object', async () => {
+  const content = randomBytes(3_000_000);
+  const upload = await begin(content);
+  const filesBefore = (await dataFiles()).length;
+  const expectFiles = (count: number) =>
+    vi.waitFor(async () => expect(await dataFiles()).toHaveLength(count), { timeout: 30_000 });
+  const headers = {
+    authorization: `Bearer ${world.doctor.accessToken}`,
+    'content-type': 'application/octet-stream',
+    'content-length': content.length,
+  };
+  const put = request(world.server.url + upload.url, { method: 'PUT', headers }).on('error', () => undefined);
+  put.write(content.subarray(0, 2_000_000));
+  await expectFiles(filesBefore + 1);
+  put.destroy();
+  await expectFiles(filesBefore);
+  expect(await upload.standing()).toMatchObject({ offset: 0, uploadState: 'queued' });
 });
