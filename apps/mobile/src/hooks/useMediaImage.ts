@@ -66,10 +66,10 @@ async function sharpen(
 export function useMediaImage(media: Media, upTo: Rendition = 'thumbnail'): MediaImage {
   const engine = useEngine();
   const online = useStatus((status) => status.online);
-  const [shown, setShown] = useState({ mediaId: media.id, image: NOTHING_YET });
+  const [shown, setShown] = useState({ mediaId: media.id, upTo, image: NOTHING_YET });
 
   const load = useEffectEvent((signal: AbortSignal) =>
-    sharpen(engine, media, upTo, signal, (image) => setShown({ mediaId: media.id, image })),
+    sharpen(engine, media, upTo, signal, (image) => setShown({ mediaId: media.id, upTo, image })),
   );
 
   // A picture that was missing may be there once the record has changed or the server answers again.
@@ -79,5 +79,6 @@ export function useMediaImage(media: Media, upTo: Rendition = 'thumbnail'): Medi
     return () => controller.abort();
   }, [media.id, media.seq, media.uploadState, upTo, online]);
 
-  return shown.mediaId === media.id ? shown.image : NOTHING_YET;
+  if (shown.mediaId !== media.id) return NOTHING_YET;
+  return shown.upTo === upTo ? shown.image : { ...shown.image, loading: true };
 }

@@ -2,7 +2,8 @@ import type { Patient } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { formatIdentifiers } from '@/format/patient';
+import { formatDate } from '@/format/dates';
+import { cx } from '@/theme';
 
 interface PatientIdentityProps {
   patient: Patient;
@@ -12,15 +13,15 @@ interface PatientIdentityProps {
 
 /** Whose record this is, for the top of a screen that has no chart header. */
 export function PatientIdentity({ patient, centered = false, className }: PatientIdentityProps): ReactElement {
-  const alignment = centered ? 'text-center' : undefined;
   return (
     <View className={className}>
-      <Text variant="headline" numberOfLines={1} className={alignment}>
+      <Text variant="headline" numberOfLines={1} className={cx(centered && 'text-center')}>
         {patient.fullName}
       </Text>
-      <Text variant="footnote" color="secondary" className={alignment}>
-        {formatIdentifiers(patient)}
-      </Text>
+      <View className={cx('flex-row flex-wrap gap-x-1', centered && 'justify-center')}>
+        <Text variant="footnote" color="secondary" className="shrink">{`MRN ${patient.mrn} ·`}</Text>
+        <Text variant="footnote" color="secondary">{`DOB ${formatDate(patient.dob)}`}</Text>
+      </View>
     </View>
   );
 }

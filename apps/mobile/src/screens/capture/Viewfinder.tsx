@@ -43,7 +43,7 @@ export function Viewfinder({ camera, shotCount, onLive }: ViewfinderProps): Reac
   }
 
   return (
-    <View className="flex-1 items-center justify-center overflow-hidden" onLayout={onLayout}>
+    <View testID="viewfinder-room" className="flex-1 items-center justify-center overflow-hidden" onLayout={onLayout}>
       {running && room && (
         <View testID="viewfinder" className="absolute" style={fitInside(frame ?? USUAL_FRAME, room)}>
           <Camera ref={camera} onReady={setFrame} onProblem={setProblem} style={StyleSheet.absoluteFill} />

@@ -16,7 +16,7 @@ export interface PagerProps {
 export function MediaPager(pager: PagerProps): ReactElement {
   const [size, onLayout] = useLayoutSize();
   return (
-    <View className="flex-1" onLayout={onLayout}>
+    <View testID="pager-room" className="flex-1" onLayout={onLayout}>
       {/* Another width moves every page, so the list starts afresh on the current one. */}
       <View className="absolute inset-0">{size && <Pages key={size.width} {...pager} size={size} />}</View>
     </View>
