@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string>({
                 nativeEvent.key === ' ' && choose(option.value),
             }}
             onPress={() => choose(option.value)}
-            className="min-h-11 min-w-11 shrink grow basis-auto items-center justify-center rounded-card px-2.5 py-1"
+            className="min-h-11 min-w-11 shrink grow items-center justify-center rounded-card px-2.5 py-1"
           >
             {chosen && <View className={cx('absolute inset-[3px] rounded-[9px] shadow-sm shadow-black/20', thumb)} />}
             <Text variant="subhead" weight="medium" className="text-center">
