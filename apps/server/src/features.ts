@@ -1,9 +1,11 @@
+import { alignmentRoutes } from './alignment/routes';
 import { annotationRoutes } from './annotations/routes';
 import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
 import { bundleRoutes } from './bundles/routes';
 import { comparisonRoutes } from './comparisons/routes';
 import { deviceRoutes } from './devices/routes';
+import { dicomRoutes } from './dicom/routes';
 import { episodeRoutes } from './episodes/routes';
 import { fileRoutes } from './files/routes';
 import { healthRoutes } from './health/routes';
@@ -15,12 +17,14 @@ import { staffRoutes } from './staff/routes';
 import { syncRoutes } from './sync/routes';
 
 export const FEATURES: Feature[] = [
+  alignmentRoutes,
   annotationRoutes,
   auditRoutes,
   authRoutes,
   bundleRoutes,
   comparisonRoutes,
   deviceRoutes,
+  dicomRoutes,
   episodeRoutes,
   fileRoutes,
   healthRoutes,
