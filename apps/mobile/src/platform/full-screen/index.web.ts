@@ -1,0 +1,10 @@
+import type { OnFullScreenLeft, SetSystemFullScreen } from './types';
+
+export const setSystemFullScreen: SetSystemFullScreen = (on) => {
+  if (!document.fullscreenEnabled || on === (document.fullscreenElement !== null)) return;
+  // Where a browser's policy refuses, the app still fills its window.
+  (on ? document.documentElement.requestFullscreen() : document.exitFullscreen()).catch(() => undefined);
+};
+
+export const onFullScreenLeft: OnFullScreenLeft = (listener) =>
+  document.addEventListener('fullscreenchange', () => document.fullscreenElement ?? listener());

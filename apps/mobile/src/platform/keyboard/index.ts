@@ -1,0 +1,6 @@
+import type { OnKeyPress } from './types';
+
+export type { KeyPress } from './types';
+
+// React Native reports keys only to a focused field.
+export const onKeyPress: OnKeyPress = () => () => {};

@@ -1,0 +1,54 @@
+import type { KeyPress, OnKeyPress } from './types';
+
+export type { KeyPress } from './types';
+
+const GROUP_SEPARATOR = '\x1d';
+
+function focusOf(target: EventTarget | null): KeyPress['focus'] {
+  if (!(target instanceof Element)) return 'page';
+  if (target.matches('[role="slider"], input[type="range"]')) return 'slider';
+  return target.matches('input, textarea, select') ? 'field' : 'page';
+}
+
+/** Null for the browser's own shortcuts. AltGr, which types characters, reads as Ctrl with Alt. */
+function keyOf({ key, ctrlKey, altKey, metaKey, isComposing }: KeyboardEvent): string | null {
+  // How a scanner types the separator between a barcode's fields.
+  if (ctrlKey && !altKey && key === ']') return GROUP_SEPARATOR;
+  // Autofill sends events with no key.
+  return metaKey || ctrlKey !== altKey || isComposing || !key ? null : key;
+}
+
+export const onKeyPress: OnKeyPress = (listener) => {
+  const subscription = new AbortController();
+  const options = { capture: true, signal: subscription.signal };
+  let escape: KeyPress | null = null;
+
+  function onDown(event: KeyboardEvent): void {
+    const key = keyOf(event);
+    if (key === null) return;
+    const press: KeyPress = {
+      key,
+      at: event.timeStamp,
+      focus: focusOf(event.target),
+      inDialog: document.querySelector('[aria-modal="true"]') !== null,
+      consume() {
+        event.preventDefault();
+        event.stopPropagation();
+      },
+    };
+    if (key === 'Escape') escape = press;
+    else listener(press);
+  }
+
+  // A dialog closes when Esc comes up, so one that Esc opened on the way down would close at once.
+  function onUp({ key }: KeyboardEvent): void {
+    if (key !== 'Escape' || !escape) return;
+    const press = escape;
+    escape = null;
+    setTimeout(() => listener(press));
+  }
+
+  window.addEventListener('keydown', onDown, options);
+  window.addEventListener('keyup', onUp, options);
+  return () => subscription.abort();
+};

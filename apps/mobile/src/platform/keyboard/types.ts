@@ -1,0 +1,14 @@
+export interface KeyPress {
+  /** The character typed, or a name such as `ArrowLeft`. */
+  key: string;
+  /** In milliseconds, by the keyboard's own clock, which a busy page does not delay. */
+  at: number;
+  /** What holds the focus: a field takes every key, and a slider takes the arrows. */
+  focus: 'field' | 'slider' | 'page';
+  inDialog: boolean;
+  /** Keeps the key from the focused control and from the browser. */
+  consume(): void;
+}
+
+/** Hears a hardware keyboard, or a scanner that acts as one, until the returned function is called. */
+export type OnKeyPress = (listener: (press: KeyPress) => void) => () => void;
