@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { authoredFields, idSchema, paragraphSchema, syncedFields } from './fields';
 
+export * from './similarity';
+
 export const compareModeSchema = z.enum(['sideBySide', 'opacity', 'wipe']);
 export type CompareMode = z.infer<typeof compareModeSchema>;
 
@@ -8,13 +10,18 @@ export type CompareMode = z.infer<typeof compareModeSchema>;
 export const matrixSchema = z.tuple([z.number(), z.number(), z.number(), z.number(), z.number(), z.number()]);
 export type Matrix = z.infer<typeof matrixSchema>;
 
+/** The matrix is null where there is no trustworthy match. */
+export const alignmentSchema = z.object({ matrix: matrixSchema.nullable() });
+
+export const comparisonNoteSchema = paragraphSchema('A note', 0, 1000);
+
 export const newComparisonSchema = z
   .object({
     id: idSchema,
     episodeId: idSchema,
     beforeMediaId: idSchema,
     afterMediaId: idSchema,
-    note: paragraphSchema('A note', 0, 1000).nullish(),
+    note: comparisonNoteSchema.nullish(),
     mode: compareModeSchema.optional(),
     /** From the after photo to the before photo. */
     alignment: matrixSchema.nullish(),
