@@ -1,9 +1,10 @@
+import type { Phase } from '@clinic-photos/domain';
 import type { RouteTable } from '@/navigation/routes';
 import { CaptureScreen } from './CaptureScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    Capture: { patientId: string; episodeId?: string };
+    Capture: { patientId: string; episodeId?: string; phase?: Phase; afterOf?: string };
   }
 }
 
