@@ -27,7 +27,10 @@ const CONTENT_POLICY = {
   styleSrc: ["'self'", "'unsafe-inline'"],
   workerSrc: ["'self'", 'blob:'],
   objectSrc: ["'none'"],
-  baseUri: ["'self'"],
+  manifestSrc: ["'self'"],
+  connectSrc: ["'self'", 'blob:', 'data:'],
+  frameSrc: ["'none'"],
+  baseUri: ["'none'"],
   formAction: ["'self'"],
   frameAncestors: ["'none'"],
 };

@@ -11,6 +11,13 @@ export interface BlobStore {
   read(key: string, range: ByteRange): AsyncIterable<Buffer>;
   /** Succeeds when the object is already gone. */
   remove(key: string): Promise<void>;
+  /** The keys of the objects, in order. */
+  list(prefix?: string): AsyncIterable<string>;
+  /** Null when there is no such object. */
+  sizeOf(key: string): Promise<number | null>;
+  /** Replaces a small value, atomically and durably. Notes are not listed, swept or backed up. Names are `[a-z0-9-]+`. */
+  putNote(name: string, body: Buffer): Promise<void>;
+  getNote(name: string): Promise<Buffer | null>;
   /** Rejects when the store cannot take objects. */
   check(): Promise<void>;
 }

@@ -1,13 +1,15 @@
 import { constants, createReadStream } from 'node:fs';
-import { access, type FileHandle, open, rm, statfs } from 'node:fs/promises';
+import { access, type FileHandle, open, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { type ByteRange, runsOf } from '../crypto/chunks';
 import { DamagedDataError } from '../crypto/seal';
 import { systemCodeOf } from '../errors';
 import type { BlobStore } from './blob-store';
-import { flushFolder, makeFolder } from './durable';
+import { flushFolder, makeFolder, nullIfMissing, replaceFile } from './durable';
 
 const IO_BYTES = 1024 * 1024;
+const SHARD = /^[0-9a-f]{2}$/;
+const NOTES = 'notes';
 
 function diskFull(): Error {
   return Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
@@ -55,6 +57,26 @@ export class FolderStore implements BlobStore {
 
   remove(key: string): Promise<void> {
     return rm(this.pathOf(key), { force: true });
+  }
+
+  async *list(prefix = ''): AsyncGenerator<string> {
+    const shards = (await readdir(this.root)).filter((name) => SHARD.test(name) && name.startsWith(prefix.slice(0, 2)));
+    for (const shard of shards.sort()) {
+      yield* (await readdir(join(this.root, shard))).filter((key) => key.startsWith(prefix)).sort();
+    }
+  }
+
+  async sizeOf(key: string): Promise<number | null> {
+    return (await nullIfMissing(stat(this.pathOf(key))))?.size ?? null;
+  }
+
+  async putNote(name: string, body: Buffer): Promise<void> {
+    await this.ensureShard(join(this.root, NOTES));
+    await replaceFile(join(this.root, NOTES, name), body);
+  }
+
+  getNote(name: string): Promise<Buffer | null> {
+    return nullIfMissing(readFile(join(this.root, NOTES, name)));
   }
 
   async check(): Promise<void> {

@@ -9,6 +9,7 @@ import type { Storage } from '../../src/storage';
 
 function memoryBlobs(): BlobStore {
   const objects = new Map<string, Buffer>();
+  const notes = new Map<string, Buffer>();
   return {
     put: async (key, body) => void objects.set(key, await buffer(body)),
     async *read(key, { start, end }) {
@@ -17,6 +18,12 @@ function memoryBlobs(): BlobStore {
       yield object.subarray(start, end);
     },
     remove: async (key) => void objects.delete(key),
+    async *list(prefix = '') {
+      yield* [...objects.keys()].filter((key) => key.startsWith(prefix)).sort();
+    },
+    sizeOf: async (key) => objects.get(key)?.length ?? null,
+    putNote: async (name, body) => void notes.set(name, body),
+    getNote: async (name) => notes.get(name) ?? null,
     check: async () => undefined,
   };
 }
