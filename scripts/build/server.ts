@@ -29,6 +29,8 @@ export const serverBuild: BuildStep = {
       platform: 'node',
       target: 'node20',
       format: 'esm',
+      // Without it, the packages behind a lazy import would load at every start.
+      splitting: true,
       plugins: [npmPackagesExternal],
     });
   },

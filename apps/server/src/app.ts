@@ -5,7 +5,9 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { FEATURES } from './features';
 import { guardRoutes } from './http/access';
 import { answerError } from './http/error-handler';
+import { loggerOptions } from './http/logging';
 import { publishOpenApi } from './http/openapi';
+import { admitOnlyProxy, type IsProxy, trustOneHop } from './http/proxy';
 import { openSealedBodies } from './http/sealed-body';
 import { serveWebApp } from './http/web-app';
 import type { Services } from './services';
@@ -13,7 +15,8 @@ import type { Services } from './services';
 export interface AppSettings {
   webRoot?: string;
   tls?: { cert: Buffer; key: Buffer };
-  behindProxy?: boolean;
+  /** Given when a reverse proxy is in front. */
+  isProxy?: IsProxy;
   logLevel?: string;
 }
 
@@ -35,19 +38,15 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-function fastifyOptions({ behindProxy, logLevel = 'warn' }: AppSettings): FastifyServerOptions {
+function fastifyOptions({ isProxy, logLevel = 'warn' }: AppSettings): FastifyServerOptions {
   return {
     bodyLimit: MAX_JSON_BODY_BYTES,
     connectionTimeout: SILENT_CONNECTION_MS,
-    trustProxy: behindProxy,
+    trustProxy: isProxy && trustOneHop(isProxy),
     frameworkErrors: answerError,
     // A call that arrives during shutdown is still answered, with our own JSON.
     return503OnClosing: false,
-    logger: {
-      level: logLevel,
-      // The route's pattern stands in for the address, whose query may hold a name.
-      serializers: { req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }) },
-    },
+    logger: loggerOptions(logLevel),
   };
 }
 
@@ -81,8 +80,9 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    strictTransportSecurity: Boolean(settings.tls || settings.behindProxy) && { includeSubDomains: false },
+    strictTransportSecurity: Boolean(settings.tls || settings.isProxy) && { includeSubDomains: false },
   });
+  if (settings.isProxy && !settings.tls) admitOnlyProxy(app, settings.isProxy);
   guardRoutes(app, services);
   openSealedBodies(app, services.keys);
   closeGracefully(app, services);

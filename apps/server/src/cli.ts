@@ -1,15 +1,20 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addClinicCommand } from './commands/add-clinic';
+import { backupCommand, markRestoredCommand, restoreCommand } from './commands/backup';
 import { recoverAdminCommand } from './commands/recover-admin';
 import { serveCommand } from './commands/serve';
 import { OperatorError, systemCodeOf } from './errors';
+import { StorageUnavailable } from './storage-unavailable';
 import { VERSION } from './version';
 
 const program = new Command('clinic-photos')
   .description('The Clinic Photo Records server')
   .version(VERSION)
   .addCommand(serveCommand())
+  .addCommand(backupCommand())
+  .addCommand(restoreCommand())
+  .addCommand(markRestoredCommand())
   .addCommand(addClinicCommand())
   .addCommand(recoverAdminCommand());
 
@@ -19,6 +24,7 @@ process.umask(0o077);
 try {
   await program.parseAsync();
 } catch (error) {
+  if (error instanceof StorageUnavailable) program.error(`error: ${error.reason}`);
   if (!(error instanceof OperatorError) && !systemCodeOf(error)) throw error;
   program.error(`error: ${(error as Error).message}`);
 }

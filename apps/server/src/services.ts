@@ -26,7 +26,7 @@ export function createServices(
   { now = Date.now, accessTokenSeconds = 15 * 60 }: ServiceSettings = {},
 ): Services {
   const { db, blobs, keys } = storage;
-  const feed = new ChangeFeed();
+  const feed = new ChangeFeed(storage.relay);
   return {
     ...storage,
     now,

@@ -1,25 +1,29 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { type AddressInfo, BlockList, isIPv6 } from 'node:net';
+import { type AddressInfo, isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { fileURLToPath } from 'node:url';
+import { DAY_MS, MINUTE_MS } from '@clinic-photos/domain';
 import { Command, InvalidArgumentError } from 'commander';
 import type { FastifyInstance } from 'fastify';
 import { type AppSettings, createApp } from '../app';
 import { issueFirstSetupCode } from '../auth/setup';
 import { OperatorError, systemCodeOf } from '../errors';
-import { createServices } from '../services';
+import { sweepAbandonedParts } from '../files/sweep';
+import { createServices, type Services } from '../services';
 import { openStorage, type StorageSettings } from '../storage';
-import { pathSetting, setting, withStorageOptions } from './storage-options';
+import { addressMatcher, isLoopback, LOOPBACK } from './addresses';
+import { pathSetting, setting, type StorageOptions, storageSettingsOf, withStorageOptions } from './storage-options';
 
-interface ServeOptions extends StorageSettings {
+interface ServeOptions extends StorageOptions {
   port: number;
   host: string;
   tlsCert?: string;
   tlsKey?: string;
   behindProxy?: string;
+  proxyAddress: string;
   webRoot?: string;
   logLevel: string;
 }
@@ -35,13 +39,6 @@ function parsePublicUrl(text: string): string {
     throw new InvalidArgumentError("Give the proxy's HTTPS address, such as https://photos.clinic.example.");
   }
   return new URL(text).origin;
-}
-
-function isLoopback(host: string): boolean {
-  const loopback = new BlockList();
-  loopback.addSubnet('127.0.0.0', 8);
-  loopback.addAddress('::1', 'ipv6');
-  return host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
 }
 
 async function readTls({ tlsCert, tlsKey }: ServeOptions): Promise<AppSettings['tls']> {
@@ -60,7 +57,6 @@ function findWebRoot({ webRoot }: ServeOptions): string | undefined {
   const root = webRoot ?? fileURLToPath(new URL('web', import.meta.url));
   if (existsSync(join(root, 'index.html'))) return root;
   if (webRoot) throw new OperatorError(`There is no index.html in ${webRoot}.`);
-  console.warn('The web app is not built, so only the API is served.');
   return undefined;
 }
 
@@ -73,6 +69,20 @@ async function listen(app: FastifyInstance, { host, port, tlsCert }: ServeOption
   return `${tlsCert ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
 }
 
+function describeStorage({ data, databaseUrl, s3 }: StorageSettings): string {
+  if (!databaseUrl && !s3) return data;
+  return `records in ${databaseUrl ? 'PostgreSQL' : data}, files in ${s3 ? `the bucket ${s3.bucket}` : data}`;
+}
+
+function sweepDaily(app: FastifyInstance, services: Services): void {
+  const sweep = (): void =>
+    void sweepAbandonedParts(services).catch((err: unknown) =>
+      app.log.warn({ err }, 'abandoned parts were not cleared'),
+    );
+  const timers = [setTimeout(sweep, MINUTE_MS), setInterval(sweep, DAY_MS)];
+  app.addHook('onClose', async () => timers.forEach((timer) => clearTimeout(timer)));
+}
+
 async function serve(options: ServeOptions): Promise<void> {
   const tls = await readTls(options);
   if (!tls && !options.behindProxy && !isLoopback(options.host)) {
@@ -80,23 +90,22 @@ async function serve(options: ServeOptions): Promise<void> {
       `Listening on ${options.host} would send patient data unencrypted. Give --tls-cert and --tls-key, or declare a reverse proxy with --behind-proxy.`,
     );
   }
+  const isProxy = options.behindProxy ? addressMatcher(options.proxyAddress) : undefined;
+  const storage = storageSettingsOf(options);
   const webRoot = findWebRoot(options);
   const stopRequested = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  const services = createServices(await openStorage(options));
-  const app = await createApp(services, {
-    tls,
-    webRoot,
-    behindProxy: Boolean(options.behindProxy),
-    logLevel: options.logLevel,
-  });
+  const services = createServices(await openStorage(storage));
+  const app = await createApp(services, { tls, webRoot, isProxy, logLevel: options.logLevel });
+  sweepDaily(app, services);
   try {
     const setup = await issueFirstSetupCode(services);
     const url = await listen(app, options);
     const lines = [
       `Clinic Photo Records is listening on ${url}`,
-      `Data: ${options.data}`,
+      `Data: ${describeStorage(storage)}`,
       `Master key: ${options.keyFile} (keep a copy; the data is lost without it)`,
     ];
+    if (!webRoot) lines.push('The web app is not built, so only the API is served.');
     if (setup)
       lines.push(
         `Setup code: ${setup.code}`,
@@ -120,6 +129,7 @@ export function serveCommand(): Command {
     .addOption(
       setting('--behind-proxy <url>', 'the HTTPS address of the reverse proxy in front').argParser(parsePublicUrl),
     )
+    .addOption(setting('--proxy-address <list>', 'the addresses or ranges that the proxy calls from').default(LOOPBACK))
     .addOption(pathSetting('--web-root <dir>', 'the built web app, if not the bundled one'))
     .addOption(
       setting('--log-level <level>', 'info logs every request').choices(['error', 'warn', 'info']).default('warn'),

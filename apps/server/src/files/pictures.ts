@@ -34,3 +34,15 @@ export function reducePicture(size: keyof typeof SIZES, readOriginal: () => Prom
       .catch(() => null),
   );
 }
+
+/** As the picture is shown, upright. Null where it cannot be read. */
+export function pictureSize(readOriginal: () => Promise<Buffer>): Promise<{ width: number; height: number } | null> {
+  return slots.run(async () =>
+    sharp(await readOriginal())
+      .metadata()
+      .then(
+        ({ autoOrient }) => autoOrient,
+        () => null,
+      ),
+  );
+}

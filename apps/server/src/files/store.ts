@@ -1,5 +1,6 @@
 import type { FilePart, FileRow, Scope, StoredObject } from '../db/schema';
 import { notFound } from '../errors';
+import { type Attempt, parseObjectKey } from './object-keys';
 
 export async function createFile({ db, clinicId }: Scope, mediaId: string, wrappedKey: Buffer): Promise<void> {
   await db.insertInto('files').values({ clinicId, mediaId, wrappedKey, heldBytes: 0, revision: 0 }).execute();
@@ -41,15 +42,25 @@ export async function appendPart(scope: Scope, mediaId: string, part: FilePart):
   await setHeldBytes(scope, mediaId, part.start + part.bytes);
 }
 
-/** Returns the objects that the file no longer lists. */
-export async function clearParts(scope: Scope, mediaId: string): Promise<StoredObject[]> {
+export async function clearParts(scope: Scope, mediaId: string): Promise<void> {
   await setHeldBytes(scope, mediaId, 0);
-  return scope.db
+  await scope.db
     .deleteFrom('fileParts')
     .where('clinicId', '=', scope.clinicId)
     .where('mediaId', '=', mediaId)
-    .returning(['objectKey', 'bytes'])
     .execute();
+}
+
+/** The attempt that a file's listed parts belong to. */
+export async function findAttempt({ db, clinicId }: Scope, mediaId: string): Promise<Attempt | null> {
+  const first = await db
+    .selectFrom('fileParts')
+    .select('objectKey')
+    .where('clinicId', '=', clinicId)
+    .where('mediaId', '=', mediaId)
+    .where('start', '=', 0)
+    .executeTakeFirst();
+  return first ? parseObjectKey(first.objectKey) : null;
 }
 
 export async function saveThumbnail({ db, clinicId }: Scope, mediaId: string, sealed: Buffer): Promise<void> {

@@ -8,9 +8,10 @@ import { Refusal } from '../errors';
 import { readUpTo } from '../http/body';
 import { getRecord, saveRecord } from '../records/store';
 import type { Commit, StaffWrite } from '../writes/write';
-import { reducePicture } from './pictures';
+import { type Attempt, newAttempt, newObjectKey, RESUMABLE_MS } from './object-keys';
+import { describeOriginal, type Description } from './describe';
 import { parseContentRange } from './ranges';
-import { appendPart, clearParts, getFile, listParts, saveThumbnail } from './store';
+import { appendPart, clearParts, findAttempt, getFile, listParts, saveThumbnail } from './store';
 import type { FileVault } from './vault';
 
 export interface Upload {
@@ -22,13 +23,15 @@ export interface Upload {
 
 /** What a PUT brought. Its part is durable, and not yet listed. */
 type Delivery =
-  | { state: Extract<UploadState, 'uploading' | 'stored'>; part: FilePart; thumbnail: Buffer | null }
-  | { state: 'failed' | 'ignored' };
+  | { state: Extract<UploadState, 'uploading' | 'stored'>; part: FilePart; description?: Description }
+  | { state: 'failed' | 'ignored' | 'expired' };
 
 interface Outcome {
   progress: UploadProgress;
   mismatched: boolean;
   unlisted: StoredObject[];
+  /** An earlier attempt that this one has replaced. */
+  dropped: Attempt | null;
 }
 
 class WrongLength extends Refusal {
@@ -50,11 +53,12 @@ async function* exactly(bytes: number, body: Readable, hash: Hash | null): Async
 async function receiveMiddle(
   vault: FileVault,
   file: FileRow,
+  attempt: Attempt,
   { start, end }: ByteRange,
   body: Readable,
 ): Promise<Delivery> {
-  const object = await vault.put(file, exactly(end - start, body, null), end - start);
-  return { state: 'uploading', part: { ...object, start }, thumbnail: null };
+  const object = await vault.put(file, exactly(end - start, body, null), end - start, newObjectKey(attempt, 'part'));
+  return { state: 'uploading', part: { ...object, start } };
 }
 
 /** The earlier parts are hashed as they read back from storage, so no process has to remember an upload. */
@@ -62,6 +66,7 @@ async function receiveEnd(
   vault: FileVault,
   media: Media,
   file: FileRow,
+  attempt: Attempt,
   earlier: FilePart[],
   start: number,
   body: Readable,
@@ -69,16 +74,13 @@ async function receiveEnd(
   const hash = createHash('sha256');
   for await (const piece of vault.read(file, earlier, { start: 0, end: start })) hash.update(piece);
   const bytes = media.bytes - start;
-  const part = { ...(await vault.put(file, exactly(bytes, body, hash), bytes)), start };
+  const part = { ...(await vault.put(file, exactly(bytes, body, hash), bytes, newObjectKey(attempt, 'end'))), start };
   if (hash.digest('hex') !== media.sha256) {
     await vault.discard([part]);
     return { state: 'failed' };
   }
-  const needsThumbnail = media.kind === 'photo' && !media.hasThumbnail;
-  const thumbnail = needsThumbnail
-    ? await reducePicture('thumbnail', () => vault.readWhole(file, [...earlier, part], media.bytes))
-    : null;
-  return { state: 'stored', part, thumbnail };
+  const description = await describeOriginal(media, () => vault.readWhole(file, [...earlier, part], media.bytes));
+  return { state: 'stored', part, description };
 }
 
 async function receive(
@@ -90,10 +92,12 @@ async function receive(
   const media = await getRecord(scope, 'media', file.mediaId);
   const range = contentRange === undefined ? null : parseContentRange(contentRange, media.bytes);
   if (media.uploadState === 'stored' || (range && range.start !== file.heldBytes)) return { state: 'ignored' };
-  if (range && range.end < media.bytes) return receiveMiddle(vault, file, range, body);
+  const attempt = range?.start ? await findAttempt(scope, media.id) : newAttempt(file);
+  if (!attempt || Date.now() - attempt.startedAt > RESUMABLE_MS) return { state: 'expired' };
+  if (range && range.end < media.bytes) return receiveMiddle(vault, file, attempt, range, body);
   try {
-    const earlier = range ? await listParts(scope, media.id) : [];
-    return await receiveEnd(vault, media, file, earlier, range?.start ?? 0, body);
+    const earlier = range?.start ? await listParts(scope, media.id) : [];
+    return await receiveEnd(vault, media, file, attempt, earlier, range?.start ?? 0, body);
   } catch (error) {
     // Neither a damaged earlier part nor a whole file of another length can match the hash.
     if (error instanceof DamagedDataError || (error instanceof WrongLength && !range)) return { state: 'failed' };
@@ -114,25 +118,28 @@ async function settle(
   const overtaken = !isWholeFile && file.revision !== seen.revision;
   if (delivery.state === 'ignored' || media.uploadState === 'stored' || overtaken) {
     const progress = { offset: file.heldBytes, uploadState: media.uploadState };
-    return { progress, mismatched: false, unlisted: 'part' in delivery ? [delivery.part] : [] };
+    return { progress, mismatched: false, unlisted: 'part' in delivery ? [delivery.part] : [], dropped: null };
   }
 
-  const uploadState = delivery.state;
-  const startsOver = uploadState === 'failed' || isWholeFile;
-  const unlisted = startsOver && file.heldBytes > 0 ? await clearParts(write, media.id) : [];
-  let { hasThumbnail } = media;
+  const uploadState = delivery.state === 'expired' ? media.uploadState : delivery.state;
+  const startsOver = (isWholeFile || !('part' in delivery)) && file.heldBytes > 0;
+  const dropped = startsOver ? await findAttempt(write, media.id) : null;
+  if (startsOver) await clearParts(write, media.id);
+  let settled = { ...media, uploadState };
   let offset = 0;
   if ('part' in delivery) {
     await appendPart(write, media.id, delivery.part);
     offset = delivery.part.start + delivery.part.bytes;
-    if (delivery.thumbnail && !hasThumbnail) {
-      await saveThumbnail(write, media.id, vault.sealThumbnail(file, delivery.thumbnail));
-      hasThumbnail = true;
+    const { thumbnail, size } = delivery.description ?? {};
+    settled = { ...settled, ...size };
+    if (thumbnail && !media.hasThumbnail) {
+      await saveThumbnail(write, media.id, vault.sealThumbnail(file, thumbnail));
+      settled.hasThumbnail = true;
     }
   }
-  if (uploadState !== media.uploadState) await saveRecord(write, 'media', { ...media, uploadState, hasThumbnail });
+  if (uploadState !== media.uploadState) await saveRecord(write, 'media', settled);
   if (uploadState === 'stored') await write.audit('upload', 'media', media.id, { patientId: media.patientId });
-  return { progress: { offset, uploadState }, mismatched: uploadState === 'failed', unlisted };
+  return { progress: { offset, uploadState }, mismatched: delivery.state === 'failed', unlisted: [], dropped };
 }
 
 export async function acceptUpload(
@@ -146,6 +153,8 @@ export async function acceptUpload(
   // If the commit fails its fate is unknown, so the part's object is left where it is.
   const outcome = await commit((write) => settle(write, vault, file, upload.contentRange === undefined, delivery));
   await vault.discard(outcome.unlisted);
+  // What cannot be removed now is left to the sweep.
+  if (outcome.dropped) await vault.discardAttempt(outcome.dropped).catch(() => undefined);
   if (outcome.mismatched) {
     throw new Refusal(
       422,

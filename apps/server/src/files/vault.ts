@@ -4,9 +4,7 @@ import { type ByteRange, decryptChunks, encryptChunks, sealedLength } from '../c
 import { deriveKey, KEY_BYTES, type Keyring } from '../crypto/keyring';
 import { DamagedDataError, seal, unseal } from '../crypto/seal';
 import type { FilePart, FileRow, MediaKey, StoredObject } from '../db/schema';
-
-/** Ends every object's key, and so versions the chunk format. */
-const OBJECT_FORMAT = 'v1';
+import { type Attempt, newAttempt, newObjectKey, parseObjectKey } from './object-keys';
 
 function nameOf({ clinicId, mediaId }: MediaKey): string {
   return `${clinicId}/${mediaId}`;
@@ -32,8 +30,12 @@ export class FileVault {
   }
 
   /** Resolves once the object is durable. It is no part of the file until the database lists it. */
-  async put(file: FileRow, plain: AsyncIterable<Buffer> | Iterable<Buffer>, bytes: number): Promise<StoredObject> {
-    const objectKey = `${randomBytes(16).toString('hex')}.${OBJECT_FORMAT}`;
+  async put(
+    file: FileRow,
+    plain: AsyncIterable<Buffer> | Iterable<Buffer>,
+    bytes: number,
+    objectKey = newObjectKey(newAttempt(file), 'made'),
+  ): Promise<StoredObject> {
     await this.blobs.put(objectKey, encryptChunks(this.objectCipherKey(file, objectKey), plain), sealedLength(bytes));
     return { objectKey, bytes };
   }
@@ -59,9 +61,17 @@ export class FileVault {
     return Buffer.concat(pieces);
   }
 
-  /** For objects that the database does not list. One that cannot be removed only wastes space. */
+  /** For objects that no database has ever listed. One that cannot be removed only wastes space. */
   async discard(objects: StoredObject[]): Promise<void> {
     await Promise.allSettled(objects.map(({ objectKey }) => this.blobs.remove(objectKey)));
+  }
+
+  /** Removes the parts of an attempt that the database no longer lists, under the end-part rule of object-keys.ts. */
+  async discardAttempt({ prefix }: Attempt): Promise<void> {
+    const keys: string[] = [];
+    for await (const key of this.blobs.list(prefix)) keys.push(key);
+    if (keys.some((key) => parseObjectKey(key)?.role !== 'part')) return;
+    for (const key of keys) await this.blobs.remove(key);
   }
 
   // Two tries at one part may hold different bytes, so each object gets its own key from the file's.

@@ -1,12 +1,23 @@
 import { EventEmitter } from 'node:events';
 
+/** Carries a feed's signals to and from the other processes of the same server. */
+export interface ChangeRelay {
+  publish(clinicId: string): void;
+  listen(onChange: (clinicId: string) => void): void;
+}
+
 /** Tells held `/sync` calls to look again. It carries no data, so a spare signal does no harm. */
 export class ChangeFeed {
   private readonly clinics = new EventEmitter().setMaxListeners(0);
   closed = false;
 
+  constructor(private readonly relay?: ChangeRelay) {
+    relay?.listen((clinicId) => this.clinics.emit(clinicId));
+  }
+
   announce(clinicId: string): void {
     this.clinics.emit(clinicId);
+    this.relay?.publish(clinicId);
   }
 
   /** Returns a function that unsubscribes. */

@@ -10,6 +10,11 @@ interface TableSpec {
   indexes?: string[][];
 }
 
+// PostgreSQL's `integer` has 32 bits, and SQLite's has 64.
+function sqlType(type: ColumnType): ColumnDataType {
+  return type === 'integer' ? 'bigint' : type;
+}
+
 /** Creates a table and its indexes in the SQL that SQLite and PostgreSQL share. */
 export async function createTable(db: Kysely<unknown>, name: string, spec: TableSpec): Promise<void> {
   let table = db.schema
@@ -18,8 +23,8 @@ export async function createTable(db: Kysely<unknown>, name: string, spec: Table
   for (const [column, type] of Object.entries(spec.columns)) {
     table =
       typeof type === 'string'
-        ? table.addColumn(column, type, (builder) => builder.notNull())
-        : table.addColumn(column, type.optional);
+        ? table.addColumn(column, sqlType(type), (builder) => builder.notNull())
+        : table.addColumn(column, sqlType(type.optional));
   }
   await table.execute();
   for (const columns of [...(spec.unique ?? []), ...(spec.indexes ?? [])]) {

@@ -1,0 +1,69 @@
+import { hasClinic } from '../auth/setup';
+import { isoTime } from '../clock';
+import { readKeyFile } from '../crypto/key-file';
+import { createKeyring } from '../crypto/keyring';
+import { appliedMigrations, migrate } from '../db/migrate';
+import type { Db, MediaKey } from '../db/schema';
+import { OperatorError } from '../errors';
+import { findDamagedFiles } from '../files/integrity';
+import { createServices } from '../services';
+import { connectStorage, openStorage, type Storage, type StorageSettings } from '../storage';
+import { Archive, type Snapshot } from './archive';
+import { copyObjects } from './copy-objects';
+import { type AdminRecovery, readmitAdmins, startNewEpoch } from './new-epoch';
+import type { Progress } from './progress';
+import { loadTables } from './tables';
+
+export interface RestoreResult {
+  snapshot: string;
+  recoveries: AdminRecovery[];
+  damaged: MediaKey[];
+}
+
+async function chooseSnapshot(archive: Archive, wanted: string | undefined): Promise<string> {
+  const names = await archive.snapshotNames();
+  const name = wanted ?? names.at(-1);
+  if (!name) throw new OperatorError(`There is no finished backup in ${archive.folder}.`);
+  if (names.includes(name)) return name;
+  throw new OperatorError(`There is no snapshot ${name}. The latest are: ${names.slice(-5).join(', ')}.`);
+}
+
+async function requireEmpty(db: Db, { migration }: Snapshot): Promise<void> {
+  const present = (await appliedMigrations(db)).at(-1);
+  if (present && (present > migration || (await hasClinic(db)))) {
+    throw new OperatorError('A restore never overwrites data. Give it an empty --data folder, or an empty database.');
+  }
+}
+
+/** The records go in last and all at once, so a restore that was cut off can simply be run again. */
+async function fill({ db, blobs }: Storage, archive: Archive, snapshot: Snapshot, progress: Progress): Promise<void> {
+  await requireEmpty(db, snapshot);
+  await migrate(db, snapshot.migration);
+  await copyObjects(await archive.openObjects(), blobs, progress);
+  await db.transaction().execute(async (transaction) => {
+    await requireEmpty(transaction, snapshot);
+    await loadTables(transaction, archive, snapshot, progress);
+    await startNewEpoch(transaction, isoTime(Date.now()));
+  });
+}
+
+/** Fills empty storage, of either kind, from a backup, and checks every file's hash there. */
+export async function restore(
+  settings: StorageSettings,
+  from: { folder: string; snapshot?: string },
+  progress: Progress,
+): Promise<RestoreResult> {
+  const archive = new Archive(from.folder, createKeyring(await readKeyFile(settings.keyFile)));
+  const name = await chooseSnapshot(archive, from.snapshot);
+  const snapshot = await archive.readSnapshot(name);
+  const empty = await connectStorage(settings);
+  await fill(empty, archive, snapshot, progress).finally(() => empty.db.destroy());
+
+  const storage = await openStorage(settings);
+  try {
+    const damaged = await findDamagedFiles(storage, progress('Checking hashes'));
+    return { snapshot: name, damaged, recoveries: await readmitAdmins(createServices(storage)) };
+  } finally {
+    await storage.db.destroy();
+  }
+}

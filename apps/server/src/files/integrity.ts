@@ -1,0 +1,49 @@
+import { createHash } from 'node:crypto';
+import type { Media } from '@clinic-photos/domain';
+import { DamagedDataError } from '../crypto/seal';
+import type { Db, MediaKey, Scope } from '../db/schema';
+import { listRecords } from '../records/store';
+import type { Storage } from '../storage';
+import { getFile, listParts } from './store';
+import { FileVault } from './vault';
+
+const AT_ONCE = 8;
+
+type IsSound = (scope: Scope, media: Media) => Promise<boolean>;
+
+/** The stored files, of every clinic, that fail a check. */
+export async function findUnsoundFiles(db: Db, isSound: IsSound, onChecked?: () => void): Promise<MediaKey[]> {
+  const unsound: MediaKey[] = [];
+  for (const { id: clinicId } of await db.selectFrom('clinics').select('id').execute()) {
+    const scope = { db, clinicId };
+    let cursor: string | undefined;
+    do {
+      const { items, nextCursor } = await listRecords(scope, 'media', { cursor, limit: AT_ONCE });
+      const checks = items
+        .filter((media) => media.uploadState === 'stored')
+        .map(async (media) => {
+          if (!(await isSound(scope, media))) unsound.push({ clinicId, mediaId: media.id });
+          onChecked?.();
+        });
+      await Promise.all(checks);
+      cursor = nextCursor ?? undefined;
+    } while (cursor);
+  }
+  return unsound;
+}
+
+/** Reads every stored original, and gives those that are missing or do not match their SHA-256. */
+export function findDamagedFiles({ db, blobs, keys }: Storage, onChecked?: () => void): Promise<MediaKey[]> {
+  const vault = new FileVault(blobs, keys);
+  const matchesHash: IsSound = async (scope, { id, bytes, sha256 }) => {
+    const hash = createHash('sha256');
+    const content = vault.read(await getFile(scope, id), await listParts(scope, id), { start: 0, end: bytes });
+    try {
+      for await (const piece of content) hash.update(piece);
+    } catch (error) {
+      if (!(error instanceof DamagedDataError)) throw error;
+    }
+    return hash.digest('hex') === sha256;
+  };
+  return findUnsoundFiles(db, matchesHash, onChecked);
+}
