@@ -18,7 +18,8 @@ html :is(button, [role='button'], [role='radio'], [role='tab']):focus-visible {
   box-shadow: inset 0 0 0 4px rgb(var(--color-surface));
 }
 
-/* A field draws its focus ring around its whole box. */
+/* A field draws its focus ring around its whole box. A screen takes the focus only so that Tab starts in it. */
+html main:focus-visible,
 html input[type]:focus-visible,
 html input[dir]:focus-visible,
 html textarea:focus-visible {

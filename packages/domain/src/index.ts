@@ -21,3 +21,4 @@ export * from './search';
 export * from './shot-list';
 export * from './staff';
 export * from './views';
+export * from './wristband';

@@ -1,12 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/confirm';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { COLUMNS, GROUNDS, ReportShapeContext, USUAL_SHAPE } from '@/components/Screen';
 import { ToastHost } from '@/components/toast';
+import { holdFocus } from '@/platform/keyboard';
 import { cx } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -22,6 +24,12 @@ function StatusBarGap(): ReactElement {
   return <View style={{ height: useSafeAreaInsets().top }} />;
 }
 
+function Main({ focused, ...view }: ViewProps & { focused: boolean }): ReactElement {
+  const main = useRef<View>(null);
+  useLayoutEffect(() => (focused && main.current ? holdFocus(main.current) : undefined), [focused]);
+  return <View ref={main} role="main" {...view} />;
+}
+
 /**
  * What surrounds every screen. A native modal covers whatever is drawn around the navigator and has its own
  * safe area, so each screen brings its own banner, dialog and toast.
@@ -32,7 +40,7 @@ export function Frame({ header, focused = true, black = false, children }: Frame
     <SafeAreaProvider>
       {/* On iOS, scroll views make room for the keyboard by themselves. */}
       <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={{ flex: 1 }}>
-        <View role="main" className={cx('flex-1', black ? 'bg-black' : GROUNDS[shape.background])}>
+        <Main focused={focused} className={cx('flex-1', black ? 'bg-black' : GROUNDS[shape.background])}>
           <StatusBarGap />
           {focused && black && <StatusBar style="light" />}
           {focused && <OfflineBanner />}
@@ -42,7 +50,7 @@ export function Frame({ header, focused = true, black = false, children }: Frame
           </ErrorBoundary>
           {focused && <ToastHost />}
           {focused && <ConfirmHost />}
-        </View>
+        </Main>
       </KeyboardAvoidingView>
     </SafeAreaProvider>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useSideListWidth } from './side-list';
 
 function BackButton({ modal }: { modal: boolean }): ReactElement {
   const navigation = useNavigation();
@@ -22,7 +23,15 @@ export function Header({ options }: { options: NativeStackNavigationOptions }): 
   const canGoBack = useNavigationState((state) => state.routes[0]?.key !== key);
   const title = typeof options.headerTitle === 'string' ? options.headerTitle : options.title;
   const { headerLargeTitle: large, headerLeft, headerRight, headerBackVisible = true, presentation } = options;
+  const besideList = useSideListWidth() > 0;
   const back = canGoBack && headerBackVisible && <BackButton modal={presentation === 'modal'} />;
+  if (large && besideList && !canGoBack) {
+    return (
+      <Text variant="title1" heading={1} className="px-4 pb-3 pt-5">
+        {title}
+      </Text>
+    );
+  }
   return (
     <View className="wide:pt-3">
       <View className="min-h-[52px] flex-row items-center gap-2 px-2">

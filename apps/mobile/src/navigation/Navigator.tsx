@@ -6,11 +6,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { APP_NAME } from '@/components/StandalonePage';
 import { PALETTES, useScheme } from '@/theme';
 import { Frame } from './Frame';
 import { Header } from './Header';
 import type { ParamList, RouteName } from './routes';
+import { Shell } from './Shell';
+import { useSideListWidth } from './side-list';
 import { ROOT_ROUTES, ROUTES } from './tables';
 
 const Stack = createNativeStackNavigator<ParamList>();
@@ -45,10 +48,15 @@ function RouteFrame({
   children: ReactNode;
 }): ReactElement {
   const bare = options.headerShown === false;
+  const sideList = useSideListWidth();
+  // A tablet presents a modal over the list.
+  const besideList = !bare && (Platform.OS === 'web' || options.presentation !== 'modal');
   return (
-    <Frame focused={useIsFocused()} black={bare} header={!bare && <Header options={options} />}>
-      {children}
-    </Frame>
+    <View className="flex-1" style={{ paddingLeft: besideList ? sideList : 0 }}>
+      <Frame focused={useIsFocused()} black={bare} header={!bare && <Header options={options} />}>
+        {children}
+      </Frame>
+    </View>
   );
 }
 
@@ -67,6 +75,16 @@ export function Navigator({ role, ...container }: NavigatorProps): ReactElement 
     <NavigationContainer theme={THEMES[useScheme()]} linking={linking} documentTitle={FIXED_TITLE} {...container}>
       <Stack.Navigator
         screenOptions={NO_STOCK_HEADER}
+        layout={({ state, descriptors, children }) => {
+          if (role === null) return <>{children}</>;
+          const front = state.routes[state.index];
+          const covered = descriptors[front?.key ?? '']?.options.headerShown === false;
+          return (
+            <Shell front={front} covered={covered}>
+              {children}
+            </Shell>
+          );
+        }}
         screenLayout={({ options, children }) => <RouteFrame options={options}>{children}</RouteFrame>}
       >
         {names.map((name) => (

@@ -82,8 +82,10 @@ export const RADII = { thumb: 8, card: 12, button: 14, dialog: 20, panel: 30 } a
 /** The widest that a column of each kind grows on a desk. */
 export const COLUMN_WIDTHS = { form: 480, readable: 760, wide: 1200 } as const;
 
-/** From this window width, sheets become dialogs. */
+/** From this window width, the patient list stands beside the screens and sheets become dialogs. */
 export const WIDE_FROM = 768;
+export const DESK_FROM = 1180;
+export const SIDE_LIST_WIDTHS = { tablet: 320, desk: 384 } as const;
 
 export const AVATAR_GRADIENT = ['#74798A', '#565A68'] as const;
 

@@ -1,4 +1,4 @@
-import type { KeyPress, OnKeyPress } from './types';
+import type { HoldFocus, KeyPress, OnKeyPress } from './types';
 
 export type { KeyPress } from './types';
 
@@ -51,4 +51,19 @@ export const onKeyPress: OnKeyPress = (listener) => {
   window.addEventListener('keydown', onDown, options);
   window.addEventListener('keyup', onUp, options);
   return () => subscription.abort();
+};
+
+const lastFocused = new WeakMap<HTMLElement, HTMLElement>();
+
+export const holdFocus: HoldFocus = (view) => {
+  const screen = view as unknown as HTMLElement;
+  screen.tabIndex = -1;
+  if (!screen.contains(document.activeElement)) {
+    const last = lastFocused.get(screen);
+    // A field would swallow the next scan, and raise a touch screen's keyboard.
+    (last?.isConnected && focusOf(last) !== 'field' ? last : screen).focus({ preventScroll: true });
+  }
+  const follow = ({ target }: FocusEvent): void => void lastFocused.set(screen, target as HTMLElement);
+  screen.addEventListener('focusin', follow);
+  return () => screen.removeEventListener('focusin', follow);
 };

@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 export interface KeyPress {
   /** The character typed, or a name such as `ArrowLeft`. */
   key: string;
@@ -12,3 +14,6 @@ export interface KeyPress {
 
 /** Hears a hardware keyboard, or a scanner that acts as one, until the returned function is called. */
 export type OnKeyPress = (listener: (press: KeyPress) => void) => () => void;
+
+/** Brings the keyboard's focus into a screen, to where it last was, and follows it until the returned function is called. */
+export type HoldFocus = (screen: View) => () => void;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { FloatingPill } from '@/components/Pill';
 import { useCan } from '@/engine';
+import { ShootFirstAction } from '@/screens/capture/ShootFirstAction';
 
 export function ListActions(): ReactElement {
   const navigation = useNavigation();
@@ -13,11 +14,20 @@ export function ListActions(): ReactElement {
         label="Scan wristband"
         icon="barcode-outline"
         variant="plain"
+        className="shrink"
         size="small"
         onPress={() => navigation.navigate('Scan')}
       />
       {canWrite && (
-        <Button label="New patient" icon="add" size="small" onPress={() => navigation.navigate('NewPatient')} />
+        <>
+          <ShootFirstAction />
+          <Button
+            label="New patient"
+            size="small"
+            className="shrink"
+            onPress={() => navigation.navigate('NewPatient')}
+          />
+        </>
       )}
     </FloatingPill>
   );

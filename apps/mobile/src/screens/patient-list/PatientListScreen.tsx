@@ -1,10 +1,15 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AccountMenu } from '@/components/AccountMenu';
 import { PendingBadge } from '@/components/media/PendingBadge';
 import { Screen } from '@/components/Screen';
+import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
+import { JustIn } from '@/screens/workstation/JustIn';
+import { JustInRow } from '@/screens/workstation/JustInRow';
+import { useIsWide } from '@/theme';
 import { ListActions } from './ListActions';
 import { PatientBrowser } from './PatientBrowser';
 
@@ -17,14 +22,24 @@ function HeaderControls(): ReactElement {
   );
 }
 
+/** The first screen. Where the list stands beside every screen, its place goes to Just in. */
 export function PatientListScreen({ navigation }: ScreenProps<'PatientList'>): ReactElement {
-  useLayoutEffect(() => navigation.setOptions({ headerRight: () => <HeaderControls /> }), [navigation]);
-  const open = useCallback((patientId: string) => navigation.navigate('PatientDetail', { patientId }), [navigation]);
+  const wide = useIsWide();
+  const focused = useIsFocused();
+  const open = useOpenChart();
+  useLayoutEffect(
+    () =>
+      navigation.setOptions({ title: wide ? 'Just in' : 'Patients', headerRight: () => !wide && <HeaderControls /> }),
+    [navigation, wide],
+  );
 
+  if (wide) return <JustIn />;
   return (
     <View testID="patient-list" className="flex-1">
       <Screen overlay={<ListActions />}>
-        <PatientBrowser onOpen={open} />
+        <PatientBrowser onOpen={open} inSight={focused}>
+          <JustInRow onPress={() => navigation.navigate('JustIn')} />
+        </PatientBrowser>
       </Screen>
     </View>
   );

@@ -17,16 +17,19 @@ interface PatientRowProps {
   first: boolean;
   last: boolean;
   besideRail: boolean;
+  /** Leaves out the avatar, so that the MRN fits. */
+  narrow: boolean;
   selected: boolean;
   onOpen: (patientId: string) => void;
 }
 
 export const PatientRow = memo(function PatientRow(props: PatientRowProps): ReactElement {
-  const { patient, height, first, last, besideRail, selected, onOpen } = props;
+  const { patient, height, first, last, besideRail, narrow, selected, onOpen } = props;
   const lastMedia = patient.lastMediaAt && formatCaptureDate(patient.lastMediaAt);
   return (
     <Touchable
       testID="patient-row"
+      aria-current={selected}
       onPress={() => onOpen(patient.id)}
       className={cx(
         'ml-4 pl-3',
@@ -37,7 +40,7 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
       )}
     >
       <View className="flex-row items-center gap-3" style={{ height }}>
-        <Avatar name={patient.fullName} size={40} />
+        {!narrow && <Avatar name={patient.fullName} size={40} />}
         <View className={cx('h-full flex-1 justify-center gap-0.5 pr-3', !last && 'border-b border-fill')}>
           <View className="flex-row items-center gap-1">
             <Text variant="callout" weight="semibold" numberOfLines={1} className="flex-1">

@@ -5,6 +5,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { FLOATING_PILL_CLEARANCE } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/format/numbers';
+import { DESK_FROM, WIDE_FROM } from '@/theme';
 import { LETTER_ROW_HEIGHT, PATIENT_ROW_HEIGHT, rowLayout, sectionByLetter, sectionFor } from './letter-sections';
 import type { ListRow } from './letter-sections';
 import { LetterRail } from './LetterRail';
@@ -17,6 +18,8 @@ interface PatientSectionsProps {
   /** A new query scrolls back to the top. */
   query: string;
   selectedId: string | undefined;
+  /** The patient whom the arrow keys have reached, who is kept in sight. */
+  pointedId: string | undefined;
   onOpen: (patientId: string) => void;
 }
 
@@ -25,14 +28,22 @@ export const PatientSections = memo(function PatientSections({
   patients,
   query,
   selectedId,
+  pointedId,
   onOpen,
 }: PatientSectionsProps): ReactElement {
   const listView = useRef<FlatList<ListRow>>(null);
   const list = useMemo(() => sectionByLetter(patients), [patients]);
-  const textScale = Math.max(1, useWindowDimensions().fontScale);
+  const { fontScale, width } = useWindowDimensions();
+  const textScale = Math.max(1, fontScale);
+  const narrow = width >= WIDE_FROM && width < DESK_FROM;
   const hasRail = patients.length >= RAIL_FROM_PATIENTS;
 
   useEffect(() => listView.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  useEffect(() => {
+    const index = pointedId ? list.rows.findIndex((row) => typeof row !== 'string' && row.id === pointedId) : -1;
+    if (index >= 0) listView.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [list, pointedId]);
 
   function jumpTo(letter: string): void {
     const section = sectionFor(list, letter);
@@ -55,6 +66,7 @@ export const PatientSections = memo(function PatientSections({
         height={PATIENT_ROW_HEIGHT * textScale}
         first={typeof list.rows[index - 1] === 'string'}
         last={typeof list.rows[index + 1] !== 'object'}
+        narrow={narrow}
         besideRail={hasRail}
         selected={item.id === selectedId}
         onOpen={onOpen}

@@ -1,4 +1,4 @@
-import { mrnSchema } from '@clinic-photos/domain';
+import { mrnSchema, parseWristband } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,11 +7,11 @@ import { TextField } from '@/components/TextField';
 import { MRN_INPUT } from '@/screens/patient-form/mrn-input';
 
 interface ManualEntryProps {
-  onMrn: (mrn: string) => void;
+  onEntry: (payload: string) => unknown;
   onEdit: () => void;
 }
 
-export function ManualEntry({ onMrn, onEdit }: ManualEntryProps): ReactElement {
+export function ManualEntry({ onEntry, onEdit }: ManualEntryProps): ReactElement {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
 
@@ -22,9 +22,8 @@ export function ManualEntry({ onMrn, onEdit }: ManualEntryProps): ReactElement {
   }
 
   function submit(): void {
-    const mrn = mrnSchema.safeParse(typed);
-    if (mrn.success) onMrn(mrn.data);
-    else setProblem(mrn.error.issues[0]?.message);
+    if (parseWristband(typed).kind === 'mrn') void onEntry(typed);
+    else setProblem(mrnSchema.safeParse(typed).error?.issues[0]?.message);
   }
 
   return (
@@ -36,6 +35,8 @@ export function ManualEntry({ onMrn, onEdit }: ManualEntryProps): ReactElement {
         value={typed}
         onChangeText={edit}
         onSubmitEditing={submit}
+        // A USB scanner may end with Tab.
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Tab' && typed !== '' && submit()}
         returnKeyType="search"
         autoFocus
       />

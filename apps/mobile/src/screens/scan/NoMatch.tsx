@@ -3,19 +3,26 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useCan, useStatus } from '@/engine';
+import { createLabel, describeMiss } from './look-up';
+import type { Miss } from './look-up';
 
-export function NoMatch({ mrn, onCreate }: { mrn: string; onCreate: () => void }): ReactElement {
+export function NoMatch({ miss, onCreate }: { miss: Miss; onCreate: (mrn: string) => void }): ReactElement {
   const canWrite = useCan('writeCharts');
-  const mayBeBehind = useStatus((status) => !status.online || status.firstSyncProgress !== null);
+  const status = useStatus((whole) => whole);
+  const { title, message } = describeMiss(miss, status);
   return (
     <Card className="gap-3 p-5">
-      <Text variant="headline" role="alert">{`No patient has MRN ${mrn}`}</Text>
-      {mayBeBehind && (
-        <Text variant="subhead" color="secondary">
-          This device is not up to date, so a patient added elsewhere may be missing.
+      <Text variant="headline" role="alert">
+        {title}
+      </Text>
+      {!!message && (
+        <Text variant="subhead" color="secondary" selectable>
+          {message}
         </Text>
       )}
-      {canWrite && <Button label={`Create patient with MRN ${mrn}`} onPress={onCreate} />}
+      {canWrite && miss.kind === 'unknown' && (
+        <Button label={createLabel(miss.mrn)} onPress={() => onCreate(miss.mrn)} />
+      )}
     </Card>
   );
 }

@@ -3,19 +3,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { useEngine } from '@/engine';
+import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
 import { suggestedMrn } from '@/screens/patient-form/suggested-mrn';
+import { lookUpWristband } from './look-up';
+import type { Miss } from './look-up';
 import { ManualEntry } from './ManualEntry';
 import { NoMatch } from './NoMatch';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
-  const { records } = useEngine();
-  const [unknownMrn, setUnknownMrn] = useState<string | null>(null);
+  const engine = useEngine();
+  const openChart = useOpenChart();
+  const [miss, setMiss] = useState<Miss | null>(null);
 
-  function lookUp(mrn: string): void {
-    const patient = records.findByMrn(mrn);
-    if (patient) navigation.replace('PatientDetail', { patientId: patient.id });
-    else setUnknownMrn(mrn);
+  async function lookUp(payload: string): Promise<void> {
+    const result = await lookUpWristband(engine, payload);
+    if (!navigation.isFocused()) return;
+    if (result.kind === 'found') openChart(result.patient.id);
+    else setMiss(result);
   }
 
   function createPatient(mrn: string): void {
@@ -26,8 +31,8 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
   return (
     <Screen scroll width="form">
       <View testID="scan" className="gap-5 px-5 py-4">
-        <ManualEntry onMrn={lookUp} onEdit={() => setUnknownMrn(null)} />
-        {unknownMrn !== null && <NoMatch mrn={unknownMrn} onCreate={() => createPatient(unknownMrn)} />}
+        <ManualEntry onEntry={lookUp} onEdit={() => setMiss(null)} />
+        {miss && <NoMatch miss={miss} onCreate={createPatient} />}
       </View>
     </Screen>
   );

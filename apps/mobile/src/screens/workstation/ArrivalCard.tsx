@@ -1,0 +1,90 @@
+import type { Media, Patient } from '@clinic-photos/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { MediaTile } from '@/components/media/MediaTile';
+import { useUploadLook } from '@/components/media/upload-state';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatClockTime } from '@/format/clock-time';
+import { PHASE_NAMES } from '@/format/media';
+import { formatCount } from '@/format/numbers';
+import { useChart } from '@/hooks/useChart';
+import { useDirectory } from '@/hooks/useDirectory';
+import { Identifiers } from '@/screens/patient-list/Identifiers';
+import { latestVisit } from './arrivals';
+
+const PADDING = 16;
+const GAP = 6;
+const SMALLEST_TILE = 104;
+
+function distinct(names: string[]): string {
+  return [...new Set(names)].join(', ');
+}
+
+function Summary({ latest, visit }: { latest: Media; visit: Media[] }): ReactElement {
+  const staff = useDirectory((directory) => directory.staff);
+  const upload = useUploadLook(visit.find(({ uploadState }) => uploadState !== 'stored') ?? latest);
+  const count = formatCount(visit.length, visit.every(({ kind }) => kind === 'photo') ? 'photo' : 'file');
+  const authors = distinct(visit.map(({ capturedBy }) => staff.get(capturedBy)?.displayName ?? 'Unknown'));
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-4 pt-3">
+      <View className="flex-1 gap-0.5">
+        <Text variant="footnote" weight="medium" numberOfLines={1}>
+          {`${count} · ${distinct(visit.map(({ phase }) => PHASE_NAMES[phase]))}`}
+        </Text>
+        <Text variant="footnote" color="secondary" numberOfLines={2}>
+          {[authors, latest.receivedAt && formatClockTime(latest.receivedAt)].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Badge label={upload.label} tone={upload.tone} icon={upload.icon} />
+    </View>
+  );
+}
+
+interface ArrivalCardProps {
+  patient: Patient;
+  width: number;
+}
+
+export const ArrivalCard = memo(function ArrivalCard({ patient, width }: ArrivalCardProps): ReactElement {
+  const navigation = useNavigation();
+  const patientId = patient.id;
+  const media = useChart(patientId).chart?.media;
+  const visit = useMemo(() => latestVisit(media ?? []), [media]);
+  const row = width - 2 * PADDING + GAP;
+  const across = Math.max(3, Math.floor(row / (SMALLEST_TILE + GAP)));
+  const side = row / across - GAP;
+  const open = ({ id }: Media): void => navigation.navigate('MediaViewer', { patientId, mediaId: id });
+
+  return (
+    <Card testID="arrival" style={{ width }}>
+      <Touchable
+        onPress={() => navigation.navigate('PatientDetail', { patientId })}
+        className="flex-row items-center gap-3 rounded-t-card bg-surface px-4 py-3"
+      >
+        <Avatar name={patient.fullName} size={40} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="headline" numberOfLines={1}>
+            {patient.fullName}
+          </Text>
+          <Identifiers patient={patient} />
+        </View>
+        <Icon name="chevron-forward" size={16} color="outline" />
+      </Touchable>
+      <View className="flex-row px-4" style={{ gap: GAP, height: side }}>
+        {visit.slice(0, across).map((file) => (
+          <View key={file.id} style={{ width: side }}>
+            <MediaTile media={file} onPress={open} />
+          </View>
+        ))}
+      </View>
+      {visit[0] ? <Summary latest={visit[0]} visit={visit} /> : <View className="h-[66px]" />}
+    </Card>
+  );
+});

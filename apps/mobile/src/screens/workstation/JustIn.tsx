@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
+import { useStatus } from '@/engine';
+import { ArrivalCard } from './ArrivalCard';
+import { useLatestPatients } from './useLatestPatients';
+
+const PATIENTS_SHOWN = 12;
+const TWO_COLUMNS_FROM = 900;
+const GAP = 16;
+
+/** The clinic's latest photos, by patient, as they arrive. */
+export function JustIn(): ReactElement {
+  const patients = useLatestPatients(PATIENTS_SHOWN);
+  const firstSync = useStatus((status) => status.firstSyncProgress !== null);
+  // A covered screen measures 0, and keeps its last width so that its scroll position holds.
+  const [whole, setWhole] = useState(0);
+  const width = Math.floor(whole >= TWO_COLUMNS_FROM ? (whole - GAP) / 2 : whole);
+
+  return (
+    <Screen scroll width="wide" className="px-4 pb-8 pt-1">
+      <View
+        testID="just-in"
+        onLayout={({ nativeEvent }) => setWhole(nativeEvent.layout.width || whole)}
+        className="grow"
+      >
+        {patients.length > 0 ? (
+          <View className="flex-row flex-wrap" style={{ gap: GAP }}>
+            {width > 0 && patients.map((patient) => <ArrivalCard key={patient.id} patient={patient} width={width} />)}
+          </View>
+        ) : firstSync ? (
+          <SkeletonRows count={4} />
+        ) : (
+          <EmptyState
+            icon="images-outline"
+            title="No photos yet"
+            message="Photos taken on the clinic’s phones appear here by themselves, the latest first."
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
