@@ -94,6 +94,8 @@ export class TestDevice {
     const settings = {
       baseURL: this.surroundings.url,
       locale: 'en-GB',
+      // Copying the whole app would slow every test. One that needs it passes `context`.
+      serviceWorkers: 'block' as const,
       permissions: camera ? ['camera'] : [],
       ...SIZES[size],
       ...context,

@@ -5,6 +5,7 @@ import zlib from 'node:zlib';
 import { ROOT } from '../bootstrap/run.js';
 import { exportApp, resolveInApp } from './expo';
 import { type BuildStep, filesUnder } from './inputs';
+import { listFilesForWorker } from './service-worker';
 
 const OUTPUT = path.join(ROOT, 'dist', 'web');
 const COMPRESSIBLE = /\.(m?js|css|json|svg|ttf|wasm)$/;
@@ -34,6 +35,7 @@ export const webBuild: BuildStep = {
   async build() {
     await reserveStyleSheet();
     const exported = await exportApp('web', ['--platform', 'web']);
+    await listFilesForWorker(exported);
     await Promise.all(
       filesUnder(exported)
         .filter((file) => COMPRESSIBLE.test(file))

@@ -2,6 +2,11 @@ import type { Engine } from '@clinic-photos/sync';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useEngine, useSessionUser } from '@/engine';
+import { hasDrafts } from '@/engine/resume';
+import { allSaved } from '@/engine/unsaved-work';
+import { showShortcuts } from '@/keyboard/ShortcutList';
+import { host } from '@/platform/host';
+import { useIsWide } from '@/theme';
 import { ActionSheet } from './ActionSheet';
 import { Avatar } from './Avatar';
 import { confirm } from './confirm';
@@ -11,8 +16,17 @@ import { ListRow } from './ListRow';
 import { ROLE_NAMES } from './role-names';
 import { toast } from './toast';
 
+const DROP_DRAFT = {
+  title: 'A form has not been saved',
+  message: 'Signing out discards what was typed in it.',
+  confirmLabel: 'Discard',
+  destructive: true,
+};
+
 /** Asks first while work exists only on this device. */
 export async function signOut(engine: Engine): Promise<void> {
+  await allSaved();
+  if (hasDrafts() && !(await confirm(DROP_DRAFT))) return;
   const { unsentCount } = engine.status.getState();
   const confirmed =
     unsentCount === 0 ||
@@ -27,6 +41,7 @@ export async function signOut(engine: Engine): Promise<void> {
 export function AccountMenu(): ReactElement {
   const engine = useEngine();
   const user = useSessionUser();
+  const wide = useIsWide();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -36,6 +51,9 @@ export function AccountMenu(): ReactElement {
         title="Account"
         onClose={() => setOpen(false)}
         actions={[
+          ...(wide && host.hearsKeyboard
+            ? [{ label: 'Keyboard shortcuts', icon: 'keypad-outline', onPress: showShortcuts } as const]
+            : []),
           { label: 'Lock', icon: 'lock-closed-outline', onPress: () => engine.session.lock() },
           { label: 'Sign out', icon: 'log-out-outline', destructive: true, onPress: () => signOut(engine) },
         ]}

@@ -1,17 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
-import { warnBeforeClosing } from '@/platform/page';
 import { confirm } from './confirm';
 import { Form } from './form';
 import type { FormProps } from './form';
 import { Screen } from './Screen';
+import { useKeptDraft } from './useKeptDraft';
 
 function useDiscardQuestion(unsaved: boolean): void {
   const navigation = useNavigation();
-  useEffect(() => (unsaved ? warnBeforeClosing() : undefined), [unsaved]);
   usePreventRemove(unsaved, ({ data }) => {
     void confirm({
       title: 'Discard your changes?',
@@ -26,6 +24,7 @@ function useDiscardQuestion(unsaved: boolean): void {
 /** Asks before typed text is dropped, except during the save: leave the screen from inside it. */
 export function FormScreen<Values extends FieldValues, Output>(props: FormProps<Values, Output>): ReactElement {
   const { isDirty, isSubmitting } = useFormState({ control: props.form.control });
+  useKeptDraft(props.form);
   useDiscardQuestion(isDirty && !isSubmitting);
   return (
     <Screen scroll width="form" className="px-5 pb-8 pt-4">

@@ -11,13 +11,24 @@ export function EngineProvider({ children }: { children: ReactNode }): ReactElem
   switch (runtime.phase) {
     case 'opening':
       return <OpeningPage />;
+    case 'insecure':
+      return (
+        <StandalonePage>
+          <EmptyState
+            icon="lock-open-outline"
+            iconColor="warning"
+            title="This address needs HTTPS"
+            message="A browser can encrypt patient records only on a secure page. Open the address that starts with https://, or ask whoever runs the clinic’s server to give it a certificate."
+          />
+        </StandalonePage>
+      );
     case 'inAnotherTab':
       return (
         <StandalonePage>
           <EmptyState
             icon="browsers-outline"
             title="Open in another tab"
-            message="The app runs in one tab at a time, which keeps unsent photos safe."
+            message="The app runs in one tab at a time, which keeps unsent photos safe. Your place and any half-filled form come with you."
           >
             <Button label="Use here" onPress={runtime.bringHere} />
           </EmptyState>

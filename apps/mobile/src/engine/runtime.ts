@@ -2,14 +2,21 @@ import { createEngine } from '@clinic-photos/sync';
 import type { Engine } from '@clinic-photos/sync';
 import { create } from 'zustand';
 import { onConnectivityHint } from '@/platform/connectivity';
-import { claimInstance, takeOver } from '@/platform/instance';
+import { host } from '@/platform/host';
+import { claimInstance, handOver, onHandOver, takeOver } from '@/platform/instance';
 import { leaveLaunchNote, takeLaunchNote } from '@/platform/launch-note';
 import { reloadPage } from '@/platform/page';
-import { sweepPlainFiles } from '@/platform/photo';
 import { openPorts } from '@/platform/ports';
+import { hideFromSwitcher } from '@/platform/presence';
+import { keepAppOnceSynced } from './app-version';
+import { guardSession } from './guards';
+import { resumeFor, useResume } from './resume';
+import type { Resume } from './resume';
+import { allSaved } from './unsaved-work';
 
 type Runtime =
   | { phase: 'opening' }
+  | { phase: 'insecure' }
   | { phase: 'inAnotherTab'; bringHere: () => void }
   | { phase: 'failed'; error: unknown; retry: () => void }
   | { phase: 'running'; engine: Engine; unlocksWithPassword: boolean };
@@ -19,15 +26,20 @@ export const useRuntime = create<Runtime>(() => ({ phase: 'opening' }));
 
 const enter = (runtime: Runtime): void => useRuntime.setState(runtime, true);
 
+export function isUnlocked(): boolean {
+  const runtime = useRuntime.getState();
+  return runtime.phase === 'running' && runtime.engine.status.getState().session.phase === 'active';
+}
+
 let opening = Promise.resolve();
+let stopGuarding: (() => void) | undefined;
 
 async function startEngine(): Promise<void> {
-  const ports = await openPorts();
+  const [ports] = await Promise.all([openPorts(), hideFromSwitcher()]);
   const engine = createEngine(ports);
   await engine.start();
-  engine.status.subscribe(({ session }, before) => {
-    if (before.session.phase === 'active' && session.phase !== 'active') sweepPlainFiles();
-  });
+  stopGuarding = guardSession(engine);
+  keepAppOnceSynced(engine);
   enter({ phase: 'running', engine, unlocksWithPassword: ports.keyGuard.kind === 'password' });
 }
 
@@ -44,12 +56,19 @@ function reloadAndTakeOver(): void {
 
 async function giveWay(): Promise<void> {
   await opening;
+  // Before the screens go, since the camera may still owe a frame.
+  await allSaved();
   const runtime = useRuntime.getState();
+  stopGuarding?.();
   enter({ phase: 'inAnotherTab', bringHere: reloadAndTakeOver });
+  handOver(useResume.getState());
+  resumeFor(null);
   if (runtime.phase === 'running') await runtime.engine.stop();
 }
 
 export function launch(): void {
+  if (!host.isSecure) return enter({ phase: 'insecure' });
+  onHandOver((resume) => useResume.setState(resume as Resume, true));
   onConnectivityHint(() => {
     const runtime = useRuntime.getState();
     if (runtime.phase === 'running') runtime.engine.wake();

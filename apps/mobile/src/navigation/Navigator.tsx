@@ -1,6 +1,12 @@
 import { roleCan } from '@clinic-photos/domain';
 import type { Role } from '@clinic-photos/domain';
-import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import type { InitialState, LinkingOptions, NavigationState, Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
@@ -68,11 +74,20 @@ interface NavigatorProps {
 }
 
 /** Holds only the screens that the role may open, so no address leads to another. */
-export function Navigator({ role, ...container }: NavigatorProps): ReactElement {
+export function Navigator({ role, initialState, onStateChange }: NavigatorProps): ReactElement {
   const names = useMemo(() => routesOpenTo(role), [role]);
+  const container = useNavigationContainerRef();
   const linking = useMemo(() => linkingFor(names), [names]);
   return (
-    <NavigationContainer theme={THEMES[useScheme()]} linking={linking} documentTitle={FIXED_TITLE} {...container}>
+    <NavigationContainer
+      theme={THEMES[useScheme()]}
+      linking={linking}
+      documentTitle={FIXED_TITLE}
+      ref={container}
+      initialState={initialState}
+      onStateChange={onStateChange}
+      onReady={() => onStateChange?.(container.getRootState())}
+    >
       <Stack.Navigator
         screenOptions={NO_STOCK_HEADER}
         layout={({ state, descriptors, children }) => {

@@ -1,8 +1,7 @@
-import type { NavigationState } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { OpeningPage } from '@/components/StandalonePage';
-import { useEngine, useStatus } from '@/engine';
+import { useStatus } from '@/engine';
+import { keepPlace, useResume } from '@/engine/resume';
 import { SessionScope } from '@/engine/SessionScope';
 import { PendingScreen } from '@/screens/session/PendingScreen';
 import { UnlockScreen } from '@/screens/session/UnlockScreen';
@@ -10,12 +9,9 @@ import { usePasswordResetNotice } from '@/screens/session/usePasswordResetNotice
 import { Frame } from './Frame';
 import { Navigator } from './Navigator';
 
-/** Locking unmounts every screen, so that nothing of a patient stays drawn. Only the place is kept. */
+/** Locking unmounts every screen, so that nothing of a patient stays drawn. The place and typed text are kept in memory. */
 export function SessionGate(): ReactElement {
-  const engine = useEngine();
   const session = useStatus((status) => status.session);
-  const [place, setPlace] = useState<NavigationState>();
-  useEffect(() => engine.status.subscribe((status) => 'user' in status.session || setPlace(undefined)), [engine]);
   usePasswordResetNotice(session);
 
   switch (session.phase) {
@@ -42,7 +38,7 @@ export function SessionGate(): ReactElement {
     case 'active':
       return (
         <SessionScope key={`${session.user.id} ${session.user.role}`} user={session.user}>
-          <Navigator role={session.user.role} initialState={place} onStateChange={setPlace} />
+          <Navigator role={session.user.role} initialState={useResume.getState().place} onStateChange={keepPlace} />
         </SessionScope>
       );
   }

@@ -5,5 +5,7 @@ export const host: Host = {
   asksForServerAddress: true,
   canOpenSettings: true,
   hasPhoneCamera: true,
+  hearsKeyboard: false,
+  isSecure: true,
   canGuardRecords: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
 };

@@ -5,6 +5,10 @@ export interface Host {
   canOpenSettings: boolean;
   /** Flash, torch, and a back and a front camera. */
   hasPhoneCamera: boolean;
+  /** Shortcuts and a USB scanner work. */
+  hearsKeyboard: boolean;
+  /** False on a plain http:// page, where a browser withholds encryption and the camera. */
+  isSecure: boolean;
   /** False on a phone with no passcode, where nothing would guard the records. */
   canGuardRecords(): Promise<boolean>;
 }

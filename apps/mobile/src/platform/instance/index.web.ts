@@ -1,5 +1,7 @@
-import { askForLock, holdLock } from '../web/tab-lock';
-import type { ClaimInstance, TakeOver } from './types';
+import { askForLock, hearFromLastTab, holdLock, sendToNextTab } from '../web/tab-lock';
+import type { ClaimInstance, HandOver, OnHandOver, TakeOver } from './types';
 
 export const claimInstance: ClaimInstance = holdLock;
 export const takeOver: TakeOver = askForLock;
+export const handOver: HandOver = sendToNextTab;
+export const onHandOver: OnHandOver = hearFromLastTab;

@@ -10,3 +10,7 @@ export type ClaimInstance = (events?: InstanceEvents) => Promise<void>;
 
 /** Asks the copy that runs the engine to stop. */
 export type TakeOver = () => void;
+
+/** Passes a note from the copy that stops to the one that takes over. */
+export type HandOver = (note: unknown) => void;
+export type OnHandOver = (listener: (note: unknown) => void) => void;

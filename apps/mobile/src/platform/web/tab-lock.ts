@@ -1,6 +1,7 @@
 import type { InstanceEvents } from '../instance/types';
 
 const LOCK_NAME = 'clinic-photos.engine';
+const HAND_OVER_CHANNEL = 'clinic-photos.hand-over';
 const ASK_AGAIN_MS = 500;
 
 const listeners: InstanceEvents[] = [];
@@ -21,9 +22,6 @@ async function holdUntilAsked(onHeld: () => void): Promise<void> {
 }
 
 async function requestLock(onHeld: () => void): Promise<void> {
-  if (!window.isSecureContext) {
-    throw new Error('Open this page at its https:// address. Browsers cannot encrypt records on a plain http:// page.');
-  }
   await navigator.locks.request(LOCK_NAME, { ifAvailable: true }, (lock) => {
     if (lock) return holdUntilAsked(onHeld);
     waiting = true;
@@ -43,11 +41,24 @@ export function holdLock(events: InstanceEvents = {}): Promise<void> {
   return claim;
 }
 
+function broadcast(name: string, message: unknown): void {
+  const channel = new BroadcastChannel(name);
+  channel.postMessage(message);
+  channel.close();
+}
+
+/** From memory to memory, so that nothing typed is ever at rest in the clear. */
+export function sendToNextTab(note: unknown): void {
+  broadcast(HAND_OVER_CHANNEL, note);
+}
+
+export function hearFromLastTab(listener: (note: unknown) => void): void {
+  new BroadcastChannel(HAND_OVER_CHANNEL).addEventListener('message', ({ data }) => listener(data));
+}
+
 /** Keeps asking, because the lock goes first to any tab that has waited longer. */
 export function askForLock(): void {
   if (!waiting) return;
-  const channel = new BroadcastChannel(LOCK_NAME);
-  channel.postMessage('stop');
-  channel.close();
+  broadcast(LOCK_NAME, 'stop');
   setTimeout(askForLock, ASK_AGAIN_MS);
 }

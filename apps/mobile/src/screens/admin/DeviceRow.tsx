@@ -40,6 +40,11 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
   };
 }
 
+function describeContact({ status, lastSeenAt, lastSyncAt, unsentCount }: Device): string {
+  if (status !== 'approved' || lastSyncAt === null) return `Seen ${formatClockTime(lastSeenAt)}`;
+  return `Last sync ${formatClockTime(lastSyncAt)}${unsentCount === 0 ? ' · Nothing unsent' : ''}`;
+}
+
 interface DeviceRowProps {
   device: Device;
   /** Who signed in on it last. */
@@ -89,10 +94,13 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
             </Text>
             <Badge label={device.shortCode} tone={device.status === 'pending' ? 'warning' : 'neutral'} />
             {isThisDevice && <Badge label="This device" tone="accent" />}
+            {device.status === 'approved' && device.unsentCount > 0 && (
+              <Badge label={`${device.unsentCount} unsent`} tone="warning" icon="cloud-upload-outline" />
+            )}
           </View>
           <Text variant="footnote" color="secondary">
             {[kind.name, userName].filter(Boolean).join(' · ')}
-            {`\nSeen ${formatClockTime(device.lastSeenAt)}`}
+            {`\n${describeContact(device)}`}
           </Text>
         </View>
       </View>

@@ -1,10 +1,10 @@
 import { deviceStatusSchema } from '@clinic-photos/domain';
 import type { DeviceStatus } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
-import { Text } from '@/components/Text';
 import { AdminPage, Section } from './AdminPage';
 import { DeviceRow } from './DeviceRow';
 import { useDevices, useStaff } from './queries';
+import { ServerAddressCard } from './ServerAddressCard';
 
 const SECTION_TITLES: Record<DeviceStatus, string> = {
   pending: 'Waiting for approval',
@@ -32,9 +32,7 @@ export function DevicesScreen(): ReactElement {
                 ))}
             </Section>
           ))}
-          <Text variant="footnote" color="secondary" className="px-4">
-            A phone or computer appears here when someone first signs in on it.
-          </Text>
+          <ServerAddressCard />
         </>
       )}
     </AdminPage>

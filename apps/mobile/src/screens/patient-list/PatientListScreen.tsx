@@ -9,6 +9,7 @@ import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
 import { JustIn } from '@/screens/workstation/JustIn';
 import { JustInRow } from '@/screens/workstation/JustInRow';
+import { NewVersionRow } from '@/screens/workstation/NewVersionRow';
 import { useIsWide } from '@/theme';
 import { ListActions } from './ListActions';
 import { PatientBrowser } from './PatientBrowser';
@@ -39,6 +40,7 @@ export function PatientListScreen({ navigation }: ScreenProps<'PatientList'>): R
       <Screen overlay={<ListActions />}>
         <PatientBrowser onOpen={open} inSight={focused}>
           <JustInRow onPress={() => navigation.navigate('JustIn')} />
+          <NewVersionRow />
         </PatientBrowser>
       </Screen>
     </View>

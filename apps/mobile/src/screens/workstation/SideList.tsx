@@ -12,6 +12,7 @@ import { useOpenChart } from '@/navigation/open-chart';
 import { ShootFirstAction } from '@/screens/capture/ShootFirstAction';
 import { PatientBrowser } from '@/screens/patient-list/PatientBrowser';
 import { JustInRow } from './JustInRow';
+import { NewVersionRow } from './NewVersionRow';
 
 interface SideListProps {
   selectedId: string | undefined;
@@ -47,6 +48,7 @@ export function SideList({ selectedId, atHome, inSight }: SideListProps): ReactE
       </View>
       <PatientBrowser onOpen={open} selectedId={selectedId} inSight={inSight}>
         <JustInRow selected={atHome} onPress={() => show('PatientList')} />
+        <NewVersionRow />
       </PatientBrowser>
       <View className="border-t border-divider bg-surface">
         <View className="flex-row items-center gap-1 px-3 py-2">

@@ -1,0 +1,36 @@
+import type { NavigationState } from '@react-navigation/native';
+import { create } from 'zustand';
+
+export interface Resume {
+  /** Nobody else is shown any of it. */
+  userId: string | null;
+  place?: NavigationState;
+  /** The changed fields of each open form, by its route's key. */
+  drafts: Record<string, Record<string, unknown>>;
+}
+
+const NOTHING: Resume = { userId: null, drafts: {} };
+
+/** What a user comes back to after the lock, or in the tab that takes over. It is only ever in memory. */
+export const useResume = create<Resume>(() => NOTHING);
+
+export function resumeFor(userId: string | null): void {
+  if (useResume.getState().userId !== userId) useResume.setState({ ...NOTHING, userId }, true);
+}
+
+export function keepPlace(place: NavigationState | undefined): void {
+  const open = new Set(place?.routes.map(({ key }) => key));
+  useResume.setState(({ drafts }) => ({
+    place,
+    drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => open.has(key))),
+  }));
+}
+
+export function keepDraft(routeKey: string, changed: Record<string, unknown>): void {
+  const { [routeKey]: _replaced, ...others } = useResume.getState().drafts;
+  useResume.setState({ drafts: Object.keys(changed).length > 0 ? { ...others, [routeKey]: changed } : others });
+}
+
+export function hasDrafts(): boolean {
+  return Object.keys(useResume.getState().drafts).length > 0;
+}

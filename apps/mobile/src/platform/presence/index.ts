@@ -1,0 +1,23 @@
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState, Platform } from 'react-native';
+import type { HideFromSwitcher, WatchAbsence } from './types';
+
+const FULL_BLUR = 1;
+
+// No timer runs in the background, so the time is judged on return. `inactive` is only a system prompt.
+export const watchAbsence: WatchAbsence = (limitMs, onAway) => {
+  let leftAt: number | null = null;
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') leftAt ??= Date.now();
+    if (state !== 'active' || leftAt === null) return;
+    const away = Date.now() - leftAt;
+    leftAt = null;
+    // Setting the clock back must not get round the lock.
+    if (away >= limitMs || away < 0) onAway();
+  });
+  return () => subscription.remove();
+};
+
+// Android blanks the switcher only for a window that also refuses screenshots.
+export const hideFromSwitcher: HideFromSwitcher = () =>
+  Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(FULL_BLUR) : preventScreenCaptureAsync();
