@@ -1,3 +1,6 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { ROOT } from '../scripts/bootstrap/run.js';
 import { approveDevice, inviteFirstDoctor } from './screens/admin';
 import { button, field, fill, heading, shown } from './screens/controls';
 import { acceptInvite, offlineBanner, pendingCode, signIn, unlock, waitUntilSignedIn } from './screens/session';
@@ -134,4 +137,27 @@ test('one tab runs the app, and “Use here” moves it either way', async ({ op
     await heading(there, 'Open in another tab').waitFor();
     expect(await button(there, 'Account').count()).toBe(0);
   }
+});
+
+test('a recovery code from the server lets an admin in on a new device, whose list shows each device’s sync', async ({
+  server,
+  clinic,
+  openNewDevice,
+}) => {
+  const storage = ['--data', server.dataFolder, '--key-file', server.keyFile];
+  const command = ['dist/cli.js', 'recover-admin', clinic.admin.email, ...storage];
+  const { stdout } = await promisify(execFile)(process.execPath, command, { cwd: ROOT });
+  await clinic.doctor.api.get('/sync?unsent=3');
+  const { page } = await openNewDevice();
+  await button(page, 'Recover admin access').click();
+  await fill(page, {
+    'Recovery code': /Recovery code: (\S+)/.exec(stdout)[1],
+    'New password': 'another long password',
+  });
+  await button(page, 'Recover access').click();
+  await page.getByRole('tab', { name: 'Devices' }).click();
+  await page.getByText('3 unsent').waitFor();
+  await page.getByText('Last sync').first().waitFor();
+  await page.getByRole('img', { name: 'QR code of the server’s address' }).waitFor();
+  expect(await accessibilityProblems(page)).toEqual([]);
 });

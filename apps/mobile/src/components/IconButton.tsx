@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PressableProps } from 'react-native';
+import { setTooltip } from '@/platform/page';
 import { cx } from '@/theme';
 import type { ColorName } from '@/theme';
 import { Icon } from './Icon';
@@ -35,6 +36,7 @@ export function IconButton({
   const [ground, usualColor] = selected ? (['bg-accent-fill', 'on-fill'] as const) : VARIANTS[variant];
   return (
     <Touchable
+      ref={(control) => setTooltip(control, label)}
       aria-label={label}
       {...(selected !== undefined && { role: 'switch', 'aria-checked': selected })}
       onPress={() => void onPress()}

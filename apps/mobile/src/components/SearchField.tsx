@@ -4,15 +4,18 @@ import type { TextInputProps } from 'react-native';
 import { cx, useColors } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { KeyCap } from './KeyCap';
 
 interface SearchFieldProps extends TextInputProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** The key that leads here, shown while the field is empty. */
+  shortcut?: string;
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, className, ...input }: SearchFieldProps): ReactElement {
+export function SearchField({ label, shortcut, className, ...input }: SearchFieldProps): ReactElement {
   const colors = useColors();
   return (
     <View
@@ -34,6 +37,11 @@ export function SearchField({ label, className, ...input }: SearchFieldProps): R
         className="min-h-11 min-w-0 flex-1 text-body text-label web:font-system"
         {...input}
       />
+      {!!shortcut && input.value === '' && (
+        <View aria-hidden className="pr-2.5">
+          <KeyCap name={shortcut} />
+        </View>
+      )}
       {input.value !== '' && (
         <IconButton icon="close-circle" label="Clear search" color="secondary" onPress={() => input.onChangeText('')} />
       )}

@@ -39,6 +39,9 @@ export function Sheet({ children, ...layer }: LayerProps): ReactElement {
       <GestureHandlerRootView pointerEvents="box-none" style={{ flex: 1 }}>
         <BottomSheet
           enablePanDownToClose
+          // Otherwise the sheet has spare ground below the screen, which a browser scrolls into sight on focus.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           onClose={layer.onClose}
           topInset={top + 16}
           backgroundComponent={SheetGround}

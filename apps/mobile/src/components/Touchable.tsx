@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Pressable } from 'react-native';
-import type { PressableProps } from 'react-native';
+import type { PressableProps, View } from 'react-native';
 import { cx } from '@/theme';
 
-export function Touchable({ className, ...pressable }: PressableProps): ReactElement {
+export function Touchable({ className, ...pressable }: PressableProps & { ref?: Ref<View> }): ReactElement {
   return (
     <Pressable
       role={pressable.accessibilityRole ? undefined : 'button'}

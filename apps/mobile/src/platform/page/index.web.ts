@@ -1,4 +1,4 @@
-import type { ReloadPage, WarnBeforeClosing } from './types';
+import type { ReloadPage, SetTooltip, WarnBeforeClosing } from './types';
 
 export const warnBeforeClosing: WarnBeforeClosing = () => {
   const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
@@ -7,3 +7,6 @@ export const warnBeforeClosing: WarnBeforeClosing = () => {
 };
 
 export const reloadPage: ReloadPage = () => location.reload();
+
+export const setTooltip: SetTooltip = (control, text) =>
+  (control as unknown as HTMLElement | null)?.setAttribute('title', text);

@@ -1,13 +1,15 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { TextInput, TextInputKeyPressEvent } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/SearchField';
 import { SkeletonRows } from '@/components/Skeleton';
 import { useEngine, useStatus } from '@/engine';
 import { usePatientSearch } from '@/hooks/usePatientSearch';
+import { host } from '@/platform/host';
 import { lookUpWristband } from '@/screens/scan/look-up';
+import { DESK_FROM } from '@/theme';
 import { FirstSyncProgress } from './FirstSyncProgress';
 import { NoPatients } from './NoPatients';
 import { PatientSections } from './PatientSections';
@@ -33,6 +35,7 @@ export function PatientBrowser({ onOpen, selectedId, inSight, children }: Patien
   const [pointedId, setPointedId] = useState<string>();
   const query = useDeferredValue(typed).trim();
   const patients = usePatientSearch(query);
+  const atDesk = useWindowDimensions().width >= DESK_FROM && host.hearsKeyboard;
   useSearchFocus(field, inSight);
 
   function search(text: string): void {
@@ -65,6 +68,7 @@ export function PatientBrowser({ onOpen, selectedId, inSight, children }: Patien
           label="Search by name or MRN"
           placeholder="Name or MRN"
           value={typed}
+          shortcut={atDesk ? '/' : undefined}
           selectTextOnFocus
           onChangeText={search}
           onKeyPress={point}
