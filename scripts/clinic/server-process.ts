@@ -20,10 +20,11 @@ export class ServerProcess {
   private constructor(
     private readonly folder: string,
     private readonly flags: string[],
+    private readonly cli: string,
   ) {}
 
-  static async start(flags: string[] = []): Promise<ServerProcess> {
-    const server = new ServerProcess(await mkdtemp(path.join(os.tmpdir(), 'clinic-photos-')), flags);
+  static async start(flags: string[] = [], cli = path.join(ROOT, 'dist', 'cli.js')): Promise<ServerProcess> {
+    const server = new ServerProcess(await mkdtemp(path.join(os.tmpdir(), 'clinic-photos-')), flags, cli);
     try {
       await server.start();
     } catch (error) {
@@ -52,7 +53,7 @@ export class ServerProcess {
   /** Starts a stopped server again, with the same address and data. */
   async start(): Promise<void> {
     const storage = ['--data', this.dataFolder, '--key-file', this.keyFile];
-    const command = [path.join(ROOT, 'dist', 'cli.js'), 'serve', ...storage, '--port', `${this.port}`, ...this.flags];
+    const command = [this.cli, 'serve', ...storage, '--port', `${this.port}`, ...this.flags];
     const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED_VARIABLES.test(name)));
     const child = spawn(process.execPath, command, { cwd: this.folder, env, stdio: ['ignore', 'pipe', 'pipe'] });
     this.child = child;
