@@ -1,36 +1,20 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { get } from 'node:http';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
+import { storageSettingsOf } from '../src/commands/storage-options';
 import { openStorage } from '../src/storage';
 import { addChart, addMedia, sha256 } from './fixtures';
+import { runCommand, useFolder } from './run-command';
 import { ApiClient, createTestClinic } from './support';
+import { newStorageSettings } from './support/test-storage';
 
-const cli = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
-const root = mkdtempSync(join(tmpdir(), 'clinic-photos-command-'));
-afterAll(() => rmSync(root, { recursive: true }));
-
-function run(...args: string[]) {
-  const env = {
-    ...process.env,
-    CLINIC_PHOTOS_DATA: join(root, 'data'),
-    CLINIC_PHOTOS_KEY_FILE: join(root, 'key'),
-    CLINIC_PHOTOS_PORT: '0',
-  };
-  const child = spawn(process.execPath, ['--import', 'tsx', cli, ...args], { env });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-  return {
-    child,
-    ended: once(child, 'close').then(([status]) => ({ status, output })),
-    printed: (pattern: RegExp) => vi.waitUntil(() => pattern.exec(output)?.[1], { timeout: 50_000 }),
-  };
-}
+const root = useFolder();
+const storage = await newStorageSettings(root);
+const run = (command: string, ...args: string[]) => runCommand(storage, command, ...args);
+const oneLine = (pattern: string) => ({ status: 1, output: expect.stringMatching(`^error: .*${pattern}.*\n$`) });
 
 test('what was called stored survives a kill, and the log holds no patient data', { timeout: 180_000 }, async () => {
   const first = run('serve');
@@ -53,6 +37,8 @@ test('what was called stored survives a kill, and the log holds no patient data'
   expect(other.admin.clinic.id).not.toBe(clinic.admin.clinic.id);
   expect((await run('recover-admin', other.admin.email).ended).output).toMatch(/^Recovery code: /);
 
+  expect(await run('serve', '--port', new URL(url).port).ended).toMatchObject(oneLine('in use'));
+
   second.child.kill('SIGTERM');
   const { status, output } = await second.ended;
   expect(status).toBe(0);
@@ -60,15 +46,66 @@ test('what was called stored survives a kill, and the log holds no patient data'
   expect(output).not.toMatch(/Unmistakable|Setup code|Bearer/);
 });
 
-test('an address beyond loopback needs TLS or a proxy', async () => {
-  expect(await run('serve', '--host', '0.0.0.0').ended).toMatchObject({
-    status: 1,
-    output: expect.stringMatching(/^error: .*--tls-cert.*\n$/),
+test.each([
+  ['--tls-cert', ['--host', '0.0.0.0']],
+  ['must read postgres://', ['--database-url', 'mysql://clinic:hunter2@127.0.0.1/photos']],
+  ['server and the bucket', ['--s3-url', 'http://127.0.0.1']],
+])('a bad setting gets one line that says "%s", and no secret', async (advice, flags) => {
+  const ended = await run('serve', ...flags).ended;
+  expect(ended).toMatchObject(oneLine(advice));
+  expect(ended.output).not.toContain('hunter2');
+});
+
+test('a database beyond this machine needs a choice about TLS', () => {
+  const options = { ...storage, s3Region: '', databaseUrl: 'postgres://clinic@db.clinic.example/photos' };
+  expect(() => storageSettingsOf(options)).toThrow('unencrypted');
+  expect(
+    storageSettingsOf({ ...options, databaseUrl: `${options.databaseUrl}?sslmode=verify-full` }).databaseUrl,
+  ).toContain('verify-full');
+});
+
+test('behind a proxy, only the proxy is served, and only its own word on the caller counts', async () => {
+  const server = run(
+    'serve',
+    '--behind-proxy',
+    'https://photos.clinic.example',
+    '--proxy-address',
+    '127.0.0.1',
+    '--log-level',
+    'info',
+  );
+  const url = await server.printed(/listening on (\S+)/);
+  async function callFrom(localAddress: string, path: string, forwardedFor: string) {
+    const [response] = await once(
+      get(url + path, { localAddress, headers: { 'x-forwarded-for': forwardedFor } }),
+      'response',
+    );
+    return response.resume();
+  }
+  expect(await callFrom('127.0.0.1', '/patients', '192.0.2.66, 192.0.2.1')).toMatchObject({
+    statusCode: 401,
+    headers: { 'strict-transport-security': expect.any(String) },
   });
+  // Only Linux answers on all of 127.0.0.0/8.
+  if (process.platform === 'linux') {
+    expect((await callFrom('127.0.0.2', '/patients', '192.0.2.66')).statusCode).toBe(403);
+    expect((await callFrom('127.0.0.2', '/health', '192.0.2.66')).statusCode).toBe(200);
+  }
+  server.child.kill('SIGTERM');
+  const { output } = await server.ended;
+  expect(output).toContain('"remoteAddress":"192.0.2.1"');
+  expect(output).not.toContain('192.0.2.66');
+});
+
+test('a database does not open with a store that lacks its files', async () => {
+  const [settings, other] = [await newStorageSettings(root), await newStorageSettings(root)];
+  await (await openStorage(settings)).db.destroy();
+  rmSync(join(settings.data, 'objects'), { recursive: true, force: true });
+  await expect(openStorage({ ...settings, s3: other.s3 })).rejects.toThrow('kept somewhere else');
 });
 
 test('existing data does not open with a missing or wrong key, and no key is kept beside it', async () => {
-  const settings = { data: join(root, 'keyed'), keyFile: join(root, 'keyed.key') };
+  const settings = { ...(await newStorageSettings(root)), keyFile: join(root, 'keyed.key') };
   await (await openStorage(settings)).db.destroy();
   rmSync(settings.keyFile);
   await expect(openStorage(settings)).rejects.toThrow('master key is missing');

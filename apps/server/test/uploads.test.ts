@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
@@ -22,9 +24,23 @@ async function begin(content: Buffer, fields = {}) {
   };
 }
 
-async function dataFiles() {
-  const entries = await readdir(world.server.dataDir, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+async function objectKeys(): Promise<string[]> {
+  return Readable.from(world.server.services.blobs.list()).toArray();
+}
+
+async function readObject(key: string) {
+  const { blobs } = world.server.services;
+  return buffer(blobs.read(key, { start: 0, end: (await blobs.sizeOf(key))! }));
+}
+
+/** The data folder, or on PostgreSQL and S3 the bucket. */
+async function everythingEncrypted() {
+  const { data, s3 } = world.server.storage;
+  if (s3) return Promise.all((await objectKeys()).map(readObject));
+  const entries = await readdir(data, { recursive: true, withFileTypes: true });
+  return Promise.all(
+    entries.filter((entry) => entry.isFile()).map((entry) => readFile(join(entry.parentPath, entry.name))),
+  );
 }
 
 test('parts of any size are stored, and any range reads back', async () => {
@@ -80,7 +96,7 @@ test('wrong, short and long bytes are never stored, and the upload can start aga
 test('racing and late PUTs cannot alter a stored file, and leave nothing behind', async () => {
   const content = randomBytes(300_000);
   const upload = await begin(content);
-  const filesBefore = (await dataFiles()).length;
+  const filesBefore = (await objectKeys()).length;
   const whole = (bytes: Buffer) => world.api.call('PUT', upload.url, bytes);
   const junk = randomBytes(content.length);
   await Promise.all([
@@ -93,7 +109,7 @@ test('racing and late PUTs cannot alter a stored file, and leave nothing behind'
   ]);
   expect((await whole(junk)).body).toEqual({ offset: content.length, uploadState: 'stored' });
   await upload.expectIntact();
-  expect(await dataFiles()).toHaveLength(filesBefore + 1);
+  expect(await objectKeys()).toHaveLength(filesBefore + 1);
 });
 
 test('a full disk answers 503 and keeps what had arrived', async () => {
@@ -112,6 +128,7 @@ test('reduced pictures are upright and bare, and a file that is no picture is st
   const chart = await addChart(world.api);
   const sideways = await drawPicture(2000, 1000).withMetadata({ orientation: 6 }).toBuffer();
   const { id } = await addMedia(world.api, chart, sideways, { thumbnail: btoa('not a JPEG') });
+  expect(await world.api.get(`/media/${id}`)).toMatchObject({ width: 1000, height: 2000 });
   for (const [rendition, height] of [
     ['thumbnail', 320],
     ['preview', 1600],
@@ -131,7 +148,7 @@ test("a device's thumbnail is there before the original", async () => {
   expect(await world.api.get(`/media/${details.id}/thumbnail`)).toEqual(thumbnail);
 });
 
-test('the data folder holds no name, MRN or picture in the clear', async () => {
+test('storage holds no name, MRN or picture in the clear', async () => {
   const photo = await drawPicture(640, 480)
     .withExif({ IFD0: { Artist: 'Plain marker' } })
     .toBuffer();
@@ -144,7 +161,7 @@ test('the data folder holds no name, MRN or picture in the clear', async () => {
     await world.api.get(`/media/${media.id}/preview`),
     await world.api.get(`/media/${media.id}/thumbnail`),
   ];
-  const stored = Buffer.concat(await Promise.all((await dataFiles()).map((path) => readFile(path))));
+  const stored = Buffer.concat(await everythingEncrypted());
   for (const secret of [
     'Unmistakable',
     'FIND-ME-77',
@@ -157,30 +174,39 @@ test('the data folder holds no name, MRN or picture in the clear', async () => {
 
 test('a changed byte on disk is an error, never a wrong file', async () => {
   const chart = await addChart(world.api);
-  const before = await dataFiles();
+  const before = await objectKeys();
   const media = await addMedia(world.api, chart, randomBytes(500));
-  const [path = ''] = (await dataFiles()).filter((file) => !before.includes(file));
-  const sealed = await readFile(path);
+  const [key = ''] = (await objectKeys()).filter((key) => !before.includes(key));
+  const sealed = await readObject(key);
   sealed.writeUInt8(sealed.readUInt8(7) ^ 1, 7);
-  await writeFile(path, sealed);
+  await world.server.services.blobs.remove(key);
+  await world.server.services.blobs.put(key, Readable.from([sealed]), sealed.length);
   expect(await world.api.call('GET', `/media/${media.id}/content`)).toMatchObject(refusal(500, 'damaged_file'));
 });
 
-test('a connection that drops in mid-body stores nothing and leaves no object', async () => {
-  const content = randomBytes(3_000_000);
-  const upload = await begin(content);
-  const filesBefore = (await dataFiles()).length;
-  const expectFiles = (count: number) =>
-    vi.waitFor(async () => expect(await dataFiles()).toHaveLength(count), { timeout: 30_000 });
-  const headers = {
-    authorization: `Bearer ${world.doctor.accessToken}`,
-    'content-type': 'application/octet-stream',
-    'content-length': content.length,
-  };
-  const put = request(world.server.url + upload.url, { method: 'PUT', headers }).on('error', () => undefined);
-  put.write(content.subarray(0, 2_000_000));
-  await expectFiles(filesBefore + 1);
-  put.destroy();
-  await expectFiles(filesBefore);
-  expect(await upload.standing()).toMatchObject({ offset: 0, uploadState: 'queued' });
-});
+test.each([3_000_000, 9_000_000])(
+  'a connection that drops within %i bytes stores nothing and leaves no object',
+  async (bytes) => {
+    const content = randomBytes(bytes);
+    const upload = await begin(content);
+    const before = await objectKeys();
+    const storing = vi.spyOn(world.server.services.blobs, 'put').mockClear();
+    const headers = {
+      authorization: `Bearer ${world.doctor.accessToken}`,
+      'content-type': 'application/octet-stream',
+      'content-length': content.length,
+    };
+    const put = request(world.server.url + upload.url, { method: 'PUT', headers }).on('error', () => undefined);
+    await new Promise((sent) => put.write(content.subarray(0, bytes - 1000), sent));
+    await vi.waitUntil(() => storing.mock.calls.length > 0, { timeout: 30_000 });
+    put.destroy();
+    await expect(storing.mock.results[0]?.value).rejects.toThrow('interrupted');
+    expect(await objectKeys()).toEqual(before);
+    expect(await upload.standing()).toMatchObject({ offset: 0, uploadState: 'queued' });
+    expect(await world.api.call('PUT', upload.url, Buffer.concat([content, content]))).toMatchObject(
+      refusal(422, 'hash_mismatch'),
+    );
+    await world.api.ok('PUT', upload.url, content);
+    await upload.expectIntact();
+  },
+);

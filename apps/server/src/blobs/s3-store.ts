@@ -20,6 +20,9 @@ export interface S3Settings {
 const BUFFERED_BYTES = 4 * 1024 * 1024;
 const CHECK_TIMEOUT_MS = 4000;
 
+// The notice is about later versions of the SDK than the pinned one, and would break the log's one line per event.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 // Every choice that the SDK would otherwise look up in the environment, ~/.aws or a metadata service is made here.
 export function clientConfig({ endpoint, region, accessKeyId, secretAccessKey }: S3Settings): S3ClientConfig {
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Credentials, Device, DeviceFields, Role, SignInResult } from '@clinic-photos/domain';
+import type { Credentials, Device, DeviceFields, Role, SignInResult, User } from '@clinic-photos/domain';
 import { ApiClient, newDevice } from './api-client';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -22,6 +22,8 @@ export interface TestClinic {
   approveDevice(deviceId: string): Promise<void>;
   /** Returns the devices that were waiting. */
   approvePendingDevices(): Promise<Device[]>;
+  /** After a restore: the admin recovers, gives each of these people their password again, and approves every device. */
+  confirmAfterRestore(recoveries: { email: string; code: string }[], staff: Credentials[]): Promise<void>;
 }
 
 function newCredentials(role: Role): Credentials {
@@ -75,6 +77,18 @@ export async function createTestClinic({ url, setupCode }: { url: string; setupC
       const pending = devices.filter((device) => device.status === 'pending');
       for (const device of pending) await clinic.approveDevice(device.id);
       return pending;
+    },
+    async confirmAfterRestore(recoveries, staff) {
+      const code = recoveries.find(({ email }) => email === admin.email)?.code;
+      Object.assign(admin, await enter('/auth/recover', admin, admin.device, { code }));
+      const users: User[] = (await admin.api.get('/users')).items;
+      for (const { email, password } of staff) {
+        const { inviteCode } = await admin.api.post(
+          `/users/${users.find((user) => user.email === email)?.id}/reset-password`,
+        );
+        await anonymous.post('/auth/accept-invite', { code: inviteCode, password });
+      }
+      await clinic.approvePendingDevices();
     },
   };
   return clinic;

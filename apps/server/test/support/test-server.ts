@@ -5,10 +5,13 @@ import type { FastifyInstance } from 'fastify';
 import { createApp } from '../../src/app';
 import { issueCode } from '../../src/auth/codes';
 import { issueFirstSetupCode } from '../../src/auth/setup';
+import { backUp } from '../../src/backup/back-up';
+import type { AdminRecovery } from '../../src/backup/new-epoch';
+import { restore } from '../../src/backup/restore';
 import { isoTime } from '../../src/clock';
 import { createServices, type Services, type ServiceSettings } from '../../src/services';
-import { openStorage } from '../../src/storage';
-import { openMemoryStorage } from './memory-storage';
+import { openStorage, type StorageSettings } from '../../src/storage';
+import { newStorageSettings, openTestStorage } from './test-storage';
 
 /** Returns the status to fail a request with, or nothing to let it through. */
 export type FailureSwitch = (request: { method: string; url: string }) => number | false | null | undefined;
@@ -17,14 +20,15 @@ export interface TestServerOptions extends ServiceSettings {
   webRoot?: string;
   /** Keeps the database and files in memory, also across `restart`. */
   inMemory?: boolean;
+  /** SQLite and a folder, also in the run on PostgreSQL and S3. */
+  embedded?: boolean;
   failWhen?: FailureSwitch;
 }
 
 export interface TestServer {
   url: string;
   setupCode: string;
-  dataDir: string;
-  keyFile: string;
+  readonly storage: StorageSettings;
   /** The running server's own parts, for what the public API cannot show. */
   readonly services: Services;
   /** Sets the failure switch; null turns it off. */
@@ -33,21 +37,30 @@ export interface TestServer {
   newSetupCode(): Promise<string>;
   /** Stops, runs `whileDown`, and starts again on the same port and data. */
   restart(whileDown?: () => unknown): Promise<void>;
+  /** Adds a snapshot to this server's backup, and names it. It needs embedded storage. */
+  backUp(): Promise<string>;
+  /** Destroys the data, and starts again on the same port from a snapshot: on PostgreSQL and S3 in that run. */
+  restore(snapshot?: string): Promise<AdminRecovery[]>;
+  /** Destroys the data, and starts again on the same port and other storage. */
+  restartOn(storage: StorageSettings): Promise<void>;
   /** Stops for good, and removes the data. */
   stop(): Promise<void>;
 }
 
+export const noProgress = () => () => undefined;
+
 /** The real server, in this process, on a free loopback port and a temporary folder. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const root = await mkdtemp(join(tmpdir(), 'clinic-photos-test-'));
-  const paths = { data: join(root, 'data'), keyFile: join(root, 'master.key') };
-  const memory = options.inMemory ? await openMemoryStorage() : null;
+  const backupFolder = join(root, 'backup');
+  let storage = await newStorageSettings(root, options.embedded || options.inMemory ? null : undefined);
+  const memory = options.inMemory ? await openTestStorage() : null;
   let failure = options.failWhen ?? null;
   let services!: Services;
   let app!: FastifyInstance;
 
   async function start(port: number): Promise<string> {
-    services = createServices(memory ?? (await openStorage(paths)), options);
+    services = createServices(memory ?? (await openStorage(storage)), options);
     app = await createApp(services, { webRoot: options.webRoot, logLevel: 'error' });
     app.addHook('onRequest', async ({ method, url }, reply) => {
       const status = failure?.({ method, url });
@@ -62,11 +75,12 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   }
 
   const url = await start(0);
-  return {
+  const server: TestServer = {
     url,
     setupCode: (await issueFirstSetupCode(services))?.code ?? '',
-    dataDir: paths.data,
-    keyFile: paths.keyFile,
+    get storage() {
+      return storage;
+    },
     get services() {
       return services;
     },
@@ -77,10 +91,23 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await whileDown?.();
       await start(Number(new URL(url).port));
     },
+    backUp: async () => (await backUp(services, backupFolder, noProgress)).snapshot,
+    async restore(snapshot) {
+      const empty = await newStorageSettings(root);
+      const { recoveries } = await restore(empty, { folder: backupFolder, snapshot }, noProgress);
+      await server.restartOn(empty);
+      return recoveries;
+    },
+    restartOn: (other) =>
+      server.restart(async () => {
+        await rm(storage.data, { recursive: true, force: true });
+        storage = other;
+      }),
     async stop() {
       await halt();
       await memory?.db.destroy();
       await rm(root, { recursive: true, force: true });
     },
   };
+  return server;
 }
