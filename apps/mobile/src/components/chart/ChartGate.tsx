@@ -7,9 +7,10 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { SkeletonRows } from '@/components/Skeleton';
-import { useStatus } from '@/engine';
+import { useCan, useStatus } from '@/engine';
 import { useChart } from '@/hooks/useChart';
 import type { Navigation } from '@/navigation/routes';
+import { BUNDLE_REASONS } from '@/screens/needs-filing/bundle-reasons';
 
 interface ChartGateProps {
   patientId: string;
@@ -21,8 +22,21 @@ export function ChartGate({ patientId, children }: ChartGateProps): ReactElement
   const { chart, error, retry } = useChart(patientId);
   const firstSync = useStatus((status) => status.firstSyncProgress !== null);
   const navigation = useNavigation<Navigation>();
+  const canFile = useCan('writeCharts');
 
   if (error) return <ErrorState title="This chart could not be opened" error={error} onRetry={retry} />;
+  if (chart?.bundle?.status === 'open') {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        iconColor="warning"
+        title="This work needs filing"
+        message={`${BUNDLE_REASONS[chart.bundle.reason].explanation} Nothing is lost.`}
+      >
+        {canFile && <Button label="File it" onPress={() => navigation.replace('FileBundle', { bundleId: chart.id })} />}
+      </EmptyState>
+    );
+  }
   if (!chart || (!chart.patient && firstSync)) return <SkeletonRows count={4} />;
   if (!chart.patient || chart.patient.deleted) {
     return (

@@ -1,7 +1,7 @@
 import type { Media } from '@clinic-photos/domain';
 import { useStatus } from '@/engine';
 
-const LOOKS = {
+export const UPLOAD_LOOKS = {
   queued: { label: 'Queued', tone: 'warning', icon: 'time-outline' },
   uploading: { label: 'Uploading', tone: 'accent', icon: 'cloud-upload-outline' },
   stored: { label: 'Stored', tone: 'success', icon: 'cloud-done-outline' },
@@ -9,11 +9,11 @@ const LOOKS = {
   elsewhere: { label: 'Still uploading', tone: 'accent', icon: 'cloud-upload-outline' },
 } as const;
 
-export type UploadLook = (typeof LOOKS)[keyof typeof LOOKS];
+export type UploadLook = (typeof UPLOAD_LOOKS)[keyof typeof UPLOAD_LOOKS];
 
 /** How to show a file's upload state. Of another device's queue, only that it is unfinished is known. */
 export function useUploadLook({ deviceId, uploadState }: Media): UploadLook {
   const fromHere = useStatus((status) => status.deviceId === deviceId);
   const unfinished = uploadState === 'queued' || uploadState === 'uploading';
-  return LOOKS[unfinished && !fromHere ? 'elsewhere' : uploadState];
+  return UPLOAD_LOOKS[unfinished && !fromHere ? 'elsewhere' : uploadState];
 }

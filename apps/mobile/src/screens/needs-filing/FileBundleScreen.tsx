@@ -1,0 +1,75 @@
+import type { Bundle } from '@clinic-photos/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '@/components/Button';
+import { PatientPicker } from '@/components/chart/PatientPicker';
+import { Form, useSubmit } from '@/components/form';
+import { Screen } from '@/components/Screen';
+import { useEngine } from '@/engine';
+import type { Navigation, ScreenProps } from '@/navigation/routes';
+import { BundleFacts } from './BundleFacts';
+import { BundleGate } from './BundleGate';
+import { BundlePhotos } from './BundlePhotos';
+import { DeleteBundleDialog } from './DeleteBundleDialog';
+import { useFileBundle } from './useFileBundle';
+
+const filingSchema = z.object({ patientId: z.string().min(1, 'Choose the patient') });
+
+function FilingChoices({ bundle }: { bundle: Bundle }): ReactElement {
+  const { records } = useEngine();
+  const navigation = useNavigation<Navigation>();
+  const [deleting, setDeleting] = useState(false);
+  const fileTo = useFileBundle(bundle.id);
+  const form = useForm({ resolver: zodResolver(filingSchema), defaultValues: { patientId: '' } });
+  const { field, fieldState } = useController({ control: form.control, name: 'patientId' });
+  const submit = useSubmit(form, ({ patientId }) => fileTo(patientId));
+  const suggested = bundle.suggestedPatientId && records.findPatient(bundle.suggestedPatientId);
+
+  return (
+    <View className="gap-2">
+      <Form form={form} onSubmit={submit} submitLabel="File to this patient">
+        <PatientPicker
+          label="Patient"
+          patientId={field.value}
+          onChange={field.onChange}
+          suggestions={suggested ? [suggested] : []}
+          error={fieldState.error?.message}
+        />
+      </Form>
+      <Button
+        label="File to a new patient"
+        variant="tinted"
+        onPress={() => navigation.navigate('FileAsNewPatient', { bundleId: bundle.id })}
+      />
+      <Button label="Delete" variant="plainDestructive" onPress={() => setDeleting(true)} />
+      {deleting && <DeleteBundleDialog bundleId={bundle.id} onClose={() => setDeleting(false)} />}
+    </View>
+  );
+}
+
+export function FileBundleScreen({ route }: ScreenProps<'FileBundle'>): ReactElement {
+  return (
+    <View testID="file-bundle" className="flex-1">
+      <BundleGate bundleId={route.params.bundleId}>
+        {(chart, bundle) => (
+          <Screen scroll width="wide" className="px-5 pb-8 pt-2 wide:flex-row wide:gap-8">
+            {chart.media.length > 0 && (
+              <View className="wide:flex-1">
+                <BundlePhotos media={chart.media} />
+              </View>
+            )}
+            <View className="wide:max-w-form wide:flex-1">
+              <BundleFacts chart={chart} bundle={bundle} />
+              <FilingChoices bundle={bundle} />
+            </View>
+          </Screen>
+        )}
+      </BundleGate>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Bundle } from '@clinic-photos/domain';
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Thumbnail } from '@/components/media/Thumbnail';
+import { Screen } from '@/components/Screen';
+import { formatClockTime } from '@/format/clock-time';
+import { formatCount } from '@/format/numbers';
+import { useChart } from '@/hooks/useChart';
+import { useDirectory, useStaffName } from '@/hooks/useDirectory';
+import type { ScreenProps } from '@/navigation/routes';
+import { BUNDLE_REASONS } from './bundle-reasons';
+
+function BundleRow({ bundle, onOpen }: { bundle: Bundle; onOpen: () => void }): ReactElement {
+  const media = useChart(bundle.id).chart?.media;
+  const author = useStaffName(bundle.createdBy);
+  const facts = [media && formatCount(media.length, 'file'), author, formatClockTime(bundle.createdAt)];
+  return (
+    <Card className="mx-4 mb-2">
+      <ListRow
+        testID="bundle-row"
+        title={[bundle.typedPatient?.fullName, BUNDLE_REASONS[bundle.reason].title].filter(Boolean).join(' · ')}
+        subtitle={facts.filter(Boolean).join(' · ')}
+        leading={
+          <View className="my-3 h-16 w-16 items-center justify-center overflow-hidden rounded-thumb">
+            {media?.[0] ? <Thumbnail media={media[0]} /> : <IconTile icon="file-tray-outline" tone="neutral" />}
+          </View>
+        }
+        chevron
+        onPress={onOpen}
+      />
+    </Card>
+  );
+}
+
+export function NeedsFilingScreen({ navigation }: ScreenProps<'NeedsFiling'>): ReactElement {
+  const bundles = useDirectory((directory) => directory.bundles);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View testID="needs-filing" className="flex-1">
+      <Screen>
+        <FlatList
+          data={[...bundles].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))}
+          contentContainerStyle={{ flexGrow: 1, paddingTop: 8, paddingBottom: bottom + 16 }}
+          ListEmptyComponent={
+            <EmptyState
+              icon="file-tray-outline"
+              title="Nothing needs filing"
+              message="Photos that are safe, but in no patient’s chart, wait here."
+            />
+          }
+          renderItem={({ item }) => (
+            <BundleRow bundle={item} onOpen={() => navigation.navigate('FileBundle', { bundleId: item.id })} />
+          )}
+        />
+      </Screen>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function LowSpaceNotice(_props: { className?: string }): ReactElement | null {
+  return null;
+}
