@@ -51,7 +51,13 @@ export function PatientPicker({
       <Field {...field}>
         <Card className="flex-row items-center">
           <PatientSummary patient={chosen} />
-          <Button label="Change" aria-label="Change patient" variant="plain" size="small" onPress={() => onChange('')} />
+          <Button
+            label="Change"
+            aria-label="Change patient"
+            variant="plain"
+            size="small"
+            onPress={() => onChange('')}
+          />
         </Card>
       </Field>
     );

@@ -15,7 +15,7 @@ const SHOWN_AT_FIRST = 8;
 
 function Enlarged({ media }: { media: Media }): ReactElement {
   const { uri } = useMediaImage(media, 'preview');
-  useViewLog('media', media.id, media.patientId);
+  useViewLog({ targetType: 'media', targetId: media.id, patientId: media.patientId }, uri !== null);
   return (
     <View className="gap-1 pb-2">
       <View className="aspect-[4/3] w-full overflow-hidden rounded-card bg-black">
