@@ -4,5 +4,5 @@ import { main } from './bootstrap/run.js';
 
 await main(async () => {
   await ensurePackages();
-  await ensureBrowser();
+  if (process.argv[2] !== 'packages') await ensureBrowser();
 });

@@ -29,6 +29,7 @@ export interface TestServer {
   url: string;
   setupCode: string;
   readonly storage: StorageSettings;
+  backupFolder: string;
   /** The running server's own parts, for what the public API cannot show. */
   readonly services: Services;
   /** Sets the failure switch; null turns it off. */
@@ -78,6 +79,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const server: TestServer = {
     url,
     setupCode: (await issueFirstSetupCode(services))?.code ?? '',
+    backupFolder,
     get storage() {
       return storage;
     },
