@@ -1,7 +1,8 @@
 import type { Engine } from '@clinic-photos/sync';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useEngine, useSessionUser } from '@/engine';
+import { useCan, useEngine, useSessionUser } from '@/engine';
 import { hasDrafts } from '@/engine/resume';
 import { allSaved } from '@/engine/unsaved-work';
 import { showShortcuts } from '@/keyboard/ShortcutList';
@@ -41,6 +42,8 @@ export async function signOut(engine: Engine): Promise<void> {
 export function AccountMenu(): ReactElement {
   const engine = useEngine();
   const user = useSessionUser();
+  const navigation = useNavigation();
+  const canRead = useCan('readCharts');
   const wide = useIsWide();
   const [open, setOpen] = useState(false);
   return (
@@ -51,6 +54,15 @@ export function AccountMenu(): ReactElement {
         title="Account"
         onClose={() => setOpen(false)}
         actions={[
+          ...(canRead
+            ? [
+                {
+                  label: 'Uploads',
+                  icon: 'cloud-upload-outline',
+                  onPress: () => navigation.navigate('Uploads'),
+                } as const,
+              ]
+            : []),
           ...(wide && host.hearsKeyboard
             ? [{ label: 'Keyboard shortcuts', icon: 'keypad-outline', onPress: showShortcuts } as const]
             : []),

@@ -8,6 +8,7 @@ import { leaveLaunchNote, takeLaunchNote } from '@/platform/launch-note';
 import { reloadPage } from '@/platform/page';
 import { openPorts } from '@/platform/ports';
 import { hideFromSwitcher } from '@/platform/presence';
+import { keepAwakeWhileUploading } from '@/screens/uploads/keep-awake';
 import { keepAppOnceSynced } from './app-version';
 import { guardSession } from './guards';
 import { resumeFor, useResume } from './resume';
@@ -40,6 +41,7 @@ async function startEngine(): Promise<void> {
   await engine.start();
   stopGuarding = guardSession(engine);
   keepAppOnceSynced(engine);
+  keepAwakeWhileUploading(engine);
   enter({ phase: 'running', engine, unlocksWithPassword: ports.keyGuard.kind === 'password' });
 }
 

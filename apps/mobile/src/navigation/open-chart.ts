@@ -19,7 +19,7 @@ export function useOpenChart(): (patientId: string) => void {
           ...state,
           routes: [...state.routes.slice(0, 1), chart],
           index: 1,
-        } as NavigationState);
+        });
       }),
     [navigation],
   );

@@ -7,6 +7,8 @@ import { PendingBadge } from '@/components/media/PendingBadge';
 import { Screen } from '@/components/Screen';
 import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
+import { NeedsFilingRow } from '@/screens/needs-filing/NeedsFilingRow';
+import { LowSpaceNotice } from '@/screens/uploads/LowSpaceNotice';
 import { JustIn } from '@/screens/workstation/JustIn';
 import { JustInRow } from '@/screens/workstation/JustInRow';
 import { NewVersionRow } from '@/screens/workstation/NewVersionRow';
@@ -40,6 +42,8 @@ export function PatientListScreen({ navigation }: ScreenProps<'PatientList'>): R
       <Screen overlay={<ListActions />}>
         <PatientBrowser onOpen={open} inSight={focused}>
           <JustInRow onPress={() => navigation.navigate('JustIn')} />
+          <NeedsFilingRow />
+          <LowSpaceNotice />
           <NewVersionRow />
         </PatientBrowser>
       </Screen>

@@ -13,6 +13,7 @@ import { Notice } from '@/components/Notice';
 import { APP_NAME } from '@/components/StandalonePage';
 import { useEngine, useStatus } from '@/engine';
 import type { ScreenProps } from '@/navigation/routes';
+import { UnsentNotice } from '@/screens/uploads/UnsentNotice';
 import { AppMark } from './AppMark';
 import { readyToSignIn, useDraft } from './draft';
 import { ServerAddressField } from './ServerAddressField';
@@ -49,6 +50,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <SessionLayout emblem={<AppMark />} title={APP_NAME} message="Use the account that your clinic gave you.">
       {reason && <Notice tone="warning" message={SIGN_OUT_REASONS[reason]} className="mb-5" />}
+      <UnsentNotice className="mb-5" />
       <Form form={form} onSubmit={submit} submitLabel="Sign in">
         <ServerAddressField />
         <FormTextField control={form.control} name="email" label="E-mail" {...INPUT_KINDS.email} />

@@ -11,6 +11,7 @@ import { Form, FormTextField, useSubmit } from '@/components/form';
 import { INPUT_KINDS } from '@/components/input-kinds';
 import { useEngine } from '@/engine';
 import { useRuntime } from '@/engine/runtime';
+import { UnsentNotice } from '@/screens/uploads/UnsentNotice';
 import { SessionLayout } from './SessionLayout';
 
 const passwordOnlySchema = credentialsSchema.pick({ password: true });
@@ -44,6 +45,7 @@ export function UnlockScreen({ user }: { user: SessionUser }): ReactElement {
       title="Locked"
       message={`${user.displayName} · ${user.clinicName}`}
     >
+      <UnsentNotice className="mb-5" />
       {withPassword ? <PasswordUnlock /> : <SystemUnlock />}
       <Button label="Change user" variant="plain" className="mt-3" onPress={() => signOut(engine)} />
     </SessionLayout>

@@ -10,7 +10,9 @@ import { Text } from '@/components/Text';
 import { useCan, useEngine } from '@/engine';
 import { useOpenChart } from '@/navigation/open-chart';
 import { ShootFirstAction } from '@/screens/capture/ShootFirstAction';
+import { NeedsFilingRow } from '@/screens/needs-filing/NeedsFilingRow';
 import { PatientBrowser } from '@/screens/patient-list/PatientBrowser';
+import { StorageStatus } from '@/screens/uploads/StorageStatus';
 import { JustInRow } from './JustInRow';
 import { NewVersionRow } from './NewVersionRow';
 
@@ -48,6 +50,7 @@ export function SideList({ selectedId, atHome, inSight }: SideListProps): ReactE
       </View>
       <PatientBrowser onOpen={open} selectedId={selectedId} inSight={inSight}>
         <JustInRow selected={atHome} onPress={() => show('PatientList')} />
+        <NeedsFilingRow />
         <NewVersionRow />
       </PatientBrowser>
       <View className="border-t border-divider bg-surface">
@@ -76,6 +79,7 @@ export function SideList({ selectedId, atHome, inSight }: SideListProps): ReactE
             />
           )}
         </View>
+        <StorageStatus />
       </View>
     </View>
   );
