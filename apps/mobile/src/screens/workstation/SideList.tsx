@@ -79,7 +79,7 @@ export function SideList({ selectedId, atHome, inSight }: SideListProps): ReactE
             />
           )}
         </View>
-        <StorageStatus />
+        <StorageStatus className="px-4 pb-2" />
       </View>
     </View>
   );
