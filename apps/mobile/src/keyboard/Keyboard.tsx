@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
 import { setFullScreen, useFullScreen } from '@/components/full-screen';
 import { useCan } from '@/engine';
 import { useSideListWidth } from '@/navigation/side-list';
@@ -24,9 +23,7 @@ export function Keyboard({ covered }: { covered: boolean }): ReactElement {
   }
 
   function close(): void {
-    const field = TextInput.State.currentlyFocusedInput();
-    if (field) field.blur();
-    else if (useFullScreen.getState()) setFullScreen(false);
+    if (useFullScreen.getState()) setFullScreen(false);
     else if (navigation.canGoBack()) navigation.goBack();
   }
 

@@ -29,7 +29,7 @@ export class KeyRouter {
     const { key, at, focus } = press;
     if (key === 'Shift' || key === 'CapsLock' || key === 'Control' || key === 'AltGraph') return;
     if (focus === 'field' || at - this.lastAt > SCAN_PAUSE_MS) this.forget();
-    if (focus === 'field' && key !== 'Escape') return;
+    if (focus === 'field') return;
     this.lastAt = at;
     this.inDialog = press.inDialog;
 

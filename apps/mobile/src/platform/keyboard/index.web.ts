@@ -36,8 +36,9 @@ export const onKeyPress: OnKeyPress = (listener) => {
         event.stopPropagation();
       },
     };
-    if (key === 'Escape') escape = press;
-    else listener(press);
+    if (key !== 'Escape') return listener(press);
+    escape = press;
+    if (press.focus === 'field' && !press.inDialog) (event.target as HTMLElement).blur();
   }
 
   // A dialog closes when Esc comes up, so one that Esc opened on the way down would close at once.

@@ -5,7 +5,7 @@ export interface KeyPress {
   key: string;
   /** In milliseconds, by the keyboard's own clock, which a busy page does not delay. */
   at: number;
-  /** What holds the focus: a field takes every key, and a slider takes the arrows. */
+  /** What holds the focus: a field takes every key (Esc leaves it), and a slider takes the arrows. */
   focus: 'field' | 'slider' | 'page';
   inDialog: boolean;
   /** Keeps the key from the focused control and from the browser. */

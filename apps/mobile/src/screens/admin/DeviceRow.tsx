@@ -42,7 +42,7 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
 
 function describeContact({ status, lastSeenAt, lastSyncAt, unsentCount }: Device): string {
   if (status !== 'approved' || lastSyncAt === null) return `Seen ${formatClockTime(lastSeenAt)}`;
-  return `Last sync ${formatClockTime(lastSyncAt)}${unsentCount === 0 ? ' · Nothing unsent' : ''}`;
+  return `Last sync ${formatClockTime(lastSyncAt)}${unsentCount === 0 ? '\nNothing unsent' : ''}`;
 }
 
 interface DeviceRowProps {

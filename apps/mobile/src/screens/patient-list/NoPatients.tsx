@@ -13,7 +13,7 @@ function Figure({ className }: { className: string }): ReactElement {
 
 export function NoPatients(): ReactElement {
   return (
-    <View className="mx-4 mt-6 items-center gap-5 rounded-dialog bg-surface px-8 py-10">
+    <View className="mx-4 mt-6 items-center gap-5 rounded-dialog bg-surface px-6 py-10">
       <View className="flex-row items-center">
         <Figure className="-mr-4" />
         <View className="z-10 h-20 w-20 items-center justify-center rounded-full border-4 border-surface bg-accent-tint">
