@@ -40,7 +40,7 @@ export async function ensurePackages() {
   if (!installMatchesLockfile()) {
     console.log('Installing packages. This happens once, and takes a few minutes where SQLite has to be compiled.');
     // React Native names only some releases of each Node version; the others get npm's warning, not a refusal.
-    await npm(['ci', '--include=dev', '--foreground-scripts', '--engine-strict=false'], showProgress);
+    await npm(['ci', '--global=false', '--include=dev', '--foreground-scripts', '--engine-strict=false'], showProgress);
   } else if (!sqliteLoads()) {
     console.log('Rebuilding SQLite for this version of Node.');
     await npm(['rebuild', SQLITE, '--foreground-scripts'], showProgress);

@@ -1,3 +1,4 @@
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import { ROOT } from '../bootstrap/run.js';
@@ -20,6 +21,10 @@ export const serverBuild: BuildStep = {
   inputs: ['apps/server', 'packages/domain'],
   output: path.join(ROOT, 'dist', 'cli.js'),
   async build() {
+    // Chunks are named by their content, so those of earlier builds would pile up in the package.
+    const dist = path.join(ROOT, 'dist');
+    const earlier = existsSync(dist) ? readdirSync(dist).filter((name) => name.endsWith('.js')) : [];
+    for (const name of earlier) rmSync(path.join(dist, name));
     await build({
       entryPoints: [path.join(SOURCE, 'cli.ts'), ...filesUnder(SOURCE).filter((file) => file.endsWith('.worker.ts'))],
       absWorkingDir: ROOT,
