@@ -23,6 +23,8 @@ const CHECK_TIMEOUT_MS = 4000;
 // The notice is about later versions of the SDK than the pinned one, and would break the log's one line per event.
 process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
 
+const ignore = (): void => undefined;
+
 // Every choice that the SDK would otherwise look up in the environment, ~/.aws or a metadata service is made here.
 export function clientConfig({ endpoint, region, accessKeyId, secretAccessKey }: S3Settings): S3ClientConfig {
   return {
@@ -37,6 +39,8 @@ export function clientConfig({ endpoint, region, accessKeyId, secretAccessKey }:
     disableS3ExpressSessionAuth: true,
     retryMode: 'standard',
     maxAttempts: 2,
+    // Failures are thrown, and logged by the server in its own format.
+    logger: { debug: ignore, info: ignore, warn: ignore, error: ignore },
     // Objects carry their own authentication tags, and not every store knows the SDK's checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
