@@ -7,7 +7,7 @@ import { CAMERA_DID_NOT_START, CAMERA_NOT_READY } from './problems';
 import type { CameraHandleOf, CameraProps } from './types';
 
 export type { RawShot } from '../photo';
-export type { CameraAccess, CameraFrame } from './types';
+export type { CameraAccess, CameraControls, CameraFrame } from './types';
 export { useCameraAccess } from './use-camera-access';
 export type CameraHandle = CameraHandleOf<PictureRef>;
 
@@ -22,6 +22,7 @@ export function Camera({
   torch = false,
   zoom = 0,
   onReady,
+  onControls,
   onProblem,
   style,
 }: CameraProps<PictureRef>): ReactElement {
@@ -34,6 +35,9 @@ export function Camera({
   useEffect(() => {
     if (started) reportReady({ ...frame, previewIsMirrored: facing === 'front' });
   }, [started, frame, facing]);
+
+  const reportControls = useEffectEvent(onControls ?? (() => {}));
+  useEffect(() => reportControls({ flash: true, torch: facing === 'back', zoom: true, flip: true }), [facing]);
 
   useImperativeHandle(ref, () => {
     // iOS refuses a shot while another is being taken.

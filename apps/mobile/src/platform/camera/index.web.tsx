@@ -2,10 +2,10 @@ import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useR
 import { View } from 'react-native';
 import type { Size } from '../photo/types';
 import type { CameraHandleOf, CameraProps } from './types';
-import { adjustWebcam, grabFrame, playWebcam } from '../web/webcam';
+import { adjustWebcam, grabFrame, playWebcam, webcamControls } from '../web/webcam';
 
 export type { RawShot } from '../photo/index.web';
-export type { CameraAccess, CameraFrame } from './types';
+export type { CameraAccess, CameraControls, CameraFrame } from './types';
 export { useCameraAccess } from './use-camera-access';
 export type CameraHandle = CameraHandleOf<ImageBitmap>;
 
@@ -18,6 +18,7 @@ export function Camera({
   torch = false,
   zoom = 0,
   onReady,
+  onControls,
   onProblem,
   style,
 }: CameraProps<ImageBitmap>): ReactElement {
@@ -27,6 +28,7 @@ export function Camera({
   const reportFrame = useEffectEvent((size: Size) => {
     setFrameSize(size);
     onReady?.({ ...size, previewIsMirrored: false });
+    if (video.current && onControls) void webcamControls(video.current).then(onControls);
   });
   const reportProblem = useEffectEvent((message: string) => onProblem?.(message));
 

@@ -13,6 +13,17 @@ export interface CameraFrame extends Size {
   previewIsMirrored: boolean;
 }
 
+/** What the running camera can do. */
+export interface CameraControls {
+  flash: boolean;
+  torch: boolean;
+  zoom: boolean;
+  flip: boolean;
+}
+
+/** Reports the pull of gravity along the device's axes, in any unit and either sign, until the result is called. */
+export type WatchGravity = (listener: (gravity: { x: number; y: number; z: number }) => void) => () => void;
+
 export interface CameraProps<Frame> {
   ref?: Ref<CameraHandleOf<Frame>>;
   facing?: 'back' | 'front';
@@ -22,6 +33,7 @@ export interface CameraProps<Frame> {
   zoom?: number;
   /** Called when a shot can be taken, and again when the frame changes shape. */
   onReady?(frame: CameraFrame): void;
+  onControls?(controls: CameraControls): void;
   /** The message is written for the user. */
   onProblem?(message: string): void;
   style?: StyleProp<ViewStyle>;

@@ -1,5 +1,6 @@
 import { PHOTO_LONG_EDGE } from '@clinic-photos/domain';
 import type { Size } from '../photo/types';
+import type { CameraControls } from '../camera/types';
 import { CAMERA_DID_NOT_START, CAMERA_NOT_READY, CAMERA_STOPPED } from '../camera/problems';
 
 /** From the Image Capture standard, which TypeScript's DOM types lack. */
@@ -48,14 +49,23 @@ export async function playWebcam(
   }
 }
 
+function lensOf(video: HTMLVideoElement): LensCapabilities {
+  return trackOf(video)?.getCapabilities?.() ?? {};
+}
+
+export async function webcamControls(video: HTMLVideoElement): Promise<CameraControls> {
+  const { torch = false, zoom, facingMode = [] } = lensOf(video);
+  const cameras = (await navigator.mediaDevices.enumerateDevices()).filter(({ kind }) => kind === 'videoinput');
+  return { flash: false, torch, zoom: !!zoom, flip: cameras.length > 1 && facingMode.length > 0 };
+}
+
 /** Does nothing on a camera without these controls. */
 export async function adjustWebcam(video: HTMLVideoElement, torch: boolean, zoom: number): Promise<void> {
-  const track = trackOf(video);
-  const lens: LensCapabilities = track?.getCapabilities?.() ?? {};
+  const lens = lensOf(video);
   const settings: object[] = [];
   if (lens.torch) settings.push({ torch });
   if (lens.zoom) settings.push({ zoom: lens.zoom.min + zoom * (lens.zoom.max - lens.zoom.min) });
-  if (settings.length > 0) await track?.applyConstraints({ advanced: settings });
+  if (settings.length > 0) await trackOf(video)?.applyConstraints({ advanced: settings });
 }
 
 export async function grabFrame(video: HTMLVideoElement | null): Promise<ImageBitmap> {

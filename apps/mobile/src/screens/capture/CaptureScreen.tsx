@@ -5,15 +5,18 @@ import type { ScreenProps } from '@/navigation/routes';
 import { CaptureSession } from './CaptureSession';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactElement {
-  const { patientId, episodeId } = route.params;
+  const { patientId, ...request } = route.params;
   return (
     <DarkArea testID="capture" className="flex-1 bg-black">
       <ChartGate patientId={patientId}>
-        {(chart, patient) => (
+        {(chart) => (
           <CaptureSession
-            chart={chart}
-            patient={patient}
-            episodeId={episodeId}
+            subject={{ ...chart, chartId: () => chart.id }}
+            request={request}
+            onShot={(visit) => {
+              const isKept = visit.phase === request.phase && visit.episodeId === request.episodeId;
+              if (!isKept) navigation.setParams(visit);
+            }}
             onDone={() => navigation.popTo('PatientDetail', { patientId })}
           />
         )}

@@ -1,77 +1,121 @@
 import { PHASES } from '@clinic-photos/domain';
-import type { Patient } from '@clinic-photos/domain';
-import type { Chart } from '@clinic-photos/sync';
+import type { Phase } from '@clinic-photos/domain';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PendingBadge } from '@/components/media/PendingBadge';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { Text } from '@/components/Text';
 import { PHASE_NAMES } from '@/format/media';
-import { formatCount } from '@/format/numbers';
 import type { CameraHandle } from '@/platform/camera';
-import { BodySiteField } from './BodySiteField';
-import { CaptureHeader } from './CaptureHeader';
-import { EpisodePicker } from './EpisodePicker';
-import { ShotStrip } from './ShotStrip';
-import { Shutter } from './Shutter';
-import { useFiling } from './useFiling';
+import { cx } from '@/theme';
+import { BodySiteField } from './controls/BodySiteField';
+import { CaptureHeader } from './controls/CaptureHeader';
+import { EpisodePicker } from './controls/EpisodePicker';
+import { PreviewTools } from './controls/PreviewTools';
+import { Prompt } from './controls/Prompt';
+import { ShotStrip } from './controls/ShotStrip';
+import { Shutter } from './controls/Shutter';
+import { ShutterRow } from './controls/ShutterRow';
+import { useCaptureLayout } from './layout';
+import { ListPicker } from './lists/ListPicker';
+import type { CaptureRequest } from './plan/opening';
+import { labelsOf } from './plan/shot-filing';
+import type { Slot } from './plan/shot-set';
+import { Review } from './review/Review';
 import { useShots } from './useShots';
-import { Viewfinder } from './Viewfinder';
+import type { Subject } from './useShots';
+import { useShotSet } from './useShotSet';
+import { useLens } from './viewfinder/useLens';
+import { Viewfinder } from './viewfinder/Viewfinder';
 
 const PHASE_OPTIONS = PHASES.map((value) => ({ value, label: PHASE_NAMES[value] }));
-// One tree in both layouts, so that turning the phone does not restart the camera.
-const UPRIGHT = { controls: 'w-full max-w-readable self-center px-4', preview: 'flex-1' };
-const SIDEWAYS = { controls: 'w-[360px] self-end px-4', preview: 'absolute inset-y-0 left-0 right-[360px]' };
-const SIDEWAYS_BELOW_HEIGHT = 520;
 
 interface CaptureSessionProps {
-  chart: Chart;
-  patient: Patient;
-  episodeId: string | undefined;
+  subject: Subject;
+  request: CaptureRequest;
+  /** Called with each shot, for the route to keep: a lock leaves nothing else of the screen. */
+  onShot?: (visit: { episodeId: string | undefined; phase: Phase }) => void;
   onDone: () => void;
 }
 
-export function CaptureSession({ chart, patient, episodeId, onDone }: CaptureSessionProps): ReactElement {
+export function CaptureSession({ subject, request, onShot, onDone }: CaptureSessionProps): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const layout = width > height && height < SIDEWAYS_BELOW_HEIGHT ? SIDEWAYS : UPRIGHT;
+  const layout = useCaptureLayout();
   const camera = useRef<CameraHandle>(null);
   const [cameraLive, setCameraLive] = useState(false);
-  const filing = useFiling(chart, episodeId);
-  const { shots, hasRoom, take } = useShots(camera);
-  const takenCount = shots.filter((shot) => shot.state === 'taken').length;
+  const [reviewKey, setReviewKey] = useState<string | null>(null);
+  const shots = useShots(camera, subject);
+  const set = useShotSet(subject, request, shots.presses);
+  const { choices, slots, current, before } = set;
+  const lens = useLens(before);
+  const shooting = reviewKey === null;
+  const latest = subject.media.flatMap(({ id }) => slots.find(({ photo }) => photo?.id === id) ?? []).at(-1);
+
+  function shoot(): void {
+    Keyboard.dismiss();
+    const labels = { ...labelsOf(choices, current, before), zoom: lens.can.zoom ? lens.zoom : null };
+    if (!shots.take({ choices, slot: current, labels })) return;
+    set.advance();
+    onShot?.({ episodeId: choices.episodeId ?? undefined, phase: choices.phase });
+  }
+
+  function returnToCamera(slot?: Slot): void {
+    if (slot) set.chooseSlot(slot.key);
+    setReviewKey(null);
+  }
+
+  const prompt = (className?: string): ReactElement => (
+    <Prompt set={set} className={className} onReview={() => setReviewKey(slots[0]?.key ?? null)} />
+  );
 
   return (
-    <View
-      className="flex-1 justify-between gap-3 pt-2"
-      style={{ marginBottom: bottom + 12, marginLeft: left, marginRight: right }}
-    >
+    <View className="flex-1 justify-between gap-1.5 pt-2" style={{ marginBottom: Math.max(bottom, 10), marginLeft: left, marginRight: right }}>
       {/* The text field is up here, where a keyboard cannot cover it. */}
-      <View className={`${layout.controls} gap-2`}>
-        <CaptureHeader patient={patient} onDone={onDone} />
-        <View className="flex-row gap-2">
-          <EpisodePicker episodes={chart.episodes} episode={filing.episode} onChoose={filing.chooseEpisode} />
-          <BodySiteField value={filing.bodySite} onChange={filing.setBodySite} />
-        </View>
-      </View>
-      <View className={layout.preview}>
-        <Viewfinder camera={camera} shotCount={shots.length} onLive={setCameraLive} />
-      </View>
-      <View className={`${layout.controls} gap-3`}>
-        <ShotStrip shots={shots} media={chart.media} />
-        <SegmentedControl label="Phase" options={PHASE_OPTIONS} value={filing.phase} onChange={filing.setPhase} />
-        <View className="flex-row items-center gap-2">
-          <Text variant="footnote" color="secondary" aria-live="polite" className="flex-1">
-            {takenCount > 0 ? `${formatCount(takenCount, 'photo')} saved` : ''}
-          </Text>
-          <Shutter disabled={!cameraLive || !hasRoom} onPress={() => take(filing.bind())} />
-          <View className="flex-1 items-end">
-            <PendingBadge />
+      {shooting && (
+        <View className={cx(layout.controls, 'gap-1.5')}>
+          <CaptureHeader patient={subject.patient} onDone={onDone} />
+          <View className="flex-row gap-2">
+            <EpisodePicker episodes={subject.episodes} episode={set.episode} onChoose={set.chooseEpisode} />
+            <BodySiteField site={choices} media={subject.media} onChange={set.chooseSite} />
           </View>
         </View>
+      )}
+      <View className={layout.preview} aria-hidden={!shooting}>
+        <Viewfinder camera={camera} lens={lens} viewId={current?.view?.id} before={before} shotCount={shots.count} onLive={setCameraLive}>
+          {shooting && <PreviewTools lens={lens} before={before} />}
+        </Viewfinder>
+        {shooting && (
+          <View pointerEvents="box-none" className="absolute inset-x-0 top-0 items-end gap-2">
+            {layout.promptFloats && prompt('w-full bg-black/75 px-4')}
+            <View className={cx('mr-3', !layout.promptFloats && 'mt-3')}>
+              <PendingBadge />
+            </View>
+          </View>
+        )}
       </View>
+      {shooting ? (
+        <View className={cx(layout.controls, 'gap-1.5', layout.tallStrip && 'flex-1 gap-3')}>
+          {!layout.promptFloats && prompt()}
+          <View className={cx('gap-2', layout.tallStrip ? 'flex-1' : 'flex-row')}>
+            <View className="flex-row">
+              <ListPicker list={choices.list} onChoose={set.chooseList} />
+            </View>
+            <ShotStrip
+              slots={slots}
+              current={current}
+              tall={layout.tallStrip}
+              onChoose={({ key, view }) => (view ? set.chooseSlot(key) : setReviewKey(key))}
+            />
+          </View>
+          <SegmentedControl label="Phase" options={PHASE_OPTIONS} value={choices.phase} onChange={set.choosePhase} />
+          <ShutterRow lens={lens} latest={latest?.photo ?? undefined} onReview={() => setReviewKey(latest?.key ?? null)}>
+            <Shutter disabled={!cameraLive} busy={shots.busy} onPress={shoot} />
+          </ShutterRow>
+        </View>
+      ) : (
+        <Review patient={subject.patient} slots={slots} firstKey={reviewKey} layout={layout} onCamera={returnToCamera} onDone={onDone} />
+      )}
     </View>
   );
 }

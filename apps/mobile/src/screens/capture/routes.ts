@@ -1,18 +1,26 @@
-import type { Phase } from '@clinic-photos/domain';
 import type { RouteTable } from '@/navigation/routes';
 import { CaptureScreen } from './CaptureScreen';
+import { NewShotListScreen } from './lists/NewShotListScreen';
+import type { CaptureRequest } from './plan/opening';
+import { ShootFirstScreen } from './ShootFirstScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    Capture: { patientId: string; episodeId?: string; phase?: Phase; afterOf?: string };
+    Capture: { patientId: string } & CaptureRequest;
+    ShootFirst: { bundleId?: string } | undefined;
+    NewShotList: undefined;
   }
 }
 
-export const routes: RouteTable<'Capture'> = {
-  Capture: {
-    component: CaptureScreen,
-    path: 'patients/:patientId/capture',
+const CAMERA = { title: 'Capture', headerShown: false, presentation: 'fullScreenModal' } as const;
+
+export const routes: RouteTable<'Capture' | 'ShootFirst' | 'NewShotList'> = {
+  Capture: { component: CaptureScreen, path: 'patients/:patientId/capture', permission: 'writeCharts', options: CAMERA },
+  ShootFirst: { component: ShootFirstScreen, path: 'shoot-first', permission: 'writeCharts', options: CAMERA },
+  NewShotList: {
+    component: NewShotListScreen,
+    path: 'shot-lists/new',
     permission: 'writeCharts',
-    options: { title: 'Capture', headerShown: false, presentation: 'fullScreenModal' },
+    options: { title: 'New shot list', presentation: 'modal' },
   },
 };

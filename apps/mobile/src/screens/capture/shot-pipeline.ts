@@ -1,9 +1,12 @@
 import { calendarDateOf, type MediaDetails } from '@clinic-photos/domain';
 import type { Bytes, Engine, Live } from '@clinic-photos/sync';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 /** A decoded 12-megapixel frame takes 48 MB. */
 export const MAX_DECODED_SHOTS = 3;
+/** As a JPEG it takes about 4 MB, so a whole burst can wait for a slow disk. */
+export const MAX_UNSAVED_SHOTS = 24;
 
 export const FIRST_EPISODE_TITLE = 'Visit';
 
@@ -20,16 +23,25 @@ interface PreparedShot {
   height: number;
 }
 
-export interface PipelineState {
-  /** Shots that are not yet durable, oldest first. */
-  saving: readonly ShotFiling[];
+export interface PipelineLoad {
+  decoded: number;
+  unsaved: number;
 }
 
-/** Carries shots from the shutter to the encrypted store, in order, whatever becomes of the screen. */
+export function hasRoom({ decoded, unsaved }: PipelineLoad): boolean {
+  return decoded < MAX_DECODED_SHOTS && unsaved < MAX_UNSAVED_SHOTS;
+}
+
+/**
+ * Carries shots from the shutter to the encrypted store, in order, whatever becomes of the screen.
+ * Encoding and storing are separate queues, so the shutter waits for neither hashing nor the disk.
+ */
 export class ShotPipeline<Shot> {
-  private readonly store = createStore<PipelineState>(() => ({ saving: [] }));
+  private readonly store = createStore<PipelineLoad>(() => ({ decoded: 0, unsaved: 0 }));
+  private readonly encoding = pLimit(1);
+  private readonly placing = pLimit(1);
   private lastSave: Promise<unknown> = Promise.resolve();
-  readonly state: Live<PipelineState> = this.store;
+  readonly load: Live<PipelineLoad> = this.store;
 
   constructor(
     private readonly engine: Pick<Engine, 'records' | 'write'>,
@@ -37,37 +49,39 @@ export class ShotPipeline<Shot> {
   ) {}
 
   /**
-   * Shoots now, and resolves to the photo's id once it is durable. With no room for another decoded
-   * shot it refuses, since a delayed shot would show whatever the camera points at by then.
+   * Shoots now, and resolves to the photo's id once it is durable. With no room for another shot it
+   * refuses, since a delayed shot would show whatever the camera points at by then.
    */
-  async take(shoot: () => Promise<Shot>, filing: ShotFiling): Promise<string> {
-    if (this.store.getState().saving.length >= MAX_DECODED_SHOTS) {
-      throw new Error('Earlier photos are still being saved.');
-    }
+  async take(shoot: () => Promise<Shot>, filing: ShotFiling | Promise<ShotFiling>): Promise<string> {
+    if (!hasRoom(this.store.getState())) throw new Error('Earlier photos are still being saved.');
     const shot = shoot();
-    this.store.setState(({ saving }) => ({ saving: [...saving, filing] }));
+    const prepared = this.counted(
+      'decoded',
+      shot.then((frame) => this.encoding(() => this.prepare(frame))),
+    );
+    const placed = Promise.all([filing, this.placing(async () => this.episodeFor(await filing))]);
     const earlier = this.lastSave;
-    const saved = Promise.all([shot, earlier]).then(([decoded]) => this.save(decoded, filing));
+    const saved = Promise.all([prepared, placed, earlier]).then(
+      ([{ jpeg, thumbnail, width, height }, [details, episodeId]]) =>
+        this.engine.write.addFile({
+          details: { ...details, episodeId, kind: 'photo', width, height },
+          content: jpeg,
+          thumbnail,
+        }),
+    );
     this.lastSave = Promise.allSettled([earlier, saved]).then(() => undefined);
-    try {
-      return await saved;
-    } finally {
-      this.store.setState(({ saving }) => ({ saving: saving.filter((other) => other !== filing) }));
-    }
+    return this.counted('unsaved', saved);
   }
 
-  private async save(shot: Shot, filing: ShotFiling): Promise<string> {
-    const { jpeg, thumbnail, width, height } = await this.prepare(shot);
-    const episodeId = filing.episodeId ?? (await this.episodeOfTheDay(filing));
-    return this.engine.write.addFile({
-      details: { ...filing, episodeId, kind: 'photo', width, height },
-      content: jpeg,
-      thumbnail,
-    });
+  private counted<Result>(stage: keyof PipelineLoad, work: Promise<Result>): Promise<Result> {
+    const add = (count: number): void => this.store.setState((load) => ({ [stage]: load[stage] + count }));
+    add(1);
+    return work.finally(() => add(-1));
   }
 
-  // Saves run one at a time, so the second shot of a burst finds the episode that the first one made.
-  private async episodeOfTheDay({ patientId, capturedAt }: ShotFiling): Promise<string> {
+  // One at a time, so the second shot of a burst finds the episode that the first one made.
+  private async episodeFor({ episodeId, patientId, capturedAt }: ShotFiling): Promise<string> {
+    if (episodeId) return episodeId;
     const procedureDate = calendarDateOf(capturedAt);
     const { episodes } = await this.engine.records.readChart(patientId);
     const existing = episodes.find((episode) => episode.procedureDate === procedureDate);

@@ -1,3 +1,5 @@
+import { localInstant } from '@clinic-photos/domain';
+import type { Chart } from '@clinic-photos/sync';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { RefObject } from 'react';
@@ -5,23 +7,36 @@ import { useStore } from 'zustand';
 import { errorMessage } from '@/components/error-message';
 import { toast } from '@/components/toast';
 import { useEngine } from '@/engine';
+import { untilSaved } from '@/engine/unsaved-work';
 import { perEngine } from '@/hooks/per-engine';
 import type { CameraHandle, RawShot } from '@/platform/camera';
 import { haptic } from '@/platform/haptics';
 import { preparePhoto } from '@/platform/photo';
-import { MAX_DECODED_SHOTS, ShotPipeline } from './shot-pipeline';
+import type { Choices, Press, Slot } from './plan/shot-set';
+import { hasRoom, ShotPipeline } from './shot-pipeline';
 import type { ShotFiling } from './shot-pipeline';
 
 const pipelineOf = perEngine((engine) => new ShotPipeline(engine, preparePhoto));
 
-type Outcome = { state: 'saving' } | { state: 'taken'; mediaId: string } | { state: 'failed' };
-export type SessionShot = { number: number } & Outcome;
+/** Whose photos these are. */
+export interface Subject extends Pick<Chart, 'patient' | 'episodes' | 'media' | 'deletedMedia' | 'movedMedia'> {
+  /** The patient's id, or that of a bundle, which may have to be made first. */
+  chartId: () => string | Promise<string>;
+}
+
+interface Order {
+  choices: Choices;
+  slot: Slot | null;
+  labels: Omit<ShotFiling, 'patientId' | 'capturedAt'>;
+}
 
 export interface Shots {
-  /** This visit's presses of the shutter, in order. */
-  shots: readonly SessionShot[];
-  hasRoom: boolean;
-  take: (filing: ShotFiling) => void;
+  presses: readonly Press[];
+  /** Rises with each shot. */
+  count: number;
+  busy: boolean;
+  /** False where no shot was taken, which the doctor has been told. */
+  take: (order: Order) => boolean;
 }
 
 /** Leaving takes the camera away, so it waits for the frames that the camera still owes. */
@@ -38,33 +53,48 @@ function useLeaveAfterFrames(): (frame: Promise<RawShot>) => Promise<RawShot> {
   };
 }
 
-export function useShots(camera: RefObject<CameraHandle | null>): Shots {
+export function useShots(camera: RefObject<CameraHandle | null>, subject: Subject): Shots {
   const pipeline = pipelineOf(useEngine());
-  const hasRoom = useStore(pipeline.state, ({ saving }) => saving.length < MAX_DECODED_SHOTS);
-  const [shots, setShots] = useState<readonly SessionShot[]>([]);
-  const presses = useRef(0);
+  const busy = useStore(pipeline.load, (load) => !hasRoom(load));
+  const [presses, setPresses] = useState<readonly Press[]>([]);
+  const saves = useRef(new Map<number, Promise<string | null>>());
   const stayFor = useLeaveAfterFrames();
 
-  function take(filing: ShotFiling): void {
+  function take({ choices, slot, labels }: Order): boolean {
     const lens = camera.current;
-    if (!lens) return;
-    const number = (presses.current += 1);
-    const settle = (outcome: Outcome): void =>
-      setShots((all) => all.map((shot) => (shot.number === number ? { number, ...outcome } : shot)));
+    if (!lens || !hasRoom(pipeline.load.getState())) {
+      toast('No photo was taken: earlier ones are still being saved. Press again.', 'error');
+      return false;
+    }
+    const number = saves.current.size + 1;
+    const capturedAt = localInstant(Date.now());
+    const replacedId = slot?.photo?.id ?? null;
+    // The shot to replace may itself still be on its way to the store.
+    const filing = Promise.all([subject.chartId(), slot?.press && saves.current.get(slot.press.number)]).then(
+      ([patientId, justSavedId]) => ({ ...labels, patientId, capturedAt, retakeOf: justSavedId ?? replacedId }),
+    );
+    const saved = untilSaved(pipeline.take(() => stayFor(lens.shoot()), filing)).catch(
+      (error: unknown) => {
+        setPresses((all) => all.map((press) => (press.number === number ? { ...press, state: 'failed' } : press)));
+        // A toast reaches the doctor on whatever screen they have moved to.
+        toast(`The photo was not saved. ${errorMessage(error)}`, 'error');
+        return null;
+      },
+    );
+    saves.current.set(number, saved);
 
     haptic('heavy');
-    setShots((all) => [...all, { number, state: 'saving' }]);
-    pipeline
-      .take(() => stayFor(lens.shoot()), filing)
-      .then(
-        (mediaId) => settle({ state: 'taken', mediaId }),
-        (error: unknown) => {
-          settle({ state: 'failed' });
-          // A toast reaches the doctor on whatever screen they have moved to.
-          toast(`The photo was not saved. ${errorMessage(error)}`, 'error');
-        },
-      );
+    const press: Press = { number, state: 'saving', choices, viewId: labels.view ?? null, retakeOf: replacedId, capturedAt };
+    setPresses((all) => [...all.filter((other) => other.number !== slot?.press?.number), press]);
+    return true;
   }
 
-  return { shots, hasRoom, take };
+  // The chart holds only what is durable, so a press is done with once its instant shows there.
+  const charted = new Set([...subject.media, ...subject.deletedMedia, ...subject.movedMedia].map((photo) => photo.capturedAt));
+  return {
+    presses: presses.filter(({ capturedAt }) => !charted.has(capturedAt)),
+    count: presses.at(-1)?.number ?? 0,
+    busy,
+    take,
+  };
 }

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDate, today } from '@/format/dates';
+import { formatVisit } from '@/format/visit';
 
 interface EpisodePickerProps {
   episodes: readonly Episode[];
@@ -39,8 +40,8 @@ export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProp
           <Text variant="subhead" weight="medium" numberOfLines={1}>
             {titleOf(episode)}
           </Text>
-          <Text variant="caption2" color="secondary">
-            {dateOf(episode)}
+          <Text variant="caption2" color="secondary" numberOfLines={1}>
+            {episode && episode.procedureDate !== today() ? `Today is ${formatVisit(today(), episode.procedureDate)}` : 'Today'}
           </Text>
         </View>
         <Icon name="chevron-down" size={16} color="secondary" />

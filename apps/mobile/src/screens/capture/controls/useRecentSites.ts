@@ -1,0 +1,31 @@
+import type { Media } from '@clinic-photos/domain';
+import type { RecordReader } from '@clinic-photos/sync';
+import { useQuery } from '@tanstack/react-query';
+import { useEngine } from '@/engine';
+import { siteOf } from '../plan/opening';
+import type { Site } from '../plan/shot-set';
+
+const CHARTS_READ = 12;
+const SITES_OFFERED = 8;
+
+async function latestClinicPhotos(records: RecordReader): Promise<Media[]> {
+  const latest = records.directory
+    .getState()
+    .patients.flatMap(({ id, lastMediaAt }) => (lastMediaAt ? [{ id, at: Date.parse(lastMediaAt) }] : []))
+    .sort((first, second) => second.at - first.at)
+    .slice(0, CHARTS_READ);
+  const charts = await Promise.all(latest.map(({ id }) => records.readChart(id)));
+  return charts.flatMap(({ media }) => [...media].reverse());
+}
+
+/** This patient's sites with their sides, then the clinic's latest without, since a side is never another patient's. */
+export function useRecentSites(ownMedia: readonly Media[], enabled: boolean): Site[] {
+  const { records } = useEngine();
+  const { data = [] } = useQuery({ queryKey: ['recent-sites'], queryFn: () => latestClinicPhotos(records), enabled, gcTime: 0 });
+  const own = [...ownMedia].reverse().map(siteOf);
+  const named = new Set(own.map(({ bodySite }) => bodySite.toLowerCase()));
+  const others = data.map(({ bodySite }) => ({ bodySite: bodySite ?? '', side: null }));
+  const sites = [...own, ...others.filter(({ bodySite }) => !named.has(bodySite.toLowerCase()))];
+  const distinct = new Map(sites.map((site) => [`${site.side} ${site.bodySite.toLowerCase()}`, site]));
+  return [...distinct.values()].filter(({ bodySite }) => bodySite).slice(0, SITES_OFFERED);
+}

@@ -1,0 +1,63 @@
+import { namedViewId, newShotListSchema, shotViewSchema } from '@clinic-photos/domain';
+import type { ShotView } from '@clinic-photos/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { FormTextField, useSubmit } from '@/components/form';
+import { FormScreen } from '@/components/FormScreen';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useEngine } from '@/engine';
+import type { ScreenProps } from '@/navigation/routes';
+import { ViewChooser } from './ViewChooser';
+
+const listSchema = newShotListSchema.omit({ id: true });
+const namedViewSchema = shotViewSchema.omit({ id: true });
+
+export function NewShotListScreen({ navigation }: ScreenProps<'NewShotList'>): ReactElement {
+  const { write } = useEngine();
+  const form = useForm({ resolver: zodResolver(listSchema), defaultValues: { name: '', views: [] } });
+  const { field: views, fieldState } = useController({ control: form.control, name: 'views' });
+  const chosen = views.value as ShotView[];
+  const save = useSubmit(form, async (list) => {
+    await write.createShotList(list);
+    navigation.goBack();
+  });
+
+  const viewForm = useForm({ resolver: zodResolver(namedViewSchema), defaultValues: { name: '', instruction: '' } });
+  const addView = useSubmit(viewForm, async (named) => {
+    const id = namedViewId(named.name);
+    views.onChange([...chosen.filter((view) => view.id !== id), { ...named, id }]);
+    viewForm.reset();
+  });
+
+  async function submit(): Promise<void> {
+    // A view that was typed but not yet added belongs to the list too.
+    if (viewForm.getValues('name') || viewForm.getValues('instruction')) await addView();
+    if (!viewForm.getFieldState('name').invalid && !viewForm.getFieldState('instruction').invalid) await save();
+  }
+
+  return (
+    <View testID="shot-list-form" className="flex-1">
+      <FormScreen form={form} onSubmit={submit} submitLabel="Save list">
+        <FormTextField control={form.control} name="name" label="List name" placeholder="Such as Eyelids" autoComplete="off" />
+        <Text variant="subhead" color="secondary" className="pb-3">
+          Tap the views in the order that you shoot them. The whole clinic gets the list.
+        </Text>
+        <ViewChooser chosen={chosen} onChange={views.onChange} />
+        <Text variant="headline" heading className="pb-2">
+          Name a new view
+        </Text>
+        <FormTextField control={viewForm.control} name="name" label="View name" placeholder="Such as Eyes closed" autoComplete="off" onSubmitEditing={() => void addView()} />
+        <FormTextField control={viewForm.control} name="instruction" label="Instruction" placeholder="Optional" autoComplete="off" onSubmitEditing={() => void addView()} />
+        <Button label="Add view" icon="add" variant="tinted" onPress={addView} />
+        <Text variant="subhead" color="secondary" aria-live="polite" className="py-3">
+          {chosen.map(({ name }, index) => `${index + 1}. ${name}`).join('   ')}
+        </Text>
+        {!!fieldState.error?.message && <Notice tone="danger" message={fieldState.error.message} className="mb-3" />}
+      </FormScreen>
+    </View>
+  );
+}
