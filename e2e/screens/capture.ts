@@ -1,7 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 import type { TestDevice } from '../support/device';
 import type { Picture } from '../support/pictures';
-import { button, choose, fill, shown } from './controls';
+import { button, choose, dialog, fill, shown } from './controls';
 import { patientDetail } from './patient-detail';
 
 export function capture(page: Page): Locator {
@@ -36,4 +36,13 @@ export async function takeShots(device: TestDevice, pictures: Picture[]): Promis
 export async function finishCapture(page: Page): Promise<void> {
   await button(capture(page), 'Done').click();
   await patientDetail(page).waitFor();
+}
+
+export async function chooseShotList(page: Page, name: string): Promise<void> {
+  await button(capture(page), /^Shot list:/).click();
+  await button(dialog(page), new RegExp(`^${name}`)).click();
+}
+
+export function prompt(page: Page): Locator {
+  return capture(page).getByTestId('prompt');
 }

@@ -16,7 +16,7 @@ function deferred() {
 }
 
 /** A shot here is a number, which becomes the file's only byte. */
-function pipelineWithStore() {
+function pipelineWithStore(disk: Promise<unknown> = Promise.resolve()) {
   const episodes: Pick<Episode, 'id' | 'patientId' | 'procedureDate'>[] = [];
   const files: NewFile[] = [];
   const engine = {
@@ -26,7 +26,7 @@ function pipelineWithStore() {
         episodes.push({ id: `episode of ${patientId}`, patientId, procedureDate });
         return `episode of ${patientId}`;
       },
-      addFile: async (file: NewFile) => `media ${files.push(file)}`,
+      addFile: (file: NewFile) => disk.then(() => `media ${files.push(file)}`),
     },
   };
   const pipeline = new ShotPipeline(engine as unknown as Engine, async (shot: number) => {
@@ -67,7 +67,7 @@ test('a camera failure is told before earlier shots finish, and no failure holds
   const outcomes = await Promise.allSettled([first, ...rest]);
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(saved().map(([shot]) => shot)).toEqual([1, 4]);
-  expect(pipeline.state.getState().saving).toEqual([]);
+  expect(pipeline.load.getState()).toEqual({ decoded: 0, unsaved: 0 });
 });
 
 test('the camera is not asked for more decoded shots than fit in memory', async () => {
@@ -81,4 +81,19 @@ test('the camera is not asked for more decoded shots than fit in memory', async 
   slow.resolve(1);
   await Promise.all(shots);
   await expect(pipeline.take(shoot, filing())).resolves.toBe('media 4');
+});
+
+test('twenty quick shots do not wait for a stalled disk, and are all kept in order', async () => {
+  const disk = deferred();
+  const { pipeline, saved } = pipelineWithStore(disk.shoot());
+  const numbers = Array.from({ length: 20 }, (_, index) => index + 1);
+  const shots = [];
+  for (const number of numbers) {
+    shots.push(pipeline.take(async () => number, filing()));
+    await new Promise((encoded) => pipeline.load.subscribe(({ decoded }) => decoded === 0 && encoded(null)));
+  }
+  expect(saved()).toEqual([]);
+  disk.resolve(0);
+  await Promise.all(shots);
+  expect(saved().map(([shot]) => shot)).toEqual(numbers);
 });

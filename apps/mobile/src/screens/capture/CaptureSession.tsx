@@ -70,7 +70,10 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
   );
 
   return (
-    <View className="flex-1 justify-between gap-1.5 pt-2" style={{ marginBottom: Math.max(bottom, 10), marginLeft: left, marginRight: right }}>
+    <View
+      className="flex-1 justify-between gap-1.5 pt-2"
+      style={{ marginBottom: Math.max(bottom, 10), marginLeft: left, marginRight: right }}
+    >
       {/* The text field is up here, where a keyboard cannot cover it. */}
       {shooting && (
         <View className={cx(layout.controls, 'gap-1.5')}>
@@ -82,13 +85,20 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
         </View>
       )}
       <View className={layout.preview} aria-hidden={!shooting}>
-        <Viewfinder camera={camera} lens={lens} viewId={current?.view?.id} before={before} shotCount={shots.count} onLive={setCameraLive}>
+        <Viewfinder
+          camera={camera}
+          lens={lens}
+          viewId={current?.view?.id}
+          before={before}
+          shotCount={shots.count}
+          onLive={setCameraLive}
+        >
           {shooting && <PreviewTools lens={lens} before={before} />}
         </Viewfinder>
         {shooting && (
-          <View pointerEvents="box-none" className="absolute inset-x-0 top-0 items-end gap-2">
+          <View pointerEvents="box-none" className="absolute inset-x-0 top-0 items-end">
             {layout.promptFloats && prompt('w-full bg-black/75 px-4')}
-            <View className={cx('mr-3', !layout.promptFloats && 'mt-3')}>
+            <View className={cx('mr-3', !layout.promptFloats && 'mt-1')}>
               <PendingBadge />
             </View>
           </View>
@@ -109,12 +119,23 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
             />
           </View>
           <SegmentedControl label="Phase" options={PHASE_OPTIONS} value={choices.phase} onChange={set.choosePhase} />
-          <ShutterRow lens={lens} latest={latest?.photo ?? undefined} onReview={() => setReviewKey(latest?.key ?? null)}>
+          <ShutterRow
+            lens={lens}
+            latest={latest?.photo ?? undefined}
+            onReview={() => setReviewKey(latest?.key ?? null)}
+          >
             <Shutter disabled={!cameraLive} busy={shots.busy} onPress={shoot} />
           </ShutterRow>
         </View>
       ) : (
-        <Review patient={subject.patient} slots={slots} firstKey={reviewKey} layout={layout} onCamera={returnToCamera} onDone={onDone} />
+        <Review
+          patient={subject.patient}
+          slots={slots}
+          firstKey={reviewKey}
+          layout={layout}
+          onCamera={returnToCamera}
+          onDone={onDone}
+        />
       )}
     </View>
   );

@@ -42,7 +42,9 @@ export function ShootFirstScreen({ navigation, route }: ScreenProps<'ShootFirst'
   const chartId = (): string | Promise<string> => chart?.id ?? bundleId ?? (making.current ??= makeBundle());
   return (
     <DarkArea testID="capture" className="flex-1 bg-black">
-      {(chart || !isResumed) && <CaptureSession subject={{ ...(chart ?? NOTHING_YET), chartId }} request={{}} onDone={leave} />}
+      {(chart || !isResumed) && (
+        <CaptureSession subject={{ ...(chart ?? NOTHING_YET), chartId }} request={{}} onDone={leave} />
+      )}
     </DarkArea>
   );
 }

@@ -15,7 +15,12 @@ declare module '@/navigation/routes' {
 const CAMERA = { title: 'Capture', headerShown: false, presentation: 'fullScreenModal' } as const;
 
 export const routes: RouteTable<'Capture' | 'ShootFirst' | 'NewShotList'> = {
-  Capture: { component: CaptureScreen, path: 'patients/:patientId/capture', permission: 'writeCharts', options: CAMERA },
+  Capture: {
+    component: CaptureScreen,
+    path: 'patients/:patientId/capture',
+    permission: 'writeCharts',
+    options: CAMERA,
+  },
   ShootFirst: { component: ShootFirstScreen, path: 'shoot-first', permission: 'writeCharts', options: CAMERA },
   NewShotList: {
     component: NewShotListScreen,

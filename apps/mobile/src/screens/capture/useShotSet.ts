@@ -28,7 +28,8 @@ export interface ShotSet {
 /** The set being shot. An episode that syncs in meanwhile never takes the chosen one's place. */
 export function useShotSet(records: Records, request: CaptureRequest, presses: readonly Press[]): ShotSet {
   const clinicLists = useDirectory(({ shotLists }) => shotLists);
-  const opening = (asked: CaptureRequest): Choices => openingChoices(records, asked, localInstant(Date.now()), clinicLists);
+  const opening = (asked: CaptureRequest): Choices =>
+    openingChoices(records, asked, localInstant(Date.now()), clinicLists);
   const [choices, setChoices] = useState(() => opening(request));
   const [currentKey, chooseSlot] = useState(() => startingKey(choices, records.media, presses));
   const [listIsChosen, setListIsChosen] = useState(false);

@@ -73,24 +73,31 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
     const filing = Promise.all([subject.chartId(), slot?.press && saves.current.get(slot.press.number)]).then(
       ([patientId, justSavedId]) => ({ ...labels, patientId, capturedAt, retakeOf: justSavedId ?? replacedId }),
     );
-    const saved = untilSaved(pipeline.take(() => stayFor(lens.shoot()), filing)).catch(
-      (error: unknown) => {
-        setPresses((all) => all.map((press) => (press.number === number ? { ...press, state: 'failed' } : press)));
-        // A toast reaches the doctor on whatever screen they have moved to.
-        toast(`The photo was not saved. ${errorMessage(error)}`, 'error');
-        return null;
-      },
-    );
+    const saved = untilSaved(pipeline.take(() => stayFor(lens.shoot()), filing)).catch((error: unknown) => {
+      setPresses((all) => all.map((press) => (press.number === number ? { ...press, state: 'failed' } : press)));
+      // A toast reaches the doctor on whatever screen they have moved to.
+      toast(`The photo was not saved. ${errorMessage(error)}`, 'error');
+      return null;
+    });
     saves.current.set(number, saved);
 
     haptic('heavy');
-    const press: Press = { number, state: 'saving', choices, viewId: labels.view ?? null, retakeOf: replacedId, capturedAt };
+    const press: Press = {
+      number,
+      state: 'saving',
+      choices,
+      viewId: labels.view ?? null,
+      retakeOf: replacedId,
+      capturedAt,
+    };
     setPresses((all) => [...all.filter((other) => other.number !== slot?.press?.number), press]);
     return true;
   }
 
   // The chart holds only what is durable, so a press is done with once its instant shows there.
-  const charted = new Set([...subject.media, ...subject.deletedMedia, ...subject.movedMedia].map((photo) => photo.capturedAt));
+  const charted = new Set(
+    [...subject.media, ...subject.deletedMedia, ...subject.movedMedia].map((photo) => photo.capturedAt),
+  );
   return {
     presses: presses.filter(({ capturedAt }) => !charted.has(capturedAt)),
     count: presses.at(-1)?.number ?? 0,

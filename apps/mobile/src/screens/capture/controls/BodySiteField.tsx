@@ -25,6 +25,7 @@ interface BodySiteFieldProps {
 export function BodySiteField({ site: { bodySite, side }, media, onChange }: BodySiteFieldProps): ReactElement {
   const colors = useColors();
   const [open, setOpen] = useState(false);
+  const sideName = side ? SIDE_NAMES[side] : 'L/R';
   const recent = useRecentSites(media, open);
 
   function choose(site: Partial<Site>, isLastStep: boolean): void {
@@ -48,7 +49,7 @@ export function BodySiteField({ site: { bodySite, side }, media, onChange }: Bod
           className="min-h-11 min-w-0 flex-1 text-subhead text-label web:font-system"
         />
         <Touchable
-          aria-label={`Side and recent sites: ${SIDE_NAMES[side ?? 'none']}`}
+          aria-label={`${sideName}: side and recent sites`}
           onPress={() => {
             Keyboard.dismiss();
             setOpen(true);
@@ -56,7 +57,7 @@ export function BodySiteField({ site: { bodySite, side }, media, onChange }: Bod
           className="min-h-11 min-w-11 flex-row items-center justify-end gap-1 pl-1 pr-3"
         >
           <Text variant="footnote" weight="semibold" color={side ? 'capture' : 'secondary'}>
-            {side ? SIDE_NAMES[side] : 'L/R'}
+            {sideName}
           </Text>
           <Icon name="chevron-down" size={16} color="secondary" />
         </Touchable>

@@ -19,6 +19,8 @@ interface EpisodePickerProps {
 
 const titleOf = (episode: Episode | null): string => episode?.title ?? 'New episode';
 const dateOf = (episode: Episode | null): string => (episode ? formatDate(episode.procedureDate) : 'Today');
+const todayIn = (episode: Episode | null): string =>
+  episode && episode.procedureDate !== today() ? `Today is ${formatVisit(today(), episode.procedureDate)}` : 'Today';
 
 export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProps): ReactElement {
   const [open, setOpen] = useState(false);
@@ -32,7 +34,7 @@ export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProp
   return (
     <View className="flex-1">
       <Touchable
-        aria-label={`Episode: ${titleOf(episode)}, ${dateOf(episode)}`}
+        aria-label={`Episode: ${titleOf(episode)}, ${todayIn(episode)}`}
         onPress={() => setOpen(true)}
         className="min-h-11 flex-row items-center gap-1 rounded-card bg-surface px-3 py-1"
       >
@@ -41,7 +43,7 @@ export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProp
             {titleOf(episode)}
           </Text>
           <Text variant="caption2" color="secondary" numberOfLines={1}>
-            {episode && episode.procedureDate !== today() ? `Today is ${formatVisit(today(), episode.procedureDate)}` : 'Today'}
+            {todayIn(episode)}
           </Text>
         </View>
         <Icon name="chevron-down" size={16} color="secondary" />

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
 import { formatCaptureDate } from '@/format/dates';
 import { PHASE_NAMES } from '@/format/media';
 import type { Lens } from '../viewfinder/useLens';
+import { Slider } from './Slider';
 
 interface SliderPillProps {
   title: string;
@@ -39,7 +39,13 @@ export function PreviewTools({ lens, before }: { lens: Lens; before: Media | nul
   return (
     <View pointerEvents="box-none" className="absolute bottom-2 w-full max-w-form flex-row items-end gap-2 px-3">
       {lens.can.torch && (
-        <IconButton icon="flashlight" label="Torch" variant="glass" selected={lens.torch} onPress={() => lens.set({ torch: !lens.torch })} />
+        <IconButton
+          icon="flashlight"
+          label="Torch"
+          variant="glass"
+          selected={lens.torch}
+          onPress={() => lens.set({ torch: !lens.torch })}
+        />
       )}
       <View pointerEvents="box-none" className="flex-1 gap-2">
         {zooming && lens.can.zoom && (
@@ -63,7 +69,14 @@ export function PreviewTools({ lens, before }: { lens: Lens; before: Media | nul
         )}
       </View>
       {lens.can.zoom && (
-        <IconButton icon="search" label="Zoom" variant="glass" color={lens.zoom > 0 && !zooming ? 'warning' : undefined} selected={zooming} onPress={() => setZooming(!zooming)} />
+        <IconButton
+          icon="search"
+          label="Zoom"
+          variant="glass"
+          color={lens.zoom > 0 && !zooming ? 'warning' : undefined}
+          selected={zooming}
+          onPress={() => setZooming(!zooming)}
+        />
       )}
     </View>
   );

@@ -19,7 +19,11 @@ function wordingOf(set: ShotSet, onReview: () => void): Wording {
   const taken = (among: typeof slots): number => among.filter(({ state }) => state === 'taken').length;
   if (current && (current.photo || current.state === 'saving')) {
     const title = `Retake: ${slotName(current, slots)}`;
-    return { title, line: current.view?.instruction || 'The earlier shot is kept', action: { label: 'Cancel', run: advance } };
+    return {
+      title,
+      line: current.view?.instruction || 'The earlier shot is kept',
+      action: { label: 'Cancel', run: advance },
+    };
   }
   if (current?.view) {
     const title = `${current.view.name} · ${views.indexOf(current) + 1} of ${views.length}`;
@@ -37,7 +41,15 @@ function wordingOf(set: ShotSet, onReview: () => void): Wording {
 }
 
 /** What the shutter will do next. */
-export function Prompt({ set, onReview, className }: { set: ShotSet; onReview: () => void; className?: string }): ReactElement {
+export function Prompt({
+  set,
+  onReview,
+  className,
+}: {
+  set: ShotSet;
+  onReview: () => void;
+  className?: string;
+}): ReactElement {
   const { title, line, action } = wordingOf(set, onReview);
   return (
     <View testID="prompt" className={cx('min-h-11 flex-row items-center gap-1', className)}>

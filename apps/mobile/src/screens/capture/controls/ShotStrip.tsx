@@ -20,7 +20,12 @@ export function slotName(slot: Slot, slots: readonly Slot[]): string {
 
 function TileFace({ slot: { view, photo, state }, current }: { slot: Slot; current: boolean }): ReactElement {
   const colors = useColors();
-  const border = { open: 'border-transparent', saving: 'border-transparent', taken: 'border-capture', failed: 'border-danger' };
+  const border = {
+    open: 'border-transparent',
+    saving: 'border-transparent',
+    taken: 'border-capture',
+    failed: 'border-danger',
+  };
   return (
     <View
       className={cx(
@@ -59,7 +64,12 @@ export function ShotStrip({ slots, current, tall = false, onChoose }: ShotStripP
   }, [inView, tall]);
 
   return (
-    <ScrollView ref={scroller} horizontal={!tall} showsHorizontalScrollIndicator={false} className={tall ? 'flex-1' : 'shrink grow-0'}>
+    <ScrollView
+      ref={scroller}
+      horizontal={!tall}
+      showsHorizontalScrollIndicator={false}
+      className={tall ? 'flex-1' : 'shrink grow-0'}
+    >
       {slots.map((slot) => (
         <Touchable
           key={slot.key}
@@ -71,7 +81,13 @@ export function ShotStrip({ slots, current, tall = false, onChoose }: ShotStripP
         >
           <TileFace slot={slot} current={slot === current} />
           {tall && (
-            <Text variant="callout" weight="medium" color={slot === current ? 'accent' : 'label'} numberOfLines={1} className="flex-1">
+            <Text
+              variant="callout"
+              weight="medium"
+              color={slot === current ? 'accent' : 'label'}
+              numberOfLines={1}
+              className="flex-1"
+            >
               {slotName(slot, slots)}
             </Text>
           )}

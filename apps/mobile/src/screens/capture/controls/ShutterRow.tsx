@@ -27,16 +27,32 @@ export function ShutterRow({ lens, latest, onReview, children }: ShutterRowProps
     <View className="w-full max-w-form flex-row items-center justify-between self-center">
       <View className="w-11">
         {latest && (
-          <Touchable aria-label="Review photos" onPress={onReview} className="h-11 w-11 overflow-hidden rounded-thumb border border-white/60">
+          <Touchable
+            aria-label="Review photos"
+            onPress={onReview}
+            className="h-11 w-11 overflow-hidden rounded-thumb border border-white/60"
+          >
             <Thumbnail media={latest} />
           </Touchable>
         )}
       </View>
-      <IconButton icon="grid-outline" label="Grid" variant="grey" selected={lens.grid} onPress={() => lens.set({ grid: !lens.grid })} />
+      <IconButton
+        icon="grid-outline"
+        label="Grid"
+        variant="grey"
+        selected={lens.grid}
+        onPress={() => lens.set({ grid: !lens.grid })}
+      />
       {children}
       <View className="w-11">
         {lens.can.flash && (
-          <IconButton icon={icon} color={color} label={`Flash: ${lens.flash}`} variant="grey" onPress={() => lens.set({ flash: next })} />
+          <IconButton
+            icon={icon}
+            color={color}
+            label={`Flash: ${lens.flash}`}
+            variant="grey"
+            onPress={() => lens.set({ flash: next })}
+          />
         )}
       </View>
       <View className="w-11">

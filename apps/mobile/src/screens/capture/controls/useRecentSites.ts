@@ -21,7 +21,12 @@ async function latestClinicPhotos(records: RecordReader): Promise<Media[]> {
 /** This patient's sites with their sides, then the clinic's latest without, since a side is never another patient's. */
 export function useRecentSites(ownMedia: readonly Media[], enabled: boolean): Site[] {
   const { records } = useEngine();
-  const { data = [] } = useQuery({ queryKey: ['recent-sites'], queryFn: () => latestClinicPhotos(records), enabled, gcTime: 0 });
+  const { data = [] } = useQuery({
+    queryKey: ['recent-sites'],
+    queryFn: () => latestClinicPhotos(records),
+    enabled,
+    gcTime: 0,
+  });
   const own = [...ownMedia].reverse().map(siteOf);
   const named = new Set(own.map(({ bodySite }) => bodySite.toLowerCase()));
   const others = data.map(({ bodySite }) => ({ bodySite: bodySite ?? '', side: null }));

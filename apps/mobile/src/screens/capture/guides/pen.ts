@@ -65,7 +65,10 @@ export function across(...halves: string[]): string {
 }
 
 export function ellipse(x: number, y: number, radiusX: number, radiusY = radiusX): string {
-  const angles = Array.from({ length: CIRCLE_STEPS + 1 }, (_, step) => ((step % CIRCLE_STEPS) / CIRCLE_STEPS) * 2 * Math.PI);
+  const angles = Array.from(
+    { length: CIRCLE_STEPS + 1 },
+    (_, step) => ((step % CIRCLE_STEPS) / CIRCLE_STEPS) * 2 * Math.PI,
+  );
   return through(angles.map((angle) => [x + radiusX * Math.cos(angle), y + radiusY * Math.sin(angle)]));
 }
 

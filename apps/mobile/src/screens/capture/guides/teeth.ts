@@ -46,7 +46,9 @@ export const FRONT_BITE: Drawing = {
 /** The patient's right side: molars to the left of the picture, incisors to the right. */
 export const BUCCAL_RIGHT: Drawing = {
   ...WIDE_SHEET,
-  outline: curves('-186,146 -166,98 -96,68 0,54 96,52 156,70 180,116 180,176 154,224 90,246 0,242 -96,224 -166,192 -186,146'),
+  outline: curves(
+    '-186,146 -166,98 -96,68 0,54 96,52 156,70 180,116 180,176 154,224 90,246 0,242 -96,224 -166,192 -186,146',
+  ),
   detail: row([
     ['molar', -158, -118, 142, 30],
     ['molar', -118, -62, 148, 38],

@@ -29,7 +29,10 @@ function ListCard({ list, chosen, onChoose }: ListPickerProps & { chosen: boolea
       <Touchable
         aria-current={chosen}
         onPress={() => onChoose(list)}
-        className={cx('grow flex-row items-center gap-2 rounded-card border-2 bg-surface p-2', chosen ? 'border-capture' : 'border-transparent')}
+        className={cx(
+          'grow flex-row items-center gap-2 rounded-card border-2 bg-surface p-2',
+          chosen ? 'border-capture' : 'border-transparent',
+        )}
       >
         <View className="h-14 w-12 items-center justify-center">
           {cover ? <Guide viewId={cover} small /> : <Icon name="camera-outline" size={30} />}
@@ -77,7 +80,13 @@ export function ListPicker({ list, onChoose }: ListPickerProps): ReactElement {
             <ListCard key={choice?.id ?? 'free'} list={choice} chosen={choice?.id === list?.id} onChoose={choose} />
           ))}
         </View>
-        <Button label="New list for the clinic" icon="add" variant="plain" className="mx-4 mt-1" onPress={() => navigation.navigate('NewShotList')} />
+        <Button
+          label="New list for the clinic"
+          icon="add"
+          variant="plain"
+          className="mx-4 mt-1"
+          onPress={() => navigation.navigate('NewShotList')}
+        />
       </Sheet>
     </>
   );

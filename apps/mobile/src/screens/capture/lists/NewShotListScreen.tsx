@@ -42,7 +42,13 @@ export function NewShotListScreen({ navigation }: ScreenProps<'NewShotList'>): R
   return (
     <View testID="shot-list-form" className="flex-1">
       <FormScreen form={form} onSubmit={submit} submitLabel="Save list">
-        <FormTextField control={form.control} name="name" label="List name" placeholder="Such as Eyelids" autoComplete="off" />
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="List name"
+          placeholder="Such as Eyelids"
+          autoComplete="off"
+        />
         <Text variant="subhead" color="secondary" className="pb-3">
           Tap the views in the order that you shoot them. The whole clinic gets the list.
         </Text>
@@ -50,8 +56,22 @@ export function NewShotListScreen({ navigation }: ScreenProps<'NewShotList'>): R
         <Text variant="headline" heading className="pb-2">
           Name a new view
         </Text>
-        <FormTextField control={viewForm.control} name="name" label="View name" placeholder="Such as Eyes closed" autoComplete="off" onSubmitEditing={() => void addView()} />
-        <FormTextField control={viewForm.control} name="instruction" label="Instruction" placeholder="Optional" autoComplete="off" onSubmitEditing={() => void addView()} />
+        <FormTextField
+          control={viewForm.control}
+          name="name"
+          label="View name"
+          placeholder="Such as Eyes closed"
+          autoComplete="off"
+          onSubmitEditing={() => void addView()}
+        />
+        <FormTextField
+          control={viewForm.control}
+          name="instruction"
+          label="Instruction"
+          placeholder="Optional"
+          autoComplete="off"
+          onSubmitEditing={() => void addView()}
+        />
         <Button label="Add view" icon="add" variant="tinted" onPress={addView} />
         <Text variant="subhead" color="secondary" aria-live="polite" className="py-3">
           {chosen.map(({ name }, index) => `${index + 1}. ${name}`).join('   ')}

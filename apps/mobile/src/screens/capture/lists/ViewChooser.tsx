@@ -19,7 +19,10 @@ export function ViewChooser({ chosen, onChange }: ViewChooserProps): ReactElemen
   const named = [...clinicLists.flatMap(({ views }) => views), ...chosen].filter(({ id }) => !isBuiltInView(id));
   const groups = [
     { name: 'The clinic’s own views', views: [...new Map(named.map((view) => [view.id, view])).values()] },
-    ...BUILT_IN_SHOT_LISTS.map(({ id, name, views }) => ({ name, views: views.filter((view) => view.id.startsWith(id)) })),
+    ...BUILT_IN_SHOT_LISTS.map(({ id, name, views }) => ({
+      name,
+      views: views.filter((view) => view.id.startsWith(id)),
+    })),
   ].filter(({ views }) => views.length > 0);
 
   return (
@@ -41,7 +44,12 @@ export function ViewChooser({ chosen, onChange }: ViewChooserProps): ReactElemen
                   onPress={() => onChange(place > 0 ? chosen.filter(({ id }) => id !== view.id) : [...chosen, view])}
                   className="w-1/5 gap-1 p-1"
                 >
-                  <View className={cx('aspect-[3/4] rounded-card border-2 bg-neutral-800', place > 0 ? 'border-capture' : 'border-transparent')}>
+                  <View
+                    className={cx(
+                      'aspect-[3/4] rounded-card border-2 bg-neutral-800',
+                      place > 0 ? 'border-capture' : 'border-transparent',
+                    )}
+                  >
                     <Guide viewId={view.id} small />
                     {place > 0 && (
                       <View className="absolute -right-1 -top-1 min-w-6 items-center rounded-full bg-capture-fill p-1">

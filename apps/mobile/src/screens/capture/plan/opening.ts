@@ -52,7 +52,9 @@ export function likelyPhase(episode: Episode | null, photos: readonly Media[], t
 function listOf({ shotListId, view }: Media, clinicLists: readonly ViewList[]): ViewList | null {
   const own = findShotList(shotListId ?? '', clinicLists);
   if (!view) return own ?? null;
-  const holder = [own, ...BUILT_IN_SHOT_LISTS, ...clinicLists].find((list) => list?.views.some(({ id }) => id === view));
+  const holder = [own, ...BUILT_IN_SHOT_LISTS, ...clinicLists].find((list) =>
+    list?.views.some(({ id }) => id === view),
+  );
   const name = viewName(view, clinicLists);
   return holder ?? { id: view, name, views: [findView(view, clinicLists) ?? { id: view, name, instruction: '' }] };
 }

@@ -77,7 +77,9 @@ export function slotsOf(choices: Choices, media: readonly Media[], presses: read
   const replaced = new Set(pressed.map(({ state, retakeOf }) => state === 'saving' && retakeOf));
   return [
     ...views,
-    ...photos.filter(({ id, view }) => !view && !replaced.has(id)).map((photo) => slotFor(photo.id, null, photo, undefined)),
+    ...photos
+      .filter(({ id, view }) => !view && !replaced.has(id))
+      .map((photo) => slotFor(photo.id, null, photo, undefined)),
     ...pressed.filter(({ viewId }) => !viewId).map((press) => slotFor(`press ${press.number}`, null, undefined, press)),
   ];
 }

@@ -47,7 +47,12 @@ interface ReviewProps {
 /** Covers the camera, which keeps running so that a retake is ready at once. */
 export function Review({ patient, slots, firstKey, layout, onCamera, onDone }: ReviewProps): ReactElement {
   const zoom = useZoom();
-  const [index, setIndex] = useState(() => Math.max(0, slots.findIndex(({ key }) => key === firstKey)));
+  const [index, setIndex] = useState(() =>
+    Math.max(
+      0,
+      slots.findIndex(({ key }) => key === firstKey),
+    ),
+  );
   const slot = slots[index];
   const photo = slot?.state === 'taken' ? slot.photo : null;
 
@@ -98,17 +103,35 @@ export function Review({ patient, slots, firstKey, layout, onCamera, onDone }: R
               {slot && `${slotName(slot, slots)} · ${index + 1} of ${slots.length}`}
             </Text>
             <Text variant="footnote" color="secondary" numberOfLines={1}>
-              {photo ? [PHASE_NAMES[photo.phase], photo.bodySite, photo.retakeOf && 'Retake'].filter(Boolean).join(' · ') : slot && EMPTY_NOTES[slot.state]}
+              {photo
+                ? [PHASE_NAMES[photo.phase], photo.bodySite, photo.retakeOf && 'Retake'].filter(Boolean).join(' · ')
+                : slot && EMPTY_NOTES[slot.state]}
             </Text>
           </View>
-          <IconButton icon="chevron-forward" label="Next" disabled={index >= slots.length - 1} onPress={() => show(index + 1)} />
+          <IconButton
+            icon="chevron-forward"
+            label="Next"
+            disabled={index >= slots.length - 1}
+            onPress={() => show(index + 1)}
+          />
         </View>
         <View className={layout.tallStrip ? 'flex-1' : 'flex-row justify-center'}>
-          <ShotStrip slots={slots} current={slot ?? null} tall={layout.tallStrip} onChoose={(chosen) => show(slots.indexOf(chosen))} />
+          <ShotStrip
+            slots={slots}
+            current={slot ?? null}
+            tall={layout.tallStrip}
+            onChoose={(chosen) => show(slots.indexOf(chosen))}
+          />
         </View>
         <View className="flex-row gap-3">
           <Button label="Camera" icon="camera-outline" variant="grey" className="flex-1" onPress={() => onCamera()} />
-          <Button label={slot?.state === 'open' ? 'Take now' : 'Retake'} icon="refresh" variant="tinted" className="flex-1" onPress={() => onCamera(slot)} />
+          <Button
+            label={slot?.state === 'open' ? 'Take now' : 'Retake'}
+            icon="refresh"
+            variant="tinted"
+            className="flex-1"
+            onPress={() => onCamera(slot)}
+          />
         </View>
       </View>
     </View>

@@ -14,7 +14,15 @@ function turnAdvice({ width, height }: Media, frame: CameraFrame): string | null
 }
 
 /** The whole earlier photo, centred on the preview and never stretched. */
-export function BeforeOverlay({ photo, frame, opacity }: { photo: Media; frame: CameraFrame; opacity: number }): ReactElement {
+export function BeforeOverlay({
+  photo,
+  frame,
+  opacity,
+}: {
+  photo: Media;
+  frame: CameraFrame;
+  opacity: number;
+}): ReactElement {
   const { uri, loading } = useMediaImage(photo, 'preview');
   useViewLog({ targetType: 'media', targetId: photo.id, patientId: photo.patientId }, uri !== null);
   const note = uri || loading ? turnAdvice(photo, frame) : 'The earlier photo has not reached this device';

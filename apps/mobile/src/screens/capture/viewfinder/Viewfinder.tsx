@@ -32,7 +32,15 @@ interface ViewfinderProps {
 }
 
 /** The whole frame that will be stored, as large as there is room for, or why there is none. */
-export function Viewfinder({ camera, lens, viewId, before, shotCount, onLive, children }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  camera,
+  lens,
+  viewId,
+  before,
+  shotCount,
+  onLive,
+  children,
+}: ViewfinderProps): ReactElement {
   const access = useCameraAccess();
   const colors = useColors();
   const [room, onLayout] = useLayoutSize();
