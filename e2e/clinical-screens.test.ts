@@ -58,7 +58,7 @@ test('shots go to the episode and phase chosen at the shutter', async ({ clinic,
   await openCapture(page, { phase: 'Intra', bodySite: ' Left  cheek ' });
   await takeShots(device, [picture]);
   expect(await accessibilityProblems(page)).toEqual([]);
-  await button(page, 'Episode: Laser, 3 Feb 2025').click();
+  await button(page, /^Episode: Laser/).click();
   await button(page, /^Scar revision/).click();
   await choose(capture(page), 'Follow-up');
   // Leaving at once must not cost the shot.
