@@ -4,7 +4,7 @@ import type { Media, Patient } from '@clinic-photos/domain';
 /** Files that arrived this close to a patient's latest belong to the same visit. */
 const VISIT_MS = 6 * 60 * MINUTE_MS;
 
-// Order is by the server's clock, so a phone whose own is wrong can neither stay on top nor hide.
+// Order is the server's, so a phone whose clock is fast cannot stay on top.
 // What this device has not sent yet is newer than anything that has arrived.
 const NOT_SENT = Number.MAX_SAFE_INTEGER;
 
@@ -12,13 +12,12 @@ function arrivalOf({ receivedAt }: Media): number {
   return receivedAt === null ? NOT_SENT : Date.parse(receivedAt);
 }
 
-/** The patients whose files arrived last, latest first. One pass, since it runs after every sync. */
+/** The patients with files whose records changed last, latest first. One pass, since it runs after every sync. */
 export function latestPatients(patients: readonly Patient[], unsent: ReadonlySet<string>, count: number): Patient[] {
-  const latest: { patient: Patient; at: string }[] = [];
+  const latest: { patient: Patient; at: number }[] = [];
   for (const patient of patients) {
-    // The server writes UTC, which sorts as text, and before "~".
-    const at = unsent.has(patient.id) ? '~' : patient.lastMediaAt;
-    if (!at || at <= (latest[count - 1]?.at ?? '')) continue;
+    const at = unsent.has(patient.id) ? NOT_SENT : patient.lastMediaAt !== null && patient.seq;
+    if (!at || at <= (latest[count - 1]?.at ?? 0)) continue;
     const place = latest.findIndex((other) => other.at < at);
     latest.splice(place < 0 ? latest.length : place, 0, { patient, at });
     latest.length = Math.min(latest.length, count);

@@ -1,0 +1,26 @@
+import type { Media, Patient } from '@clinic-photos/domain';
+import { latestPatients, latestVisit } from '@/screens/workstation/arrivals';
+
+const ids = (records: { id: string }[]) => records.map(({ id }) => id);
+
+test('patients are listed by the server’s order, after those with work unsent here', () => {
+  const patients = [
+    { id: 'fast clock', lastMediaAt: '2031-01-01T00:00:00Z', seq: 4 },
+    { id: 'no photos', lastMediaAt: null, seq: 7 },
+    { id: 'slow clock', lastMediaAt: '2001-01-01T00:00:00Z', seq: 6 },
+    { id: 'unsent', lastMediaAt: '2027-01-01T00:00:00Z', seq: 0 },
+    { id: 'yesterday', lastMediaAt: '2027-01-05T10:00:00Z', seq: 5 },
+  ] as Patient[];
+  expect(ids(latestPatients(patients, new Set(['unsent']), 3))).toEqual(['unsent', 'slow clock', 'yesterday']);
+  expect(ids(latestPatients(patients, new Set(), 9))).toEqual(['slow clock', 'yesterday', 'fast clock']);
+});
+
+test('a card shows the last visit only, latest first', () => {
+  const arrived = [
+    { id: 'slow clock', receivedAt: '2020-01-06T10:05:00.000Z' },
+    { id: 'last month', receivedAt: '2019-12-06T10:00:00.000Z' },
+    { id: 'same visit', receivedAt: '2020-01-06T10:00:00.000Z' },
+  ] as Media[];
+  expect(ids(latestVisit(arrived))).toEqual(['slow clock', 'same visit']);
+  expect(ids(latestVisit([...arrived, { id: 'unsent', receivedAt: null } as Media]))).toEqual(['unsent']);
+});
