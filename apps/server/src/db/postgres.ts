@@ -46,6 +46,7 @@ export function openPostgres(connectionString: string): { db: Db; relay: ChangeR
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
+  // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, though its type says void
   const pool = new pg.Pool({ ...config, onConnect: (client) => client.query(SESSION_SETTINGS) });
   // A lost connection fails its query and leaves the pool. Unheard, its event would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));

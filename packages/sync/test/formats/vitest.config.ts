@@ -1,0 +1,3 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({ test: { include: ['packages/sync/test/formats/generate.ts'], testTimeout: 60_000 } });
