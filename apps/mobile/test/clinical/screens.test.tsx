@@ -6,7 +6,7 @@ import { EngineContext, SessionUserContext } from '@/engine';
 import { Navigator } from '@/navigation/Navigator';
 import { openPorts } from '@/platform/ports';
 import { startClinic } from '../support/clinic';
-import { phone } from '../support/phone';
+import { filesAtRest, phone } from '../support/phone';
 import { noisePicture } from '../support/pictures';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -64,6 +64,22 @@ test('on a phone, a shot goes from the shutter to the chart and opens in the vie
     layOut('viewfinder-room');
     await press('Take photo');
     await screen.findByText('1 photo saved');
+    await press('Flash: off');
+    await press('Flip camera');
+    expect(screen.getByTestId('native-camera').props).toMatchObject({
+      flashMode: 'auto',
+      facing: 'front',
+      mirror: false,
+    });
+    fireEvent.changeText(screen.getByLabelText('Body site'), 'Heel');
+    await press(/^Shot list/);
+    await press(/^Wound/);
+    await press('Take photo');
+    await screen.findByLabelText('Locating shot, saved');
+    await screen.findByText('Close-up with ruler · 2 of 2');
+    fireEvent.press(screen.getByRole('radio', { name: 'Post' }));
+    await screen.findByTestId('before-overlay');
+    expect(filesAtRest().filter(({ bytes }) => bytes.includes('\xff\xd8\xff\xdb', 0, 'latin1'))).toEqual([]);
     await press('Done');
     await press(/^Pre photo, .*, Chin, Stored$/);
     await screen.findByText('Visit · Chin');

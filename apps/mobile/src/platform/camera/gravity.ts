@@ -1,4 +1,5 @@
-import { Accelerometer } from 'expo-sensors';
+// The package's index would load the native module of every sensor.
+import Accelerometer from 'expo-sensors/build/Accelerometer';
 import type { WatchGravity } from './types';
 
 const READING_EVERY_MS = 80;

@@ -25,7 +25,7 @@ export const Guide = memo(function Guide({ viewId, small = false, mirrored = fal
       <Svg width="100%" height="100%" viewBox={`${-width / 2} 0 ${width} ${height}`}>
         <G {...PEN} transform={`scale(${sign} 1)`} stroke="white">
           {/* The dark edge keeps the lines visible on pale skin and white walls. */}
-          {!small && <Path d={outline + detail} stroke="black" strokeOpacity={0.3} strokeWidth={3} />}
+          {!small && <Path d={outline + detail} stroke="black" strokeOpacity={0.45} strokeWidth={3} />}
           {!small && <Path d={landmarks} stroke={PALETTES.dark.capture} strokeWidth={1} strokeDasharray="5 5" />}
           <Path d={outline} strokeWidth={small ? 9 : 1.7} />
           <Path d={detail} strokeWidth={small ? 5 : 1} strokeOpacity={0.85} />

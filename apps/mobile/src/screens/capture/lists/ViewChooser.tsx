@@ -46,7 +46,7 @@ export function ViewChooser({ chosen, onChange }: ViewChooserProps): ReactElemen
                 >
                   <View
                     className={cx(
-                      'aspect-[3/4] rounded-card border-2 bg-neutral-800',
+                      'aspect-[3/4] rounded-card border-2 bg-black',
                       place > 0 ? 'border-capture' : 'border-transparent',
                     )}
                   >
