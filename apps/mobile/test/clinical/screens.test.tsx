@@ -2,7 +2,8 @@ import { createEngine } from '@clinic-photos/sync';
 import type { Engine } from '@clinic-photos/sync';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { EngineContext, SessionUserContext } from '@/engine';
+import { EngineContext } from '@/engine';
+import { SessionScope } from '@/engine/SessionScope';
 import { Navigator } from '@/navigation/Navigator';
 import { openPorts } from '@/platform/ports';
 import { startClinic } from '../support/clinic';
@@ -51,9 +52,9 @@ test('on a phone, a shot goes from the shutter to the chart and opens in the vie
     render(
       <SafeAreaProvider initialMetrics={METRICS}>
         <EngineContext value={engine}>
-          <SessionUserContext value={user}>
+          <SessionScope user={user}>
             <Navigator role={user.role} />
-          </SessionUserContext>
+          </SessionScope>
         </EngineContext>
       </SafeAreaProvider>,
     );

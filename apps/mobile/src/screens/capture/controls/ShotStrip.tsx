@@ -30,7 +30,7 @@ function TileFace({ slot: { view, photo, state }, current }: { slot: Slot; curre
     <View
       className={cx(
         'h-12 w-12 items-center justify-center overflow-hidden rounded-thumb border-2 bg-surface',
-        current ? 'border-accent' : border[state],
+        current ? 'border-white' : border[state],
       )}
     >
       {state === 'open' && view && <Guide viewId={view.id} small />}
