@@ -49,6 +49,7 @@ function createSeaweed(folder: string, ports: number[], s3: S3Settings): Daemon 
   return new Daemon(process.env.WEED_PATH ?? 'weed', args, { cwd: folder }, async () => {
     await store.check().catch(() => new S3(clientConfig(s3)).createBucket({ Bucket: s3.bucket }));
     await store.putNote('ready', randomBytes(4096));
+    await store.getNote('ready');
   });
 }
 
