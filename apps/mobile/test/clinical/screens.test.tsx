@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import { createEngine } from '@clinic-photos/sync';
 import type { Engine } from '@clinic-photos/sync';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -12,7 +13,7 @@ import { noisePicture } from '../support/pictures';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 // No date is picked here, and on Android the import alone needs the native module.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 configure({ asyncUtilTimeout: 20_000 });
