@@ -39,9 +39,22 @@ export const syncPageSchema = z.object({
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;
 
+/** The records that a device holds from a history that the server has lost. Its stale cursor is the proof of that. */
+export const lostRecordsSchema = z.object({ cursor: z.string().max(200), changes: z.array(changeSchema) });
+export type LostRecords = z.infer<typeof lostRecordsSchema>;
+export const missingFilesSchema = z.object({ missingFiles: z.array(z.string()) });
+
+export const MAX_RECEIPTS = 1000;
+export const receiptsSchema = z.object({ receipts: z.array(z.string().max(60)).max(MAX_RECEIPTS) });
+export const lostReceiptsSchema = z.object({ lost: z.array(z.string()) });
+
 export const HEADERS = {
   /** On the answer to a write: a sync that has reached this position includes the write. */
   syncPosition: 'sync-position',
+  /** On the answer to a write: names the point in the server's history, so that a device can ask whether it still stands. */
+  syncReceipt: 'sync-receipt',
+  /** On a write from a device's queue: work whose chart or episode does not match goes to Needs filing. */
+  queuedWork: 'queued-work',
   /** On a request: the device's clock, in milliseconds since 1970. */
   deviceTime: 'device-time',
   /** On a request whose body is still encrypted with the device key: the name that it was sealed under. */

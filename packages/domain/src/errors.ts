@@ -23,6 +23,11 @@ export const ERROR_CODES = {
   idConflict: 'id_conflict',
   hashMismatch: 'hash_mismatch',
   notFound: 'not_found',
+  wrongPatient: 'wrong_patient',
+  forbidden: 'forbidden',
+  needsSignIn: 'needs_sign_in',
+  quotaExceeded: 'quota_exceeded',
+  staleCursor: 'stale_cursor',
 } as const;
 
 export const DUPLICATE_MRN_MESSAGE = 'Patient already exists';

@@ -45,6 +45,6 @@ export const changeIdField = { changeId: idSchema.optional() };
 export const deletionSchema = z.object({ ...changeIdField, reason: reasonSchema });
 export type Deletion = z.infer<typeof deletionSchema>;
 
-/** What the server stamps on every synced record. `seq` rises with each change in the clinic. */
-export const syncedFields = { id: z.string(), clinicId: z.string(), seq: z.number() };
+/** What the server stamps on every synced record. `seq` rises with each change in the clinic; `changedAt` is its time. */
+export const syncedFields = { id: z.string(), clinicId: z.string(), seq: z.number(), changedAt: z.string().optional() };
 export const authoredFields = { createdBy: z.string(), createdAt: z.string() };

@@ -64,6 +64,8 @@ export const newMediaSchema = mediaDetailsSchema
   });
 export type NewMedia = z.infer<typeof newMediaSchema>;
 
+export const fileResendSchema = z.object({ thumbnail: newMediaSchema.shape.thumbnail });
+
 /** Corrects the filing of photos. Another patient is named with one of their episodes, and needs a reason. */
 export const refileSchema = z
   .object({

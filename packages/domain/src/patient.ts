@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { latestDateOnEarth } from './dates';
-import { calendarDateSchema, changeIdField, idSchema, lineSchema, reasonSchema, syncedFields } from './fields';
+import {
+  calendarDateSchema,
+  changeIdField,
+  deletionSchema,
+  idSchema,
+  lineSchema,
+  reasonSchema,
+  syncedFields,
+} from './fields';
 import { mrnKey, mrnSchema } from './mrn';
 
 export const sexSchema = z.enum(['F', 'M', 'X', 'unknown'], 'Sex must be F, M, X or unknown');
@@ -24,11 +32,21 @@ export const patientDetailsSchema = z.object({
 });
 export type PatientDetails = z.infer<typeof patientDetailsSchema>;
 
-export const newPatientSchema = patientDetailsSchema.extend({
-  id: idSchema,
-  /** Set by a device that may already hold photos of the patient: a taken MRN merges or goes to Needs filing. */
-  queued: z.boolean().optional(),
-});
+export function dobProblem(dob: string): string | undefined {
+  return patientDetailsSchema.shape.dob.safeParse(dob).error?.issues[0]?.message;
+}
+
+export const newPatientSchema = patientDetailsSchema
+  .extend({
+    id: idSchema,
+    dob: calendarDateSchema('DOB'),
+    /** Set by a device that may already hold photos of the patient, who then merges or goes to Needs filing, and is never refused. */
+    queued: z.boolean().optional(),
+  })
+  .superRefine(({ dob, queued }, context) => {
+    const message = queued ? undefined : dobProblem(dob);
+    if (message) context.addIssue({ code: 'custom', path: ['dob'], message });
+  });
 export type NewPatient = z.infer<typeof newPatientSchema>;
 
 /** Only the fields that changed, so that two edits of one patient merge. */
@@ -37,6 +55,10 @@ export type PatientEdit = z.infer<typeof patientEditSchema>;
 
 export const patientMergeSchema = z.object({ ...changeIdField, intoPatientId: idSchema, reason: reasonSchema });
 export type PatientMerge = z.infer<typeof patientMergeSchema>;
+
+/** Deletes a patient or a bundle. With `seenMediaIds`, any other file in it stays in Needs filing. */
+export const chartDeletionSchema = deletionSchema.extend({ seenMediaIds: z.array(idSchema).optional() });
+export type ChartDeletion = z.infer<typeof chartDeletionSchema>;
 
 export const patientRestoreSchema = z.object(changeIdField);
 export type PatientRestore = z.infer<typeof patientRestoreSchema>;

@@ -5,12 +5,14 @@ import type { OpenCharts } from './open-charts';
 import { type Sending, startSending } from './outbox/sending';
 import { createWriter } from './outbox/writer';
 import type { Ports } from './ports';
+import { fetchPatientsAhead } from './replica/look-up';
 import { Identity } from './session/identity';
 import type { LiveSession } from './session/live-session';
 import { Sessions } from './session/sessions';
 import { createSignIn, type SignIn } from './session/sign-in';
 import { watchStanding } from './session/standing-watch';
 import type { Engine, RecordReader, ServerCall } from './types';
+import { buildChart } from './view/chart';
 
 /** One device: its session, replica, outbox and files. Nothing is shared between two engines. */
 export function createEngine(ports: Ports): Engine {
@@ -33,10 +35,18 @@ export function createEngine(ports: Ports): Engine {
     return charts;
   }
 
+  async function fetchAhead(filter: 'q' | 'mrn', text: string): Promise<void> {
+    const { live } = sessions;
+    if (live?.charts && connection.online)
+      await fetchPatientsAhead(live.charts.replica, live.access.send, ports.clock, filter, text);
+  }
+
   const records: RecordReader = {
     directory: device.directory,
     searchPatients: (query) => sessions.live?.charts?.view.index.search(query) ?? [],
     findByMrn: (mrn) => sessions.live?.charts?.view.index.findByMrn(mrn) ?? null,
+    fetchMatches: (query) => fetchAhead('q', query),
+    lookUpMrn: async (mrn) => records.findByMrn(mrn) ?? fetchAhead('mrn', mrn).then(() => records.findByMrn(mrn)),
     findPatient: (patientId) => sessions.live?.charts?.view.findPatient(patientId) ?? null,
     readChart: async (patientId) => requireCharts().readChart(patientId),
     watchChart: (...watcher) => sessions.live?.charts?.watchChart(...watcher) ?? (() => undefined),
@@ -54,6 +64,8 @@ export function createEngine(ports: Ports): Engine {
       ports,
       outbox,
       records,
+      shownMediaIds: async (chartId) =>
+        (await buildChart(chartId, requireCharts().replica, outbox.entries)).media.map(({ id }) => id),
       author: () => ({ key: requireCharts().key, user: requireSession().user, deviceId: identity.deviceId }),
     }),
     files: {
@@ -66,6 +78,7 @@ export function createEngine(ports: Ports): Engine {
       bytes: async (call) => (await callServer(call)).bytes,
     },
     retry: (itemId) => sending.retry(itemId),
+    discard: (itemId) => sending.discard(itemId),
     wake: () => void connection.probe(),
     async start() {
       await Promise.all([identity.load(), connection.load(), outbox.load(), device.credentials.load()]);

@@ -47,7 +47,7 @@ export type SessionState =
   | { phase: 'locked'; user: SessionUser }
   | { phase: 'active'; user: SessionUser; passwordResetAt: string | null };
 
-/** A queued file, or a queued record that the server refused. */
+/** A queued file, or a queued record that the server refused or that waits for its author. */
 export interface OutboxItem {
   /** The media id for a file. */
   id: string;
@@ -63,6 +63,7 @@ export interface OutboxItem {
   tries: number;
   /** Why the last try failed. */
   problem: string | null;
+  canDiscard: boolean;
 }
 
 export interface Status {
@@ -145,11 +146,18 @@ export interface NewFile {
   thumbnail: Bytes | null;
 }
 
+/** A place in the outbox under whoever was signed in when it was reserved. Call one of the two. */
+export interface FileSlot {
+  add(file: NewFile): Promise<string>;
+  cancel(): void;
+}
+
 /**
  * Each write resolves once it is encrypted and durable on this device, never waits for the network,
  * and rejects with `InputError` or `StorageFullError`. A create resolves to the new record's id.
  */
 export interface RecordWriter {
+  /** During the first sync, it first asks the server briefly whether the MRN is taken. */
   createPatient(details: PatientDetails): Promise<string>;
   /** Pass only the fields that the user changed. */
   editPatient(patientId: string, changed: Partial<PatientDetails>): Promise<void>;
@@ -159,6 +167,8 @@ export interface RecordWriter {
   createEpisode(patientId: string, details: EpisodeDetails): Promise<string>;
   editEpisode(episode: Episode, changed: Partial<EpisodeDetails>): Promise<void>;
   addFile(file: NewFile): Promise<string>;
+  /** For the shutter: the shot is queued even if the session ends while it is being processed. */
+  reserveFile(): FileSlot;
   deleteMedia(media: Media, reason: string): Promise<void>;
   /** The media all belong to one chart. */
   refile(media: readonly Media[], correction: Omit<Refile, 'mediaIds' | 'changeId'>): Promise<void>;
@@ -183,6 +193,10 @@ export interface RecordReader {
   searchPatients(query: string): readonly Patient[];
   /** An exact match, which may be a deleted patient. */
   findByMrn(mrn: string): Patient | null;
+  /** During the first sync, brings the server's matches for a search into the directory. It never rejects. */
+  fetchMatches(query: string): Promise<void>;
+  /** `findByMrn`, which during the first sync also asks the server briefly. */
+  lookUpMrn(mrn: string): Promise<Patient | null>;
   /** Follows merges; may be a deleted patient. */
   findPatient(patientId: string): Patient | null;
   readChart(patientId: string): Promise<Chart>;
@@ -225,6 +239,8 @@ export interface Engine {
   server: ServerApi;
   /** Sends a failed item again, or all of them. */
   retry(itemId?: string): Promise<void>;
+  /** Gives up an item whose `canDiscard` is set. */
+  discard(itemId: string): Promise<void>;
   /** Call when the network or the app comes back, to check the connection now. */
   wake(): void;
   start(): Promise<void>;

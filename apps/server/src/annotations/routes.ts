@@ -1,5 +1,5 @@
 import { annotationSchema, newAnnotationSchema } from '@clinic-photos/domain';
-import { QUEUED_WRITE } from '../http/access';
+import { NEW_WORK } from '../http/access';
 import type { Feature } from '../http/api';
 import { addReadRoutes } from '../records/read-routes';
 import { createAnnotation } from './service';
@@ -10,13 +10,13 @@ export const annotationRoutes: Feature = (api) => {
   api.post(
     '/annotations',
     {
-      config: QUEUED_WRITE,
+      config: NEW_WORK,
       schema: {
         summary: 'Save a new annotation version',
         body: newAnnotationSchema,
         response: { 200: annotationSchema },
       },
     },
-    ({ commit, body }) => commit((write) => createAnnotation(write, body)),
+    ({ commit, intake, body }) => commit((write) => createAnnotation(write, intake, body)),
   );
 };

@@ -1,17 +1,18 @@
-import { ERROR_CODES, type Role } from '@clinic-photos/domain';
-import type { Db } from '../db/schema';
+import { type BundleReason, ERROR_CODES, type Role, roleCan } from '@clinic-photos/domain';
+import type { Db, DeviceRow, Flag } from '../db/schema';
 import { Refusal } from '../errors';
 import type { Services } from '../services';
 import type { StaffActor } from '../writes/write';
 
 export interface Credential extends StaffActor {
-  /** Null for an upload token, which outlives its session. */
-  sessionId: string | null;
+  sessionId: string;
   uploadOnly: boolean;
 }
 
 export interface Caller extends Credential {
+  /** For an upload token, the role under which its work was done. */
   role: Role;
+  handOver: BundleReason | null;
 }
 
 export function invalidToken(): Refusal {
@@ -26,25 +27,48 @@ export function userDeactivated(): Refusal {
   return new Refusal(401, ERROR_CODES.userDeactivated, 'This account has been deactivated');
 }
 
+export function needsSignIn(): Refusal {
+  return new Refusal(403, ERROR_CODES.needsSignIn, 'This waits until its author signs in again');
+}
+
+/** Null where the server does not know the user or the session, as after a restore. */
+interface Standing extends Pick<DeviceRow, 'status' | 'stolen'> {
+  role: Role | null;
+  active: Flag | null;
+  sessionExpiresAt: string | null;
+}
+
+function standingOf(db: Db, credential: Credential): Promise<Standing> {
+  return db
+    .selectFrom('devices')
+    .leftJoin('users', (join) =>
+      join.onRef('users.clinicId', '=', 'devices.clinicId').on('users.id', '=', credential.userId),
+    )
+    .leftJoin('sessions', (join) => join.on('sessions.id', '=', credential.sessionId))
+    .select(['role', 'active', 'status', 'stolen', 'sessions.expiresAt as sessionExpiresAt'])
+    .where('devices.clinicId', '=', credential.clinicId)
+    .where('devices.id', '=', credential.deviceId)
+    .executeTakeFirstOrThrow(invalidToken);
+}
+
 /** The holder's role as it is now. Refuses unless their device, account and session are all in good standing. */
 export async function currentRole(db: Db, credential: Credential): Promise<Role> {
-  const standing = await db
-    .selectFrom('users')
-    .innerJoin('devices', 'devices.clinicId', 'users.clinicId')
-    .leftJoin('sessions', (join) => join.on('sessions.id', '=', credential.sessionId))
-    .select(['role', 'active', 'status', 'stolen', 'sessions.id as sessionId'])
-    .where('users.clinicId', '=', credential.clinicId)
-    .where('users.id', '=', credential.userId)
-    .where('devices.id', '=', credential.deviceId)
-    .executeTakeFirst();
-  if (!standing) throw invalidToken();
-  if (standing.stolen && credential.uploadOnly) {
-    throw new Refusal(401, ERROR_CODES.deviceStolen, 'An admin has marked this device as stolen');
-  }
-  if (standing.status === 'revoked') throw deviceRevoked();
-  if (!standing.active) throw userDeactivated();
-  if (standing.status !== 'approved' || standing.sessionId !== credential.sessionId) throw invalidToken();
-  return standing.role;
+  const { role, active, status, sessionExpiresAt } = await standingOf(db, credential);
+  if (status === 'revoked') throw deviceRevoked();
+  if (active === 0) throw userDeactivated();
+  if (!role || status !== 'approved' || !sessionExpiresAt) throw invalidToken();
+  return role;
+}
+
+/** Why an upload token's work goes to Needs filing; null while its holder could as well sign in and file it. */
+async function handOverReason(db: Db, credential: Credential, now: number): Promise<BundleReason | null> {
+  const { role, active, status, stolen, sessionExpiresAt } = await standingOf(db, credential);
+  if (stolen) throw new Refusal(401, ERROR_CODES.deviceStolen, 'An admin has marked this device as stolen');
+  if (status === 'pending') throw invalidToken();
+  if (status === 'revoked') return 'revoked_device';
+  if (!role || !active) return 'deactivated_user';
+  if (!roleCan(role, 'writeCharts')) return 'changed_role';
+  return sessionExpiresAt && Date.parse(sessionExpiresAt) > now ? null : 'ended_session';
 }
 
 export async function authenticate(
@@ -53,15 +77,13 @@ export async function authenticate(
 ): Promise<Caller> {
   const claims = await tokens.read(token);
   if (!claims) throw invalidToken();
-  const credential = {
-    clinicId: claims.clinicId,
-    userId: claims.sub,
-    deviceId: claims.deviceId,
-    sessionId: claims.use === 'access' ? claims.sid : null,
-    uploadOnly: claims.use === 'upload',
-  };
+  const { clinicId, sub: userId, deviceId, sid: sessionId } = claims;
+  const credential = { clinicId, userId, deviceId, sessionId, uploadOnly: claims.use === 'upload' };
+  if (claims.use === 'upload') {
+    return { ...credential, role: claims.role, handOver: await handOverReason(db, credential, now()) };
+  }
   // Standing comes before expiry, so that a device that was away learns of its revocation.
   const role = await currentRole(db, credential);
-  if (claims.use === 'access' && claims.exp * 1000 <= now()) throw invalidToken();
-  return { ...credential, role };
+  if (claims.exp * 1000 <= now()) throw invalidToken();
+  return { ...credential, role, handOver: null };
 }

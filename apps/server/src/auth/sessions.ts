@@ -61,7 +61,7 @@ export async function grantSession(
     ...session,
     accessToken: await tokens.signAccess(actor, role, id),
     deviceKey: holdsCharts ? deviceKeyOf(keys, device).toString('base64') : null,
-    uploadToken: holdsCharts ? await tokens.signUpload(actor) : null,
+    uploadToken: holdsCharts ? await tokens.signUpload(actor, role, id) : null,
   };
 }
 

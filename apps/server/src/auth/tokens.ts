@@ -9,9 +9,11 @@ interface BaseClaims {
   sub: string;
   clinicId: string;
   deviceId: string;
+  role: Role;
+  sid: string;
 }
 
-export type Claims = BaseClaims & ({ use: 'access'; role: Role; sid: string; exp: number } | { use: 'upload' });
+export type Claims = BaseClaims & ({ use: 'access'; exp: number } | { use: 'upload' });
 
 const ALGORITHM = 'HS256';
 
@@ -30,9 +32,9 @@ export class Tokens {
     return this.sign({ use: 'access', sub: userId, clinicId, deviceId, role, sid: sessionId, exp });
   }
 
-  /** It has no expiry, since a device may be away for months with the only copy of a photo. */
-  signUpload({ userId, clinicId, deviceId }: StaffActor): Promise<string> {
-    return this.sign({ use: 'upload', sub: userId, clinicId, deviceId });
+  /** A device may be away for months with the only copy of a photo, so it outlives its session, but then reaches only Needs filing. */
+  signUpload({ userId, clinicId, deviceId }: StaffActor, role: Role, sessionId: string): Promise<string> {
+    return this.sign({ use: 'upload', sub: userId, clinicId, deviceId, role, sid: sessionId });
   }
 
   /** The claims of a token that this server signed, expired or not. */

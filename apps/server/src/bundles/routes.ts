@@ -1,8 +1,10 @@
-import { bundleSchema, newBundleSchema } from '@clinic-photos/domain';
-import { QUEUED_WRITE } from '../http/access';
-import type { Feature } from '../http/api';
+import { bundleFilingSchema, bundleSchema, chartDeletionSchema, newBundleSchema } from '@clinic-photos/domain';
+import { EDIT_CHARTS, NEW_WORK } from '../http/access';
+import { type Feature, idParamsSchema } from '../http/api';
 import { addReadRoutes } from '../records/read-routes';
-import { createBundle } from './service';
+import { createBundle, deleteBundle, fileBundle } from './service';
+
+const response = { 200: bundleSchema };
 
 export const bundleRoutes: Feature = (api) => {
   addReadRoutes(api, '/bundles', 'bundle', bundleSchema);
@@ -10,13 +12,32 @@ export const bundleRoutes: Feature = (api) => {
   api.post(
     '/bundles',
     {
-      config: QUEUED_WRITE,
+      config: NEW_WORK,
+      schema: { summary: 'Open a bundle for an unidentified patient', body: newBundleSchema, response },
+    },
+    ({ commit, intake, body }) => commit((write) => createBundle(write, intake, body)),
+  );
+
+  api.post(
+    '/bundles/:id/file',
+    {
+      config: EDIT_CHARTS,
       schema: {
-        summary: 'Open a bundle for an unidentified patient',
-        body: newBundleSchema,
-        response: { 200: bundleSchema },
+        summary: "Move a bundle into a patient's chart",
+        params: idParamsSchema,
+        body: bundleFilingSchema,
+        response,
       },
     },
-    ({ commit, body }) => commit((write) => createBundle(write, body)),
+    ({ commit, params, body }) => commit((write) => fileBundle(write, params.id, body)),
+  );
+
+  api.post(
+    '/bundles/:id/delete',
+    {
+      config: EDIT_CHARTS,
+      schema: { summary: 'Hide a bundle and its files', params: idParamsSchema, body: chartDeletionSchema, response },
+    },
+    ({ commit, params, body }) => commit((write) => deleteBundle(write, params.id, body)),
   );
 };

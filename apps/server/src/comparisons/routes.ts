@@ -1,5 +1,5 @@
 import { comparisonSchema, newComparisonSchema } from '@clinic-photos/domain';
-import { QUEUED_WRITE } from '../http/access';
+import { NEW_WORK } from '../http/access';
 import type { Feature } from '../http/api';
 import { addReadRoutes } from '../records/read-routes';
 import { createComparison } from './service';
@@ -10,9 +10,9 @@ export const comparisonRoutes: Feature = (api) => {
   api.post(
     '/comparisons',
     {
-      config: QUEUED_WRITE,
+      config: NEW_WORK,
       schema: { summary: 'File a comparison', body: newComparisonSchema, response: { 200: comparisonSchema } },
     },
-    ({ commit, body }) => commit((write) => createComparison(write, body)),
+    ({ commit, intake, body }) => commit((write) => createComparison(write, intake, body)),
   );
 };

@@ -1,11 +1,24 @@
-import type { Comparison, NewComparison } from '@clinic-photos/domain';
+import { alignmentProblem, type Comparison, type Media, type NewComparison, pixelSizeOf } from '@clinic-photos/domain';
+import { type Intake, requireMayAddTo } from '../bundles/intake';
+import type { Scope } from '../db/schema';
 import { Refusal, wrongPatient } from '../errors';
 import { authorship } from '../records/authorship';
-import { requireEpisodeIn } from '../records/charts';
-import { createOnce, getRecord } from '../records/store';
+import { holdsEpisode, requireEpisodeIn, resolveChartId } from '../records/charts';
+import { createOnce, findRecord, getRecord } from '../records/store';
 import type { StaffWrite } from '../writes/write';
 
-export function createComparison(write: StaffWrite, details: NewComparison): Promise<Comparison> {
+async function waitsToJoin(scope: Scope, photo: Media, other: Media): Promise<boolean> {
+  const suggestedId = (await findRecord(scope, 'bundle', photo.patientId))?.suggestedPatientId;
+  return Boolean(suggestedId && (await resolveChartId(scope, suggestedId)) === other.patientId);
+}
+
+/** The photo whose chart takes the comparison. Where one waits in Needs filing for the other's patient, the comparison waits with it. */
+export async function hostPhoto(scope: Scope, before: Media, after: Media): Promise<Media | null> {
+  if (before.patientId === after.patientId || (await waitsToJoin(scope, after, before))) return after;
+  return (await waitsToJoin(scope, before, after)) ? before : null;
+}
+
+export function createComparison(write: StaffWrite, intake: Intake, details: NewComparison): Promise<Comparison> {
   return createOnce(write, {
     type: 'comparison',
     id: details.id,
@@ -13,15 +26,23 @@ export function createComparison(write: StaffWrite, details: NewComparison): Pro
     build: async () => {
       const before = await getRecord(write, 'media', details.beforeMediaId);
       const after = await getRecord(write, 'media', details.afterMediaId);
-      if (before.patientId !== after.patientId)
-        throw wrongPatient('Compare requires two photos of the same patient', 'afterMediaId');
+      const host = await hostPhoto(write, before, after);
+      if (!host) throw wrongPatient('Compare requires two photos of the same patient', 'afterMediaId');
+      await requireMayAddTo(write, intake, host.patientId);
       if (before.kind !== 'photo' || after.kind !== 'photo')
         throw new Refusal(422, 'not_a_photo', 'Only photos can be compared');
-      await requireEpisodeIn(write, before.patientId, details.episodeId);
+      const problem = details.alignment && alignmentProblem(details.alignment, pixelSizeOf(after), pixelSizeOf(before));
+      if (problem) throw new Refusal(422, 'invalid_alignment', problem, { field: 'alignment' });
+
+      // While it waited in a queue, its photos may have been filed under another episode.
+      const hasMoved = intake.queued && !(await holdsEpisode(write, host.patientId, details.episodeId));
+      const episodeId = hasMoved ? host.episodeId : details.episodeId;
+      await requireEpisodeIn(write, host.patientId, episodeId);
       return {
         ...details,
         ...authorship(write),
-        patientId: before.patientId,
+        patientId: host.patientId,
+        episodeId,
         note: details.note || null,
         mode: details.mode ?? 'sideBySide',
         alignment: details.alignment ?? null,

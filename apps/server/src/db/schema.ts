@@ -109,6 +109,10 @@ export interface Tables {
   clinics: ClinicRow;
   records: RecordRow;
   appliedChanges: { clinicId: string; changeId: string };
+  /** A random mark for each sequence number, which tells this history from one that a restored copy has replaced. */
+  history: { clinicId: string; seq: number; mark: string };
+  /** What each device has added under upload tokens on its latest day of doing so. */
+  uploadQuotas: { clinicId: string; deviceId: string; day: string; items: number; kibibytes: number };
   users: UserRow;
   devices: DeviceRow;
   sessions: SessionRow;

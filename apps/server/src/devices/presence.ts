@@ -23,7 +23,10 @@ export class Presence {
   }
 
   async save(): Promise<void> {
-    const sightings = [...this.unsaved.values()];
+    // In one order, or two processes could each wait for a row that the other has locked.
+    const sightings = [...this.unsaved]
+      .sort(([first], [second]) => (first < second ? -1 : 1))
+      .map(([, noted]) => noted);
     if (sightings.length === 0) return;
     this.unsaved = new Map();
     await this.db.transaction().execute(async (db) => {

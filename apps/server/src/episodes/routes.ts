@@ -1,5 +1,5 @@
 import { episodeEditSchema, episodeSchema, newEpisodeSchema } from '@clinic-photos/domain';
-import { QUEUED_WRITE } from '../http/access';
+import { EDIT_CHARTS, NEW_WORK } from '../http/access';
 import { type Feature, idParamsSchema } from '../http/api';
 import { addReadRoutes } from '../records/read-routes';
 import { createEpisode, editEpisode } from './service';
@@ -11,14 +11,14 @@ export const episodeRoutes: Feature = (api) => {
 
   api.post(
     '/episodes',
-    { config: QUEUED_WRITE, schema: { summary: 'Create an episode', body: newEpisodeSchema, response } },
-    ({ commit, body }) => commit((write) => createEpisode(write, body)),
+    { config: NEW_WORK, schema: { summary: 'Create an episode', body: newEpisodeSchema, response } },
+    ({ commit, intake, body }) => commit((write) => createEpisode(write, intake, body)),
   );
 
   api.patch(
     '/episodes/:id',
     {
-      config: QUEUED_WRITE,
+      config: EDIT_CHARTS,
       schema: { summary: 'Change the given fields', params: idParamsSchema, body: episodeEditSchema, response },
     },
     ({ commit, params, body }) => commit((write) => editEpisode(write, params.id, body)),

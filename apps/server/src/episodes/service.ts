@@ -1,18 +1,19 @@
 import type { Episode, EpisodeEdit, NewEpisode } from '@clinic-photos/domain';
+import { chartForNewWork, type Intake } from '../bundles/intake';
 import { authorship } from '../records/authorship';
-import { requireChart } from '../records/charts';
 import { createOnce, getRecord, saveRecord } from '../records/store';
 import type { StaffWrite } from '../writes/write';
 
-export function createEpisode(write: StaffWrite, details: NewEpisode): Promise<Episode> {
+export function createEpisode(write: StaffWrite, intake: Intake, details: NewEpisode): Promise<Episode> {
   return createOnce(write, {
     type: 'episode',
     id: details.id,
     origin: [details.patientId],
-    build: async () => {
-      await requireChart(write, details.patientId);
-      return { ...details, ...authorship(write) };
-    },
+    build: async () => ({
+      ...details,
+      ...authorship(write),
+      patientId: await chartForNewWork(write, intake, details.patientId),
+    }),
   });
 }
 

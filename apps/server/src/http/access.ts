@@ -1,23 +1,30 @@
-import { HEADERS, type Permission, roleCan } from '@clinic-photos/domain';
+import { ERROR_CODES, HEADERS, type Permission, roleCan } from '@clinic-photos/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { authenticate, type Caller, invalidToken } from '../auth/caller';
+import { authenticate, type Caller, invalidToken, needsSignIn } from '../auth/caller';
+import type { Intake } from '../bundles/intake';
 import type { Scope } from '../db/schema';
+import { chargeQuota } from '../devices/quota';
 import { Refusal } from '../errors';
+import { getRecord } from '../records/store';
 import type { Services } from '../services';
+import { historyPoint } from '../sync/history';
 import type { Commit } from '../writes/write';
 
 export interface Access {
   access?: Permission | 'public' | 'signedIn';
   /** The route also takes the upload-only token, and then answers with a receipt instead of the record. */
   uploadToken?: boolean;
+  /** The route can put work in Needs filing, and so takes it from a caller who may no longer write to charts. */
+  takesHandOver?: boolean;
 }
 
 declare module 'fastify' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into Fastify's route config
   interface FastifyContextConfig extends Access {}
   interface FastifyRequest {
-    /** Set on every route that is not public, as are `scope` and `commit`. */
+    /** Set on every route that is not public, as are `intake`, `scope` and `commit`. */
     caller: Caller;
+    intake: Intake;
     scope: Scope;
     commit: Commit;
   }
@@ -25,39 +32,72 @@ declare module 'fastify' {
 
 export const PUBLIC: Access = { access: 'public' };
 export const READ_CHARTS: Access = { access: 'readCharts' };
-/** A doctor's write that a device may have queued. */
+/** A change to what exists, which needs its author's session. */
+export const EDIT_CHARTS: Access = { access: 'writeCharts' };
+/** A doctor's addition that a device may have queued. */
 export const QUEUED_WRITE: Access = { access: 'writeCharts', uploadToken: true };
+export const NEW_WORK: Access = { ...QUEUED_WRITE, takesHandOver: true };
 
 const RECEIPT_FIELDS = ['id', 'uploadUrl', 'offset', 'uploadState'];
 
 function forbidden(message: string): Refusal {
-  return new Refusal(403, 'forbidden', message);
+  return new Refusal(403, ERROR_CODES.forbidden, message);
+}
+
+/** Bytes are bound by their record's hash. A device may finish its own file, and any reader resend one that the server lost. */
+async function requireOwnOrLostFile({ scope, caller, params }: FastifyRequest): Promise<void> {
+  const media = await getRecord(scope, 'media', (params as { id: string }).id.toLowerCase());
+  const isOwn = media.deviceId === caller.deviceId && roleCan(caller.role, 'writeCharts');
+  if (!isOwn && !media.recovered) throw forbidden('Only the device that made this file can send it');
+}
+
+/** A file counts in full when its record is made. */
+function sizeOfWork({ headers, body }: FastifyRequest): number {
+  return Number(headers['content-length'] ?? JSON.stringify(body).length) + ((body as { bytes?: number }).bytes ?? 0);
+}
+
+function commitFor(services: Services, request: FastifyRequest, reply: FastifyReply): Commit {
+  const { caller } = request;
+  return async (work) => {
+    const { result, position } = await services.writer.write(caller, async (write) => {
+      const { auditPosition } = write.head;
+      const answer = await work(write);
+      const hasAdded = request.method === 'POST' && write.head.auditPosition > auditPosition;
+      if (caller.uploadOnly && hasAdded) await chargeQuota(write, sizeOfWork(request));
+      return { answer, receipt: await historyPoint(write, write.head.seq) };
+    });
+    reply.header(HEADERS.syncPosition, position).header(HEADERS.syncReceipt, result.receipt);
+    return result.answer;
+  };
 }
 
 async function admit(services: Services, request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  const { access, uploadToken } = request.routeOptions.config;
+  const { access, uploadToken, takesHandOver } = request.routeOptions.config;
   if (access === 'public' || request.is404) return;
   if (access === undefined) throw forbidden('This route is open to nobody');
 
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!bearer) throw invalidToken();
   const caller = await authenticate(services, bearer);
-  if (caller.uploadOnly && !uploadToken) throw forbidden('An upload token can only send queued work');
-  if (access !== 'signedIn' && !roleCan(caller.role, access)) throw forbidden('Your role does not allow this');
-
-  services.presence.seen(caller);
+  if (caller.uploadOnly && !uploadToken) throw forbidden('An upload token can only send new work');
   request.caller = caller;
   request.scope = { db: services.db, clinicId: caller.clinicId };
-  request.commit = async (work) => {
-    const { result, position } = await services.writer.write(caller, work);
-    reply.header(HEADERS.syncPosition, position);
-    return result;
-  };
+
+  const isPermitted = access === 'signedIn' || roleCan(caller.role, access);
+  const sendsBytes = uploadToken && request.method === 'PUT' && roleCan(caller.role, 'readCharts');
+  if (sendsBytes && (caller.uploadOnly || !isPermitted)) await requireOwnOrLostFile(request);
+  else if (!isPermitted) throw forbidden('Your role does not allow this');
+  else if (caller.handOver && access === 'writeCharts' && !takesHandOver) throw needsSignIn();
+
+  services.presence.seen(caller);
+  request.intake = { handOver: caller.handOver, queued: caller.uploadOnly || HEADERS.queuedWork in request.headers };
+  request.commit = commitFor(services, request, reply);
 }
 
 /** Checks every request against its route's declared access, before its body is read. */
 export function guardRoutes(app: FastifyInstance, services: Services): void {
   app.decorateRequest('caller');
+  app.decorateRequest('intake');
   app.decorateRequest('scope');
   app.decorateRequest('commit');
   app.addHook('onRequest', (request, reply) => admit(services, request, reply));

@@ -1,8 +1,9 @@
 import type { Media, Refile } from '@clinic-photos/domain';
+import { reopened } from '../bundles/intake';
 import { invalidInput } from '../errors';
 import { recountLastMedia } from '../patients/last-media';
-import { requireEpisodeIn } from '../records/charts';
-import { chartRecords, getRecord, saveRecord } from '../records/store';
+import { requireEpisodeIn, requireShown, resolveChartId } from '../records/charts';
+import { chartRecords, findRecord, getRecord, saveRecord } from '../records/store';
 import type { StaffWrite } from '../writes/write';
 
 interface Departure {
@@ -12,7 +13,7 @@ interface Departure {
 }
 
 /** Annotations go with their photos. Comparisons stay behind, withdrawn. */
-async function settleDeparture(write: StaffWrite, { from, to, mediaIds }: Departure): Promise<void> {
+export async function settleDeparture(write: StaffWrite, { from, to, mediaIds }: Departure): Promise<void> {
   for (const mediaId of mediaIds) {
     await write.db
       .insertInto('formerCharts')
@@ -41,6 +42,8 @@ export async function refileMedia(
   for (const id of new Set(mediaIds)) current.push(await getRecord(write, 'media', id));
   if (await write.isRepeat(changeId)) return current;
 
+  if (correction.patientId) correction.patientId = await resolveChartId(write, correction.patientId);
+
   const refiled: Media[] = [];
   const departures = new Map<string, Departure>();
   for (const media of current) {
@@ -49,6 +52,9 @@ export async function refileMedia(
     await requireEpisodeIn(write, to, corrected.episodeId);
     if (from !== to) {
       if (!reason) throw invalidInput('A change of patient needs a reason', 'reason');
+      requireShown(await findRecord(write, 'patient', to));
+      const bundle = await findRecord(write, 'bundle', to);
+      if (bundle) await reopened(write, bundle);
       corrected.patientChanges = [
         ...media.patientChanges,
         { fromPatientId: from, toPatientId: to, reason, by: write.actor.userId, at: write.at },

@@ -1,5 +1,6 @@
 import {
   deletionSchema,
+  fileResendSchema,
   HEADERS,
   mediaSchema,
   newMediaSchema,
@@ -7,11 +8,12 @@ import {
   uploadTargetSchema,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
-import { QUEUED_WRITE } from '../http/access';
+import { EDIT_CHARTS, NEW_WORK, READ_CHARTS } from '../http/access';
 import { type Feature, idParamsSchema } from '../http/api';
 import { addReadRoutes } from '../records/read-routes';
+import { getRecord } from '../records/store';
 import { refileMedia } from './refile';
-import { createMedia, deleteMedia } from './service';
+import { createMedia, deleteMedia, resumeUpload } from './service';
 
 const deviceClockSchema = z.looseObject({ [HEADERS.deviceTime]: z.coerce.number().optional() });
 
@@ -21,7 +23,7 @@ export const mediaRoutes: Feature = (api, { vault }) => {
   api.post(
     '/media',
     {
-      config: QUEUED_WRITE,
+      config: NEW_WORK,
       schema: {
         summary: 'Create a media record, or learn where its upload stands',
         headers: deviceClockSchema,
@@ -29,13 +31,29 @@ export const mediaRoutes: Feature = (api, { vault }) => {
         response: { 200: uploadTargetSchema },
       },
     },
-    ({ commit, body, headers }) => commit((write) => createMedia(write, vault, body, headers[HEADERS.deviceTime])),
+    ({ commit, intake, body, headers }) =>
+      commit((write) => createMedia(write, vault, intake, body, headers[HEADERS.deviceTime])),
+  );
+
+  api.post(
+    '/media/:id/resend',
+    {
+      config: { ...READ_CHARTS, uploadToken: true },
+      schema: {
+        summary: 'Learn where to resend a file that the server has lost',
+        params: idParamsSchema,
+        body: fileResendSchema,
+        response: { 200: uploadTargetSchema },
+      },
+    },
+    ({ commit, params, body }) =>
+      commit(async (write) => resumeUpload(write, vault, await getRecord(write, 'media', params.id), body.thumbnail)),
   );
 
   api.post(
     '/media/:id/delete',
     {
-      config: QUEUED_WRITE,
+      config: EDIT_CHARTS,
       schema: {
         summary: 'Hide a media record',
         params: idParamsSchema,
@@ -49,7 +67,7 @@ export const mediaRoutes: Feature = (api, { vault }) => {
   api.post(
     '/media/refile',
     {
-      config: QUEUED_WRITE,
+      config: EDIT_CHARTS,
       schema: {
         summary: 'Correct the filing of media',
         body: refileSchema,

@@ -5,11 +5,12 @@ import {
   type NewMedia,
   type UploadTarget,
 } from '@clinic-photos/domain';
+import { chartForNewFile, type Intake } from '../bundles/intake';
+import { idConflict } from '../errors';
 import { isJpeg } from '../files/pictures';
 import { createFile, getFile, saveThumbnail } from '../files/store';
 import type { FileVault } from '../files/vault';
 import { noteNewMedia, recountLastMedia } from '../patients/last-media';
-import { requireEpisodeIn } from '../records/charts';
 import { createOnce, type Draft, getRecord, saveRecord } from '../records/store';
 import type { StaffWrite } from '../writes/write';
 
@@ -58,9 +59,40 @@ function draftMedia(
   };
 }
 
+export async function openFile(write: StaffWrite, vault: FileVault, mediaId: string): Promise<void> {
+  await createFile(write, mediaId, vault.newWrappedKey({ clinicId: write.clinicId, mediaId }));
+}
+
+/** A bad thumbnail must not hold back its photo: the server makes another from the original. */
+async function keepThumbnail(
+  write: StaffWrite,
+  vault: FileVault,
+  mediaId: string,
+  base64: string | null | undefined,
+): Promise<boolean> {
+  const thumbnail = Buffer.from(base64 ?? '', 'base64');
+  if (!isJpeg(thumbnail)) return false;
+  await saveThumbnail(write, mediaId, vault.sealThumbnail({ clinicId: write.clinicId, mediaId }, thumbnail));
+  return true;
+}
+
+/** Where a file's upload stands. A record that was recovered without its thumbnail takes this one. */
+export async function resumeUpload(
+  write: StaffWrite,
+  vault: FileVault,
+  media: Media,
+  thumbnail: string | null | undefined,
+): Promise<UploadTarget> {
+  const gainsThumbnail =
+    media.recovered && !media.hasThumbnail && (await keepThumbnail(write, vault, media.id, thumbnail));
+  const current = gainsThumbnail ? await saveRecord(write, 'media', { ...media, hasThumbnail: true }) : media;
+  return { ...current, uploadUrl: `/media/${media.id}/content`, offset: (await getFile(write, media.id)).heldBytes };
+}
+
 export async function createMedia(
   write: StaffWrite,
   vault: FileVault,
+  intake: Intake,
   details: NewMedia,
   deviceTime: number | undefined,
 ): Promise<UploadTarget> {
@@ -70,18 +102,17 @@ export async function createMedia(
     id,
     origin: [details.patientId, details.sha256, String(details.bytes)],
     build: async () => {
-      await requireEpisodeIn(write, details.patientId, details.episodeId);
-      const key = { clinicId: write.clinicId, mediaId: id };
-      await createFile(write, id, vault.newWrappedKey(key));
-      // A bad thumbnail must not hold back its photo: the server makes another from the original.
-      const thumbnail = Buffer.from(details.thumbnail ?? '', 'base64');
-      const hasThumbnail = isJpeg(thumbnail);
-      if (hasThumbnail) await saveThumbnail(write, id, vault.sealThumbnail(key, thumbnail));
-      await noteNewMedia(write, details);
-      return { ...draftMedia(write, details, deviceTime), hasThumbnail };
+      const placed = { ...details, patientId: await chartForNewFile(write, intake, details) };
+      await openFile(write, vault, id);
+      await noteNewMedia(write, placed);
+      return {
+        ...draftMedia(write, placed, deviceTime),
+        hasThumbnail: await keepThumbnail(write, vault, id, details.thumbnail),
+      };
     },
   });
-  return { ...media, uploadUrl: `/media/${id}/content`, offset: (await getFile(write, id)).heldBytes };
+  if (media.sha256 !== details.sha256) throw idConflict();
+  return resumeUpload(write, vault, media, details.thumbnail);
 }
 
 /** Only hides it. The bytes stay, and may still arrive. */

@@ -1,21 +1,23 @@
 import {
+  bundleSchema,
   changeSchema,
-  deletionSchema,
+  chartDeletionSchema,
   lineSchema,
   mrnSchema,
   newPatientSchema,
   patientEditSchema,
+  patientMergeSchema,
   patientRestoreSchema,
   patientSchema,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
-import { QUEUED_WRITE, READ_CHARTS } from '../http/access';
+import { EDIT_CHARTS, NEW_WORK, READ_CHARTS } from '../http/access';
 import { type Feature, idParamsSchema } from '../http/api';
 import { sendLargeJson } from '../http/large-json';
 import { pageQuerySchema, pageSchema } from '../http/paging';
-import { changesJson, readChart } from '../records/charts';
-import { getRecord } from '../records/store';
-import { createPatient, deletePatient, editPatient, restorePatient } from './service';
+import { changesJson, getPatient, readChart } from '../records/charts';
+import { createPatient } from './arrival';
+import { deletePatient, editPatient, mergePatient, restorePatient } from './service';
 import { searchPatients } from './store';
 
 const searchSchema = pageQuerySchema.extend({
@@ -23,6 +25,8 @@ const searchSchema = pageQuerySchema.extend({
   mrn: mrnSchema.optional(),
 });
 const onePatient = { params: idParamsSchema, response: { 200: patientSchema } };
+// A patient who was made offline may have become a bundle.
+const response = { 200: z.union([patientSchema, bundleSchema]) };
 
 export const patientRoutes: Feature = (api) => {
   api.get(
@@ -37,7 +41,7 @@ export const patientRoutes: Feature = (api) => {
   api.get(
     '/patients/:id',
     { config: READ_CHARTS, schema: { summary: 'Read a patient', ...onePatient } },
-    ({ scope, params }) => getRecord(scope, 'patient', params.id),
+    ({ scope, params }) => getPatient(scope, params.id),
   );
 
   api.get(
@@ -58,30 +62,42 @@ export const patientRoutes: Feature = (api) => {
   api.post(
     '/patients',
     {
-      config: QUEUED_WRITE,
-      schema: { summary: 'Create a patient', body: newPatientSchema, response: { 200: patientSchema } },
+      config: NEW_WORK,
+      schema: { summary: 'Create a patient', body: newPatientSchema, response },
     },
-    ({ commit, body }) => commit((write) => createPatient(write, body)),
+    ({ commit, intake, body }) => commit((write) => createPatient(write, intake, body)),
   );
 
   api.patch(
     '/patients/:id',
-    { config: QUEUED_WRITE, schema: { summary: 'Change the given fields', body: patientEditSchema, ...onePatient } },
+    {
+      config: EDIT_CHARTS,
+      schema: { summary: 'Change the given fields', body: patientEditSchema, ...onePatient, response },
+    },
     ({ commit, params, body }) => commit((write) => editPatient(write, params.id, body)),
   );
 
   api.post(
     '/patients/:id/delete',
-    { config: QUEUED_WRITE, schema: { summary: 'Hide a patient', body: deletionSchema, ...onePatient } },
+    { config: EDIT_CHARTS, schema: { summary: 'Hide a patient', body: chartDeletionSchema, ...onePatient, response } },
     ({ commit, params, body }) => commit((write) => deletePatient(write, params.id, body)),
   );
 
   api.post(
     '/patients/:id/restore',
     {
-      config: QUEUED_WRITE,
+      config: EDIT_CHARTS,
       schema: { summary: 'Bring a patient back', body: patientRestoreSchema.nullish(), ...onePatient },
     },
     ({ commit, params, body }) => commit((write) => restorePatient(write, params.id, body ?? {})),
+  );
+
+  api.post(
+    '/patients/:id/merge',
+    {
+      config: EDIT_CHARTS,
+      schema: { summary: 'Merge a duplicate into another patient', body: patientMergeSchema, ...onePatient },
+    },
+    ({ commit, params, body }) => commit((write) => mergePatient(write, params.id, body)),
   );
 };

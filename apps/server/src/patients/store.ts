@@ -40,6 +40,16 @@ export async function indexPatient(scope: Scope, patient: Draft<'patient'>): Pro
     .execute();
 }
 
+/** A merged patient leaves search and frees their MRN, which the audit log still shows. */
+export async function releaseMrn({ db, clinicId }: Scope, patientId: string): Promise<void> {
+  await db
+    .updateTable('patientKeys')
+    .set({ mrnKey: `merged ${patientId}`, deleted: 1 })
+    .where('clinicId', '=', clinicId)
+    .where('patientId', '=', patientId)
+    .execute();
+}
+
 export async function searchPatients(
   { db, clinicId }: Scope,
   { q = '', mrn, cursor, limit }: PageQuery & { q?: string; mrn?: string },

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { READ_CHARTS } from '../http/access';
 import { type Api, idParamsSchema } from '../http/api';
 import { chartPageQuerySchema, pageSchema } from '../http/paging';
+import { resolveChartId } from './charts';
 import { getRecord, listRecords } from './store';
 
 /** Adds `GET path` and `GET path/:id` for one type of record. */
@@ -17,7 +18,11 @@ export function addReadRoutes(api: Api, path: string, type: ChangeType, recordSc
         response: { 200: pageSchema(recordSchema) },
       },
     },
-    ({ scope, query }) => listRecords(scope, type, query),
+    async ({ scope, query }) =>
+      listRecords(scope, type, {
+        ...query,
+        patientId: query.patientId && (await resolveChartId(scope, query.patientId)),
+      }),
   );
 
   api.get(

@@ -3,10 +3,14 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { RecordRow, Scope, Tables } from '../db/schema';
 import { idConflict, notFound } from '../errors';
 import { type Page, pageOf, type PageQuery } from '../http/paging';
+import { markHistory } from '../sync/history';
 import type { Write } from '../writes/write';
 
 /** A record before the server has stamped it. */
 export type Draft<Type extends ChangeType> = Omit<RecordOf<Type>, 'clinicId' | 'seq'> & { id: string };
+
+/** The origin of a record that its own create did not make, so that this create, should it still come, is a repeat. */
+export const ANY_ORIGIN = '*';
 
 export function parseRecord<Type extends ChangeType>({ body }: Pick<RecordRow, 'body'>): RecordOf<Type> {
   return JSON.parse(body) as RecordOf<Type>;
@@ -80,10 +84,11 @@ export async function saveRecord<Type extends ChangeType>(
   write: Write,
   type: Type,
   draft: Draft<Type>,
-  origin = '',
+  { origin = '', changedAt = write.at }: { origin?: string; changedAt?: string } = {},
 ): Promise<RecordOf<Type>> {
   const { db, clinicId } = write;
-  const record = { ...draft, clinicId, seq: write.nextSeq() };
+  const record = { ...draft, clinicId, seq: write.nextSeq(), changedAt };
+  await markHistory(write, record.seq);
   const body = JSON.stringify(record);
   const mediaId = 'mediaId' in record ? String(record.mediaId) : null;
   await db
@@ -120,6 +125,18 @@ interface Creation<Type extends ChangeType> {
   build: () => Promise<Draft<Type>> | Draft<Type>;
 }
 
+/** The record that an earlier create with this id made. Refuses an id that was first sent for something else. */
+export async function findRepeat<Type extends ChangeType>(
+  scope: Scope,
+  type: Type,
+  id: string,
+  origin: string,
+): Promise<RecordOf<Type> | undefined> {
+  const existing = await findRow(scope, type, id);
+  if (existing && existing.origin !== origin && existing.origin !== ANY_ORIGIN) throw idConflict();
+  return existing && parseRecord<Type>(existing);
+}
+
 /** Creates and audits a record, or returns it as it now stands when this create is a repeat. */
 export async function createOnce<Type extends ChangeType>(
   write: Write,
@@ -127,13 +144,10 @@ export async function createOnce<Type extends ChangeType>(
 ): Promise<RecordOf<Type>> {
   const { type, id } = creation;
   const origin = creation.origin?.join(' ') ?? '';
-  const existing = await findRow(write, type, id);
-  if (existing) {
-    if (existing.origin !== origin) throw idConflict();
-    return parseRecord<Type>(existing);
-  }
+  const existing = await findRepeat(write, type, id, origin);
+  if (existing) return existing;
   const draft = await creation.build();
-  const record = await saveRecord(write, type, draft, origin);
+  const record = await saveRecord(write, type, draft, { origin });
   await write.audit(type === 'annotation' ? 'annotate' : 'create', type, id, {
     patientId: chartIdOf(type, draft) ?? undefined,
   });

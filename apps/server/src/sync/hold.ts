@@ -1,10 +1,11 @@
 import type { Role } from '@clinic-photos/domain';
 import { type Caller, currentRole } from '../auth/caller';
 import type { Services } from '../services';
+import type { Cursor } from './cursor';
 import { type Pull, pull } from './pull';
 
 export interface SyncQuery {
-  since?: string;
+  since: Cursor | null;
   wait: number;
   limit: number;
 }

@@ -1,11 +1,24 @@
-import { MAX_SYNC_WAIT_SECONDS, type SyncPage, syncPageSchema } from '@clinic-photos/domain';
+import {
+  lostReceiptsSchema,
+  lostRecordsSchema,
+  MAX_JSON_BODY_BYTES,
+  MAX_SYNC_WAIT_SECONDS,
+  missingFilesSchema,
+  receiptsSchema,
+  type SyncPage,
+  syncPageSchema,
+} from '@clinic-photos/domain';
 import { z } from 'zod';
 import { isoTime } from '../clock';
+import { READ_CHARTS } from '../http/access';
 import type { Feature } from '../http/api';
 import { sendLargeJson } from '../http/large-json';
 import { changesJson } from '../records/charts';
+import { readCursor, writeCursor } from './cursor';
+import { isInHistory } from './history';
 import { holdForChanges } from './hold';
 import { MAX_PAGE_CHANGES } from './pull';
+import { recoverRecords } from './recovery';
 
 const syncQuerySchema = z.object({
   since: z.string().max(200).optional(),
@@ -19,6 +32,8 @@ const syncQuerySchema = z.object({
 });
 
 export const syncRoutes: Feature = (api, services) => {
+  const key = services.keys.tokens;
+
   api.get(
     '/sync',
     {
@@ -27,11 +42,48 @@ export const syncRoutes: Feature = (api, services) => {
     },
     async ({ caller, query }, reply) => {
       services.presence.synced(caller, query.unsent);
-      const { rows, ...pulled } = await holdForChanges(services, caller, query, (listener) =>
+      const since = query.since ? readCursor(key, caller.clinicId, query.since) : null;
+      const { rows, ...pulled } = await holdForChanges(services, caller, { ...query, since }, (listener) =>
         reply.raw.once('close', listener),
       );
-      const rest: Omit<SyncPage, 'changes'> = { ...pulled, serverTime: isoTime(services.now()) };
+      const cursor = writeCursor(key, caller.clinicId, pulled.cursor);
+      const rest: Omit<SyncPage, 'changes'> = { ...pulled, cursor, serverTime: isoTime(services.now()) };
       await sendLargeJson(reply, `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`);
+    },
+  );
+
+  api.post(
+    '/sync/receipts',
+    {
+      config: READ_CHARTS,
+      schema: {
+        summary: 'Which acknowledged writes the server has since lost',
+        body: receiptsSchema,
+        response: { 200: lostReceiptsSchema },
+      },
+    },
+    async ({ scope, body }) => {
+      const lost: string[] = [];
+      for (const receipt of body.receipts) if (!(await isInHistory(scope, receipt))) lost.push(receipt);
+      return { lost };
+    },
+  );
+
+  api.post(
+    '/sync/recover',
+    {
+      config: READ_CHARTS,
+      // One record may be as large as the request that made it.
+      bodyLimit: 2 * MAX_JSON_BODY_BYTES,
+      schema: {
+        summary: 'Resend records that the server has lost',
+        body: lostRecordsSchema,
+        response: { 200: missingFilesSchema },
+      },
+    },
+    async ({ caller, commit, body }) => {
+      const cursor = readCursor(key, caller.clinicId, body.cursor);
+      return { missingFiles: await commit((write) => recoverRecords(write, services.vault, cursor, body.changes)) };
     },
   );
 };

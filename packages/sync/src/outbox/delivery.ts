@@ -13,15 +13,16 @@ export interface Courier {
   key: DeviceKey | null;
 }
 
-export interface Receipt {
+export interface Answer {
   /** Null for an item with no file. */
   progress: UploadProgress | null;
   /** Set once the server has the whole item. */
   doneAtPosition: number | null;
+  receipt: string | null;
 }
 
 /** Sends the next piece of an item: its record, which also tells where a file resumes, or one part. */
-export async function deliverNextPiece(outbox: Outbox, entry: Entry, courier: Courier): Promise<Receipt> {
+export async function deliverNextPiece(outbox: Outbox, entry: Entry, courier: Courier): Promise<Answer> {
   const { envelope, offset } = entry;
   const { fileBytes } = envelope;
 
@@ -44,12 +45,15 @@ export async function deliverNextPiece(outbox: Outbox, entry: Entry, courier: Co
         },
         timeoutMs: TRANSFER_TIMEOUT_MS,
       })
-    : await sendPayload(bodyName(envelope), routeOf(envelope.kind, envelope));
+    : await sendPayload(bodyName(envelope), {
+        ...routeOf(envelope.kind, envelope),
+        headers: entry.mismatched ? { [HEADERS.queuedWork]: 'true' } : {},
+      });
 
   const progress = fileBytes === null ? null : readJson(reply, uploadProgressSchema);
-  if (progress && progress.uploadState !== 'stored') return { progress, doneAtPosition: null };
+  if (progress && progress.uploadState !== 'stored') return { progress, doneAtPosition: null, receipt: null };
   // Only our own server sends this header, so nothing else can end an item.
   const position = reply.headers.get(HEADERS.syncPosition);
   if (position === null) throw new OfflineError();
-  return { progress, doneAtPosition: Number(position) };
+  return { progress, doneAtPosition: Number(position), receipt: reply.headers.get(HEADERS.syncReceipt) };
 }

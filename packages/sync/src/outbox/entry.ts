@@ -23,11 +23,26 @@ export interface Envelope extends Links {
   recordSent: boolean;
   /** Set once the server has all of it. The item stays until the replica has pulled this far. */
   doneAtPosition: number | null;
+  /** Names the server's history at that moment, so that the device can check that it still stands. */
+  receipt: string | null;
   tries: number;
   /** Waits for a manual retry. */
   failed: boolean;
+  /** It failed because the server turned it down or it is damaged, not for want of tries. */
+  refused: boolean;
   problem: string | null;
 }
+
+/** How sending stands before the first try. */
+export const UNSENT = {
+  recordSent: false,
+  doneAtPosition: null,
+  receipt: null,
+  tries: 0,
+  failed: false,
+  refused: false,
+  problem: null,
+};
 
 export interface Entry {
   envelope: Envelope;
@@ -40,10 +55,20 @@ export interface Entry {
   inFlight: boolean;
   /** Waiting out a backoff. */
   resting: boolean;
+  /** Only its author's session may send it, and there is none. It holds back nothing meanwhile. */
+  parked: boolean;
+  /** The server found no such patient or episode, and is now asked to put it in Needs filing if need be. */
+  mismatched: boolean;
 }
 
 export function isUnsent({ envelope }: Entry): boolean {
   return envelope.doneAtPosition === null;
+}
+
+/** A file is never let go, and neither is a new record that may yet get through. */
+export function canDiscard({ envelope, parked, inFlight }: Entry): boolean {
+  const { fileBytes, creates, failed, refused } = envelope;
+  return fileBytes === null && !inFlight && (parked || refused || (failed && !creates));
 }
 
 export function uploadStateOf(entry: Entry): 'queued' | 'uploading' | 'failed' {

@@ -1,8 +1,10 @@
 import {
   bundleFilingSchema,
+  chartDeletionSchema,
   deletionSchema,
   deviceEventSchema,
   episodeEditSchema,
+  fileResendSchema,
   newAnnotationSchema,
   newBundleSchema,
   newComparisonSchema,
@@ -13,6 +15,7 @@ import {
   patientEditSchema,
   patientMergeSchema,
   patientRestoreSchema,
+  type Permission,
   refileSchema,
 } from '@clinic-photos/domain';
 import type { z } from 'zod';
@@ -21,12 +24,13 @@ import type { z } from 'zod';
 export const OPERATIONS = {
   createPatient: { label: 'New patient', route: 'POST /patients', schema: newPatientSchema },
   editPatient: { label: 'Patient edit', route: 'PATCH /patients/:id', schema: patientEditSchema },
-  deletePatient: { label: 'Patient deletion', route: 'POST /patients/:id/delete', schema: deletionSchema },
+  deletePatient: { label: 'Patient deletion', route: 'POST /patients/:id/delete', schema: chartDeletionSchema },
   restorePatient: { label: 'Patient restore', route: 'POST /patients/:id/restore', schema: patientRestoreSchema },
   mergePatient: { label: 'Patient merge', route: 'POST /patients/:id/merge', schema: patientMergeSchema },
   createEpisode: { label: 'New episode', route: 'POST /episodes', schema: newEpisodeSchema },
   editEpisode: { label: 'Episode edit', route: 'PATCH /episodes/:id', schema: episodeEditSchema },
   createMedia: { label: 'File', route: 'POST /media', schema: newMediaSchema },
+  resendFile: { label: 'Recovered file', route: 'POST /media/:id/resend', schema: fileResendSchema },
   deleteMedia: { label: 'Deletion', route: 'POST /media/:id/delete', schema: deletionSchema },
   refile: { label: 'Refiling', route: 'POST /media/refile', schema: refileSchema },
   annotate: { label: 'Annotation', route: 'POST /annotations', schema: newAnnotationSchema },
@@ -34,7 +38,7 @@ export const OPERATIONS = {
   createShotList: { label: 'Shot list', route: 'POST /shot-lists', schema: newShotListSchema },
   createBundle: { label: 'Unidentified patient', route: 'POST /bundles', schema: newBundleSchema },
   fileBundle: { label: 'Filing', route: 'POST /bundles/:id/file', schema: bundleFilingSchema },
-  deleteBundle: { label: 'Deletion', route: 'POST /bundles/:id/delete', schema: deletionSchema },
+  deleteBundle: { label: 'Deletion', route: 'POST /bundles/:id/delete', schema: chartDeletionSchema },
   logEvent: { label: 'Audit event', route: 'POST /audit-events', schema: deviceEventSchema },
 } as const;
 
@@ -54,7 +58,11 @@ export interface Links {
   chartIds: string[];
 }
 
-export function routeOf(kind: OperationKind, links: Links): { method: string; path: string } {
+export function permissionFor(kind: OperationKind): Permission {
+  return kind === 'logEvent' || kind === 'resendFile' ? 'readCharts' : 'writeCharts';
+}
+
+export function routeOf(kind: OperationKind, links: Links & { id: string }): { method: string; path: string } {
   const [method = '', path = ''] = OPERATIONS[kind].route.split(' ');
-  return { method, path: path.replace(':id', links.alters[0] ?? '') };
+  return { method, path: path.replace(':id', links.alters[0] ?? links.id) };
 }

@@ -5,7 +5,7 @@ import { Emitter } from '../signals';
 import { type FilePart, originalName, partsOf } from '../storage/parts';
 import { DamagedDataError, deletions, type DeviceKey, openSealed, orderedKey } from '../storage/sealed-store';
 import type { FileSource } from '../types';
-import { type Entry, type Envelope, OUTBOX_FORMAT } from './entry';
+import { type Entry, type Envelope, OUTBOX_FORMAT, UNSENT } from './entry';
 import type { Operation } from './operations';
 
 /** Unsent work is not cache: a wipe spares every key with this prefix. */
@@ -14,10 +14,7 @@ const ENVELOPE_PREFIX = `${OUTBOX_PREFIX}item/`;
 const PAYLOAD_PREFIX = `${OUTBOX_PREFIX}payload/`;
 const PARTS_PER_COMMIT = 8;
 
-export type NewEnvelope = Omit<
-  Envelope,
-  'format' | 'order' | 'fileBytes' | 'recordSent' | 'doneAtPosition' | 'tries' | 'failed' | 'problem'
->;
+export type NewEnvelope = Omit<Envelope, 'format' | 'order' | 'fileBytes' | keyof typeof UNSENT>;
 
 export interface OutboxChange {
   entry: Entry;
@@ -42,7 +39,16 @@ function envelopeWrite(envelope: Envelope): StoreWrite {
 }
 
 function newEntry(envelope: Envelope, operation: Operation | null): Entry {
-  return { envelope, operation, offset: null, furthestOffset: 0, inFlight: false, resting: false };
+  return {
+    envelope,
+    operation,
+    offset: null,
+    furthestOffset: 0,
+    inFlight: false,
+    resting: false,
+    parked: false,
+    mismatched: false,
+  };
 }
 
 function withoutThumbnail(operation: Operation): Operation {
@@ -53,9 +59,10 @@ function withoutThumbnail(operation: Operation): Operation {
 export class Outbox {
   entries: readonly Entry[] = [];
   readonly changed = new Emitter<OutboxChange>();
-  /** Items that are being written and are not yet listed. */
-  addsUnderWay = 0;
+  readonly addsEnded = new Emitter();
+  private readonly expectedAdds = new Set<object>();
   private nextOrder = 1;
+  private revealedKeyId: string | null = null;
   private readonly oneAtATime = pLimit(1);
 
   constructor(private readonly store: DurableStore) {}
@@ -74,6 +81,7 @@ export class Outbox {
 
   /** Reads the items that this key opens, so that they show in the charts. */
   async reveal(key: DeviceKey): Promise<void> {
+    this.revealedKeyId = key.id;
     for (const entry of this.entries) {
       if (entry.envelope.keyId !== key.id) continue;
       try {
@@ -85,6 +93,7 @@ export class Outbox {
   }
 
   conceal(): void {
+    this.revealedKeyId = null;
     for (const entry of this.entries) entry.operation = null;
   }
 
@@ -100,8 +109,26 @@ export class Outbox {
     return sealed;
   }
 
+  get addsUnderWay(): number {
+    return this.expectedAdds.size;
+  }
+
+  /** Says that an item is on its way, so that its author's credential is kept. Returns a function that ends this. */
+  expectAdd(): () => void {
+    const add = {};
+    this.expectedAdds.add(add);
+    return () => {
+      if (this.expectedAdds.delete(add) && this.addsUnderWay === 0) this.addsEnded.emit();
+    };
+  }
+
   /** Resolves once the item and all of its file are durable. */
-  async add(fields: NewEnvelope, operation: Operation, key: DeviceKey, file?: FileSource): Promise<void> {
+  async add(
+    fields: NewEnvelope,
+    operation: Operation,
+    key: DeviceKey,
+    file?: Pick<FileSource, 'size' | 'read'>,
+  ): Promise<void> {
     const fileBytes = file?.size ?? null;
     const parts = fileParts({ id: fields.id, fileBytes });
     const seal = async (name: string, plain: Bytes): Promise<StoreWrite> => ({
@@ -109,7 +136,7 @@ export class Outbox {
       value: await key.cipher.seal(plain, name),
     });
 
-    this.addsUnderWay++;
+    const release = this.expectAdd();
     try {
       let writes: StoreWrite[] = [];
       for (const { name, start, end } of parts) {
@@ -129,7 +156,7 @@ export class Outbox {
       }
       throw error;
     } finally {
-      this.addsUnderWay--;
+      release();
     }
   }
 
@@ -141,6 +168,19 @@ export class Outbox {
     entry.envelope = { ...entry.envelope, ...changes };
     this.changed.emit({ entry, progressOnly: false });
     await this.commitFor(entry, () => [envelopeWrite(entry.envelope)]).catch(() => undefined);
+  }
+
+  /** For an item of which the server has lost what it had taken. */
+  startOver(entry: Entry): Promise<void> {
+    entry.offset = null;
+    entry.furthestOffset = 0;
+    return this.update(entry, UNSENT);
+  }
+
+  setParked(entry: Entry, parked: boolean): void {
+    if (entry.parked === parked) return;
+    entry.parked = parked;
+    this.changed.emit({ entry, progressOnly: false });
   }
 
   noteProgress(entry: Entry): void {
@@ -168,10 +208,9 @@ export class Outbox {
     writes: StoreWrite[],
   ): Promise<void> {
     return this.oneAtATime(async () => {
-      const unsent = { recordSent: false, doneAtPosition: null, tries: 0, failed: false, problem: null };
-      const envelope: Envelope = { ...fields, ...unsent, format: OUTBOX_FORMAT, order: this.nextOrder++ };
+      const envelope: Envelope = { ...fields, ...UNSENT, format: OUTBOX_FORMAT, order: this.nextOrder++ };
       await this.store.commit([...writes, envelopeWrite(envelope)]);
-      const entry = newEntry(envelope, operation);
+      const entry = newEntry(envelope, envelope.keyId === this.revealedKeyId ? operation : null);
       this.entries = [...this.entries, entry];
       this.changed.emit({ entry, progressOnly: false });
     });

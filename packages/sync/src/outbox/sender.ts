@@ -3,10 +3,19 @@ import { ApiError, OfflineError } from '../errors';
 import type { Connection } from '../net/connection';
 import type { Clock } from '../ports';
 import { DamagedDataError } from '../storage/sealed-store';
-import { type Courier, deliverNextPiece, type Receipt } from './delivery';
+import { type Answer, type Courier, deliverNextPiece } from './delivery';
 import type { Entry } from './entry';
 import type { Outbox } from './outbox';
 import { nextToSend } from './schedule';
+
+const QUOTA_PAUSE_MS = 15 * MINUTE_MS;
+/** Time for the puller to notice that the server has lost records, and to start sending them back. */
+const MISMATCH_PAUSE_MS = 3000;
+
+/** The item is not at fault: it goes under another credential, or when its author signs in again. */
+function isAboutSender({ status, code }: ApiError): boolean {
+  return status === 401 || code === ERROR_CODES.devicePending || code === ERROR_CODES.forbidden;
+}
 
 export interface SenderParts {
   outbox: Outbox;
@@ -15,6 +24,9 @@ export interface SenderParts {
   stopped: AbortSignal;
   /** Null while nobody here may send the item. */
   courierFor(entry: Entry): Courier | null;
+  /** It is left from before a revocation, so nobody is there to press Retry. */
+  isHandOver(entry: Entry): boolean;
+  onNeedsAuthor(entry: Entry): void;
   onStolen(entry: Entry): Promise<void>;
 }
 
@@ -42,15 +54,13 @@ export class Sender {
     }
   };
 
-  async retry(itemId?: string): Promise<void> {
+  async retry(isChosen: (entry: Entry) => boolean): Promise<void> {
     const { outbox } = this.parts;
-    const chosen = outbox.entries.filter(
-      ({ envelope, resting }) => (envelope.failed || resting) && (!itemId || envelope.id === itemId),
-    );
+    const chosen = outbox.entries.filter((entry) => (entry.envelope.failed || entry.resting) && isChosen(entry));
     for (const entry of chosen) {
       this.endRest(entry);
       entry.offset = null;
-      await outbox.update(entry, { failed: false, tries: 0, problem: null });
+      await outbox.update(entry, { failed: false, refused: false, tries: 0, problem: null });
     }
     this.pump();
   }
@@ -78,7 +88,7 @@ export class Sender {
     }
   }
 
-  private async accept(entry: Entry, { progress, doneAtPosition }: Receipt): Promise<void> {
+  private async accept(entry: Entry, { progress, doneAtPosition, receipt }: Answer): Promise<void> {
     const { envelope } = entry;
     const offset = progress?.offset ?? 0;
     if (doneAtPosition === null && offset === entry.offset) throw new Error('The server did not take this part');
@@ -86,7 +96,7 @@ export class Sender {
     entry.offset = offset;
     entry.furthestOffset = Math.max(entry.furthestOffset, offset);
     if (doneAtPosition !== null || !envelope.recordSent || (advanced && envelope.tries > 0)) {
-      await this.parts.outbox.update(entry, { recordSent: true, doneAtPosition, tries: 0, problem: null });
+      await this.parts.outbox.update(entry, { recordSent: true, doneAtPosition, receipt, tries: 0, problem: null });
     }
   }
 
@@ -96,22 +106,34 @@ export class Sender {
     // A silence counts as a try only while our server answers; otherwise the device is offline.
     if (error instanceof OfflineError) {
       if (await connection.probe()) await this.countTry(entry, 'The server did not answer this upload');
-    } else if (error instanceof ApiError && error.code === ERROR_CODES.deviceStolen) {
-      await this.parts.onStolen(entry).catch(() => this.rest(entry, MINUTE_MS));
-    } else if (error instanceof ApiError && (error.status === 401 || error.code === ERROR_CODES.devicePending)) {
-      // The item is not at fault: it goes under another credential, or when its author signs in again.
-      this.rest(entry, entry.envelope.problem === problem ? MINUTE_MS : 1000);
-      await outbox.update(entry, { problem });
-    } else if (error instanceof DamagedDataError || (error instanceof ApiError && error.status < 500)) {
-      await outbox.update(entry, { failed: true, problem });
+    } else if (error instanceof ApiError && error.status < 500) {
+      await this.handleRefusal(entry, error);
+    } else if (error instanceof DamagedDataError) {
+      await outbox.update(entry, { failed: true, refused: true, problem });
     } else {
       await this.countTry(entry, problem);
     }
   }
 
+  private async handleRefusal(entry: Entry, refusal: ApiError): Promise<void> {
+    const { outbox } = this.parts;
+    const { code, message: problem } = refusal;
+    if (code === ERROR_CODES.deviceStolen) return this.parts.onStolen(entry).catch(() => this.rest(entry, MINUTE_MS));
+    if (code === ERROR_CODES.needsSignIn) return this.parts.onNeedsAuthor(entry);
+    // The server was put back to a time before it had this file's record.
+    if (code === ERROR_CODES.notFound && entry.offset !== null) return outbox.startOver(entry);
+    if ((code === ERROR_CODES.notFound || code === ERROR_CODES.wrongPatient) && !entry.mismatched) {
+      entry.mismatched = true;
+      return this.rest(entry, MISMATCH_PAUSE_MS);
+    }
+    if (code === ERROR_CODES.quotaExceeded) this.rest(entry, QUOTA_PAUSE_MS);
+    else if (isAboutSender(refusal)) this.rest(entry, entry.envelope.problem === problem ? MINUTE_MS : 1000);
+    await outbox.update(entry, entry.resting ? { problem } : { failed: true, refused: true, problem });
+  }
+
   private async countTry(entry: Entry, problem: string): Promise<void> {
     const tries = entry.envelope.tries + 1;
-    const failed = tries >= MAX_UPLOAD_TRIES;
+    const failed = tries >= MAX_UPLOAD_TRIES && !this.parts.isHandOver(entry);
     if (!failed) this.rest(entry, retryDelayMs(tries));
     await this.parts.outbox.update(entry, { tries, failed, problem });
   }

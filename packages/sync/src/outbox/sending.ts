@@ -1,28 +1,48 @@
+import { roleCan } from '@clinic-photos/domain';
 import type { DeviceState } from '../device-state';
+import { InputError } from '../errors';
 import type { Identity } from '../session/identity';
 import type { Sessions } from '../session/sessions';
 import { outboxStatus } from '../view/outbox-status';
 import type { Courier } from './delivery';
-import { type Entry, isUnsent } from './entry';
+import { canDiscard, type Entry, isUnsent } from './entry';
+import { permissionFor } from './operations';
 import { Retirement } from './retirement';
 import { Sender } from './sender';
 
 export interface Sending {
   retry(itemId?: string): Promise<void>;
+  discard(itemId: string): Promise<void>;
   finish(): Promise<void>;
+}
+
+/** The upload-only credential adds records and sends bytes. It changes nothing. */
+function isAddition({ envelope }: Entry): boolean {
+  return envelope.creates !== null || envelope.fileBytes !== null;
 }
 
 /** Keeps the outbox moving and its status current, whoever is signed in. */
 export function startSending(device: DeviceState, identity: Identity, sessions: Sessions): Sending {
   const { outbox, credentials, connection, copies, status, stopped } = device;
+  const isHandOver = ({ envelope }: Entry): boolean => !identity.ownsKey(envelope.keyId);
+
+  function authorsCourier({ envelope: { keyId, authorId, kind } }: Entry): Courier | null {
+    const { live } = sessions;
+    if (live?.charts?.key.id !== keyId || live.user.id !== authorId) return null;
+    return roleCan(live.user.role, permissionFor(kind)) ? { send: live.access.send, key: live.charts.key } : null;
+  }
 
   /** An item goes under its author's session, or else under their upload-only credential. */
-  function courierFor({ envelope }: Entry): Courier | null {
+  function courierFor(entry: Entry): Courier | null {
     const { live } = sessions;
-    const key = live?.charts?.key.id === envelope.keyId ? live.charts.key : null;
-    if (key && live?.user.id === envelope.authorId) return { send: live.access.send, key };
-    const token = credentials.tokenFor(envelope);
-    return token ? { send: (call) => connection.send({ ...call, token }), key } : null;
+    if (entry.mismatched && live?.isResendingLostWork) return null;
+    const token = isAddition(entry) && credentials.tokenFor(entry.envelope);
+    const key = live?.charts?.key.id === entry.envelope.keyId ? live.charts.key : null;
+    return authorsCourier(entry) ?? (token ? { send: (call) => connection.send({ ...call, token }), key } : null);
+  }
+
+  function parkEdits(entry: Entry): void {
+    outbox.setParked(entry, isUnsent(entry) && !isAddition(entry) && !authorsCourier(entry));
   }
 
   const retirement = new Retirement({
@@ -31,10 +51,12 @@ export function startSending(device: DeviceState, identity: Identity, sessions: 
     copies,
     identity,
     openReplica() {
-      const charts = sessions.live?.charts;
-      return charts ? { key: charts.key, position: charts.replica.bookmark.position } : null;
+      const { live } = sessions;
+      if (!live?.charts) return null;
+      return { key: live.charts.key, position: live.charts.replica.bookmark.position, send: live.access.send };
     },
   });
+  const retire = (): void => void (stopped.aborted || retirement.run());
 
   async function onStolen({ envelope: { keyId } }: Entry): Promise<void> {
     if (identity.ownsKey(keyId)) await sessions.end('revoked');
@@ -42,26 +64,50 @@ export function startSending(device: DeviceState, identity: Identity, sessions: 
     await retirement.run();
   }
 
-  const sender = new Sender({ outbox, connection, clock: device.ports.clock, stopped, courierFor, onStolen });
+  const sender = new Sender({
+    outbox,
+    connection,
+    clock: device.ports.clock,
+    stopped,
+    courierFor,
+    isHandOver,
+    onStolen,
+    onNeedsAuthor: (entry) => outbox.setParked(entry, !authorsCourier(entry)),
+  });
   const publish = (): void => status.setState(outboxStatus(outbox.entries));
-  const retire = (): void => void (stopped.aborted || retirement.run());
 
   outbox.changed.on(({ entry, progressOnly }) => {
     publish();
+    if (isHandOver(entry) && canDiscard(entry)) retire();
     if (progressOnly) return;
+    if (!isAddition(entry)) parkEdits(entry);
     sender.pump();
     if (!isUnsent(entry)) retire();
   });
+  outbox.addsEnded.on(retire);
   sessions.changed.on(() => {
+    outbox.entries.forEach(parkEdits);
     publish();
     sender.resume();
+    void sender.retry((entry) => isHandOver(entry) && entry.envelope.failed);
     retire();
   });
-  sessions.pulled.on(retire);
+  sessions.pulled.on(() => {
+    retirement.notePull();
+    sender.pump();
+    retire();
+  });
+  // What was refused may have named a record that the server now has again.
+  sessions.recovered.on(() => void sender.retry(({ envelope, mismatched }) => envelope.refused || mismatched));
   connection.changed.on(sender.pump);
 
   return {
-    retry: (itemId) => sender.retry(itemId),
+    retry: (itemId) => sender.retry(({ envelope }) => !itemId || envelope.id === itemId),
+    async discard(itemId) {
+      const chosen = outbox.entries.filter(({ envelope }) => envelope.id === itemId);
+      if (!chosen.every(canDiscard)) throw new InputError('Only a change that cannot be sent can be discarded');
+      await outbox.remove(chosen);
+    },
     async finish() {
       await sender.finish();
       await retirement.idle();

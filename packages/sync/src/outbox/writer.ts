@@ -1,11 +1,18 @@
-import { DUPLICATE_MRN_MESSAGE, fileSizeProblem, localInstant, type Permission, roleCan } from '@clinic-photos/domain';
+import {
+  DUPLICATE_MRN_MESSAGE,
+  fileSizeProblem,
+  localInstant,
+  patientDetailsSchema,
+  type Permission,
+  roleCan,
+} from '@clinic-photos/domain';
 import { toBase64 } from '../bytes';
 import { InputError, parseInput } from '../errors';
 import type { Bytes, Ports } from '../ports';
 import type { DeviceKey } from '../storage/sealed-store';
-import type { FileSource, RecordReader, RecordWriter, SessionUser } from '../types';
+import type { FileSource, NewFile, RecordReader, RecordWriter, SessionUser } from '../types';
 import { type BodyOf, type Links, type Operation, type OperationKind, OPERATIONS } from './operations';
-import type { Outbox } from './outbox';
+import type { NewEnvelope, Outbox } from './outbox';
 
 export interface Author {
   user: SessionUser;
@@ -16,9 +23,16 @@ export interface Author {
 export interface WriterParts {
   ports: Pick<Ports, 'crypto' | 'clock'>;
   outbox: Outbox;
-  records: Pick<RecordReader, 'findByMrn'>;
+  records: Pick<RecordReader, 'findByMrn' | 'lookUpMrn'>;
+  /** The files that this device shows in a chart. */
+  shownMediaIds(chartId: string): Promise<string[]>;
   /** Throws where nobody with access to charts is signed in. */
   author(): Author;
+}
+
+export function envelopeBy({ user, deviceId, key }: Author, queuedAt: number): Omit<NewEnvelope, 'id' | 'kind'> {
+  const noLinks = { creates: null, alters: [], needs: [], chartIds: [] };
+  return { authorId: user.id, clinicId: user.clinicId, deviceId, keyId: key.id, queuedAt, ...noLinks };
 }
 
 /** Turns what a user does into outbox items. */
@@ -40,10 +54,7 @@ export function createWriter(parts: WriterParts): RecordWriter {
   ): Promise<string> {
     const { kind } = unchecked;
     const operation = { kind, body: parseInput<unknown>(OPERATIONS[kind].schema, unchecked.body) } as Operation;
-    const { user, deviceId, key } = author;
-    const stamp = { authorId: user.id, clinicId: user.clinicId, deviceId, keyId: key.id, queuedAt: clock.now() };
-    const noLinks = { creates: null, alters: [], needs: [], chartIds: [] };
-    await parts.outbox.add({ id, kind, ...stamp, ...noLinks, ...links }, operation, key, file);
+    await parts.outbox.add({ ...envelopeBy(author, clock.now()), id, kind, ...links }, operation, author.key, file);
     return id;
   }
 
@@ -86,29 +97,13 @@ export function createWriter(parts: WriterParts): RecordWriter {
     chartIds: [id, intoId],
   });
 
-  return {
-    async createPatient(details) {
-      requireFreeMrn(details.mrn);
-      return create('createPatient', { ...details, queued: true });
-    },
-    async editPatient(patientId, changed) {
-      requireFreeMrn(changed.mrn, patientId);
-      if (Object.keys(changed).length > 0) await alter('editPatient', changed, ofChart(patientId));
-    },
-    deletePatient: (patientId, reason) => alter('deletePatient', { reason }, ofChart(patientId)),
-    restorePatient: (patientId) => alter('restorePatient', {}, ofChart(patientId)),
-    async mergePatient(patientId, intoPatientId, reason) {
-      if (patientId === intoPatientId) throw new InputError('Choose another patient to merge into');
-      await alter('mergePatient', { intoPatientId, reason }, joining(patientId, intoPatientId));
-    },
+  async function deleteChart(kind: 'deletePatient' | 'deleteBundle', id: string, reason: string): Promise<void> {
+    await alter(kind, { reason, seenMediaIds: await parts.shownMediaIds(id) }, ofChart(id));
+  }
 
-    createEpisode: (patientId, details) =>
-      create('createEpisode', { ...details, patientId }, { needs: [patientId], chartIds: [patientId] }),
-    editEpisode: (episode, changed) =>
-      alter('editEpisode', changed, { alters: [episode.id], chartIds: [episode.patientId] }),
-
-    async addFile({ details, content, thumbnail }) {
-      const author = authorWho('writeCharts');
+  async function addFileBy(author: Author, { details, content, thumbnail }: NewFile): Promise<string> {
+    const release = parts.outbox.expectAdd();
+    try {
       const file = 'sha256' in content ? content : sourceOf(content);
       const problem = fileSizeProblem(details.kind, file.size);
       if (problem) throw new InputError(problem);
@@ -121,7 +116,39 @@ export function createWriter(parts: WriterParts): RecordWriter {
         thumbnail: thumbnail && toBase64(thumbnail),
       };
       const links = { creates: id, needs: [details.patientId, details.episodeId], chartIds: [details.patientId] };
-      return enqueue(author, id, { kind: 'createMedia', body }, links, file);
+      return await enqueue(author, id, { kind: 'createMedia', body }, links, file);
+    } finally {
+      release();
+    }
+  }
+
+  return {
+    async createPatient(details) {
+      await parts.records.lookUpMrn(parseInput(patientDetailsSchema, details).mrn);
+      requireFreeMrn(details.mrn);
+      return create('createPatient', { ...details, queued: true });
+    },
+    async editPatient(patientId, changed) {
+      requireFreeMrn(changed.mrn, patientId);
+      if (Object.keys(changed).length > 0) await alter('editPatient', changed, ofChart(patientId));
+    },
+    deletePatient: (patientId, reason) => deleteChart('deletePatient', patientId, reason),
+    restorePatient: (patientId) => alter('restorePatient', {}, ofChart(patientId)),
+    async mergePatient(patientId, intoPatientId, reason) {
+      if (patientId === intoPatientId) throw new InputError('Choose another patient to merge into');
+      await alter('mergePatient', { intoPatientId, reason }, joining(patientId, intoPatientId));
+    },
+
+    createEpisode: (patientId, details) =>
+      create('createEpisode', { ...details, patientId }, { needs: [patientId], chartIds: [patientId] }),
+    editEpisode: (episode, changed) =>
+      alter('editEpisode', changed, { alters: [episode.id], chartIds: [episode.patientId] }),
+
+    addFile: async (file) => addFileBy(authorWho('writeCharts'), file),
+    reserveFile() {
+      const author = authorWho('writeCharts');
+      const release = parts.outbox.expectAdd();
+      return { add: (file) => addFileBy(author, file).finally(release), cancel: release };
     },
     deleteMedia: (media, reason) =>
       alter('deleteMedia', { reason }, { alters: [media.id], chartIds: [media.patientId] }),
@@ -154,7 +181,7 @@ export function createWriter(parts: WriterParts): RecordWriter {
 
     createBundle: () => create('createBundle', {}),
     fileBundle: (bundleId, patientId) => alter('fileBundle', { patientId }, joining(bundleId, patientId)),
-    deleteBundle: (bundleId, reason) => alter('deleteBundle', { reason }, ofChart(bundleId)),
+    deleteBundle: (bundleId, reason) => deleteChart('deleteBundle', bundleId, reason),
 
     async logEvent(event) {
       const permission = event.action === 'view' ? 'readCharts' : 'exportPictures';

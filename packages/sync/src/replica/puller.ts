@@ -1,5 +1,6 @@
-import { type Role, syncPageSchema } from '@clinic-photos/domain';
+import { ERROR_CODES, type Role, syncPageSchema } from '@clinic-photos/domain';
 import { z } from 'zod';
+import { ApiError } from '../errors';
 import type { Connection } from '../net/connection';
 import { readJson, type Send, TRANSFER_TIMEOUT_MS } from '../net/transport';
 import type { Clock } from '../ports';
@@ -27,6 +28,10 @@ export interface PullerParts {
   send: Send;
   /** Null for an admin, who pulls only to hear of a revocation at once. */
   replica: Replica | null;
+  /** The role under which the replica was pulled. */
+  role: Role;
+  /** Gives the server what it has lost, before the replica is pulled afresh. */
+  resendLostWork(): Promise<void>;
   unsentCount(): number;
   onPulled(pulled: Pulled): void;
 }
@@ -35,6 +40,7 @@ export interface PullerParts {
 export async function pullChanges(parts: PullerParts, signal: AbortSignal): Promise<void> {
   const { connection, clock, replica } = parts;
   let cursorWithoutReplica: string | null = null;
+  let { role } = parts;
   let caughtUp = false;
   let failures = 0;
 
@@ -50,6 +56,12 @@ export async function pullChanges(parts: PullerParts, signal: AbortSignal): Prom
     if (signal.aborted) return;
 
     connection.noteServerTime(page.serverTime);
+    if (page.role !== role) {
+      await replica?.reset();
+      role = page.role;
+      caughtUp = false;
+      return parts.onPulled({ ...page, position: 0, hasMore: true });
+    }
     if (!replica) cursorWithoutReplica = page.cursor;
     else if (page.cursor !== cursor || !caughtUp) {
       const { firstSyncDone, lastSyncAt } = replica.bookmark;
@@ -64,10 +76,18 @@ export async function pullChanges(parts: PullerParts, signal: AbortSignal): Prom
     parts.onPulled(page);
   }
 
+  async function startOverIfStale(error: unknown): Promise<void> {
+    if (!(error instanceof ApiError) || error.code !== ERROR_CODES.staleCursor) throw error;
+    caughtUp = false;
+    cursorWithoutReplica = null;
+    await parts.resendLostWork();
+    await replica?.reset();
+  }
+
   while (!signal.aborted) {
     await connection.untilOnline(signal);
     try {
-      await pullPage();
+      await pullPage().catch(startOverIfStale);
       failures = 0;
     } catch (error) {
       caughtUp = false;

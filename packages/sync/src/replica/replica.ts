@@ -7,6 +7,7 @@ import { RecordSet } from './record-set';
 
 const REPLICA_FORMAT = 1;
 const REPLICA_PREFIX = 'replica/';
+const CHART_PREFIX = 'replica/chart/';
 const BOOKMARK_KEY = 'replica/bookmark';
 const SET_ASIDE_KEY = 'replica/set-aside';
 
@@ -23,11 +24,13 @@ const NEW_BOOKMARK: Bookmark = { cursor: null, position: 0, firstSyncDone: false
 export interface ReplicaChange {
   /** Null when everything may have changed. */
   changes: readonly Change[] | null;
+  /** The episodes, media, annotations and comparisons that came with them. */
+  inCharts: readonly Change[];
   chartIds: ReadonlySet<string>;
 }
 
 function chartKey(patientId: string): string {
-  return `replica/chart/${patientId}`;
+  return CHART_PREFIX + patientId;
 }
 
 /** The charts that hold a record; none for a clinic-wide one. A refiled photo stays known to its former charts. */
@@ -72,6 +75,10 @@ export class Replica {
     return this.log.records;
   }
 
+  async chartIds(): Promise<string[]> {
+    return (await this.store.keys(CHART_PREFIX)).map((key) => key.slice(CHART_PREFIX.length));
+  }
+
   async readCharts(patientIds: readonly string[]): Promise<Change[]> {
     return (await this.store.read<Change[]>(patientIds.map(chartKey))).flatMap((chart) => chart ?? []);
   }
@@ -87,7 +94,7 @@ export class Replica {
       this.log = new DirectoryLog();
       this.bookmark = NEW_BOOKMARK;
       this.setAside = [];
-      this.changed.emit({ changes: null, chartIds: new Set() });
+      this.changed.emit({ changes: null, inCharts: [], chartIds: new Set() });
     });
   }
 
@@ -136,19 +143,31 @@ export class Replica {
     keepInMemory();
     this.bookmark = bookmark;
     this.setAside = setAside;
-    this.changed.emit({ changes: clinicWide, chartIds });
+    this.changed.emit({
+      changes: clinicWide,
+      inCharts: changes.filter((change) => chartsHolding(change).length > 0),
+      chartIds,
+    });
   }
 
   private async stageCharts(changes: readonly Change[], batch: Map<string, unknown>): Promise<Set<string>> {
-    const chartIds = [...new Set(changes.flatMap(chartsHolding))];
-    const held = await this.store.read<Change[]>(chartIds.map(chartKey));
+    const aliases = new RecordSet(this.directory);
+    for (const change of changes) if (change.type === 'patientAlias') aliases.putIfNewer(change);
+    const mergedIds = aliases.own('patientAlias').map(({ id }) => id);
+    const chartIds = [
+      ...new Set([...changes.flatMap(chartsHolding), ...mergedIds].map((id) => aliases.resolvePatientId(id))),
+    ];
     const charts = new Map(chartIds.map((id) => [id, new RecordSet()]));
-    chartIds.forEach((id, index) => held[index]?.forEach((change) => charts.get(id)?.putIfNewer(change)));
-    for (const change of changes) for (const id of chartsHolding(change)) charts.get(id)?.putIfNewer(change);
+    const keep = (id: string, change: Change): void => charts.get(aliases.resolvePatientId(id))?.putIfNewer(change);
 
+    // A merged chart is folded into the one that it has joined.
+    const heldIds = [...chartIds, ...mergedIds];
+    const held = await this.store.read<Change[]>(heldIds.map(chartKey));
+    heldIds.forEach((id, index) => held[index]?.forEach((change) => keep(id, change)));
+    for (const change of changes) for (const id of chartsHolding(change)) keep(id, change);
+
+    for (const id of mergedIds) batch.set(chartKey(id), null);
     for (const [id, chart] of charts) batch.set(chartKey(id), chart.changes());
-    // The server sends a merged chart's records again under their new patient.
-    for (const { type, record } of changes) if (type === 'patientAlias') batch.set(chartKey(record.id), null);
     return new Set(chartIds);
   }
 }

@@ -1,8 +1,11 @@
 import { MINUTE_MS, type Role, roleCan } from '@clinic-photos/domain';
 import { fromBase64 } from '../bytes';
 import { type DeviceState, NO_SYNC_STATUS } from '../device-state';
+import type { Send } from '../net/transport';
 import { OpenCharts } from '../open-charts';
+import { queueLostFile } from '../outbox/lost-file';
 import { pullChanges, type Pulled } from '../replica/puller';
+import { resendLostRecords } from '../replica/recovery';
 import type { SessionUser, SignOutReason } from '../types';
 import { Access } from './access';
 import type { SavedSession } from './vault';
@@ -14,6 +17,7 @@ export interface LiveSessionListener {
   onChanged(session: LiveSession): Promise<void>;
   onEnded(session: LiveSession, reason: SignOutReason): void;
   onPulled(): void;
+  onRecovered(): void;
 }
 
 /** A signed-in user whose secrets are in memory. It syncs until it is closed, locked or not. */
@@ -21,6 +25,7 @@ export class LiveSession {
   readonly access: Access;
   /** Null for an admin. */
   charts: OpenCharts | null = null;
+  isResendingLostWork = false;
   private readonly closing = new AbortController();
   private lastExpiryAt = -Infinity;
 
@@ -40,7 +45,7 @@ export class LiveSession {
     return this.saved.user;
   }
 
-  async open(keyId: string): Promise<void> {
+  async open(keyId: string, deviceId: string): Promise<void> {
     const { ports, connection, status } = this.device;
     if (this.saved.deviceKey) {
       const key = { id: keyId, cipher: await ports.crypto.cipher(fromBase64(this.saved.deviceKey)) };
@@ -59,6 +64,8 @@ export class LiveSession {
         clock: ports.clock,
         send: this.access.send,
         replica: this.charts?.replica ?? null,
+        role: this.user.role,
+        resendLostWork: () => this.resendLostWork(deviceId),
         unsentCount: () => status.getState().unsentCount,
         onPulled: (pulled) => this.notePull(pulled),
       },
@@ -70,6 +77,21 @@ export class LiveSession {
     this.closing.abort();
     await this.charts?.close();
     this.device.status.setState(NO_SYNC_STATUS);
+  }
+
+  private async resendLostWork(deviceId: string): Promise<void> {
+    if (!this.charts) return;
+    const author = { user: this.user, deviceId, key: this.charts.key };
+    const send: Send = (call) => this.access.send({ ...call, signal: this.closing.signal });
+    this.isResendingLostWork = true;
+    try {
+      await resendLostRecords(this.charts.replica, send, async (media) => {
+        if (!this.closing.signal.aborted) await queueLostFile(this.device, author, media);
+      });
+    } finally {
+      this.isResendingLostWork = false;
+    }
+    this.listener.onRecovered();
   }
 
   private notePull({ role, position, head, hasMore }: Pulled): void {

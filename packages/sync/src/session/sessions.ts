@@ -1,4 +1,4 @@
-import type { SignInResult } from '@clinic-photos/domain';
+import { roleCan, type SignInResult } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import type { DeviceState } from '../device-state';
 import { OUTBOX_PREFIX } from '../outbox/outbox';
@@ -15,6 +15,8 @@ export class Sessions {
   /** A session began or ended. */
   readonly changed = new Emitter();
   readonly pulled = new Emitter();
+  /** The server has been given back the records that it had lost. */
+  readonly recovered = new Emitter();
   private readonly vault: SessionVault;
   private readonly oneAtATime = pLimit(1);
 
@@ -44,9 +46,11 @@ export class Sessions {
       const { id, email, displayName, role } = result.user;
       const user = { id, email, displayName, role, clinicId: result.clinic.id, clinicName: result.clinic.name };
       const saved = { user, refreshToken: result.refreshToken, deviceKey: result.deviceKey };
-      if (result.uploadToken) {
-        const keyId = this.identity.keyIdFor(user.clinicId);
-        await this.device.credentials.keep({ keyId, authorId: id, token: result.uploadToken });
+      const { credentials } = this.device;
+      const holder = { keyId: this.identity.keyIdFor(user.clinicId), authorId: id };
+      // A former doctor's photos still need the token that they were taken under.
+      if (result.uploadToken && (roleCan(role, 'writeCharts') || !credentials.tokenFor(holder))) {
+        await credentials.keep({ ...holder, token: result.uploadToken });
       }
       await this.vault.create(saved, password);
       await this.open(saved, result.accessToken);
@@ -99,8 +103,9 @@ export class Sessions {
       // A wipe that fails is done again when the device next asks for its standing.
       onEnded: (session, reason) => void this.end(reason, session).catch(() => undefined),
       onPulled: () => this.pulled.emit(),
+      onRecovered: () => this.recovered.emit(),
     });
-    await live.open(this.identity.keyIdFor(saved.user.clinicId));
+    await live.open(this.identity.keyIdFor(saved.user.clinicId), this.identity.deviceId);
     this.live = live;
   }
 

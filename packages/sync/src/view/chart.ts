@@ -23,8 +23,13 @@ function byCapture(first: Media, second: Media): number {
 
 export async function buildChart(chartId: string, replica: Replica, entries: readonly Entry[]): Promise<Chart> {
   const synced = new RecordSet(replica.directory);
-  const stored = await replica.readCharts([...linkedChartIds(chartId, replica.directory, entries)]);
-  for (const change of stored) synced.putIfNewer(change);
+  const chartIds = [...linkedChartIds(chartId, replica.directory, entries)];
+  for (const change of await replica.readCharts(chartIds)) synced.putIfNewer(change);
+  for (const bundleId of chartIds) {
+    for (const episode of synced.get('bundle', bundleId)?.borrowedEpisodes ?? []) {
+      if (!synced.get('episode', episode.id)) synced.put('episode', { ...episode, patientId: bundleId });
+    }
+  }
   const records = new RecordSet(synced);
   applyUnsent(records, entries);
 

@@ -1,4 +1,4 @@
-import { type Entry, isUnsent, uploadStateOf } from '../outbox/entry';
+import { canDiscard, type Entry, isUnsent, uploadStateOf } from '../outbox/entry';
 import { OPERATIONS } from '../outbox/operations';
 import type { OutboxItem, Status } from '../types';
 import { unsentMedia } from './unsent-media';
@@ -15,14 +15,17 @@ function toItem(entry: Entry): OutboxItem {
     sentBytes: entry.offset ?? 0,
     totalBytes: envelope.fileBytes ?? 0,
     tries: envelope.tries,
-    problem: envelope.problem,
+    problem: entry.parked ? 'This waits until its author signs in again' : envelope.problem,
+    canDiscard: canDiscard(entry),
   };
 }
 
 export function outboxStatus(entries: readonly Entry[]): Pick<Status, 'outbox' | 'pendingFiles' | 'unsentCount'> {
   const unsent = entries.filter(isUnsent);
   return {
-    outbox: unsent.filter(({ envelope }) => envelope.fileBytes !== null || envelope.failed).map(toItem),
+    outbox: unsent
+      .filter(({ envelope, parked }) => envelope.fileBytes !== null || envelope.failed || parked)
+      .map(toItem),
     pendingFiles: unsent.filter(({ envelope }) => envelope.fileBytes !== null).length,
     unsentCount: unsent.filter(({ envelope }) => envelope.kind !== 'logEvent').length,
   };

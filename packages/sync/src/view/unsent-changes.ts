@@ -6,9 +6,9 @@ import { unsentMedia } from './unsent-media';
 /** Lays the outbox over records from the replica, as the server will apply it. */
 export function applyUnsent(records: RecordSet, entries: readonly Entry[]): void {
   for (const entry of entries) {
-    // A refused edit must not pass for the truth; a refused create still shows, since it exists nowhere else.
+    // A refused or parked edit must not pass for the truth; a refused create still shows, since it exists nowhere else.
     const { failed, creates } = entry.envelope;
-    if (creates || !failed) applyEntry(records, entry);
+    if (creates || !(failed || entry.parked)) applyEntry(records, entry);
   }
 }
 
@@ -33,6 +33,7 @@ function applyEntry(records: RecordSet, entry: Entry): void {
     if (record) records.put(type, Object.assign({ ...record }, withoutUndefined(changes)) as RecordOf<Type>);
   }
   function alias(intoPatientId: string): void {
+    if (records.resolvePatientId(intoPatientId) === patientId) return;
     create('patientAlias', { ...stamp, id: targetId, patientId: intoPatientId });
   }
 
@@ -61,10 +62,10 @@ function applyEntry(records: RecordSet, entry: Entry): void {
     }
     case 'editPatient': {
       const { changeId: _, ...changed } = operation.body;
-      return edit('patient', patientId, changed);
+      return records.get('bundle', targetId) ? undefined : edit('patient', patientId, changed);
     }
     case 'deletePatient':
-      return edit('patient', patientId, { deleted: true, deleteReason: operation.body.reason });
+      return edit('patient', targetId, { deleted: true, deleteReason: operation.body.reason });
     case 'restorePatient':
       return edit('patient', patientId, { deleted: false, deleteReason: null });
     case 'mergePatient':
@@ -102,13 +103,16 @@ function applyEntry(records: RecordSet, entry: Entry): void {
         suggestedPatientId: null,
         status: 'open',
       } as const;
-      return create('bundle', { ...authored, ...unidentified, deviceId: envelope.deviceId });
+      return create('bundle', { ...authored, ...unidentified, borrowedEpisodes: [], deviceId: envelope.deviceId });
     }
     case 'fileBundle':
       edit('bundle', targetId, { status: 'filed' });
       return alias(operation.body.patientId);
     case 'deleteBundle':
+      for (const id of operation.body.seenMediaIds ?? [])
+        edit('media', id, { deleted: true, deleteReason: operation.body.reason });
       return edit('bundle', targetId, { status: 'deleted' });
+    case 'resendFile':
     case 'logEvent':
       return;
   }

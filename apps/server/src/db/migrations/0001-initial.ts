@@ -88,6 +88,11 @@ async function createRecordTables(db: Kysely<unknown>): Promise<void> {
     columns: { clinicId: text, changeId: text },
     key: ['clinicId', 'changeId'],
   });
+  await createTable(db, 'history', { columns: { clinicId: text, seq: integer, mark: text }, key: ['clinicId', 'seq'] });
+  await createTable(db, 'uploadQuotas', {
+    columns: { clinicId: text, deviceId: text, day: text, items: integer, kibibytes: integer },
+    key: ['clinicId', 'deviceId'],
+  });
   await createTable(db, 'patientKeys', {
     columns: { clinicId: text, patientId: text, mrn: text, mrnKey: text, searchKey: text, deleted: integer },
     key: ['clinicId', 'patientId'],

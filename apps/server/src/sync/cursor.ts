@@ -1,0 +1,45 @@
+import { ERROR_CODES } from '@clinic-photos/domain';
+import { keyedHash } from '../crypto/keyring';
+import type { ClinicRow, Scope } from '../db/schema';
+import { invalidInput, Refusal } from '../errors';
+import { isInHistory } from './history';
+
+/** Which records a role is sent. */
+export type View = 'charts' | 'staff';
+
+export interface Cursor {
+  epoch: string;
+  view: View;
+  position: number;
+  /** The head of the clinic's history when the cursor was given. */
+  point: string;
+}
+
+export type ClinicHistory = Pick<ClinicRow, 'epoch' | 'seq'>;
+
+export function clinicHistory({ db, clinicId }: Scope): Promise<ClinicHistory> {
+  return db.selectFrom('clinics').select(['epoch', 'seq']).where('id', '=', clinicId).executeTakeFirstOrThrow();
+}
+
+/** Signed, since a stale cursor is what entitles a device to resend lost records. */
+export function writeCursor(key: Buffer, clinicId: string, { epoch, view, position, point }: Cursor): string {
+  const text = `${epoch}.${view}.${position}.${point}`;
+  return `${text}.${keyedHash(key, `cursor ${clinicId} ${text}`).slice(0, 32)}`;
+}
+
+export function readCursor(key: Buffer, clinicId: string, text: string): Cursor {
+  const [epoch = '', view, position, point = ''] = text.split('.');
+  const cursor = { epoch, view: view === 'charts' ? view : 'staff', position: Number(position), point } as const;
+  if (writeCursor(key, clinicId, cursor) !== text)
+    throw invalidInput('since must be a cursor from an earlier answer', 'since');
+  return cursor;
+}
+
+export async function isStale(scope: Scope, clinic: ClinicHistory, cursor: Cursor): Promise<boolean> {
+  return cursor.epoch !== clinic.epoch || cursor.position > clinic.seq || !(await isInHistory(scope, cursor.point));
+}
+
+export function staleCursor(): Refusal {
+  const message = "This cursor is not from the server's present history. Sync again from the start";
+  return new Refusal(409, ERROR_CODES.staleCursor, message);
+}

@@ -1,0 +1,110 @@
+import {
+  type Change,
+  type ChangeType,
+  MAX_JSON_BODY_BYTES,
+  type Media,
+  missingFilesSchema,
+} from '@clinic-photos/domain';
+import { z } from 'zod';
+import { encodeJson } from '../bytes';
+import { readJson, type Send, TRANSFER_TIMEOUT_MS } from '../net/transport';
+import { RecordSet } from './record-set';
+import type { Replica } from './replica';
+
+/** Each type names only those before it. */
+const SENDING_ORDER: ChangeType[] = [
+  'user',
+  'shotList',
+  'patient',
+  'bundle',
+  'patientAlias',
+  'episode',
+  'media',
+  'annotation',
+  'comparison',
+];
+const CHARTS_AT_ONCE = 100;
+const RECORDS_PER_CALL = 200;
+
+const versionSchema = z.object({
+  type: z.string(),
+  record: z.object({ id: z.string(), seq: z.number(), changedAt: z.string().optional() }),
+});
+const versionsPageSchema = z.object({ changes: z.array(versionSchema), cursor: z.string(), hasMore: z.boolean() });
+
+function versionOf({ type, record }: z.infer<typeof versionSchema>): string {
+  return `${type} ${record.id} ${record.seq} ${record.changedAt}`;
+}
+
+async function versionsOnServer(send: Send): Promise<Set<string>> {
+  const versions = new Set<string>();
+  for (let path: string | null = '/sync'; path;) {
+    const page: z.infer<typeof versionsPageSchema> = readJson(
+      await send({ path, timeoutMs: TRANSFER_TIMEOUT_MS }),
+      versionsPageSchema,
+    );
+    for (const change of page.changes) versions.add(versionOf(change));
+    path = page.hasMore ? `/sync?since=${encodeURIComponent(page.cursor)}` : null;
+  }
+  return versions;
+}
+
+async function heldOnlyHere(replica: Replica, onServer: ReadonlySet<string>): Promise<RecordSet> {
+  const lost = new RecordSet();
+  const keepLost = (changes: Change[]): void => {
+    for (const change of changes) if (!onServer.has(versionOf(change))) lost.putIfNewer(change);
+  };
+  // A merged patient or a filed bundle lives on as its alias.
+  const { directory } = replica;
+  keepLost(
+    directory
+      .changes()
+      .filter(({ type, record }) => type === 'patientAlias' || !directory.get('patientAlias', record.id)),
+  );
+  const chartIds = await replica.chartIds();
+  for (let start = 0; start < chartIds.length; start += CHARTS_AT_ONCE) {
+    keepLost(await replica.readCharts(chartIds.slice(start, start + CHARTS_AT_ONCE)));
+  }
+  return lost;
+}
+
+function* inCalls(changes: readonly Change[]): Generator<Change[]> {
+  let call: Change[] = [];
+  let bytes = 0;
+  for (const change of changes) {
+    const { length } = encodeJson(change);
+    if (call.length === RECORDS_PER_CALL || (call.length > 0 && bytes + length > 0.9 * MAX_JSON_BODY_BYTES)) {
+      yield call;
+      [call, bytes] = [[], 0];
+    }
+    call.push(change);
+    bytes += length;
+  }
+  if (call.length > 0) yield call;
+}
+
+/**
+ * Gives a server that was put back to an older copy what only this replica holds. The replica and
+ * its stale cursor are left as they are, so after a crash the next pull starts this again.
+ */
+export async function resendLostRecords(
+  replica: Replica,
+  send: Send,
+  onFileMissing: (media: Media) => Promise<void>,
+): Promise<void> {
+  const { cursor } = replica.bookmark;
+  const lost = await heldOnlyHere(replica, await versionsOnServer(send));
+  const ordered = lost
+    .changes()
+    .sort(
+      (first, second) =>
+        SENDING_ORDER.indexOf(first.type) - SENDING_ORDER.indexOf(second.type) || first.record.seq - second.record.seq,
+    );
+  for (const changes of inCalls(ordered)) {
+    const reply = await send({ path: '/sync/recover', body: { cursor, changes }, timeoutMs: TRANSFER_TIMEOUT_MS });
+    for (const id of readJson(reply, missingFilesSchema).missingFiles) {
+      const media = lost.get('media', id);
+      if (media) await onFileMissing(media);
+    }
+  }
+}
