@@ -74,6 +74,8 @@ export const patientSchema = z.object({
   diagnosisUri: z.string().nullable(),
   /** `capturedAt` of the latest media, so that the list needs no media rows. */
   lastMediaAt: z.string().nullable(),
+  /** The server's clock when its latest media arrived. */
+  lastReceivedAt: z.string().nullish(),
   createdBy: z.string(),
   updatedAt: z.string(),
   deleted: z.boolean(),
