@@ -1,5 +1,5 @@
 import type { Locator, Page } from 'playwright-core';
-import { shown } from './controls';
+import { button, shown } from './controls';
 
 export function patientDetail(page: Page): Locator {
   return shown(page, 'patient-detail');
@@ -19,4 +19,13 @@ export function countPainted(elements: Locator): Promise<number> {
     (all) =>
       all.filter((element) => [...element.querySelectorAll('img')].some((image) => image.naturalWidth > 0)).length,
   );
+}
+
+export function chartList(page: Page): Locator {
+  return patientDetail(page).getByTestId('chart-list');
+}
+
+export async function openCourse(page: Page, episodeTitle: string): Promise<Locator> {
+  await button(patientDetail(page), new RegExp(`^Course of ${episodeTitle},`)).click();
+  return shown(page, 'course');
 }

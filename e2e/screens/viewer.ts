@@ -12,3 +12,15 @@ export async function shownHash(page: Page): Promise<string> {
   await button(dialog(page), 'Close').click();
   return hash.replace(/\s/g, '');
 }
+
+/** The photo on show; its neighbours are hidden from assistive technology. */
+export function shownPhoto(page: Page, name?: RegExp): Locator {
+  return viewer(page).getByTestId('pager').getByRole('img', { name });
+}
+
+export async function drag(page: Page, [fromX, fromY]: [number, number], [toX, toY]: [number, number]): Promise<void> {
+  await page.mouse.move(fromX, fromY);
+  await page.mouse.down();
+  await page.mouse.move(toX, toY, { steps: 8 });
+  await page.mouse.up();
+}

@@ -1,5 +1,7 @@
-import type { Media, MediaKind, Phase } from '@clinic-photos/domain';
+import { viewName } from '@clinic-photos/domain';
+import type { Media, MediaKind, Phase, ShotList, Side } from '@clinic-photos/domain';
 import { formatCaptureTime } from './dates';
+import { formatCount } from './numbers';
 
 export const PHASE_NAMES: Record<Phase, string> = { pre: 'Pre', intra: 'Intra', post: 'Post', followup: 'Follow-up' };
 
@@ -10,7 +12,28 @@ export function mediaTitle(media: Pick<Media, 'phase' | 'kind'>): string {
   return `${PHASE_NAMES[media.phase]} ${KIND_NAMES[media.kind]}`;
 }
 
+export const SIDE_NAMES: Record<Side, string> = { left: 'Left', right: 'Right' };
+
+/** Where on the body, such as "Lower leg (left)". */
+export function formatSite({ bodySite, side }: Pick<Media, 'bodySite' | 'side'>): string {
+  if (!side) return bodySite ?? '';
+  return bodySite ? `${bodySite} (${side})` : SIDE_NAMES[side];
+}
+
+/** What the file shows, such as "Close-up · Lower leg (left)"; empty where nothing was recorded. */
+export function formatSubject(media: Media, clinicLists: readonly ShotList[] = []): string {
+  const name = media.kind === 'photo' ? media.view && viewName(media.view, clinicLists) : media.fileName;
+  return [name, formatSite(media)].filter(Boolean).join(' · ');
+}
+
 /** What a screen reader says for a picture. */
-export function describeMedia(media: Media): string {
-  return [mediaTitle(media), formatCaptureTime(media.capturedAt), media.bodySite].filter(Boolean).join(', ');
+export function describeMedia(media: Media, clinicLists?: readonly ShotList[]): string {
+  return [mediaTitle(media), formatCaptureTime(media.capturedAt), formatSubject(media, clinicLists)]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Such as "3 photos", or "3 files" where one is not a photo. */
+export function formatMediaCount(media: readonly Media[]): string {
+  return formatCount(media.length, media.every(({ kind }) => kind === 'photo') ? 'photo' : 'file');
 }

@@ -1,3 +1,4 @@
+import type { ShotList } from '@clinic-photos/domain';
 import type { Directory } from '@clinic-photos/sync';
 import { useStore } from 'zustand';
 import { useEngine } from '@/engine';
@@ -9,4 +10,8 @@ export function useDirectory<Selected>(selector: (directory: Directory) => Selec
 
 export function useStaffName(userId: string): string {
   return useDirectory(({ staff }) => staff.get(userId)?.displayName ?? 'Unknown');
+}
+
+export function useClinicLists(): readonly ShotList[] {
+  return useDirectory(({ shotLists }) => shotLists);
 }

@@ -1,39 +1,122 @@
+import { viewName } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { TONES } from '@/components/tones';
+import type { Tone } from '@/components/tones';
 import { Touchable } from '@/components/Touchable';
-import { describeMedia } from '@/format/media';
+import { describeMedia, formatSubject } from '@/format/media';
+import { useClinicLists } from '@/hooks/useDirectory';
+import { cx } from '@/theme';
+import { marksOf } from './marks';
 import { Thumbnail } from './Thumbnail';
 import { useUploadLook } from './upload-state';
 
 interface MediaTileProps {
   media: Media;
   onPress: (media: Media) => void;
+  onLongPress?: (media: Media) => void;
+  retaken?: boolean;
+  /** Makes it a checkbox. */
+  selected?: boolean;
+  /** Replaces the words on what it shows; empty for none. */
+  caption?: string;
+  aspectRatio?: number;
 }
 
-/** A square thumbnail as wide as its parent. Only a file that is not yet stored carries a badge. */
-export function MediaTile({ media, onPress }: MediaTileProps): ReactElement {
+function Flag({ label, tone }: { label: string; tone: Tone }): ReactElement {
+  const [ground, color] = TONES[tone];
+  return (
+    <View className={cx('max-w-full rounded-full px-1.5 py-0.5', ground)}>
+      <Text variant="caption2" weight="semibold" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function Tick({ selected }: { selected: boolean }): ReactElement {
+  return (
+    <View className={cx('absolute inset-0 items-end rounded-thumb p-1', selected && 'border-[3px] border-accent p-px')}>
+      <View
+        className={cx(
+          'h-6 w-6 items-center justify-center rounded-full border-2 border-white',
+          selected ? 'bg-accent-fill' : 'bg-black/30',
+        )}
+      >
+        {selected && <Icon name="checkmark" size={16} color="on-fill" />}
+      </View>
+    </View>
+  );
+}
+
+/** A thumbnail as wide as its parent. Stored is a quiet sign; any other upload state is spelt out. */
+export const MediaTile = memo(function MediaTile({
+  media,
+  onPress,
+  onLongPress,
+  retaken = false,
+  selected,
+  caption,
+  aspectRatio = 1,
+}: MediaTileProps): ReactElement {
+  const lists = useClinicLists();
   const upload = useUploadLook(media);
+  const stored = media.uploadState === 'stored';
+  const marks = marksOf(media, retaken);
+  const flags = stored ? marks : [upload, ...marks];
+  const words = caption ?? (media.view ? viewName(media.view, lists) : formatSubject(media, lists));
   return (
     <Touchable
       testID="media-tile"
-      accessibilityLabel={`${describeMedia(media)}, ${upload.label}`}
+      accessibilityLabel={[describeMedia(media, lists), ...marks.map(({ label }) => label), upload.label].join(', ')}
+      {...(selected !== undefined && {
+        role: 'checkbox',
+        'aria-checked': selected,
+        // In a browser, Pressable takes the space bar only on a button.
+        onKeyDown(event: { key: string; preventDefault: () => void }) {
+          if (event.key !== ' ') return;
+          event.preventDefault();
+          onPress(media);
+        },
+      })}
       onPress={() => onPress(media)}
-      className="aspect-square w-full overflow-hidden rounded-thumb"
+      onLongPress={onLongPress && (() => onLongPress(media))}
+      className="w-full rounded-thumb p-0.5"
     >
-      <Thumbnail media={media} />
-      {media.bodySite ? (
-        <View className="absolute inset-x-0 bottom-0 bg-black/60 px-1.5 py-0.5">
-          <Text variant="caption2" color="on-fill" weight="medium" numberOfLines={1}>
-            {media.bodySite}
-          </Text>
-        </View>
-      ) : null}
-      {media.uploadState !== 'stored' && (
-        <Badge label={upload.label} tone={upload.tone} className="absolute left-1 top-1" />
-      )}
+      <View className="w-full overflow-hidden rounded-thumb" style={{ aspectRatio }}>
+        <Thumbnail media={media} />
+        {retaken && <View className="absolute inset-0 bg-surface/50" />}
+        {words !== '' && (
+          <View className="absolute inset-x-1 bottom-1 flex-row">
+            <Text
+              variant="caption2"
+              color="on-fill"
+              weight="medium"
+              numberOfLines={1}
+              className="shrink overflow-hidden rounded-md bg-black/60 px-1.5 py-0.5"
+            >
+              {words}
+            </Text>
+          </View>
+        )}
+        {flags.length > 0 && (
+          <View className="absolute inset-x-1 top-1 items-start gap-0.5">
+            {flags.map(({ label, tone }) => (
+              <Flag key={label} label={label} tone={tone} />
+            ))}
+          </View>
+        )}
+        {stored && selected === undefined && (
+          <View className="absolute right-1 top-1 h-[18px] w-[18px] items-center justify-center rounded-full bg-black/40">
+            <Icon name="cloud-done" size={11} color="on-fill" />
+          </View>
+        )}
+        {selected !== undefined && <Tick selected={selected} />}
+      </View>
     </Touchable>
   );
-}
+});

@@ -9,15 +9,18 @@ interface PictureProps {
   label?: string;
   /** Keeps every pixel for zooming in; a phone otherwise decodes only as many as the view has. */
   zoomable?: boolean;
+  /** Tells the picture's width over its height, once it is decoded. */
+  onShape?: (aspectRatio: number) => void;
 }
 
 /** Fills its parent with a decrypted picture, which no cache of expo-image may keep past a lock. */
-export function Picture({ uri, fit, label = '', zoomable = false }: PictureProps): ReactElement {
+export function Picture({ uri, fit, label = '', zoomable = false, onShape }: PictureProps): ReactElement {
   return (
     <Image
       source={{ uri }}
       contentFit={fit}
       allowDownscaling={!zoomable}
+      onLoad={onShape && (({ source }) => onShape(source.width / source.height))}
       cachePolicy="none"
       accessible={label !== ''}
       accessibilityLabel={label}

@@ -10,16 +10,9 @@ export type { OutgoingFile } from './types';
 // Android reports the share as done once an app is chosen, which may be before that app has read the file.
 const ANDROID_READING_TIME_MS = MINUTE_MS;
 
-const outgoingFolder = (): Directory => new Directory(Paths.cache, 'outgoing');
-
-/** Removes what a share left behind, as when the app was ended in the middle of one. */
-export function sweepSharedFiles(): void {
-  const folder = outgoingFolder();
-  if (folder.exists) folder.delete();
-}
-
 export const saveFile: SaveFile = async ({ name, mimeType, bytes }) => {
-  const folder = outgoingFolder();
+  // The sweep at launch and at lock empties this folder, should the app be ended in mid-share.
+  const folder = new Directory(Paths.cache, 'outgoing');
   const file = new File(folder, name);
   const remove = (): void => {
     if (file.exists) file.delete();

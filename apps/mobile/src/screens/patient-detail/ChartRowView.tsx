@@ -1,29 +1,70 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
+import { useCan } from '@/engine';
+import { FiledComparisonRow } from '@/screens/compare/FiledComparisonRow';
 import type { ChartRow } from './chart-rows';
+import type { ChartView } from './chart-view';
 import { EpisodeHeading } from './EpisodeHeading';
-import { PhaseHeading } from './PhaseHeading';
+import { MovedAwayNote } from './MovedAwayNote';
+import { Summary } from './Summary';
 import { TileRow } from './TileRow';
+import { Timeline } from './Timeline';
+import { VisitHeading } from './VisitHeading';
+
+function NoEpisodes(): ReactElement {
+  const message = useCan('writeCharts')
+    ? 'Capture starts today’s episode with the first photo.'
+    : 'Photos appear here as soon as a doctor takes them.';
+  return <EmptyState icon="images-outline" title="No photos yet" message={message} />;
+}
 
 /** An episode looks like one card, but is drawn as separate rows. */
-export function ChartRowView({ row, columns }: { row: ChartRow; columns: number }): ReactElement {
+export const ChartRowView = memo(function ChartRowView({
+  row,
+  view,
+}: {
+  row: ChartRow;
+  view: ChartView;
+}): ReactElement {
   switch (row.type) {
+    case 'summary':
+      return <Summary view={view} />;
+    case 'empty':
+      return <NoEpisodes />;
     case 'episode':
       return <EpisodeHeading episode={row.episode} />;
-    case 'phase':
-      return <PhaseHeading phase={row.phase} media={row.media} />;
+    case 'timeline':
+      return <Timeline episode={row.episode} visits={row.visits} width={view.shape.width} />;
+    case 'visit':
+      return <VisitHeading episode={row.episode} visit={row.visit} selection={view.selection} />;
     case 'tiles':
-      return <TileRow media={row.media} columns={columns} />;
+      return <TileRow media={row.media} view={view} />;
+    case 'comparisons':
+      return (
+        <Text variant="subhead" weight="semibold" heading={3} className="bg-surface px-4 pb-1 pt-5">
+          Filed comparisons
+        </Text>
+      );
+    case 'comparison':
+      return (
+        <View className="bg-surface px-2">
+          <FiledComparisonRow comparison={row.comparison} chart={view.chart} />
+        </View>
+      );
     case 'episodeEnd':
       return (
-        <View className="mb-4 rounded-b-card bg-surface px-4 pb-3">
-          {row.mediaCount === 0 && (
+        <View className="mb-4 rounded-b-card bg-surface px-4 pb-3.5">
+          {row.empty && (
             <Text variant="subhead" color="secondary" className="pt-3">
               No photos in this episode yet.
             </Text>
           )}
         </View>
       );
+    case 'movedAway':
+      return <MovedAwayNote change={row.change} media={row.media} />;
   }
-}
+});

@@ -1,49 +1,61 @@
-import { PHASES, type Episode, type Media, type Phase } from '@clinic-photos/domain';
+import type { Comparison, Episode, Media, PatientChange } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
+import { coursePhotos } from '@/components/chart/course';
+import { episodeVisits, groupBy, visitsOf } from '@/components/chart/visits';
+import type { Visit } from '@/components/chart/visits';
 
 export type ChartRow = { key: string } & (
+  | { type: 'summary' }
+  | { type: 'empty' }
   | { type: 'episode'; episode: Episode }
-  | { type: 'phase'; phase: Phase; media: readonly Media[] }
+  | { type: 'timeline'; episode: Episode; visits: readonly Visit[] }
+  | { type: 'visit'; episode: Episode; visit: Visit }
   | { type: 'tiles'; media: readonly Media[] }
-  | { type: 'episodeEnd'; episode: Episode; mediaCount: number }
+  | { type: 'comparisons' }
+  | { type: 'comparison'; comparison: Comparison }
+  | { type: 'episodeEnd'; empty: boolean }
+  | { type: 'movedAway'; change: PatientChange; media: readonly Media[] }
 );
 
-interface EpisodeGroup {
-  episode: Episode;
-  phases: { phase: Phase; media: Media[] }[];
+function visitRows(episode: Episode, visit: Visit, columns: number): ChartRow[] {
+  const key = `${episode.id}/${visit.key}`;
+  const rows: ChartRow[] = [{ type: 'visit', key, episode, visit }];
+  for (let start = 0; start < visit.media.length; start += columns) {
+    rows.push({ type: 'tiles', key: `${key}/${start}`, media: visit.media.slice(start, start + columns) });
+  }
+  return rows;
 }
 
-function groupByEpisode({ episodes, media }: Pick<Chart, 'episodes' | 'media'>): EpisodeGroup[] {
-  const mediaByEpisode = new Map<string, Media[]>(episodes.map((episode) => [episode.id, []]));
-  for (const item of media) mediaByEpisode.get(item.episodeId)?.push(item);
-  return episodes.map((episode) => ({
-    episode,
-    phases: PHASES.map((phase) => ({
-      phase,
-      media: mediaByEpisode.get(episode.id)?.filter((item) => item.phase === phase) ?? [],
-    })).filter((group) => group.media.length > 0),
+/** One row for each refile that took files out of this chart, however many it took. */
+function movedAwayRows({ id, movedMedia }: Chart): ChartRow[] {
+  const moves = movedMedia.flatMap((media) => {
+    // After a merge, the change names this patient by an earlier id.
+    const fromHere = media.patientChanges.filter(({ fromPatientId }) => fromPatientId === id);
+    const change = fromHere.at(-1) ?? media.patientChanges[0];
+    return change ? [{ media, change }] : [];
+  });
+  return [...groupBy(moves, ({ change }) => `${change.at}/${change.toPatientId}`)].map(([key, group]) => ({
+    type: 'movedAway',
+    key,
+    change: group[0].change,
+    media: group.map(({ media }) => media),
   }));
 }
 
-/** The media as the chart lays them out, which is the order that the viewer pages in. */
-export function mediaInChartOrder(chart: Pick<Chart, 'episodes' | 'media'>): Media[] {
-  return groupByEpisode(chart).flatMap(({ phases }) => phases.flatMap(({ media }) => media));
-}
-
 /** The whole chart as rows of one list, so that only the tiles near the screen are mounted. */
-export function chartRows(chart: Pick<Chart, 'episodes' | 'media'>, columns: number): ChartRow[] {
-  const rows: ChartRow[] = [];
-  for (const { episode, phases } of groupByEpisode(chart)) {
-    const mediaCount = phases.reduce((count, { media }) => count + media.length, 0);
+export function chartRows(chart: Chart, columns: number): ChartRow[] {
+  const rows: ChartRow[] = [{ type: 'summary', key: 'summary' }];
+  const comparisons = groupBy(chart.comparisons, ({ episodeId }) => episodeId);
+  for (const { episode, visits } of episodeVisits(chart)) {
     rows.push({ type: 'episode', key: episode.id, episode });
-    for (const { phase, media } of phases) {
-      const key = `${episode.id}/${phase}`;
-      rows.push({ type: 'phase', key, phase, media });
-      for (let start = 0; start < media.length; start += columns) {
-        rows.push({ type: 'tiles', key: `${key}/${start}`, media: media.slice(start, start + columns) });
-      }
-    }
-    rows.push({ type: 'episodeEnd', key: `${episode.id}/end`, episode, mediaCount });
+    const course = visitsOf(coursePhotos(chart.media, episode.id));
+    if (course.length > 0) rows.push({ type: 'timeline', key: `${episode.id}/timeline`, episode, visits: course });
+    for (const visit of visits) rows.push(...visitRows(episode, visit, columns));
+    const filed = comparisons.get(episode.id) ?? [];
+    if (filed.length > 0) rows.push({ type: 'comparisons', key: `${episode.id}/comparisons` });
+    for (const comparison of filed) rows.push({ type: 'comparison', key: comparison.id, comparison });
+    rows.push({ type: 'episodeEnd', key: `${episode.id}/end`, empty: visits.length === 0 });
   }
-  return rows;
+  if (chart.episodes.length === 0) rows.push({ type: 'empty', key: 'empty' });
+  return [...rows, ...movedAwayRows(chart)];
 }

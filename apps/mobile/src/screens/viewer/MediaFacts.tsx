@@ -1,25 +1,29 @@
-import type { Episode, Media } from '@clinic-photos/domain';
+import { viewName } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fact } from '@/components/chart/Fact';
+import { PatientChangeNote } from '@/components/chart/PatientChangeNote';
 import { useUploadLook } from '@/components/media/upload-state';
 import { Notice } from '@/components/Notice';
 import { formatCaptureTime, formatUtcOffset } from '@/format/dates';
-import { PHASE_NAMES } from '@/format/media';
+import { formatSite, PHASE_NAMES } from '@/format/media';
 import { formatBytes } from '@/format/numbers';
-import { useStaffName } from '@/hooks/useDirectory';
+import { useClinicLists, useStaffName } from '@/hooks/useDirectory';
+import type { Shown } from './MediaCaption';
 
 const withZone = (instant: string): string => `${formatCaptureTime(instant)} ${formatUtcOffset(instant)}`;
 
-export function MediaFacts({ media, episode }: { media: Media; episode: Episode | undefined }): ReactElement {
+export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown }): ReactElement {
+  const lists = useClinicLists();
   const facts = {
     Episode: episode?.title,
     Phase: PHASE_NAMES[media.phase],
-    'Body site': media.bodySite,
+    View: media.view && viewName(media.view, lists),
+    'Body site': formatSite(media),
     'Captured by': useStaffName(media.capturedBy),
+    'Upload state': useUploadLook(media).label,
     Captured: withZone(media.capturedAt),
     'Received by the server': media.receivedAt && withZone(media.receivedAt),
-    'Upload state': useUploadLook(media).label,
     'File name': media.fileName,
     Pixels: media.width && media.height ? `${media.width} × ${media.height}` : null,
     Size: formatBytes(media.bytes),
@@ -27,15 +31,19 @@ export function MediaFacts({ media, episode }: { media: Media; episode: Episode 
 
   return (
     <View className="gap-3 px-4 pb-2">
-      {media.clockSkewed && (
-        <Notice tone="warning" message="The device’s clock was far off, so the capture time may be wrong." />
-      )}
+      {marks.map(({ label, tone, meaning }) => (
+        <Notice key={label} tone={tone === 'warning' ? tone : 'accent'} message={meaning} />
+      ))}
+      {media.patientChanges.map((change) => (
+        <PatientChangeNote key={change.at} change={change} />
+      ))}
       <View className="flex-row flex-wrap gap-y-3">
         {Object.entries(facts).map(([label, value]) =>
           value ? <Fact key={label} label={label} value={value} className="w-1/2 pr-3" /> : null,
         )}
       </View>
       <Fact label="SHA-256" value={media.sha256} testID="media-sha256" />
+      <Fact label="Device" value={media.deviceId} />
     </View>
   );
 }

@@ -3,7 +3,8 @@ import { MediaViewerScreen } from './MediaViewerScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    MediaViewer: { patientId: string; mediaId: string };
+    /** With `order`, it pages through the photo's episode view by view, as the course view lays it out. */
+    MediaViewer: { patientId: string; mediaId: string; order?: 'course' };
   }
 }
 

@@ -1,0 +1,49 @@
+import type { Chart } from '@clinic-photos/sync';
+import { useNavigation } from '@react-navigation/native';
+import { offered } from '@/components/chart/actions';
+import type { Action } from '@/components/chart/actions';
+import { useCan } from '@/engine';
+import type { Selection } from './useSelection';
+
+/** The row under the patient's name. */
+export function useChartActions({ id: patientId, media }: Chart): Action[] {
+  const { navigate } = useNavigation();
+  const canWrite = useCan('writeCharts');
+  const comparable = media.filter(({ kind }) => kind === 'photo').length >= 2;
+  return offered([
+    canWrite && {
+      label: 'New episode',
+      icon: 'add-circle-outline',
+      onPress: () => navigate('NewEpisode', { patientId }),
+    },
+    canWrite && { label: 'Capture', icon: 'camera-outline', onPress: () => navigate('Capture', { patientId }) },
+    (canWrite || comparable) && {
+      label: 'Compare',
+      icon: 'git-compare-outline',
+      onPress: () => navigate('Compare', { patientId }),
+    },
+  ]);
+}
+
+/** The menu in the header. */
+export function useChartMenu({ media }: Chart, selection: Selection): Action[] {
+  const canWrite = useCan('writeCharts');
+  return offered([
+    canWrite &&
+      media.length > 0 && { label: 'Select photos', icon: 'checkmark-circle-outline', onPress: selection.start },
+  ]);
+}
+
+/** What can be done with the selected files. */
+export function useSelectionActions({ id: patientId }: Chart, { media }: Selection): Action[] {
+  const { navigate } = useNavigation();
+  const [before, after] = media;
+  const pair = media.length === 2 && before?.kind === 'photo' && after?.kind === 'photo';
+  return offered([
+    pair && {
+      label: 'Compare',
+      icon: 'git-compare-outline',
+      onPress: () => navigate('Compare', { patientId, beforeId: before.id, afterId: after.id }),
+    },
+  ]);
+}

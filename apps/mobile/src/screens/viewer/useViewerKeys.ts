@@ -1,0 +1,32 @@
+import type { Zoom } from '@/components/zoom';
+import { useShortcuts } from '@/keyboard/shortcuts';
+import type { Shortcut } from '@/keyboard/shortcuts';
+import { showPage } from './paging';
+import type { Paging } from './paging';
+
+const ZOOM_STEP = 1.5;
+const PAN_STEP = 0.15;
+
+/** The arrows step, except while zoomed in, when they are the keyboard's only way around the photo. */
+export function useViewerKeys(paging: Paging, zoom: Zoom, openDetails: () => void): void {
+  const { pages, index } = paging;
+  const photo = pages[index]?.kind === 'photo';
+  const turn = (label: string, to: number): Shortcut => ({ label, run: () => showPage(paging, to) });
+  const pan = (x: number, y: number): Shortcut | false =>
+    zoom.zoomed && { label: 'Move around the photo', run: () => zoom.panBy({ x: x * PAN_STEP, y: y * PAN_STEP }) };
+  const zoomIn = photo && { label: 'Zoom in', run: () => zoom.zoomBy(ZOOM_STEP) };
+
+  useShortcuts({
+    ArrowLeft: pan(1, 0) || turn('Previous', index - 1),
+    ArrowRight: pan(-1, 0) || turn('Next', index + 1),
+    ArrowUp: pan(0, 1),
+    ArrowDown: pan(0, -1),
+    Home: photo && turn('First', 0),
+    End: photo && turn('Last', pages.length - 1),
+    '+': zoomIn,
+    '=': zoomIn,
+    '-': photo && { label: 'Zoom out', run: () => zoom.zoomBy(1 / ZOOM_STEP) },
+    '0': photo && { label: 'Whole photo', run: zoom.reset },
+    i: { label: 'Details', run: openDetails },
+  });
+}
