@@ -10,18 +10,18 @@ export const bundleFilingSchema = z.object({ ...changeIdField, patientId: idSche
 export type BundleFiling = z.infer<typeof bundleFilingSchema>;
 
 /** Why work is in Needs filing. */
-export const BUNDLE_REASONS = {
-  unidentified: 'Taken before the patient was known',
-  mrn_conflict: 'Another patient has this MRN, with a different name or date of birth',
-  invalid_details: 'The date of birth that was typed cannot be right',
-  deleted_patient: 'Arrived for a patient who has been deleted',
-  unknown_patient: 'Its patient or episode did not match the clinic’s records',
-  revoked_device: 'Sent by a device after it was revoked',
-  deactivated_user: 'Sent after its author’s account was deactivated',
-  changed_role: 'Sent after its author stopped being a doctor',
-  ended_session: 'Sent after its author’s sign-in had ended',
-} as const;
-export type BundleReason = keyof typeof BUNDLE_REASONS;
+const bundleReasonSchema = z.enum([
+  'unidentified',
+  'mrn_conflict',
+  'invalid_details',
+  'deleted_patient',
+  'unknown_patient',
+  'revoked_device',
+  'deactivated_user',
+  'changed_role',
+  'ended_session',
+]);
+export type BundleReason = z.infer<typeof bundleReasonSchema>;
 
 /**
  * Work in Needs filing: safe, but in no patient's chart. Its episodes, media, annotations and
@@ -31,7 +31,7 @@ export const bundleSchema = z.object({
   ...syncedFields,
   ...authoredFields,
   deviceId: z.string(),
-  reason: z.enum(Object.keys(BUNDLE_REASONS) as BundleReason[]),
+  reason: bundleReasonSchema,
   typedPatient: z.object({ mrn: z.string(), fullName: z.string(), dob: z.string(), sex: sexSchema }).nullable(),
   suggestedPatientId: z.string().nullable(),
   /** Episodes that its media name but that lie in another chart. Filing to that chart puts the media back in them. */

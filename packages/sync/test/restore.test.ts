@@ -25,6 +25,7 @@ test('after a restore, devices carry on once confirmed, and no photo is lost', {
   expect(phone.status.session.phase).toBe('pending');
   for (const device of [phone, desk]) await ward.signIn(device);
 
+  await untilChart(desk, chart.patientId, holdsStored(shots.length));
   const newcomer = await ward.signedInDevice('workstation');
   const { media } = await untilChart(newcomer, chart.patientId, holdsStored(shots.length));
   for (const [index, shot] of shots.entries()) {
