@@ -1,1 +1,2 @@
-export {};
+export * from './dicom-header';
+export * from './dicom-pixels';
