@@ -81,7 +81,7 @@ test('a shot for a merged duplicate lands with the true patient', async () => {
 
 test('a server put back to an older copy regains its records and files, though its sequence has moved on', async () => {
   const { ward, phone, desk, before } = await wardWithChart({ embedded: true });
-  const { dataDir } = ward.server;
+  const dataDir = ward.server.storage.data;
   await ward.server.restart(() => cp(dataDir, `${dataDir}-copy`, { recursive: true }));
   await desk.goOffline();
   const lost = await addChart(phone, { mrn: 'LOST-1' });
