@@ -14,7 +14,7 @@ vi.mock('../../../../apps/server/src/auth/passwords', () => ({
   passwordMatches: async (hash, password) => hash === password,
 }));
 
-const HISTORIES = Number(process.env.SIMULATION_HISTORIES ?? 60);
+const HISTORIES = Number(process.env.SIMULATION_HISTORIES ?? 100);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const FAULTS = ['dropped request', 'dropped reply', 'doubled', 'doubled late', 'late request', 'late reply'];
 const ACTIONS = [
@@ -118,10 +118,10 @@ async function act(world, { devices, asAdmin, revoked, shots }, { action, device
 
 async function settle(world, { devices, revoked }) {
   Object.assign(world, { faults: [], downUntil: 0 });
-  for (const device of devices) {
-    device.offline = device.disk.full = false;
-    await device.engine.retry();
-  }
+  for (const device of devices) device.offline = device.disk.full = false;
+  // A fifth try may still be under way, and only then can a doctor press Retry.
+  await world.run(MINUTE_MS, () => devices.every((device) => device.status.unsentCount === 0));
+  for (const device of devices) await device.engine.retry();
   const isAtRest = (device) =>
     revoked.has(device)
       ? device.disk.store.size === 0
