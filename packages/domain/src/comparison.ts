@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { authoredFields, idSchema, paragraphSchema, syncedFields } from './fields';
 
+export * from './comparison-picture';
+export * from './drawing';
 export * from './similarity';
 
 export const compareModeSchema = z.enum(['sideBySide', 'opacity', 'wipe']);

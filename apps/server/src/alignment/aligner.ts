@@ -1,4 +1,12 @@
-import { alignmentProblem, type Matrix, type Media, pixelSizeOf, type Similarity, toMatrix, toSimilarity } from '@clinic-photos/domain';
+import {
+  alignmentProblem,
+  type Matrix,
+  type Media,
+  pixelSizeOf,
+  type Similarity,
+  toMatrix,
+  toSimilarity,
+} from '@clinic-photos/domain';
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import type { Scope } from '../db/schema';

@@ -22,7 +22,7 @@ const AGREE_WITHIN_TURN = Math.PI / 6;
 const MIN_PROPOSER_GAP_PIXELS = 30;
 const MAX_SCALE = 3;
 /** Counted in cells of a grid, since one corner is found again at each level of detail. */
-const MIN_AGREEING_PLACES = 14;
+const MIN_AGREEING_PLACES = 10;
 const PLACE_PIXELS = 16;
 /** Of the picture's short edge. Agreement along a ruler or within a label says nothing of the patient. */
 const MIN_BREADTH = 0.06;
@@ -52,7 +52,8 @@ function largestAgreement(matches: readonly FeatureMatch[]): FeatureMatch[] {
 
 /** The points' standard deviation across their narrowest direction. */
 function breadthOf(points: readonly Point[]): number {
-  const mean = (of: (point: Point) => number): number => points.reduce((sum, point) => sum + of(point), 0) / points.length;
+  const mean = (of: (point: Point) => number): number =>
+    points.reduce((sum, point) => sum + of(point), 0) / points.length;
   const [meanX, meanY] = [mean(({ x }) => x), mean(({ y }) => y)];
   const xx = mean(({ x }) => (x - meanX) ** 2);
   const yy = mean(({ y }) => (y - meanY) ** 2);

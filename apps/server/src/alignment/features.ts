@@ -16,7 +16,7 @@ type Hold = <Held extends { delete(): void }>(object: Held) => Held;
 
 const CANDIDATES = 12_000;
 const GRID_CELLS = 10;
-const FEATURES_PER_CELL = 20;
+const FEATURES_PER_CELL = 28;
 const LEVELS = 8;
 const LEVEL_SCALE = 1.2;
 const PATCH_PIXELS = 31;

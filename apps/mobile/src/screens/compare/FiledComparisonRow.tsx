@@ -1,4 +1,3 @@
-import { calendarDateOf } from '@clinic-photos/domain';
 import type { Comparison, Pair } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useNavigation } from '@react-navigation/native';
@@ -9,8 +8,8 @@ import { Thumbnail } from '@/components/media/Thumbnail';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatCaptureDate } from '@/format/dates';
-import { formatInterval } from '@/format/visit';
 import type { Navigation } from '@/navigation/routes';
+import { intervalOf } from './captions';
 import { filedState } from './filed';
 
 const ROW = 'flex-row items-center gap-3 rounded-card bg-surface p-2 pr-3';
@@ -60,7 +59,7 @@ export function FiledComparisonRow({ comparison, chart }: { comparison: Comparis
   }
 
   const [from, to] = [pair.before.capturedAt, pair.after.capturedAt];
-  const facts = ['Comparison', formatInterval(calendarDateOf(from), calendarDateOf(to))];
+  const facts = ['Comparison', intervalOf(pair)];
   if (comparison.alignment) facts.push('Aligned');
   return (
     <Touchable

@@ -1,0 +1,44 @@
+import { DRAWING_FONTS, placePhoto } from '@clinic-photos/domain';
+import type { PhotoMark } from '@clinic-photos/domain';
+import type { Bytes } from '@clinic-photos/sync';
+import { PHOTO_QUALITY } from '../photo/sizing';
+import type { PaintDrawing } from './types';
+
+async function paintPhoto(
+  context: OffscreenCanvasRenderingContext2D,
+  { size, placement: { a, b, x, y }, clip }: PhotoMark,
+  jpeg: Bytes,
+): Promise<void> {
+  const bitmap = await createImageBitmap(new Blob([jpeg]));
+  const fitted = placePhoto(bitmap, size, null);
+  context.save();
+  context.beginPath();
+  context.rect(clip.x, clip.y, clip.width, clip.height);
+  context.clip();
+  context.transform(a, b, -b, a, x, y);
+  context.drawImage(bitmap, fitted.x, fitted.y, bitmap.width * fitted.a, bitmap.height * fitted.a);
+  context.restore();
+  bitmap.close();
+}
+
+export const paintDrawing: PaintDrawing = async ({ width, height, marks }, readPhoto) => {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('This browser could not make the picture');
+  context.imageSmoothingQuality = 'high';
+  for (const mark of marks) {
+    if (mark.kind === 'photo') {
+      await paintPhoto(context, mark, await readPhoto(mark.mediaId));
+      continue;
+    }
+    context.fillStyle = mark.color;
+    if (mark.kind === 'box') {
+      context.fillRect(mark.x, mark.y, mark.width, mark.height);
+    } else {
+      context.font = `${mark.bold ? 600 : 400} ${mark.size}px ${DRAWING_FONTS}`;
+      context.fillText(mark.text, mark.x, mark.y);
+    }
+  }
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
+  return new Uint8Array(await blob.arrayBuffer());
+};

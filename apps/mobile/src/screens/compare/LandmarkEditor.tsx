@@ -1,0 +1,116 @@
+import type { Matrix, Point } from '@clinic-photos/domain';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { useZoom, ZoomView } from '@/components/zoom';
+import type { Zoom } from '@/components/zoom';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useShortcuts } from '@/keyboard/shortcuts';
+import { haptic } from '@/platform/haptics';
+import type { Role } from './captions';
+import { ComparedPhoto } from './ComparedPhoto';
+import type { ShownPhoto } from './ComparedPhoto';
+import { alignByLandmarks, withLandmark } from './geometry';
+import type { Landmarks } from './geometry';
+import { TwoPanes } from './stages';
+
+const RING = 28;
+const NONE: Landmarks = { before: [], after: [] };
+
+/** A ring that keeps its size at any zoom, and leaves the spot itself in view. */
+function Landmark({ at, number, zoom: { pose } }: { at: Point; number: number; zoom: Zoom }): ReactElement {
+  const steady = useAnimatedStyle(() => ({ transform: [{ scale: 1 / pose.get().scale }] }));
+  return (
+    <View pointerEvents="none" className="absolute" style={{ left: `${at.x * 100}%`, top: `${at.y * 100}%` }}>
+      <Animated.View testID="landmark" style={[{ width: RING, height: RING, margin: -RING / 2 }, steady]}>
+        <View className="flex-1 items-center justify-center rounded-full border-2 border-on-fill bg-accent-fill/30">
+          <View className="h-1 w-1 rounded-full bg-on-fill" />
+        </View>
+        <View className="absolute -right-3 -top-3 h-5 w-5 items-center justify-center rounded-full bg-accent-fill">
+          <Text variant="caption" weight="bold" color="on-fill" allowFontScaling={false}>
+            {number}
+          </Text>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
+function nextStep({ before, after }: Landmarks): string {
+  if (before.length > after.length) return `Tap landmark ${after.length + 1} on the after photo`;
+  if (before.length < after.length) return `Tap landmark ${before.length + 1} on the before photo`;
+  if (before.length === 0) return 'Tap a landmark on the before photo';
+  return before.length === 1 ? 'Tap a second landmark, far from the first' : 'Tap near a landmark to move it';
+}
+
+interface LandmarkEditorProps {
+  photos: Record<Role, ShownPhoto>;
+  onAlign: (matrix: Matrix) => void;
+  /** Offered where an alignment by hand is in place. */
+  onAutomatic: (() => void) | null;
+  onCancel: () => void;
+}
+
+export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: LandmarkEditorProps): ReactElement {
+  const [room, onLayout] = useLayoutSize();
+  const [history, setHistory] = useState<readonly Landmarks[]>([]);
+  // The photos do not match yet, so each zooms by itself.
+  const zooms = { before: useZoom(), after: useZoom() };
+  const landmarks = history.at(-1) ?? NONE;
+  const { matrix, problem } = alignByLandmarks(landmarks, { before: photos.before.media, after: photos.after.media });
+  const undo = (): void => setHistory(history.slice(0, -1));
+  useShortcuts({ Escape: { label: 'Cancel landmarks', run: onCancel }, z: { label: 'Undo', run: undo } });
+
+  function place(role: Role, at: Point): void {
+    haptic('light');
+    setHistory((steps) => {
+      const last = steps.at(-1) ?? NONE;
+      return [...steps, { ...last, [role]: withLandmark(last[role], at) }];
+    });
+  }
+
+  return (
+    <View className="flex-1 gap-2">
+      <View aria-live="polite" className="min-h-16 justify-center px-4">
+        <Text variant="headline" color={problem ? 'warning' : 'label'} className="text-center">
+          {problem ?? nextStep(landmarks)}
+        </Text>
+        <Text variant="footnote" color="secondary" className="text-center">
+          Choose spots that the treatment does not move, such as the corners of the eyes. Zoom in to be exact.
+        </Text>
+      </View>
+      <View testID="landmark-room" className="flex-1" onLayout={onLayout}>
+        {room && (
+          <TwoPanes room={room} photos={photos} alignment={null}>
+            {(role, frame) => (
+              <ZoomView zoom={zooms[role]} frame={frame} doubleTap={false} onTap={(at) => place(role, at)}>
+                <ComparedPhoto photo={photos[role]} box={frame} />
+                {landmarks[role].map((at, index) => (
+                  <Landmark key={index} at={at} number={index + 1} zoom={zooms[role]} />
+                ))}
+              </ZoomView>
+            )}
+          </TwoPanes>
+        )}
+      </View>
+      <View className="w-full max-w-form flex-row gap-2 self-center px-4">
+        <Button label="Cancel" variant="grey" size="small" className="grow" onPress={onCancel} />
+        {onAutomatic && history.length === 0 ? (
+          <Button label="Automatic" variant="grey" size="small" className="grow" onPress={onAutomatic} />
+        ) : (
+          <Button label="Undo" variant="grey" size="small" className="grow" disabled={!history.length} onPress={undo} />
+        )}
+        <Button
+          label="Align"
+          size="small"
+          className="grow"
+          disabled={!matrix}
+          onPress={() => matrix && onAlign(matrix)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { drawComparison, orderWarning } from '@clinic-photos/domain';
+import type { CaptionedPhoto, Comparison, ComparisonPicture, Matrix, Pair, Patient } from '@clinic-photos/domain';
+import { OfflineError } from '@clinic-photos/sync';
+import type { Bytes, Chart, Engine } from '@clinic-photos/sync';
+import { formatCaptureDate, formatDate, today } from '@/format/dates';
+import { PHASE_NAMES } from '@/format/media';
+import { paintDrawing } from '@/platform/painter';
+import { saveFile } from '@/platform/share';
+import { intervalOf, ROLE_NAMES, ROLES, visitOf } from './captions';
+import type { Role } from './captions';
+import { sizeOf } from './geometry';
+
+export interface ExportedComparison {
+  chart: Chart;
+  patient: Patient;
+  pair: Pair;
+  alignment: Matrix | null;
+  filed: Comparison | null;
+}
+
+export interface ExportChoices {
+  patientDetails: boolean;
+}
+
+function pictureOf(
+  { chart, patient, pair, alignment, filed }: ExportedComparison,
+  { patientDetails }: ExportChoices,
+): ComparisonPicture {
+  const captioned = (role: Role): CaptionedPhoto => {
+    const media = pair[role];
+    const facts = [PHASE_NAMES[media.phase], visitOf(media, chart), role === 'after' && intervalOf(pair)];
+    return {
+      mediaId: media.id,
+      size: sizeOf(media),
+      title: `${ROLE_NAMES[role]} · ${formatCaptureDate(media.capturedAt)}`,
+      subtitle: facts.filter(Boolean).join(' · '),
+    };
+  };
+  const identifiers = `MRN ${patient.mrn} · DOB ${formatDate(patient.dob)}`;
+  // A note is free text, which may name the patient.
+  const remarks = [orderWarning(pair), patientDetails ? filed?.note : null];
+  return {
+    before: captioned('before'),
+    after: captioned('after'),
+    alignment,
+    patient: patientDetails ? { name: patient.fullName, identifiers } : null,
+    remarks: remarks.flatMap((remark) => remark || []),
+  };
+}
+
+async function readPhoto({ files }: Engine, pair: Pair, mediaId: string): Promise<Bytes> {
+  const role = pair.before.id === mediaId ? 'before' : 'after';
+  const jpeg = await files.read(pair[role], 'preview').catch((error: unknown) => {
+    if (error instanceof OfflineError) return null;
+    throw error;
+  });
+  if (!jpeg) throw new Error(`The ${role} photo is not on this device yet. Try again once it has synced.`);
+  return jpeg;
+}
+
+/** Paints the captioned picture on this device, audits the export, and only then hands the file over. */
+export async function exportComparison(
+  engine: Engine,
+  comparison: ExportedComparison,
+  choices: ExportChoices,
+): Promise<void> {
+  const { pair, filed, chart } = comparison;
+  const drawing = drawComparison(pictureOf(comparison, choices));
+  const bytes = await paintDrawing(drawing, (mediaId) => readPhoto(engine, pair, mediaId));
+  const targets = filed
+    ? [{ targetType: 'comparison', targetId: filed.id } as const]
+    : ROLES.map((role) => ({ targetType: 'media', targetId: pair[role].id }) as const);
+  for (const target of targets) await engine.write.logEvent({ action: 'export', patientId: chart.id, ...target });
+  await saveFile({ name: `comparison-${today()}.jpg`, mimeType: 'image/jpeg', bytes });
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import type { ViewProps } from 'react-native';
+import { useSliderdValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
+
+const STEP = 0.05;
+
+/** A position from 0 to 1, for the wipe or the opacity. A drag writes `live` alone, and calls `settle` at its end. */
+export interface Slider {
+  live: SharedValue<number>;
+  settled: number;
+  settle: (value: number) => void;
+  step: (direction: 1 | -1) => void;
+}
+
+export function withinUnit(value: number): number {
+  'worklet';
+  return Math.min(1, Math.max(0, value));
+}
+
+export function useSlider(): Slider {
+  const live = useSliderdValue(0.5);
+  const [settled, settle] = useState(0.5);
+  function step(direction: 1 | -1): void {
+    const value = withinUnit(live.get() + direction * STEP);
+    live.set(value);
+    settle(value);
+  }
+  return { live, settled, settle, step };
+}
+
+/** Presents a view to the keyboard and to screen readers as a slider. */
+export function sliderProps(label: string, { settled, step }: Slider): ViewProps {
+  return {
+    accessible: true,
+    focusable: true,
+    role: 'slider',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(settled * 100),
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}

@@ -1,0 +1,95 @@
+import type { Matrix } from './comparison';
+import { type Box, type Drawing, type Mark, wrapText } from './drawing';
+import { PREVIEW_LONG_EDGE } from './limits';
+import { type PixelSize, scaleOf, type Similarity, toSimilarity, turnOf } from './similarity';
+
+export interface CaptionedPhoto {
+  mediaId: string;
+  size: PixelSize;
+  title: string;
+  subtitle: string;
+}
+
+export interface ComparisonPicture {
+  before: CaptionedPhoto;
+  after: CaptionedPhoto;
+  alignment: Matrix | null;
+  /** Above the photos. Null leaves the patient out. */
+  patient: { name: string; identifiers: string } | null;
+  /** Paragraphs below the photos. */
+  remarks: readonly string[];
+}
+
+const MARGIN = 56;
+const GAP = 16;
+const LINE_HEIGHT = 1.4;
+const MIN_PANE_WIDTH = 800;
+const STYLES = {
+  name: { size: 60, bold: true, color: '#000000' },
+  title: { size: 48, bold: true, color: '#000000' },
+  detail: { size: 40, bold: false, color: '#4A4A50' },
+} as const;
+
+/** From a photo's pixels to a frame's: through the alignment, or else whole and centred. Screens and exports share it. */
+export function placePhoto(photo: PixelSize, frame: PixelSize, alignment: Matrix | null): Similarity {
+  if (alignment) return toSimilarity(alignment, photo, frame);
+  const scale = Math.min(frame.width / photo.width, frame.height / photo.height);
+  return { a: scale, b: 0, x: (frame.width - photo.width * scale) / 2, y: (frame.height - photo.height * scale) / 2 };
+}
+
+/** What an alignment does to the after photo, against showing it whole in the before photo's frame. */
+export function describeAlignment(alignment: Matrix, after: PixelSize, before: PixelSize): string {
+  const placement = placePhoto(after, before, alignment);
+  const percent = Math.round((100 * scaleOf(placement)) / scaleOf(placePhoto(after, before, null)));
+  return `turned ${Math.round(Math.abs((turnOf(placement) * 180) / Math.PI))}°, scaled to ${percent}%`;
+}
+
+/** The two photos side by side with their captions. An aligned picture always says so. */
+export function drawComparison({ before, after, alignment, patient, remarks }: ComparisonPicture): Drawing {
+  const reduction = PREVIEW_LONG_EDGE / Math.max(before.size.width, before.size.height);
+  const frame = {
+    width: Math.round(before.size.width * reduction),
+    height: Math.round(before.size.height * reduction),
+  };
+  const column = Math.max(frame.width, MIN_PANE_WIDTH);
+  const width = 2 * column + GAP + 2 * MARGIN;
+  const marks: Mark[] = [];
+
+  /** Returns where the text ends. */
+  function write(text: string, style: keyof typeof STYLES, { x, y, width: room }: Omit<Box, 'height'>): number {
+    const { size } = STYLES[style];
+    const lines = wrapText(text, room / size);
+    for (const [index, line] of lines.entries())
+      marks.push({ kind: 'text', text: line, x, y: y + size * (1 + index * LINE_HEIGHT), ...STYLES[style] });
+    return y + lines.length * size * LINE_HEIGHT;
+  }
+
+  function drawPane(
+    { mediaId, size, title, subtitle }: CaptionedPhoto,
+    x: number,
+    y: number,
+    through: Matrix | null,
+  ): number {
+    const clip = { x, y, ...frame };
+    const inFrame = placePhoto(size, frame, through);
+    const placement = { ...inFrame, x: x + inFrame.x, y: y + inFrame.y };
+    marks.push({ kind: 'box', ...clip, color: '#000000' }, { kind: 'photo', mediaId, size, placement, clip });
+    const belowTitle = write(title, 'title', { x, y: y + frame.height + 1.5 * GAP, width: column });
+    return write(subtitle, 'detail', { x, y: belowTitle, width: column });
+  }
+
+  const across = (y: number): Omit<Box, 'height'> => ({ x: MARGIN, y, width: width - 2 * MARGIN });
+  const top = patient
+    ? write(patient.identifiers, 'detail', across(write(patient.name, 'name', across(MARGIN)))) + 2 * GAP
+    : MARGIN;
+  let bottom = Math.max(drawPane(before, MARGIN, top, null), drawPane(after, MARGIN + column + GAP, top, alignment));
+  const aligned = alignment
+    ? [`Aligned for display: the after photo is shifted, ${describeAlignment(alignment, after.size, before.size)}.`]
+    : [];
+  // A note of many short lines would make the picture taller than a device can paint.
+  const paragraphs = remarks.map((remark) => remark.replace(/\s+/g, ' '));
+  for (const remark of [...aligned, ...paragraphs]) bottom = write(remark, 'detail', across(bottom + GAP));
+
+  const height = Math.ceil(bottom + MARGIN);
+  return { width, height, marks: [{ kind: 'box', x: 0, y: 0, width, height, color: '#FFFFFF' }, ...marks] };
+}
