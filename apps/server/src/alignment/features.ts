@@ -12,6 +12,13 @@ interface Feature extends Point {
   angle: number;
 }
 
+/** The package's types leave these methods out. */
+interface Orb extends OpenCv.ORB {
+  setFastThreshold(threshold: number): void;
+  detect(image: OpenCv.Mat, corners: OpenCv.KeyPointVector): void;
+  compute(image: OpenCv.Mat, corners: OpenCv.KeyPointVector, descriptors: OpenCv.Mat): void;
+}
+
 type Hold = <Held extends { delete(): void }>(object: Held) => Held;
 
 const CANDIDATES = 12_000;
@@ -47,7 +54,7 @@ function describe(picture: GreyPicture, hold: Hold): { features: Feature[]; desc
   image.data.set(picture.pixels);
   hold(new cv.CLAHE(3, new cv.Size(8, 8))).apply(image, image);
 
-  const orb = hold(new cv.ORB(CANDIDATES, LEVEL_SCALE, LEVELS, PATCH_PIXELS));
+  const orb = hold(new cv.ORB(CANDIDATES, LEVEL_SCALE, LEVELS, PATCH_PIXELS) as Orb);
   orb.setFastThreshold(CORNER_THRESHOLD);
   const corners = hold(new cv.KeyPointVector());
   orb.detect(image, corners);
@@ -67,6 +74,8 @@ function describe(picture: GreyPicture, hold: Hold): { features: Feature[]; desc
 
 /** Features that look alike in both pictures, the most distinct first. */
 export function matchFeatures(source: GreyPicture, target: GreyPicture): FeatureMatch[] {
+  // OpenCV throws on a picture that has no room for a feature.
+  if (Math.min(source.width, source.height, target.width, target.height) <= 2 * PATCH_PIXELS) return [];
   // WebAssembly memory is not collected.
   const held: { delete(): void }[] = [];
   const hold: Hold = (object) => (held.push(object), object);

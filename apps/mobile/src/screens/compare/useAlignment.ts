@@ -1,6 +1,6 @@
 import { alignmentSchema, pixelSizeOf } from '@clinic-photos/domain';
 import type { Comparison, Matrix, Pair } from '@clinic-photos/domain';
-import { decodeJson, OfflineError } from '@clinic-photos/sync';
+import { OfflineError } from '@clinic-photos/sync';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useEngine, useStatus } from '@/engine';
@@ -39,8 +39,10 @@ export function useAlignment(pair: Pair, filed: Comparison | null): Alignment {
 
   const found = useQuery({
     queryKey: ['alignment', key],
-    queryFn: async () =>
-      alignmentSchema.parse(decodeJson(await files.readDerived(after, `alignment?to=${before.id}`))).matrix,
+    queryFn: async () => {
+      const answer = await files.readDerived(after, `alignment?to=${before.id}`);
+      return alignmentSchema.parse(JSON.parse(new TextDecoder().decode(answer))).matrix;
+    },
     // An answer may be on the device, so it is tried once offline, and again when the server is back.
     enabled: (query) => choice.on && !choice.own && stored && possible && (online || !query.state.error),
     staleTime: Infinity,

@@ -1,16 +1,24 @@
 import { useState } from 'react';
 import type { ViewProps } from 'react-native';
-import { useSliderdValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 
 const STEP = 0.05;
+const STEPS_BY_KEY: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -1 / STEP,
+  End: 1 / STEP,
+};
 
 /** A position from 0 to 1, for the wipe or the opacity. A drag writes `live` alone, and calls `settle` at its end. */
 export interface Slider {
   live: SharedValue<number>;
   settled: number;
   settle: (value: number) => void;
-  step: (direction: 1 | -1) => void;
+  step: (steps: number) => void;
 }
 
 export function withinUnit(value: number): number {
@@ -19,10 +27,10 @@ export function withinUnit(value: number): number {
 }
 
 export function useSlider(): Slider {
-  const live = useSliderdValue(0.5);
+  const live = useSharedValue(0.5);
   const [settled, settle] = useState(0.5);
-  function step(direction: 1 | -1): void {
-    const value = withinUnit(live.get() + direction * STEP);
+  function step(steps: number): void {
+    const value = withinUnit(live.get() + steps * STEP);
     live.set(value);
     settle(value);
   }
@@ -31,7 +39,12 @@ export function useSlider(): Slider {
 
 /** Presents a view to the keyboard and to screen readers as a slider. */
 export function sliderProps(label: string, { settled, step }: Slider): ViewProps {
+  // Shortcuts leave the arrows to a slider that has the focus.
+  const inBrowser = {
+    onKeyDown: ({ nativeEvent: { key } }: { nativeEvent: { key: string } }): void => step(STEPS_BY_KEY[key] ?? 0),
+  };
   return {
+    ...inBrowser,
     accessible: true,
     focusable: true,
     role: 'slider',

@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { alignmentProblem, toMatrix } from '@clinic-photos/domain';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { alignmentError, changedPhoto, loadScene, photoOf } from '../../../bench/alignment/changes';
+import { seededRandom } from '../../../demo/drawings/svg';
+import { hasSharedData, NO_SHARED_DATA, sharedFile } from '../../../e2e/support/pictures';
+import { WorkerLimitError, WorkerPool } from '../src/workers/pool';
+import { addChart, addMedia, drawPicture, refusal, useWorld } from './fixtures';
+import { createTestClinic } from './support';
+
+const world = useWorld();
+const path = (from, to) => `/media/${from.id}/alignment?to=${to.id}`;
+const upload = (chart, { jpeg, width, height }) => addMedia(world.api, chart, jpeg, { width, height });
+const matrixOf = async (from, to) => (await world.api.get(path(from, to))).matrix;
+
+/** Blotches of colour, unlike any other seed's. */
+async function drawnScene(seed, width = 120, height = 90) {
+  const random = seededRandom(seed);
+  const pixels = Buffer.from(Array.from({ length: width * height * 3 }, () => random() * 255));
+  return loadScene(
+    await sharp(pixels, { raw: { width, height, channels: 3 } })
+      .png()
+      .toBuffer(),
+  );
+}
+
+test('a known change is recovered for a therapist too, while syncing goes on, and is the same when asked again', async () => {
+  const chart = await addChart(world.api);
+  const [scene, other] = [await drawnScene(1), await drawnScene(2)];
+  const changed = await changedPhoto(scene, other, seededRandom(3));
+  const [before, after] = [await upload(chart, await photoOf(scene)), await upload(chart, changed)];
+  const therapist = await world.clinic.addTherapist();
+
+  const aligning = therapist.api.get(path(after, before));
+  const first = await Promise.race([aligning.then(() => 'alignment'), world.api.get('/sync').then(() => 'sync')]);
+  const { matrix } = await aligning;
+
+  expect(first).toBe('sync');
+  expect(alignmentError(matrix, changed, scene)).toBeLessThan(0.005);
+  expect(alignmentProblem(matrix, changed, scene)).toBeNull();
+  expect(await matrixOf(after, before)).toEqual(matrix);
+});
+
+test('there is no answer for another scene, a mirror image, a shared ruler, a blank or a file that is no picture', async () => {
+  const chart = await addChart(world.api);
+  const ruler = await sharp((await photoOf(await drawnScene(4))).jpeg)
+    .extract({ left: 0, top: 0, width: 1200, height: 110 })
+    .toBuffer();
+  const withRuler = async (seed) =>
+    sharp((await photoOf(await drawnScene(seed))).jpeg)
+      .composite([{ input: ruler, left: 100, top: 850 }])
+      .jpeg()
+      .toBuffer();
+  const jpeg = await withRuler(5);
+  const photo = await addMedia(world.api, chart, jpeg);
+  const others = {
+    scene: (await photoOf(await drawnScene(6))).jpeg,
+    mirror: await sharp(jpeg).flop().toBuffer(),
+    ruler: await withRuler(7),
+    blank: await drawPicture(640, 480).toBuffer(),
+    sliver: await drawPicture(3000, 2).toBuffer(),
+    text: Buffer.from('not a picture'),
+  };
+  for (const [name, content] of Object.entries(others))
+    expect(await matrixOf(await addMedia(world.api, chart, content), photo), name).toBeNull();
+});
+
+test('alignment is refused across patients and clinics, for a document, and to an admin', async () => {
+  const { api, admin, server } = world;
+  const chart = await addChart(api);
+  const [photo, second] = [await addMedia(api, chart), await addMedia(api, chart)];
+  const document = await addMedia(api, chart, Buffer.from('%PDF-1.4'), { kind: 'document' });
+  const stranger = await addMedia(api, await addChart(api));
+  const elsewhere = await (
+    await createTestClinic({ url: server.url, setupCode: await server.newSetupCode() })
+  ).addDoctor();
+
+  expect(await api.call('GET', path(photo, stranger))).toMatchObject(refusal(422, 'wrong_patient'));
+  expect(await api.call('GET', path(photo, document))).toMatchObject(refusal(422, 'not_a_photo'));
+  expect(await api.call('GET', `/media/${photo.id}/alignment`)).toMatchObject(refusal(400, 'invalid_input'));
+  expect(await elsewhere.api.call('GET', path(photo, second))).toMatchObject(refusal(404, 'not_found'));
+  expect((await admin.call('GET', path(photo, second))).status).toBe(403);
+});
+
+test('a comparison is filed only by a doctor, within one patient, and with no warp', async () => {
+  const { api, clinic } = world;
+  const chart = await addChart(api);
+  const [wide, tall] = [
+    { width: 400, height: 300 },
+    { width: 300, height: 500 },
+  ];
+  const before = await addMedia(api, chart, await drawPicture(400, 300).toBuffer(), wide);
+  // Its size is left for the server to read.
+  const after = await addMedia(api, chart, await drawPicture(300, 500).toBuffer());
+  const pair = { episodeId: chart.episodeId, beforeMediaId: before.id, afterMediaId: after.id };
+  const file = (fields, by = api) => by.call('POST', '/comparisons', { id: randomUUID(), ...pair, ...fields });
+  const alignment = toMatrix({ a: 0.9, b: 0.2, x: 60, y: -80 }, tall, wide);
+
+  expect((await file({ alignment })).body).toMatchObject({ alignment });
+  // Between these two shapes, even the identity is a stretch.
+  for (const warp of [
+    [1, 0, 0, 0, 1, 0],
+    alignment.with(0, alignment[0] * 0.97),
+    alignment.with(1, 0),
+    [0, 0, 0, 0, 0, 0],
+  ])
+    expect(await file({ alignment: warp })).toMatchObject(refusal(422, 'invalid_alignment'));
+  const stranger = await addMedia(api, await addChart(api));
+  expect(await file({ beforeMediaId: stranger.id })).toMatchObject(refusal(422, 'wrong_patient'));
+  expect((await file({}, (await clinic.addTherapist()).api)).status).toBe(403);
+});
+
+test('public photos align after seeded changes, the real pair aligns, and two lesions do not', async ({ skip }) => {
+  skip(!hasSharedData, NO_SHARED_DATA);
+  const chart = await addChart(world.api);
+  const [lesion, otherLesion, street] = await Promise.all(
+    ['ISIC_0000000.jpg', 'ISIC_0000010.jpg', 'DSCN0010.jpg'].map((name) => loadScene(sharedFile(`photos/${name}`))),
+  );
+  const random = seededRandom(11);
+  const stored = [];
+  for (const scene of [lesion, otherLesion]) {
+    const changed = await changedPhoto(scene, street, random);
+    stored.push(await upload(chart, await photoOf(scene)));
+    expect(alignmentError(await matrixOf(await upload(chart, changed), stored.at(-1)), changed, scene)).toBeLessThan(
+      0.005,
+    );
+  }
+  expect(await matrixOf(stored[0], stored[1])).toBeNull();
+
+  const real = async (name) => addMedia(world.api, chart, await readFile(sharedFile(`photos/${name}`)));
+  const matrix = await matrixOf(await real('canon_hdr_YES.jpg'), await real('canon_hdr_NO.jpg'));
+  expect(Math.abs(matrix[0] - 1)).toBeLessThan(0.2);
+});
+
+test('a worker that runs too long or too large is ended, and the next task gets a new one', async () => {
+  const pool = new WorkerPool('unruly', new URL('./support/', import.meta.url).href, {
+    timeoutMs: 4000,
+    heapMb: 48,
+    maxWaiting: 1,
+  });
+  try {
+    const [spinning, waiting] = [pool.run(() => 'spin'), pool.run(() => 'hoard')];
+    await expect(pool.run(() => 'one too many')).rejects.toMatchObject({ status: 503 });
+    await expect(spinning).rejects.toThrow(/too long/);
+    await expect(waiting).rejects.toBeInstanceOf(WorkerLimitError);
+    expect(await pool.run(() => 'echo')).toBe('echo');
+  } finally {
+    await pool.close();
+  }
+});
