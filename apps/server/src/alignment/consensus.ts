@@ -13,6 +13,8 @@ import {
 /** Two features that look alike, with the turn between their own orientations. */
 export interface FeatureMatch extends Match {
   turn: number;
+  /** How unlike they are, against the runner-up. Lower is better. */
+  ratio: number;
 }
 
 /** Every two of this many best matches propose a fit, so the same photos always give the same answer. */
@@ -37,7 +39,7 @@ function agreeing(matches: readonly FeatureMatch[], fit: Similarity, withinPixel
 }
 
 function largestAgreement(matches: readonly FeatureMatch[]): FeatureMatch[] {
-  const proposers = matches.slice(0, PROPOSERS);
+  const proposers = matches.toSorted((one, other) => one.ratio - other.ratio).slice(0, PROPOSERS);
   let largest: FeatureMatch[] = [];
   for (const [index, first] of proposers.entries()) {
     for (const second of proposers.slice(index + 1)) {
@@ -67,7 +69,7 @@ function isTrustworthy(supporters: readonly Match[], { width, height }: PixelSiz
   return places.length >= MIN_AGREEING_PLACES && breadthOf(places) >= MIN_BREADTH * Math.min(width, height);
 }
 
-/** The shift, turn and scale that most matches agree on, or null where too few do. The best matches come first. */
+/** The shift, turn and scale that most matches agree on, or null where too few do. */
 export function findConsensus(matches: readonly FeatureMatch[], target: PixelSize): Similarity | null {
   let supporters = largestAgreement(matches);
   for (let round = 0; round < 3; round++) {

@@ -19,6 +19,18 @@ interface Orb extends OpenCv.ORB {
   compute(image: OpenCv.Mat, corners: OpenCv.KeyPointVector, descriptors: OpenCv.Mat): void;
 }
 
+interface Corner {
+  pt: Point;
+  angle: number;
+  octave: number;
+  response: number;
+}
+
+interface Candidates {
+  get(index: number): { distance: number; trainIdx: number };
+  delete(): void;
+}
+
 type Hold = <Held extends { delete(): void }>(object: Held) => Held;
 
 const CANDIDATES = 12_000;
@@ -37,9 +49,9 @@ const cv = createRequire(import.meta.url)('@techstark/opencv-js') as typeof Open
 await new Promise<void>((resolve) => Object.assign(cv, { onRuntimeInitialized: resolve }));
 
 /** The strongest corners of each cell, so that hair or a ruler cannot take them all. */
-function spreadOut(corners: OpenCv.KeyPointVector, { width, height }: PixelSize): OpenCv.KeyPoint[] {
+function spreadOut(corners: OpenCv.KeyPointVector, { width, height }: PixelSize): Corner[] {
   const taken = new Map<number, number>();
-  return Array.from({ length: corners.size() }, (_, index) => corners.get(index))
+  return Array.from({ length: corners.size() }, (_, index) => corners.get(index) as Corner)
     .sort((first, second) => second.response - first.response)
     .filter(({ pt }) => {
       const cell = Math.floor((pt.y / height) * GRID_CELLS) * GRID_CELLS + Math.floor((pt.x / width) * GRID_CELLS);
@@ -49,9 +61,14 @@ function spreadOut(corners: OpenCv.KeyPointVector, { width, height }: PixelSize)
     });
 }
 
-function describe(picture: GreyPicture, hold: Hold): { features: Feature[]; descriptors: OpenCv.Mat } {
+function describe(
+  picture: GreyPicture,
+  blurPixels: number,
+  hold: Hold,
+): { features: Feature[]; descriptors: OpenCv.Mat } {
   const image = hold(new cv.Mat(picture.height, picture.width, cv.CV_8UC1));
   image.data.set(picture.pixels);
+  if (blurPixels > 0) cv.GaussianBlur(image, image, new cv.Size(0, 0), blurPixels);
   hold(new cv.CLAHE(3, new cv.Size(8, 8))).apply(image, image);
 
   const orb = hold(new cv.ORB(CANDIDATES, LEVEL_SCALE, LEVELS, PATCH_PIXELS) as Orb);
@@ -64,7 +81,7 @@ function describe(picture: GreyPicture, hold: Hold): { features: Feature[]; desc
   orb.compute(image, kept, descriptors);
 
   const features = Array.from({ length: kept.size() }, (_, index) => {
-    const { pt, angle, octave } = kept.get(index);
+    const { pt, angle, octave } = kept.get(index) as Corner;
     // OpenCV names a pixel by its corner, at the level where it was found.
     const half = LEVEL_SCALE ** octave / 2;
     return { x: pt.x + half, y: pt.y + half, angle: (angle * Math.PI) / 180 };
@@ -72,27 +89,30 @@ function describe(picture: GreyPicture, hold: Hold): { features: Feature[]; desc
   return { features, descriptors };
 }
 
-/** Features that look alike in both pictures, the most distinct first. */
-export function matchFeatures(source: GreyPicture, target: GreyPicture): FeatureMatch[] {
+/** Features that look alike in both pictures. */
+export function matchFeatures(source: GreyPicture, target: GreyPicture, blurPixels: number): FeatureMatch[] {
   // OpenCV throws on a picture that has no room for a feature.
   if (Math.min(source.width, source.height, target.width, target.height) <= 2 * PATCH_PIXELS) return [];
   // WebAssembly memory is not collected.
   const held: { delete(): void }[] = [];
   const hold: Hold = (object) => (held.push(object), object);
   try {
-    const [first, second] = [describe(source, hold), describe(target, hold)];
+    const [first, second] = [describe(source, blurPixels, hold), describe(target, blurPixels, hold)];
     if (first.features.length < 2 || second.features.length < 2) return [];
     const nearest = hold(new cv.DMatchVectorVector());
-    hold(new cv.BFMatcher(cv.NORM_HAMMING, false)).knnMatch(first.descriptors, second.descriptors, nearest, 2);
-    return first.features
-      .flatMap((from, index) => {
-        const candidates = hold(nearest.get(index));
-        const best = candidates.get(0);
-        const ratio = best.distance / candidates.get(1).distance;
-        const to = second.features[best.trainIdx];
-        return to && ratio < DISTINCT_RATIO ? [{ from, to, turn: to.angle - from.angle, ratio }] : [];
-      })
-      .sort((one, other) => one.ratio - other.ratio);
+    hold(new cv.BFMatcher(cv.NORM_HAMMING as number, false)).knnMatch(
+      first.descriptors,
+      second.descriptors,
+      nearest,
+      2,
+    );
+    return first.features.flatMap((from, index) => {
+      const candidates = hold(nearest.get(index) as Candidates);
+      const best = candidates.get(0);
+      const ratio = best.distance / candidates.get(1).distance;
+      const to = second.features[best.trainIdx];
+      return to && ratio < DISTINCT_RATIO ? [{ from, to, turn: to.angle - from.angle, ratio }] : [];
+    });
   } finally {
     for (const object of held) object.delete();
   }
