@@ -19,7 +19,7 @@ test('the course shows gaps, and the viewer zooms, steps and exports by mouse an
   const { patient, photos } = await seedChart(clinic, { photos: [...COURSE] });
   const { page } = await openDevice();
   await openPatient(page, PATIENT.fullName);
-  const course = await openCourse(page, 'Scar revision');
+  const course = await openCourse(page);
   await course.getByTestId('visit').first().waitFor();
   expect((await course.getByTestId('visit').allInnerTexts()).join()).toMatch(/3 days before[^]*6 weeks after[^]*Today/);
   expect(await accessibilityProblems(page)).toEqual([]);

@@ -1,5 +1,5 @@
 import type { Locator, Page } from 'playwright-core';
-import { button, shown } from './controls';
+import { shown } from './controls';
 
 export function patientDetail(page: Page): Locator {
   return shown(page, 'patient-detail');
@@ -25,7 +25,7 @@ export function chartList(page: Page): Locator {
   return patientDetail(page).getByTestId('chart-list');
 }
 
-export async function openCourse(page: Page, episodeTitle: string): Promise<Locator> {
-  await button(patientDetail(page), new RegExp(`^Course of ${episodeTitle},`)).click();
+export async function openCourse(page: Page): Promise<Locator> {
+  await patientDetail(page).getByTestId('open-course').click();
   return shown(page, 'course');
 }

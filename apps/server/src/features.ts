@@ -5,7 +5,6 @@ import { authRoutes } from './auth/routes';
 import { bundleRoutes } from './bundles/routes';
 import { comparisonRoutes } from './comparisons/routes';
 import { deviceRoutes } from './devices/routes';
-import { dicomRoutes } from './dicom/routes';
 import { episodeRoutes } from './episodes/routes';
 import { fileRoutes } from './files/routes';
 import { healthRoutes } from './health/routes';
@@ -24,7 +23,6 @@ export const FEATURES: Feature[] = [
   bundleRoutes,
   comparisonRoutes,
   deviceRoutes,
-  dicomRoutes,
   episodeRoutes,
   fileRoutes,
   healthRoutes,

@@ -2,7 +2,6 @@ import { routes as admin } from '@/screens/admin/routes';
 import { routes as capture } from '@/screens/capture/routes';
 import { routes as compare } from '@/screens/compare/routes';
 import { routes as episodeForm } from '@/screens/episode-form/routes';
-import { routes as fileImport } from '@/screens/import/routes';
 import { routes as merge } from '@/screens/merge/routes';
 import { routes as needsFiling } from '@/screens/needs-filing/routes';
 import { routes as patientDetail } from '@/screens/patient-detail/routes';
@@ -22,7 +21,6 @@ export const ROUTES: RouteTable<RouteName> = {
   ...capture,
   ...compare,
   ...episodeForm,
-  ...fileImport,
   ...merge,
   ...needsFiling,
   ...patientDetail,

@@ -26,7 +26,7 @@ function pipelineWithStore(disk: Promise<unknown> = Promise.resolve()) {
         episodes.push({ id: `episode of ${patientId}`, patientId, procedureDate });
         return `episode of ${patientId}`;
       },
-      addFile: (file: NewFile) => disk.then(() => `media ${files.push(file)}`),
+      reserveFile: () => ({ add: (file: NewFile) => disk.then(() => `media ${files.push(file)}`), cancel: jest.fn() }),
     },
   };
   const pipeline = new ShotPipeline(engine as unknown as Engine, async (shot: number) => {

@@ -54,6 +54,8 @@ export class ShotPipeline<Shot> {
    */
   async take(shoot: () => Promise<Shot>, filing: ShotFiling | Promise<ShotFiling>): Promise<string> {
     if (!hasRoom(this.store.getState())) throw new Error('Earlier photos are still being saved.');
+    // Reserved at the shutter, so the shot is queued even if the session ends while it is encoded.
+    const slot = this.engine.write.reserveFile();
     const shot = shoot();
     const prepared = this.counted(
       'decoded',
@@ -63,11 +65,15 @@ export class ShotPipeline<Shot> {
     const earlier = this.lastSave;
     const saved = Promise.all([prepared, placed, earlier]).then(
       ([{ jpeg, thumbnail, width, height }, [details, episodeId]]) =>
-        this.engine.write.addFile({
+        slot.add({
           details: { ...details, episodeId, kind: 'photo', width, height },
           content: jpeg,
           thumbnail,
         }),
+      (error: unknown) => {
+        slot.cancel();
+        throw error;
+      },
     );
     this.lastSave = Promise.allSettled([earlier, saved]).then(() => undefined);
     return this.counted('unsaved', saved);

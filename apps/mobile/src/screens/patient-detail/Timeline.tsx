@@ -34,7 +34,7 @@ export function Timeline({ episode, visits, width }: TimelineProps): ReactElemen
   return (
     <View className="border-b border-fill bg-surface">
       <Touchable
-        accessibilityLabel={`Course of ${episode.title}, ${count}`}
+        testID="open-course"
         onPress={() => navigate('Course', { patientId: episode.patientId, episodeId: episode.id })}
         className="gap-2.5 px-4 py-3 web:hover:bg-accent/5"
       >

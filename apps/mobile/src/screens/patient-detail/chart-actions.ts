@@ -26,11 +26,17 @@ export function useChartActions({ id: patientId, media }: Chart): Action[] {
 }
 
 /** The menu in the header. */
-export function useChartMenu({ media }: Chart, selection: Selection): Action[] {
+export function useChartMenu({ id: patientId, media }: Chart, selection: Selection): Action[] {
+  const { navigate } = useNavigation();
   const canWrite = useCan('writeCharts');
   return offered([
     canWrite &&
       media.length > 0 && { label: 'Select photos', icon: 'checkmark-circle-outline', onPress: selection.start },
+    canWrite && {
+      label: 'Merge duplicate',
+      icon: 'git-merge-outline',
+      onPress: () => navigate('MergePatient', { patientId }),
+    },
   ]);
 }
 
@@ -44,6 +50,11 @@ export function useSelectionActions({ id: patientId }: Chart, { media }: Selecti
       label: 'Compare',
       icon: 'git-compare-outline',
       onPress: () => navigate('Compare', { patientId, beforeId: before.id, afterId: after.id }),
+    },
+    media.length > 0 && {
+      label: 'Refile',
+      icon: 'folder-open-outline',
+      onPress: () => navigate('Refile', { patientId, mediaIds: media.map(({ id }) => id).join(',') }),
     },
   ]);
 }

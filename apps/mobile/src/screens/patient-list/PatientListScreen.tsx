@@ -8,7 +8,6 @@ import { Screen } from '@/components/Screen';
 import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
 import { NeedsFilingRow } from '@/screens/needs-filing/NeedsFilingRow';
-import { LowSpaceNotice } from '@/screens/uploads/LowSpaceNotice';
 import { JustIn } from '@/screens/workstation/JustIn';
 import { JustInRow } from '@/screens/workstation/JustInRow';
 import { NewVersionRow } from '@/screens/workstation/NewVersionRow';
@@ -43,7 +42,6 @@ export function PatientListScreen({ navigation }: ScreenProps<'PatientList'>): R
         <PatientBrowser onOpen={open} inSight={focused}>
           <JustInRow onPress={() => navigation.navigate('JustIn')} />
           <NeedsFilingRow />
-          <LowSpaceNotice />
           <NewVersionRow />
         </PatientBrowser>
       </Screen>

@@ -11,7 +11,6 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useEngine, useStatus } from '@/engine';
 import { formatCount } from '@/format/numbers';
-import { LowSpaceNotice } from './LowSpaceNotice';
 import { StorageStatus } from './StorageStatus';
 import { UploadRow } from './UploadRow';
 
@@ -30,7 +29,6 @@ function Summary(): ReactElement {
   return (
     <View className="gap-3 px-4 pb-3 pt-2">
       <StorageStatus />
-      <LowSpaceNotice />
       {setAside > 0 && (
         <Notice
           tone="warning"

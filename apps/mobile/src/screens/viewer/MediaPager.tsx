@@ -63,6 +63,7 @@ function Pages({ paging, zoom, onTap, onClose, size }: MediaPagerProps & { size:
   const { pages, index } = paging;
   const position = useSharedValue(index);
   const pull = useSharedValue(0);
+  const touchedAt = useSharedValue({ x: 0, y: 0 });
   const sideways = useSharedValue(true);
   const swipedTo = useRef<number | null>(null);
   const atRest = useZoom();
@@ -86,8 +87,11 @@ function Pages({ paging, zoom, onTap, onClose, size }: MediaPagerProps & { size:
     .enabled(!zoom.zoomed && pages[index]?.kind === 'photo')
     .maxPointers(1)
     .minDistance(12)
-    .onStart(({ velocityX, velocityY }) => {
-      sideways.set(Math.abs(velocityX) >= Math.abs(velocityY));
+    .onBegin(({ absoluteX, absoluteY }) => {
+      touchedAt.set({ x: absoluteX, y: absoluteY });
+    })
+    .onStart(({ absoluteX, absoluteY }) => {
+      sideways.set(Math.abs(absoluteX - touchedAt.get().x) >= Math.abs(absoluteY - touchedAt.get().y));
     })
     .onUpdate(({ translationX, translationY }) => {
       const turned = -translationX / stride;

@@ -52,6 +52,11 @@ export function useViewerActions(chart: Chart, media: Media): Action[] {
         icon: 'camera-outline',
         onPress: () => navigate('Capture', { patientId, episodeId, afterOf: id }),
       },
+    canWrite && {
+      label: 'Refile',
+      icon: 'folder-open-outline',
+      onPress: () => navigate('Refile', { patientId, mediaIds: id }),
+    },
     canExport && photo && { label: 'Export', icon: 'share-outline', onPress: () => offerExport(engine, media) },
   ]);
 }

@@ -1,3 +1,0 @@
-import type { Feature } from '../http/api';
-
-export const dicomRoutes: Feature = () => undefined;
