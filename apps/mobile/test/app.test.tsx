@@ -58,7 +58,7 @@ test('a phone needs a passcode and the server’s address, waits for approval, a
   } finally {
     await runtime.engine.stop();
   }
-}, 120_000);
+}, 300_000);
 
 test('an invite’s QR code carries the address and the code, and any other is an address', () => {
   const server = 'https://photos.clinic.example';

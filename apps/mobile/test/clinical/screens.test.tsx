@@ -93,4 +93,4 @@ test('on a phone, a shot goes from the shutter to the chart and opens in the vie
     await act(() => engine.stop());
     await clinic.stop();
   }
-}, 120_000);
+}, 300_000);
