@@ -1,5 +1,5 @@
 import type { Episode } from '@clinic-photos/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Animated, FlatList, Platform, View } from 'react-native';
 import type { NativeScrollEvent } from 'react-native';
@@ -49,14 +49,10 @@ export function CourseGrid({
   const [scrolledX] = useState(() => new Animated.Value(0));
   const [firstColumn, setFirstColumn] = useState(0);
 
-  const onScroll = useMemo(
-    () =>
-      Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrolledX } } }], {
-        useNativeDriver: Platform.OS !== 'web',
-        listener: ({ nativeEvent }) => setFirstColumn(Math.floor(nativeEvent.contentOffset.x / cellWidth)),
-      }),
-    [scrolledX, cellWidth],
-  );
+  const onScroll = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrolledX } } }], {
+    useNativeDriver: Platform.OS !== 'web',
+    listener: ({ nativeEvent }) => setFirstColumn(Math.floor(nativeEvent.contentOffset.x / cellWidth)),
+  });
 
   const [from, upTo] = columnsNear(firstColumn, width, cellWidth);
   const grid: Grid = {

@@ -99,6 +99,7 @@ function Pages({ paging, zoom, onTap, onClose, size }: MediaPagerProps & { size:
       if (sideways.get()) position.set(index + turned * (pastEnd ? RESISTANCE_AT_ENDS : 1));
       else pull.set(Math.max(0, translationY));
     })
+    // eslint-disable-next-line react-hooks/refs -- this runs when the gesture ends, never during a render
     .onEnd(({ translationX, translationY, velocityX, velocityY }, released) => {
       if (released && !sideways.get() && translationY + velocityY * COAST_SECONDS > CLOSE_AFTER) {
         scheduleOnRN(onClose);

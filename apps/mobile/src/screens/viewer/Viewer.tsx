@@ -81,7 +81,8 @@ function OpenViewer({ chart, patient, media, retaken, paging, onClose }: OpenVie
   const openDetails = (): void => setDetailsOpen(true);
   const actions = useViewerActions(chart, media);
   const zoom = useZoom();
-  useLayoutEffect(zoom.reset, [zoom.reset, media.id]);
+  const { reset: resetZoom } = zoom;
+  useLayoutEffect(() => resetZoom(), [resetZoom, media.id]);
   useViewerKeys(paging, zoom, openDetails);
 
   const shown = {
