@@ -5,7 +5,9 @@ import { authRoutes } from './auth/routes';
 import { bundleRoutes } from './bundles/routes';
 import { comparisonRoutes } from './comparisons/routes';
 import { deviceRoutes } from './devices/routes';
+import { dicomRoutes } from './dicom/routes';
 import { episodeRoutes } from './episodes/routes';
+import { evidenceRoutes } from './evidence/routes';
 import { fileRoutes } from './files/routes';
 import { healthRoutes } from './health/routes';
 import type { Feature } from './http/api';
@@ -23,7 +25,9 @@ export const FEATURES: Feature[] = [
   bundleRoutes,
   comparisonRoutes,
   deviceRoutes,
+  dicomRoutes,
   episodeRoutes,
+  evidenceRoutes,
   fileRoutes,
   healthRoutes,
   mediaRoutes,

@@ -1,7 +1,11 @@
 import { routes as admin } from '@/screens/admin/routes';
 import { routes as capture } from '@/screens/capture/routes';
 import { routes as compare } from '@/screens/compare/routes';
+import { routes as deletion } from '@/screens/delete/routes';
+import { routes as editor } from '@/screens/editor/routes';
 import { routes as episodeForm } from '@/screens/episode-form/routes';
+import { routes as evidence } from '@/screens/evidence/routes';
+import { routes as importFiles } from '@/screens/import/routes';
 import { routes as merge } from '@/screens/merge/routes';
 import { routes as needsFiling } from '@/screens/needs-filing/routes';
 import { routes as patientDetail } from '@/screens/patient-detail/routes';
@@ -20,7 +24,11 @@ export const ROUTES: RouteTable<RouteName> = {
   ...admin,
   ...capture,
   ...compare,
+  ...deletion,
+  ...editor,
   ...episodeForm,
+  ...evidence,
+  ...importFiles,
   ...merge,
   ...needsFiling,
   ...patientDetail,

@@ -1,0 +1,3 @@
+import type { RouteTable } from '@/navigation/routes';
+
+export const routes: RouteTable<never> = {};

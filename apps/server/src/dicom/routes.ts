@@ -1,0 +1,3 @@
+import type { Feature } from '../http/api';
+
+export const dicomRoutes: Feature = () => undefined;
