@@ -1,13 +1,19 @@
 import type { Media } from '@clinic-photos/domain';
+import type { ByteRange } from '../crypto/chunks';
 import { pictureSize, reducePicture } from './pictures';
 
 /** What the server works out from an original, where the device did not send it. */
 export interface Description {
   thumbnail?: Buffer | null;
   size?: Pick<Media, 'width' | 'height'> | null;
+  tags?: Pick<Media, 'dicomTags'> | null;
 }
 
-export async function describeOriginal(media: Media, readOriginal: () => Promise<Buffer>): Promise<Description> {
+export async function describeOriginal(
+  media: Media,
+  readOriginal: () => Promise<Buffer>,
+  _readRange?: (range: ByteRange) => AsyncIterable<Buffer>,
+): Promise<Description> {
   if (media.kind !== 'photo') return {};
   let original: Promise<Buffer> | undefined;
   const readOnce = (): Promise<Buffer> => (original ??= readOriginal());
