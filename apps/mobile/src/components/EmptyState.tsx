@@ -34,7 +34,7 @@ export function EmptyState({
           {message}
         </Text>
       )}
-      {children && <View className="mt-4 gap-3">{children}</View>}
+      {children && <View className="mt-4 max-w-full gap-3">{children}</View>}
     </View>
   );
 }

@@ -52,6 +52,7 @@ export interface FormProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   onSubmit: () => unknown;
   submitLabel: string;
+  destructive?: boolean;
   children?: ReactNode;
 }
 
@@ -59,6 +60,7 @@ export function Form<Values extends FieldValues, Output>({
   form,
   onSubmit,
   submitLabel,
+  destructive = false,
   children,
 }: FormProps<Values, Output>): ReactElement {
   const { errors, isSubmitting } = useFormState({ control: form.control });
@@ -66,7 +68,13 @@ export function Form<Values extends FieldValues, Output>({
     <View>
       <SubmitContext value={onSubmit}>{children}</SubmitContext>
       {!!errors.root?.message && <Notice tone="danger" message={errors.root.message} className="mb-3" />}
-      <Button label={submitLabel} onPress={onSubmit} loading={isSubmitting} className="mt-2" />
+      <Button
+        label={submitLabel}
+        variant={destructive ? 'destructive' : 'filled'}
+        onPress={onSubmit}
+        loading={isSubmitting}
+        className="mt-2"
+      />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { SkeletonRows } from '@/components/Skeleton';
 import { useCan, useStatus } from '@/engine';
 import { useChart } from '@/hooks/useChart';
 import type { Navigation } from '@/navigation/routes';
+import { DeletedPatient } from '@/screens/delete/DeletedPatient';
 import { BUNDLE_REASONS } from '@/screens/needs-filing/bundle-reasons';
 
 interface ChartGateProps {
@@ -38,17 +39,19 @@ export function ChartGate({ patientId, children }: ChartGateProps): ReactElement
     );
   }
   if (!chart || (!chart.patient && firstSync)) return <SkeletonRows count={4} />;
-  if (!chart.patient || chart.patient.deleted) {
+  const toList = <Button label="All patients" variant="tinted" onPress={() => navigation.popTo('PatientList')} />;
+  if (!chart.patient) {
     return (
       <EmptyState
         icon="person-outline"
-        title={chart.patient ? 'This patient was deleted' : 'Patient not found'}
-        message={chart.patient?.deleteReason ?? 'A patient added on another device appears here once both have synced.'}
+        title="Patient not found"
+        message="A patient added on another device appears here once both have synced."
       >
-        <Button label="All patients" variant="tinted" onPress={() => navigation.popTo('PatientList')} />
+        {toList}
       </EmptyState>
     );
   }
+  if (chart.patient.deleted) return <DeletedPatient patient={chart.patient}>{toList}</DeletedPatient>;
   // The key keeps what was typed or chosen for one patient from passing to the next.
   return <Fragment key={patientId}>{children(chart, chart.patient)}</Fragment>;
 }
