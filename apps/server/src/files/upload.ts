@@ -79,7 +79,12 @@ async function receiveEnd(
     await vault.discard([part]);
     return { state: 'failed' };
   }
-  const description = await describeOriginal(media, () => vault.readWhole(file, [...earlier, part], media.bytes));
+  const parts = [...earlier, part];
+  const description = await describeOriginal(
+    media,
+    () => vault.readWhole(file, parts, media.bytes),
+    (range) => vault.read(file, parts, range),
+  );
   return { state: 'stored', part, description };
 }
 
@@ -130,8 +135,8 @@ async function settle(
   if ('part' in delivery) {
     await appendPart(write, media.id, delivery.part);
     offset = delivery.part.start + delivery.part.bytes;
-    const { thumbnail, size } = delivery.description ?? {};
-    settled = { ...settled, ...size };
+    const { thumbnail, size, tags } = delivery.description ?? {};
+    settled = { ...settled, ...size, ...tags };
     if (thumbnail && !media.hasThumbnail) {
       await saveThumbnail(write, media.id, vault.sealThumbnail(file, thumbnail));
       settled.hasThumbnail = true;
