@@ -3,11 +3,13 @@ import { OperatorError } from '../errors';
 import { StorageUnavailable } from '../storage-unavailable';
 import * as initial from './migrations/0001-initial';
 import * as installation from './migrations/0002-installation';
+import * as oversight from './migrations/0003-oversight';
 import type { Db } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001-initial': initial,
   '0002-installation': installation,
+  '0003-oversight': oversight,
 };
 
 const MIGRATION_TABLE = 'kysely_migration';

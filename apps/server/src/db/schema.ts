@@ -105,6 +105,16 @@ export interface AuditRow extends Omit<AuditEvent, 'mrn'> {
   hash: string;
 }
 
+/** An admin's evidence export. */
+export interface LockedExportRow {
+  clinicId: string;
+  id: string;
+  patientId: string;
+  createdBy: string;
+  createdAt: string;
+  sealedPassphrase: Buffer;
+}
+
 export interface Tables {
   clinics: ClinicRow;
   records: RecordRow;
@@ -125,6 +135,11 @@ export interface Tables {
   thumbnails: MediaKey & { sealed: Buffer };
   previews: MediaKey & StoredObject;
   auditEvents: AuditRow;
+  lockedExports: LockedExportRow;
+  /** Wrong passwords and codes, as the time (ms since 1970) at which the last of them stops counting. */
+  guesses: { subject: string; forgottenAt: number };
+  /** WHO's full list, as JSON, once the operator has imported it. At most one row. */
+  icdReleases: { digest: string; entries: string };
 }
 
 export type Db = Kysely<Tables>;
