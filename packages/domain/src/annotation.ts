@@ -3,6 +3,7 @@ import { authoredFields, idSchema, paragraphSchema, syncedFields } from './field
 
 export const MAX_ANNOTATION_ITEMS = 500;
 export const MAX_STROKE_POINTS = 5000;
+export const MAX_NOTE_LENGTH = 500;
 
 const FRACTION_RULE = 'Coordinates are fractions of the picture, from 0 to 1';
 const fractionSchema = z.number(FRACTION_RULE).min(0, FRACTION_RULE).max(1, FRACTION_RULE);
@@ -17,7 +18,7 @@ export const annotationItemSchema = z.object({
     .nullish(),
   /** A stroke's width as a fraction of the picture's long edge. */
   width: fractionSchema.nullish(),
-  text: paragraphSchema('A note', 0, 500).nullish(),
+  text: paragraphSchema('A note', 0, MAX_NOTE_LENGTH).nullish(),
   color: z.string().regex(/^(#[0-9a-fA-F]{3,8}|[a-zA-Z]{3,20})$/, 'A colour is a name or a hex value such as #FF3B30'),
 });
 export type AnnotationItem = z.infer<typeof annotationItemSchema>;

@@ -1,5 +1,7 @@
+import type { AnnotationItem } from './annotation';
+import { drawAnnotation, exportedPinSize } from './annotation-look';
 import type { Matrix } from './comparison';
-import { type Box, type Drawing, type Mark, wrapText } from './drawing';
+import { type Box, type Drawing, type Mark, setLines, wrapText } from './drawing';
 import { PREVIEW_LONG_EDGE } from './limits';
 import { type PixelSize, scaleOf, type Similarity, toSimilarity, turnOf } from './similarity';
 
@@ -8,6 +10,8 @@ export interface CaptionedPhoto {
   size: PixelSize;
   title: string;
   subtitle: string;
+  /** The annotation to draw on it. */
+  items?: readonly AnnotationItem[];
 }
 
 export interface ComparisonPicture {
@@ -22,7 +26,6 @@ export interface ComparisonPicture {
 
 const MARGIN = 56;
 const GAP = 16;
-const LINE_HEIGHT = 1.4;
 const MIN_PANE_WIDTH = 800;
 const STYLES = {
   name: { size: 60, bold: true, color: '#000000' },
@@ -57,15 +60,13 @@ export function drawComparison({ before, after, alignment, patient, remarks }: C
 
   /** Returns where the text ends. */
   function write(text: string, style: keyof typeof STYLES, { x, y, width: room }: Omit<Box, 'height'>): number {
-    const { size } = STYLES[style];
-    const lines = wrapText(text, room / size);
-    for (const [index, line] of lines.entries())
-      marks.push({ kind: 'text', text: line, x, y: y + size * (1 + index * LINE_HEIGHT), ...STYLES[style] });
-    return y + lines.length * size * LINE_HEIGHT;
+    const block = setLines(wrapText(text, room / STYLES[style].size), STYLES[style], { x, y });
+    marks.push(...block.marks);
+    return block.bottom;
   }
 
   function drawPane(
-    { mediaId, size, title, subtitle }: CaptionedPhoto,
+    { mediaId, size, title, subtitle, items = [] }: CaptionedPhoto,
     x: number,
     y: number,
     through: Matrix | null,
@@ -73,7 +74,8 @@ export function drawComparison({ before, after, alignment, patient, remarks }: C
     const clip = { x, y, ...frame };
     const inFrame = placePhoto(size, frame, through);
     const placement = { ...inFrame, x: x + inFrame.x, y: y + inFrame.y };
-    marks.push({ kind: 'box', ...clip, color: '#000000' }, { kind: 'photo', mediaId, size, placement, clip });
+    const overlay = drawAnnotation(items, { size, placement, frame: clip, pinSize: exportedPinSize(frame) });
+    marks.push({ kind: 'box', ...clip, color: '#000000' }, { kind: 'photo', mediaId, size, placement, clip, overlay });
     const belowTitle = write(title, 'title', { x, y: y + frame.height + 1.5 * GAP, width: column });
     return write(subtitle, 'detail', { x, y: belowTitle, width: column });
   }

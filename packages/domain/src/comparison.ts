@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { authoredFields, idSchema, paragraphSchema, syncedFields } from './fields';
 
+export * from './annotated-picture';
+export * from './annotation-look';
 export * from './comparison-picture';
 export * from './drawing';
 export * from './similarity';

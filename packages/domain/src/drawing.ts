@@ -9,14 +9,17 @@ export interface PhotoMark {
   size: PixelSize;
   placement: Similarity;
   clip: Box;
+  /** Drawn over the photo, in the drawing's pixels, and cut off with it. */
+  overlay?: InkMark[];
 }
 
-/** One line, which starts at `x` and has its baseline at `y`. */
+/** One line, which starts or is centred at `x` and has its baseline at `y`. */
 export interface TextMark extends Point {
   kind: 'text';
   text: string;
   size: number;
   bold: boolean;
+  centered?: boolean;
   color: string;
 }
 
@@ -25,7 +28,22 @@ export interface BoxMark extends Box {
   color: string;
 }
 
-export type Mark = PhotoMark | TextMark | BoxMark;
+/** `path` is in SVG's notation. With `lineWidth` it is a line with round ends, and otherwise filled. */
+export interface PathMark {
+  kind: 'path';
+  path: string;
+  color: string;
+  lineWidth?: number;
+}
+
+export type InkMark = TextMark | BoxMark | PathMark;
+
+/** A drawing with no photo in it, such as what lies over one on a screen. */
+export interface Sketch extends PixelSize {
+  marks: InkMark[];
+}
+
+export type Mark = PhotoMark | InkMark;
 
 /**
  * A picture as a list of marks, bottom first. It is laid out once, and painted where there are fonts for every script:
@@ -38,11 +56,13 @@ export interface Drawing extends PixelSize {
 export const DRAWING_FONTS = 'system-ui, "Segoe UI", Inter, Roboto, "Noto Sans", Arial, sans-serif';
 
 /** In ems, and on the generous side: the font is not known here, and an early break does no harm. */
-function widthOf(text: string): number {
+export function widthInEms(text: string): number {
   let width = 0;
   for (const character of text) {
+    if (/[\u2068\u2069]/.test(character)) continue;
     if (/[ .,:;'·ijlt]/.test(character)) width += 0.36;
     else if (/[^mw\P{Ll}]|\d/u.test(character) && character < 'ɐ') width += 0.64;
+    else if (/[A-LN-VX-Z()/+-]/.test(character)) width += 0.8;
     else width += character.length > 1 ? 1.4 : 1.05;
   }
   return width;
@@ -52,20 +72,43 @@ function widthOf(text: string): number {
 export function wrapText(text: string, ems: number): string[] {
   return text.split(/\r\n?|\n/).flatMap((paragraph) => {
     const words = paragraph.match(/\S+\s*/g) ?? [];
-    const pieces = words.flatMap((word) => (widthOf(word) > ems ? (word.match(/\P{M}\p{M}*/gu) ?? []) : word));
+    const pieces = words.flatMap((word) => (widthInEms(word) > ems ? (word.match(/\P{M}\p{M}*/gu) ?? []) : word));
     const lines = [];
     let [line, used] = ['', 0];
     for (const piece of pieces) {
-      if (line && used + widthOf(piece.trimEnd()) > ems) {
+      if (line && used + widthInEms(piece.trimEnd()) > ems) {
         lines.push(line);
         [line, used] = ['', 0];
       }
       line += piece;
-      used += widthOf(piece);
+      used += widthInEms(piece);
     }
     // The isolate lets each line take its own direction, so right-to-left text keeps its order.
     return [...lines, line].map((each) => `\u2068${each.trimEnd()}\u2069`);
   });
+}
+
+const LINE_HEIGHT = 1.4;
+
+export type TextStyle = Pick<TextMark, 'size' | 'bold' | 'color' | 'centered'>;
+
+/** Sets lines one below the other from `y` down, and tells where they end. */
+export function setLines(
+  lines: readonly string[],
+  style: TextStyle,
+  { x, y }: Point,
+): { marks: TextMark[]; bottom: number } {
+  const { size } = style;
+  return {
+    marks: lines.map((text, index) => ({
+      kind: 'text',
+      text,
+      x,
+      y: y + size * (1.05 + index * LINE_HEIGHT),
+      ...style,
+    })),
+    bottom: y + lines.length * size * LINE_HEIGHT,
+  };
 }
 
 /** XML has no way to write most control characters. */
@@ -81,13 +124,21 @@ function markAsSvg(mark: Mark, index: number, addressOf: (mediaId: string) => st
       return `<rect ${boxAttributes(mark)} fill="${escapeXml(mark.color)}"/>`;
     case 'text': {
       const style = `font-size="${mark.size}" font-weight="${mark.bold ? 600 : 400}" fill="${escapeXml(mark.color)}"`;
-      return `<text x="${mark.x}" y="${mark.y}" ${style}>${escapeXml(mark.text)}</text>`;
+      const anchor = mark.centered ? 'middle' : 'start';
+      return `<text x="${mark.x}" y="${mark.y}" text-anchor="${anchor}" ${style}>${escapeXml(mark.text)}</text>`;
+    }
+    case 'path': {
+      const color = escapeXml(mark.color);
+      const line = `stroke="${color}" stroke-width="${mark.lineWidth}" stroke-linecap="round" stroke-linejoin="round"`;
+      return `<path d="${escapeXml(mark.path)}" ${mark.lineWidth ? `fill="none" ${line}` : `fill="${color}"`}/>`;
     }
     case 'photo': {
       const { a, b, x, y } = mark.placement;
       const place = `${boxAttributes({ x: 0, y: 0, ...mark.size })} transform="matrix(${[a, b, -b, a, x, y].join(' ')})"`;
       const clip = `<clipPath id="clip${index}"><rect ${boxAttributes(mark.clip)}/></clipPath>`;
-      return `${clip}<g clip-path="url(#clip${index})"><image ${place} href="${escapeXml(addressOf(mark.mediaId))}"/></g>`;
+      const image = `<image ${place} href="${escapeXml(addressOf(mark.mediaId))}"/>`;
+      const overlay = (mark.overlay ?? []).map((ink) => markAsSvg(ink, index, addressOf)).join('');
+      return `${clip}<g clip-path="url(#clip${index})">${image}${overlay}</g>`;
     }
   }
 }
