@@ -11,6 +11,7 @@ import { evidenceRoutes } from './evidence/routes';
 import { fileRoutes } from './files/routes';
 import { healthRoutes } from './health/routes';
 import type { Feature } from './http/api';
+import { icdRoutes } from './icd/routes';
 import { mediaRoutes } from './media/routes';
 import { patientRoutes } from './patients/routes';
 import { shotListRoutes } from './shot-lists/routes';
@@ -30,6 +31,7 @@ export const FEATURES: Feature[] = [
   evidenceRoutes,
   fileRoutes,
   healthRoutes,
+  icdRoutes,
   mediaRoutes,
   patientRoutes,
   shotListRoutes,

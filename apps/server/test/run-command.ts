@@ -18,9 +18,9 @@ export function useFolder() {
 }
 
 /** Runs `clinic-photos` from its source, until the test ends at the latest. */
-export function runCommand(storage: StorageSettings, command: string, ...args: string[]) {
+export function runCommand(storage: StorageSettings, command: string | string[], ...args: string[]) {
   const env = { PATH: process.env.PATH, CLINIC_PHOTOS_PORT: '0' };
-  const child = spawn(process.execPath, ['--import', 'tsx', cli, command, ...storageFlags(storage), ...args], { env });
+  const child = spawn(process.execPath, ['--import', 'tsx', cli, command, storageFlags(storage), args].flat(), { env });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const ended = once(child, 'close').then(([status]) => ({ status, output }));
