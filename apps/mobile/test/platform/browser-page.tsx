@@ -1,11 +1,12 @@
+import { toByteArray } from 'base64-js';
 import { createRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Camera, type CameraHandle } from '@/platform/camera/index.web';
-import { CodeScanner } from '@/platform/code-scanner/index.web';
 import { claimInstance, takeOver } from '@/platform/instance/index.web';
 import { preparePhoto, type RawShot } from '@/platform/photo/index.web';
 import { openPorts } from '@/platform/ports/index.web';
 import { describeBrowser } from '@/platform/web/device';
+import { loadReader, readCode } from '@/platform/web/zxing-reader';
 import { PORTS_CONTRACT } from './ports-contract';
 
 const root = createRoot(document.body.appendChild(document.createElement('div')));
@@ -31,17 +32,11 @@ const adapters = {
     );
     return { frame, ...(await prepare(await camera.current!.shoot())) };
   },
-  scan: () =>
-    new Promise((resolve, reject) =>
-      root.render(
-        <CodeScanner
-          formats={['qr', 'code128', 'code39', 'datamatrix']}
-          onRead={resolve}
-          onProblem={reject}
-          style={VIEW}
-        />,
-      ),
-    ),
+  async readCode(base64: string) {
+    await loadReader();
+    const frame = await createImageBitmap(new Blob([new Uint8Array(toByteArray(base64))]));
+    return readCode(frame, ['qr', 'code128', 'code39', 'datamatrix']);
+  },
 };
 
 Object.assign(window, { adapters });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
 import { MRN_INPUT } from '@/screens/patient-form/mrn-input';
+import { useIsWide } from '@/theme';
 
 interface ManualEntryProps {
   onEntry: (payload: string) => unknown;
@@ -12,6 +13,7 @@ interface ManualEntryProps {
 }
 
 export function ManualEntry({ onEntry, onEdit }: ManualEntryProps): ReactElement {
+  const wide = useIsWide();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
 
@@ -30,7 +32,7 @@ export function ManualEntry({ onEntry, onEdit }: ManualEntryProps): ReactElement
     <View className="gap-2">
       <TextField
         {...MRN_INPUT}
-        hint="Type the medical record number on the wristband."
+        hint="Or type the medical record number on the wristband."
         error={problem}
         value={typed}
         onChangeText={edit}
@@ -38,7 +40,8 @@ export function ManualEntry({ onEntry, onEdit }: ManualEntryProps): ReactElement
         // A USB scanner may end with Tab.
         onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Tab' && typed !== '' && submit()}
         returnKeyType="search"
-        autoFocus
+        // A phone's keyboard would cover the camera.
+        autoFocus={wide}
       />
       <Button label="Find patient" icon="search" variant="tinted" onPress={submit} />
     </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -5,20 +6,26 @@ import { Screen } from '@/components/Screen';
 import { useEngine } from '@/engine';
 import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
+import { haptic } from '@/platform/haptics';
 import { suggestedMrn } from '@/screens/patient-form/suggested-mrn';
+import { CodeCamera } from './CodeCamera';
 import { lookUpWristband } from './look-up';
 import type { Miss } from './look-up';
 import { ManualEntry } from './ManualEntry';
 import { NoMatch } from './NoMatch';
 
+const WRISTBAND_FORMATS = ['code128', 'code39', 'qr', 'datamatrix'] as const;
+
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
   const engine = useEngine();
   const openChart = useOpenChart();
+  const focused = useIsFocused();
   const [miss, setMiss] = useState<Miss | null>(null);
 
   async function lookUp(payload: string): Promise<void> {
     const result = await lookUpWristband(engine, payload);
     if (!navigation.isFocused()) return;
+    haptic(result.kind === 'found' ? 'success' : 'heavy');
     if (result.kind === 'found') openChart(result.patient.id);
     else setMiss(result);
   }
@@ -31,8 +38,9 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
   return (
     <Screen scroll width="form">
       <View testID="scan" className="gap-5 px-5 py-4">
-        <ManualEntry onEntry={lookUp} onEdit={() => setMiss(null)} />
+        {focused && <CodeCamera formats={WRISTBAND_FORMATS} onRead={lookUp} fallback="You can type the MRN below." />}
         {miss && <NoMatch miss={miss} onCreate={createPatient} />}
+        <ManualEntry onEntry={lookUp} onEdit={() => setMiss(null)} />
       </View>
     </Screen>
   );

@@ -9,7 +9,7 @@ export type LookUp = { kind: 'found'; patient: Patient } | Miss;
 export async function lookUpWristband({ records }: Pick<Engine, 'records'>, payload: string): Promise<LookUp> {
   const band = parseWristband(payload);
   if (band.kind === 'unresolved') return band;
-  const patient = records.findByMrn(band.mrn);
+  const patient = await records.lookUpMrn(band.mrn);
   return patient ? { kind: 'found', patient } : { kind: 'unknown', mrn: band.mrn };
 }
 
