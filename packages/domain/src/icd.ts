@@ -7,5 +7,7 @@ export const ICD_CITATION =
 export const icdEntrySchema = z.object({ code: z.string(), title: z.string(), uri: z.string() });
 export type IcdEntry = z.infer<typeof icdEntrySchema>;
 
-export const icdQuerySchema = z.object({ q: z.string().max(400, 'A search may have up to 400 characters') });
+export const icdQuerySchema = z.object({
+  q: z.string().max(400, 'A search may have up to 400 characters').default(''),
+});
 export const icdResultsSchema = z.object({ items: z.array(icdEntrySchema) });
