@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { LocalCopies } from './files/local-copies';
+import { roomMakingStore } from './files/room-making-store';
 import { Connection } from './net/connection';
 import { UploadCredentials } from './outbox/credentials';
 import { Outbox } from './outbox/outbox';
@@ -23,13 +24,15 @@ export const NO_SYNC_STATUS = { lastSyncAt: null, firstSyncProgress: null, setAs
 
 export function createDeviceState(ports: Ports, stopped: AbortSignal): DeviceState {
   const connection = new Connection(ports, stopped);
+  const copies = new LocalCopies(ports, () => connection.serverNow());
+  const store = roomMakingStore(ports.store, copies);
   return {
-    ports,
+    ports: { ...ports, store },
     stopped,
     connection,
-    outbox: new Outbox(ports.store),
-    credentials: new UploadCredentials(ports.store),
-    copies: new LocalCopies(ports, () => connection.serverNow()),
+    outbox: new Outbox(store),
+    credentials: new UploadCredentials(store),
+    copies,
     directory: createStore(() => EMPTY_DIRECTORY),
     status: createStore<Status>(() => ({
       session: { phase: 'starting' },

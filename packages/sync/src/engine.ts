@@ -58,6 +58,7 @@ export function createEngine(ports: Ports): Engine {
 
   return {
     status,
+    storage: device.copies.state,
     session: signIn.api,
     records,
     write: createWriter({
@@ -83,6 +84,7 @@ export function createEngine(ports: Ports): Engine {
     async start() {
       await Promise.all([identity.load(), connection.load(), outbox.load(), device.credentials.load()]);
       publishConnection();
+      void device.copies.tend(stopping.signal);
       await sessions.restore();
       void watchStanding(device, identity, sessions, () => signIn.finishPending());
     },

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { DeviceState } from './device-state';
+import { FetchAhead } from './files/fetch-ahead';
 import { MediaFiles } from './files/media-files';
+import { SlowLane } from './files/slow-lane';
 import { readJson, type Send } from './net/transport';
 import { Replica } from './replica/replica';
 import { type DeviceKey, SealedStore } from './storage/sealed-store';
@@ -15,6 +17,8 @@ const chartAnswerSchema = z.object({ changes: z.array(z.unknown()) });
 export class OpenCharts {
   readonly view: DirectoryView;
   readonly files: MediaFiles;
+  private readonly fetchAhead: FetchAhead;
+  private readonly closing = new AbortController();
   private readonly subscriptions = new Set<() => void>();
 
   private constructor(
@@ -24,7 +28,13 @@ export class OpenCharts {
     readonly replica: Replica,
   ) {
     const { outbox, copies, ports, directory } = device;
-    this.files = new MediaFiles({ key, crypto: ports.crypto, outbox, copies, send });
+    const closed = this.closing.signal;
+    const lane = new SlowLane(device, send, closed);
+    copies.reopen();
+    this.files = new MediaFiles({ key, crypto: ports.crypto, outbox, copies, lane, closed });
+    this.fetchAhead = new FetchAhead(device, replica, this.files, lane, closed);
+    this.subscriptions.add(replica.changed.on(this.fetchAhead.notePulled));
+    this.subscriptions.add(copies.lost.on(this.fetchAhead.replan));
     this.view = new DirectoryView(replica, outbox);
     directory.setState(this.view.directory, true);
     const refresh: DirectoryView['refresh'] = (pulled) => {
@@ -58,10 +68,10 @@ export class OpenCharts {
 
   async close(): Promise<void> {
     for (const unsubscribe of this.subscriptions) unsubscribe();
-    this.files.close();
+    this.closing.abort();
     this.device.outbox.conceal();
     this.device.directory.setState(EMPTY_DIRECTORY, true);
-    await this.replica.close();
+    await Promise.all([this.replica.close(), this.fetchAhead.finish()]);
   }
 
   /** Where this fails, the first sync brings the chart all the same. */

@@ -84,6 +84,16 @@ export interface Status {
   unsentCount: number;
 }
 
+/** What this device holds of the files that the server has stored. */
+export interface StorageState {
+  usedBytes: number;
+  budgetBytes: number;
+  /** The device is short of space, so stored copies go early and none is fetched ahead. */
+  low: boolean;
+  /** Pictures and originals being fetched ahead; null when none is waiting. */
+  fetching: { done: number; total: number } | null;
+}
+
 /** The clinic-wide records, with unsent changes applied. Empty unless a doctor or therapist is signed in. */
 export interface Directory {
   /** Sorted by `patientSearchKey`, without deleted and merged patients. */
@@ -232,6 +242,7 @@ export interface ServerApi {
 
 export interface Engine {
   status: Live<Status>;
+  storage: Live<StorageState>;
   session: SessionApi;
   records: RecordReader;
   write: RecordWriter;

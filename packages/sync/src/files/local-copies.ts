@@ -1,82 +1,234 @@
-import { LOCAL_COPY_LIFETIME_MS } from '@clinic-photos/domain';
+import { LOCAL_COPY_LIFETIME_MS, MINUTE_MS } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { decodeJson, encodeJson } from '../bytes';
 import type { Bytes, Ports } from '../ports';
-import { type FilePart, partsOf } from '../storage/parts';
-import { deletions } from '../storage/sealed-store';
+import { Emitter, pause } from '../signals';
+import { type FilePart, originalName, partsOf } from '../storage/parts';
+import type { StorageState } from '../types';
+import { CopyIndex, type CopyInfo } from './copy-index';
+import { type ClockReading, ExpiryClock } from './expiry-clock';
 
-const INDEX_PREFIX = 'copy/';
+const MEBIBYTE = 1024 * 1024;
+const BUDGET_BYTES = { phone: 2048 * MEBIBYTE, tablet: 4096 * MEBIBYTE, workstation: 20_480 * MEBIBYTE };
+/** Kept free for new shots. Fetching ahead leaves twice this, so that it never causes an eviction. */
+const RESERVE_BYTES = 300 * MEBIBYTE;
+const HOUR_MS = 60 * MINUTE_MS;
+const CLOCK_KEY = 'copy-clock/1';
 
-interface CopyInfo {
-  name: string;
-  bytes: number;
-  /** By the server's clock: its arrival, then each viewing. */
-  lastUsedAt: number;
-}
+type SealedPart = (part: FilePart) => Promise<Bytes>;
 
-/** Sealed copies of what the server has stored, with the index that expires them. Losing one loses nothing. */
+const isOriginal = ({ name }: CopyInfo): boolean => name.endsWith(originalName(''));
+
+/** Sealed copies of what the server has stored, their expiry and the space that they take. Losing one loses nothing. */
 export class LocalCopies {
+  readonly state: StoreApi<StorageState>;
+  /** Copies have expired, or were found damaged. */
+  readonly lost = new Emitter();
+  private readonly index: CopyIndex;
+  private readonly clock: ExpiryClock;
   private readonly oneAtATime = pLimit(1);
-  private readonly unsaved = new Map<string, CopyInfo>();
+  private readonly arriving = new Set<string>();
+  private readonly viewed = new Set<string>();
+  private loading: Promise<void> | null = null;
+  private wiped = false;
 
   constructor(
-    private readonly ports: Pick<Ports, 'store' | 'cache'>,
+    private readonly ports: Pick<Ports, 'store' | 'cache' | 'clock' | 'device'>,
     private readonly serverNow: () => number,
-  ) {}
+  ) {
+    const budgetBytes = BUDGET_BYTES[ports.device.kind];
+    this.state = createStore<StorageState>(() => ({ usedBytes: 0, budgetBytes, low: false, fetching: null }));
+    this.index = new CopyIndex(ports);
+    this.clock = new ExpiryClock(() => ports.clock.now());
+  }
 
   readSealed(partName: string): Promise<Bytes | null> {
     return this.ports.cache.read(partName).catch(() => null);
   }
 
+  /** Null unless the whole copy is here, and was checked. */
   async sizeOf(name: string): Promise<number | null> {
-    const [info] = await this.readIndex([INDEX_PREFIX + name]);
-    return info?.bytes ?? null;
+    await this.loaded();
+    return this.arriving.has(name) ? null : (this.index.get(name)?.bytes ?? null);
   }
 
-  /** The index goes first, so that no copy can outlive its 30 days unlisted. A copy that does not fit is skipped. */
-  keep(name: string, bytes: number, sealedPart: (part: FilePart) => Promise<Bytes>): Promise<void> {
-    this.unsaved.set(name, { name, bytes, lastUsedAt: this.serverNow() });
-    return this.inTurn(async () => {
-      await this.saveIndex();
-      for (const part of partsOf(name, bytes)) await this.ports.cache.write(part.name, await sealedPart(part));
+  /** For a file that is at hand. A copy that does not fit is skipped. */
+  keep(name: string, bytes: number, sealedPart: SealedPart): Promise<void> {
+    return this.attempt(async () => {
+      await this.evict(this.excessWith(bytes));
+      await this.receive(name, bytes, sealedPart);
+      await this.keepReserve();
     });
   }
 
-  markUsed(name: string, bytes: number): void {
-    this.unsaved.set(name, { name, bytes, lastUsedAt: this.serverNow() });
-    void this.inTurn(() => this.saveIndex());
+  /** Keeps a file as its parts come, without holding up other copies. If `sealedPart` rejects, nothing of it stays. */
+  async receive(name: string, bytes: number, sealedPart: SealedPart): Promise<void> {
+    if (this.wiped || this.arriving.has(name)) return;
+    const parts = partsOf(name, bytes);
+    const copy: CopyInfo = { name, bytes, lastUsedAt: this.stamp(), whole: parts.length === 1 };
+    this.arriving.add(name);
+    try {
+      // The index goes first, so that no copy can outlive its 30 days unlisted.
+      await this.index.save([copy]);
+      for (const part of parts) await this.ports.cache.write(part.name, await sealedPart(part));
+      if (!copy.whole) await this.index.save([{ ...copy, whole: true }]);
+    } catch (error) {
+      await this.index.remove([copy]);
+      throw error;
+    } finally {
+      this.arriving.delete(name);
+      this.publishUse();
+    }
+  }
+
+  /** Whether a file may be fetched ahead. At the budget it replaces only originals last used before `arrivedAt`. */
+  admit(bytes: number, arrivedAt = Infinity): Promise<boolean> {
+    return this.inTurn(async () => {
+      if ((await this.ports.cache.freeBytes()) - bytes < 2 * RESERVE_BYTES) return false;
+      await this.evict(this.excessWith(bytes), (copy) => isOriginal(copy) && copy.lastUsedAt < arrivedAt);
+      return this.excessWith(bytes) <= 0;
+    });
+  }
+
+  /** Stamped an hour ahead, so that scrolling past a picture again costs no write and never shortens its time. */
+  markViewed(names: readonly string[]): void {
+    for (const name of names) this.viewed.add(name);
+    void this.attempt(() => {
+      const now = this.stamp();
+      const stale = this.settled([...this.viewed]).filter(({ lastUsedAt }) => lastUsedAt <= now);
+      this.viewed.clear();
+      return this.index.save(stale.map((copy) => ({ ...copy, lastUsedAt: now + HOUR_MS })));
+    });
+  }
+
+  /** For a copy that could not be read. */
+  discard(name: string): Promise<void> {
+    return this.attempt(() => this.lose(this.settled([name])));
   }
 
   /** Call only when the server's clock has just been heard. */
   expire(): Promise<void> {
-    return this.inTurn(async () => {
-      await this.saveIndex();
-      const copies = await this.readIndex(await this.ports.store.keys(INDEX_PREFIX));
-      const expired = copies.filter(({ lastUsedAt }) => this.serverNow() - lastUsedAt > LOCAL_COPY_LIFETIME_MS);
-      if (expired.length === 0) return;
-      await this.ports.cache.remove(
-        expired.flatMap(({ name, bytes }) => partsOf(name, bytes).map((part) => part.name)),
-      );
-      await this.ports.store.commit(deletions(expired.map(({ name }) => INDEX_PREFIX + name)));
+    const serverTime = this.serverNow();
+    return this.attempt(async () => {
+      // A viewing stamped by a wrong clock counts from now.
+      const doubtfulFrom = Math.min(this.clock.confirm(serverTime) ?? Infinity, serverTime + 2 * HOUR_MS);
+      const misdated = this.index.all().filter(({ lastUsedAt }) => lastUsedAt >= doubtfulFrom);
+      const lastUsedAt = serverTime + HOUR_MS;
+      await this.index.save(misdated.map((copy) => ({ ...copy, lastUsedAt }))).catch(() => undefined);
+      await this.sweep();
     });
+  }
+
+  /** Expires copies and checks the space every hour, also offline and with nobody signed in. */
+  async tend(stopped: AbortSignal): Promise<void> {
+    while (!stopped.aborted) {
+      await this.attempt(() => this.sweep());
+      await pause(this.ports.clock, HOUR_MS, stopped);
+    }
+  }
+
+  checkSpace(): Promise<void> {
+    return this.attempt(() => this.keepReserve());
+  }
+
+  /** For a write that found the disk full. Says whether any copy went. */
+  makeRoom(): Promise<boolean> {
+    this.state.setState({ low: true });
+    return this.inTurn(() => this.evict(RESERVE_BYTES)).catch(() => false);
+  }
+
+  /** For a wipe, which also deletes the index from the store. Nothing more is kept until `reopen`. */
+  clear(): Promise<void> {
+    this.wiped = true;
+    return this.inTurn(async () => {
+      this.index.forgetAll();
+      this.clock.reading = null;
+      await this.ports.cache.clear();
+    });
+  }
+
+  reopen(): void {
+    this.wiped = false;
   }
 
   idle(): Promise<void> {
     return this.oneAtATime(() => undefined);
   }
 
-  private inTurn(task: () => Promise<void>): Promise<void> {
-    return this.oneAtATime(task).catch(() => undefined);
+  private stamp(): number {
+    return this.clock.read()?.latest ?? this.serverNow();
   }
 
-  private async readIndex(keys: readonly string[]): Promise<CopyInfo[]> {
-    return (await this.ports.store.getMany(keys)).flatMap((bytes) => (bytes ? [decodeJson(bytes) as CopyInfo] : []));
+  private settled(names: readonly string[]): CopyInfo[] {
+    return names.flatMap((name) => (this.arriving.has(name) ? [] : (this.index.get(name) ?? [])));
   }
 
-  private async saveIndex(): Promise<void> {
-    const copies = [...this.unsaved.values()];
-    if (copies.length === 0) return;
-    await this.ports.store.commit(copies.map((copy) => ({ key: INDEX_PREFIX + copy.name, value: encodeJson(copy) })));
-    for (const copy of copies) if (this.unsaved.get(copy.name) === copy) this.unsaved.delete(copy.name);
+  private excessWith(bytes: number): number {
+    return this.index.usedBytes + bytes - this.state.getState().budgetBytes;
+  }
+
+  private publishUse(): void {
+    const { usedBytes } = this.index;
+    if (usedBytes !== this.state.getState().usedBytes) this.state.setState({ usedBytes });
+  }
+
+  private loaded(): Promise<void> {
+    const load = async (): Promise<void> => {
+      const [reading] = await this.ports.store.getMany([CLOCK_KEY]);
+      if (reading) this.clock.reading = decodeJson(reading) as ClockReading;
+      await this.index.load();
+    };
+    return (this.loading ??= load().catch((error: unknown) => {
+      this.loading = null;
+      throw error;
+    }));
+  }
+
+  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.oneAtATime(() =>
+      this.loaded()
+        .then(task)
+        .finally(() => this.publishUse()),
+    );
+  }
+
+  private attempt(task: () => Promise<void>): Promise<void> {
+    return this.inTurn(task).catch(() => undefined);
+  }
+
+  private async lose(copies: readonly CopyInfo[]): Promise<void> {
+    await this.index.remove(copies);
+    if (copies.length > 0) this.lost.emit();
+  }
+
+  private async sweep(): Promise<void> {
+    const reading = this.clock.read();
+    const oldest = (reading?.earliest ?? -Infinity) - LOCAL_COPY_LIFETIME_MS;
+    await this.lose(this.index.all().filter(({ name, lastUsedAt }) => lastUsedAt < oldest && !this.arriving.has(name)));
+    await this.keepReserve();
+    if (reading) await this.ports.store.commit([{ key: CLOCK_KEY, value: encodeJson(reading) }]);
+  }
+
+  private async keepReserve(): Promise<void> {
+    const free = await this.ports.cache.freeBytes();
+    // Dropping copies restores the reserve, and the warning stays until there is room for them again.
+    this.state.setState(({ low }) => ({ low: free < (low ? 2 : 1) * RESERVE_BYTES }));
+    await this.evict(RESERVE_BYTES - free);
+  }
+
+  /** Originals go before the pictures that theatre needs, each least used first. Says whether any went. */
+  private async evict(wantedBytes: number, mayGo: (copy: CopyInfo) => boolean = () => true): Promise<boolean> {
+    if (wantedBytes <= 0) return false;
+    const held = this.index.leastUsedFirst().filter((copy) => !this.arriving.has(copy.name) && mayGo(copy));
+    const going: CopyInfo[] = [];
+    let freed = 0;
+    for (const copy of [...held.filter(isOriginal), ...held.filter((other) => !isOriginal(other))]) {
+      if (freed >= wantedBytes) break;
+      going.push(copy);
+      freed += copy.bytes;
+    }
+    await this.index.remove(going);
+    return going.length > 0;
   }
 }

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { Emitter } from '../signals';
 import { DamagedDataError, type SealedStore } from '../storage/sealed-store';
 import { DirectoryLog } from './directory-log';
+import { patientsWithProcedures, stageProcedures } from './procedure-index';
 import { RecordSet } from './record-set';
 
 const REPLICA_FORMAT = 1;
@@ -24,8 +25,6 @@ const NEW_BOOKMARK: Bookmark = { cursor: null, position: 0, firstSyncDone: false
 export interface ReplicaChange {
   /** Null when everything may have changed. */
   changes: readonly Change[] | null;
-  /** The episodes, media, annotations and comparisons that came with them. */
-  inCharts: readonly Change[];
   chartIds: ReadonlySet<string>;
 }
 
@@ -83,6 +82,10 @@ export class Replica {
     return (await this.store.read<Change[]>(patientIds.map(chartKey))).flatMap((chart) => chart ?? []);
   }
 
+  async patientsWithProcedures(from: number, to: number): Promise<string[]> {
+    return (await patientsWithProcedures(this.store, from, to)).map((id) => this.directory.resolvePatientId(id));
+  }
+
   /** Saves changes as the server sent them, with the bookmark that covers them if there is one. */
   apply(received: readonly unknown[], bookmark?: Bookmark): Promise<void> {
     return this.write(() => this.save(received, this.setAside, bookmark ?? this.bookmark));
@@ -94,7 +97,7 @@ export class Replica {
       this.log = new DirectoryLog();
       this.bookmark = NEW_BOOKMARK;
       this.setAside = [];
-      this.changed.emit({ changes: null, inCharts: [], chartIds: new Set() });
+      this.changed.emit({ changes: null, chartIds: new Set() });
     });
   }
 
@@ -136,6 +139,7 @@ export class Replica {
     const batch = new Map<string, unknown>([[BOOKMARK_KEY, { format: REPLICA_FORMAT, bookmark }]]);
     if (setAside.length !== this.setAside.length) batch.set(SET_ASIDE_KEY, setAside);
     const chartIds = await this.stageCharts(changes, batch);
+    await stageProcedures(this.store, changes, batch);
     const clinicWide = changes.filter((change) => chartsHolding(change).length === 0);
     const keepInMemory = this.log.stage(clinicWide, batch);
     await this.store.commit(batch);
@@ -143,11 +147,7 @@ export class Replica {
     keepInMemory();
     this.bookmark = bookmark;
     this.setAside = setAside;
-    this.changed.emit({
-      changes: clinicWide,
-      inCharts: changes.filter((change) => chartsHolding(change).length > 0),
-      chartIds,
-    });
+    this.changed.emit({ changes: clinicWide, chartIds });
   }
 
   private async stageCharts(changes: readonly Change[], batch: Map<string, unknown>): Promise<Set<string>> {

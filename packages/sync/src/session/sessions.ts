@@ -124,8 +124,7 @@ export class Sessions {
 
   private async wipe(): Promise<void> {
     const { ports, copies } = this.device;
-    await copies.idle();
-    await ports.cache.clear();
+    await copies.clear();
     const keys = await ports.store.keys('');
     await ports.store.commit(deletions(keys.filter((key) => !key.startsWith(OUTBOX_PREFIX))));
   }
