@@ -78,6 +78,7 @@ export interface HttpResponse {
   status: number;
   headers: { get(name: string): string | null };
   arrayBuffer(): Promise<ArrayBuffer>;
+  body?: { getReader(): { read(): Promise<{ value?: Bytes }> } } | null;
 }
 
 /** Must follow no redirect and use no HTTP cache. */

@@ -232,6 +232,9 @@ export interface ServerCall {
   path: string;
   body?: unknown;
   timeoutMs?: number;
+  /** Takes a successful answer piece by piece, for one too large to hold in memory. */
+  onPiece?: (piece: Bytes) => void;
+  signal?: AbortSignal;
 }
 
 /** For what only the server knows: admin lists, the audit log, diagnosis search. */
