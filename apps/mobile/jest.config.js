@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
+  '@exodus',
   '@gorhom',
   '@shopify',
   'nativewind',

@@ -6,6 +6,7 @@ import { ROOT } from '../bootstrap/run.js';
 import { exportApp, resolveInApp } from './expo';
 import { type BuildStep, filesUnder } from './inputs';
 import { listFilesForWorker } from './service-worker';
+import { addVendorFiles } from './vendor';
 
 const OUTPUT = path.join(ROOT, 'dist', 'web');
 const COMPRESSIBLE = /\.(m?js|css|json|svg|ttf|wasm)$/;
@@ -35,6 +36,7 @@ export const webBuild: BuildStep = {
   async build() {
     await reserveStyleSheet();
     const exported = await exportApp('web', ['--platform', 'web']);
+    await addVendorFiles(exported);
     await listFilesForWorker(exported);
     await Promise.all(
       filesUnder(exported)

@@ -21,6 +21,10 @@ function newPhone() {
     cameraIsAllowed: true,
     /** The image file that the camera is pointed at. */
     scene: null as Uint8Array | null,
+    /** What the user chooses in the next picker; null to cancel. */
+    chosenFiles: null as Record<string, Uint8Array> | null,
+    /** The most bytes that one read of a file has brought into JavaScript. */
+    largestRead: 0,
   };
 }
 

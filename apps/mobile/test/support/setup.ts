@@ -1,6 +1,7 @@
 import { aesModule, cryptoModule } from './native/crypto';
 import { fileSystemModule } from './native/file-system';
 import { cameraModule, CameraNativeView, manipulatorModule } from './native/imaging';
+import { documentPickerModule, imagePickerModule } from './native/pickers';
 import { deviceModule, localAuthenticationModule, secureStoreModule } from './native/security';
 import { sqliteModule } from './native/sqlite';
 import { resetPhone, uninstallApp } from './phone';
@@ -11,7 +12,9 @@ const NATIVE_MODULES: Record<string, object> = {
   ExpoCrypto: cryptoModule,
   ExpoCryptoAES: aesModule,
   ExpoDevice: deviceModule,
+  ExpoDocumentPicker: documentPickerModule,
   ExpoImageManipulator: manipulatorModule,
+  ExponentImagePicker: imagePickerModule,
   ExpoLocalAuthentication: localAuthenticationModule,
   ExpoSecureStore: secureStoreModule,
   ExpoSQLite: sqliteModule,
@@ -26,9 +29,7 @@ core.requireNativeViewManager = (name: string) =>
 
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({ ExpoFetchModule: require('./native/fetch').fetchModule }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('react-native-blob-util', () => ({
-  ios: { excludeFromBackupKey: async (path: string) => require('./phone').phone.excludedFromBackup.push(path) },
-}));
+jest.mock('react-native-blob-util', () => require('./native/blob-util').blobUtil);
 
 beforeEach(resetPhone);
 afterEach(uninstallApp);

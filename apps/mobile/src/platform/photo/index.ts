@@ -10,7 +10,7 @@ import type { PreparedPhoto, PreparePhoto, ShotOf, Size, SweepPlainFiles } from 
 export type { PreparedPhoto } from './types';
 export type RawShot = ShotOf<PictureRef>;
 
-const LIBRARY_FOLDERS = ['Camera', 'ImageManipulator', 'ImagePicker', 'DocumentPicker', 'outgoing'];
+const LIBRARY_FOLDERS = ['Camera', 'ImageManipulator', 'ImagePicker', 'DocumentPicker', 'outgoing', 'shown'];
 
 let photosInProgress = 0;
 let sweepIsDue = false;

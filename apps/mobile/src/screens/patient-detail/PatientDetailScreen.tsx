@@ -16,6 +16,7 @@ import type { Size } from '@/hooks/useLayoutSize';
 import { useViewLog } from '@/hooks/useViewLog';
 import { useShortcuts } from '@/keyboard/shortcuts';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
+import { ChartDrop } from '../import/DropCover';
 import { useChartMenu } from './chart-actions';
 import { PAGE_INSET } from './chart-view';
 import { PatientChart } from './PatientChart';
@@ -82,6 +83,7 @@ function OpenChart({ chart, patient, room }: { chart: Chart; patient: Patient; r
           <PendingBadge />
         </View>
       )}
+      {canWrite && <ChartDrop patient={patient} />}
       <ActionSheet visible={menuOpen} title="Chart" actions={menu} onClose={() => setMenuOpen(false)} />
     </>
   );

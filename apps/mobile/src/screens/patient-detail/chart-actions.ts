@@ -17,6 +17,7 @@ export function useChartActions({ id: patientId, media }: Chart): Action[] {
       onPress: () => navigate('NewEpisode', { patientId }),
     },
     canWrite && { label: 'Capture', icon: 'camera-outline', onPress: () => navigate('Capture', { patientId }) },
+    canWrite && { label: 'Import', icon: 'download-outline', onPress: () => navigate('Import', { patientId }) },
     (canWrite || comparable) && {
       label: 'Compare',
       icon: 'git-compare-outline',
@@ -37,12 +38,14 @@ export function useChartMenu({ id: patientId, media }: Chart, selection: Selecti
       icon: 'git-merge-outline',
       onPress: () => navigate('MergePatient', { patientId }),
     },
+    canWrite && { label: 'Delete patient', icon: 'trash-outline', destructive: true, onPress: () => navigate('DeletePatient', { patientId }) },
   ]);
 }
 
 /** What can be done with the selected files. */
 export function useSelectionActions({ id: patientId }: Chart, { media }: Selection): Action[] {
   const { navigate } = useNavigation();
+  const mediaIds = media.map(({ id }) => id).join(',');
   const [before, after] = media;
   const pair = media.length === 2 && before?.kind === 'photo' && after?.kind === 'photo';
   return offered([
@@ -54,7 +57,8 @@ export function useSelectionActions({ id: patientId }: Chart, { media }: Selecti
     media.length > 0 && {
       label: 'Refile',
       icon: 'folder-open-outline',
-      onPress: () => navigate('Refile', { patientId, mediaIds: media.map(({ id }) => id).join(',') }),
+      onPress: () => navigate('Refile', { patientId, mediaIds }),
     },
+    media.length > 0 && { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => navigate('DeleteMedia', { patientId, mediaIds }) },
   ]);
 }

@@ -31,6 +31,8 @@ export function useSelection(chartMedia: readonly Media[]): Selection {
     }),
     [],
   );
+  // Refiling or deleting them all ends the selection.
+  if (ids?.size && !chartMedia.some(({ id }) => ids.has(id))) setIds(null);
   return useMemo(
     () => ({ ...controls, ids, media: chartMedia.filter(({ id }) => ids?.has(id)) }),
     [controls, ids, chartMedia],

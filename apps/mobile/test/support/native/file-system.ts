@@ -14,8 +14,13 @@ export function writeFile(file: string, bytes: Uint8Array) {
   fs.writeFileSync(file, bytes);
 }
 
+function noteRead(bytes: Uint8Array) {
+  phone.largestRead = Math.max(phone.largestRead, bytes.length);
+  return bytes;
+}
+
 class Entry {
-  constructor(readonly uri: string) {}
+  constructor(public uri: string) {}
 
   validatePath() {
     if (!this.uri.startsWith('file:///')) throw new Error(`URI is not absolute: ${this.uri}`);
@@ -37,7 +42,30 @@ class FileSystemFile extends Entry {
   }
 
   async bytes() {
-    return new Uint8Array(fs.readFileSync(pathOf(this.uri)));
+    return noteRead(new Uint8Array(fs.readFileSync(pathOf(this.uri))));
+  }
+
+  get size() {
+    return this.exists ? fs.statSync(pathOf(this.uri)).size : 0;
+  }
+
+  moveSync(destination: Entry) {
+    fs.renameSync(pathOf(this.uri), pathOf(destination.uri));
+    this.uri = destination.uri;
+  }
+
+  open() {
+    const descriptor = fs.openSync(pathOf(this.uri), 'r');
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return noteRead(bytes.slice(0, count));
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
 }
 

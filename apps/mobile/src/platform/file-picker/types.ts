@@ -1,0 +1,17 @@
+import type { PictureFormat } from '@clinic-photos/domain';
+import type { FileSource } from '@clinic-photos/sync';
+import type { RawShot } from '../photo';
+
+export interface PickedFile extends FileSource {
+  name: string;
+  /** For `preparePhoto`, where the file is a picture. */
+  asShot(picture: { format: PictureFormat; isDisplayP3: boolean }): Promise<RawShot>;
+  /** Deletes the plain copy that a phone's picker made. The user's own file is never touched. */
+  release(): void;
+}
+
+/** Gives no files where the user cancels. */
+export type PickFiles = () => Promise<PickedFile[]>;
+
+/** Takes files dropped on the window while `enabled`, and says whether some are being dragged over it. */
+export type UseFileDrop = (enabled: boolean, onDrop: (files: PickedFile[]) => void) => boolean;

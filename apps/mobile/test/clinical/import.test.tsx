@@ -1,0 +1,150 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { MAX_FILE_BYTES, MAX_IMPORT_FILES, UPLOAD_PART_BYTES } from '@clinic-photos/domain';
+import { StorageFullError } from '@clinic-photos/sync';
+import type { NewFile, RecordWriter } from '@clinic-photos/sync';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import sharp from 'sharp';
+import { allSaved } from '@/engine/unsaved-work';
+import { pickFiles, pickFromGallery } from '@/platform/file-picker';
+import { PdfView } from '@/platform/pdf-view';
+import { sweepPlainFiles } from '@/platform/photo';
+import { Batch, foreignPatientId, isReady } from '@/screens/import/batch';
+import { uprightJpeg } from '../platform/photo-contract';
+import { filesAtRest, phone } from '../support/phone';
+import { cornersPicture, describePicture, noisePicture } from '../support/pictures';
+import { blankPng, sampleDicom, samplePdf, takenLateInTokyo } from '../support/sample-files';
+
+const FILING = { patientId: 'p', episodeId: 'e', phase: 'pre', capturedAt: '2020-02-02T00:00:00.000+01:00' } as const;
+
+async function batchOf(files: Record<string, Uint8Array>, pick = pickFiles) {
+  phone.chosenFiles = files;
+  const batch = new Batch();
+  await batch.add(await pick());
+  return batch;
+}
+
+const outcomes = (batch: Batch) =>
+  Object.fromEntries(batch.items.getState().map((item) => [item.file.name, 'problem' in item ? item.problem : item.state]));
+
+/** Reads each file as the outbox does. */
+async function save(batch: Batch, fullFor?: string) {
+  const added: (NewFile['details'] & { bytes: Buffer; sha256?: string })[] = [];
+  async function add({ details, content }: NewFile) {
+    if (details.fileName === fullFor) throw new StorageFullError();
+    if (!('sha256' in content)) return added.push({ ...details, bytes: Buffer.from(content) });
+    const parts = [];
+    for (let at = 0; at < content.size; at += UPLOAD_PART_BYTES) parts.push(await content.read(at, UPLOAD_PART_BYTES));
+    return added.push({ ...details, bytes: Buffer.concat(parts), sha256: await content.sha256() });
+  }
+  const write = { reserveFile: () => ({ add, cancel() {} }) } as unknown as RecordWriter;
+  void batch.save(batch.items.getState().filter(isReady), write, FILING);
+  await allSaved();
+  return added;
+}
+
+test('gallery photos are stored upright, with their own time and no location, and no copy stays', async () => {
+  const files = {
+    'late.jpg': await takenLateInTokyo(await cornersPicture(480, 640)),
+    'turned.jpg': await cornersPicture(480, 640, 6),
+  };
+  const added = await save(await batchOf(files, pickFromGallery!));
+
+  expect(added.map(({ capturedAt }) => capturedAt)).toEqual(['2024-03-12T23:30:00.000+09:00', FILING.capturedAt]);
+  for (const { bytes } of added) expect(await describePicture(bytes)).toEqual(uprightJpeg([480, 640]));
+  expect(filesAtRest()).toEqual([]);
+  expect(phone.bitmaps.size).toBe(0);
+});
+
+test('a PDF and a DICOM file are known by content, and are hashed and read in parts', async () => {
+  const files = { 'consent 50%.jpg': samplePdf('Consent', 3_000_000), IM0001: sampleDicom('qc-1') };
+  const batch = await batchOf(files);
+  const scan = batch.items.getState().filter(isReady)[1]!.findings;
+  expect([foreignPatientId(scan, 'QC-1'), foreignPatientId(scan, 'QC-01')]).toEqual([null, 'qc-1']);
+  const added = await save(batch);
+
+  expect(added.map(({ kind, capturedAt, dicomTags }) => [kind, capturedAt.slice(0, 16), dicomTags])).toEqual([
+    ['document', '2020-02-02T00:00', undefined],
+    ['dicom', '2024-03-11T14:15', { modality: 'SR', studyDate: '2024-03-11' }],
+  ]);
+  for (const [index, bytes] of Object.values(files).entries()) {
+    expect(added[index]?.bytes.equals(bytes)).toBe(true);
+    expect(added[index]?.sha256).toBe(createHash('sha256').update(bytes).digest('hex'));
+  }
+  expect(phone.largestRead).toBeLessThanOrEqual(UPLOAD_PART_BYTES);
+  expect(filesAtRest()).toEqual([]);
+});
+
+test('each bad file says what is wrong with it, and stops no other', async () => {
+  const jpeg = await noisePicture(200, 200);
+  const cut = (bytes: Buffer) => bytes.subarray(0, -20);
+  const png = await sharp(jpeg).png().toBuffer();
+  const batch = await batchOf({
+    'empty.pdf': Buffer.alloc(0),
+    'notes.dcm': Buffer.from('Not a scan at all. '.repeat(20)),
+    'cut.jpg': cut(jpeg),
+    'cut.png': cut(png),
+    'cut.webp': cut(await sharp(jpeg).webp().toBuffer()),
+    'cut.pdf': cut(samplePdf('Letter')),
+    'cut.dcm': sampleDicom('QC-157204').subarray(0, -3),
+    'spoilt.png': Buffer.from(png).fill(7, 100, 400),
+    'huge.png': await blankPng(10_000, 10_000),
+    'huge.pdf': samplePdf('Atlas', MAX_FILE_BYTES.document),
+    'no room.jpg': jpeg,
+    'good.jpg': jpeg,
+  });
+  await save(batch, 'no room.jpg');
+
+  const cutShort = expect.stringContaining('is cut short');
+  expect(outcomes(batch)).toEqual({
+    'empty.pdf': 'The file is empty.',
+    'notes.dcm': expect.stringContaining('not a JPEG, PNG, WebP, HEIC, DICOM or PDF file'),
+    ...Object.fromEntries(['jpg', 'png', 'webp', 'pdf', 'dcm'].map((type) => [`cut.${type}`, cutShort])),
+    'spoilt.png': 'This picture is damaged, and could not be opened.',
+    'huge.png': 'Pictures can have up to 52 megapixels on this device; this one has 100.',
+    'huge.pdf': 'PDFs can be up to 50 MB; this file is larger.',
+    'no room.jpg': 'This device is out of storage space',
+    'good.jpg': 'imported',
+  });
+  expect(filesAtRest()).toEqual([]);
+});
+
+test('files that are never imported leave no copy: too many, left behind, or after a crash', async () => {
+  const letter = samplePdf('Letter');
+  const many = Array.from({ length: MAX_IMPORT_FILES + 1 }, (_, index) => [`${index}.pdf`, letter]);
+  await expect(batchOf(Object.fromEntries(many))).rejects.toThrow('Up to 500 files');
+  (await batchOf({ letter })).dropWaiting();
+  expect(filesAtRest()).toEqual([]);
+
+  await batchOf({ letter });
+  expect(filesAtRest()).toHaveLength(1);
+  sweepPlainFiles();
+  expect(filesAtRest()).toEqual([]);
+
+  phone.chosenFiles = null;
+  expect(await pickFiles()).toEqual([]);
+});
+
+test('the PDF view reports pages, a password and damage, and its plain file goes with it', async () => {
+  const bytes = new Uint8Array(samplePdf('Consent'));
+  const reports = { onPage: jest.fn(), onNeedsPassword: jest.fn(), onError: jest.fn() };
+  render(<PdfView bytes={bytes} password="secret" zoom={1} {...reports} />);
+  const native = await waitFor(() => screen.UNSAFE_getByType('RNPDFPdfView' as never));
+  const say = (message: string) => fireEvent(native, 'change', { nativeEvent: { message } });
+
+  expect(native.props.password).toBe('secret');
+  expect(fs.readFileSync(native.props.path).equals(bytes)).toBe(true);
+  say('error|Password required or incorrect password.');
+  say('loadComplete|3|595|842');
+  say('pageChanged|2|3');
+  say(`error|Load pdf failed. path=${native.props.path}`);
+  expect(reports.onNeedsPassword).toHaveBeenCalledTimes(1);
+  expect(reports.onPage.mock.calls).toEqual([
+    [1, 3],
+    [2, 3],
+  ]);
+  expect(reports.onError.mock.calls).toEqual([[new Error('The PDF is damaged, or of a kind that cannot be shown. It is stored as it was imported.')]]);
+
+  screen.unmount();
+  expect(filesAtRest()).toEqual([]);
+});
