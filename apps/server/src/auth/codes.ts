@@ -54,10 +54,9 @@ export async function cancelCodes(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('codes').where('userId', '=', userId).execute();
 }
 
-export async function findCode(db: Db, code: string, purposes: Purpose[], at: string): Promise<CodeRow> {
+export async function findCode(db: Db, code: string, purposes: Purpose[], at: string): Promise<CodeRow | null> {
   const row = await db.selectFrom('codes').selectAll().where('hash', '=', hashCode(code)).executeTakeFirst();
-  if (!row || !purposes.includes(row.purpose) || row.expiresAt <= at) throw invalidCode();
-  return row;
+  return row && purposes.includes(row.purpose) && row.expiresAt > at ? row : null;
 }
 
 /** Of two calls that race with one code, only one gets past this. */

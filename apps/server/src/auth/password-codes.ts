@@ -1,4 +1,4 @@
-import type { InviteAcceptance, Recovery, SignInResult } from '@clinic-photos/domain';
+import type { Recovery, SignInResult } from '@clinic-photos/domain';
 import { isoTime } from '../clock';
 import type { CodeRow, UserRow } from '../db/schema';
 import { approveDevice, enrolDevice } from '../devices/service';
@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { findAccountByEmail, getAccount, saveAccount } from '../staff/store';
 import type { Write } from '../writes/write';
 import { userDeactivated } from './caller';
-import { findCode, invalidCode, type IssuedCode, issueCode, spendCode } from './codes';
+import { invalidCode, type IssuedCode, issueCode, spendCode } from './codes';
 import { hashPassword } from './passwords';
 import { endSessions, grantSession, openSession } from './sessions';
 
@@ -16,16 +16,11 @@ interface PasswordChange {
   apply: (write: Write) => Promise<UserRow>;
 }
 
-/** Checks the code and hashes the password before any lock is taken. */
-async function preparePasswordChange(
-  { db, now }: Pick<Services, 'db' | 'now'>,
-  purpose: CodeRow['purpose'],
-  acceptance: InviteAcceptance,
-): Promise<PasswordChange> {
-  const code = await findCode(db, acceptance.code, [purpose], isoTime(now()));
+/** Hashes the password before any lock is taken. */
+async function preparePasswordChange(code: CodeRow, password: string): Promise<PasswordChange> {
   const { clinicId, userId } = code;
   if (!clinicId || !userId) throw invalidCode();
-  const passwordHash = await hashPassword(acceptance.password);
+  const passwordHash = await hashPassword(password);
   return {
     owner: { clinicId, userId },
     apply: async (write) => {
@@ -40,8 +35,8 @@ async function preparePasswordChange(
   };
 }
 
-export async function acceptInvite(services: Services, acceptance: InviteAcceptance): Promise<{ email: string }> {
-  const { owner, apply } = await preparePasswordChange(services, 'password', acceptance);
+export async function acceptInvite(services: Services, code: CodeRow, password: string): Promise<{ email: string }> {
+  const { owner, apply } = await preparePasswordChange(code, password);
   const { result } = await services.writer.write({ ...owner, deviceId: null }, apply);
   return { email: result.email };
 }
@@ -60,8 +55,8 @@ export async function issueRecoveryCode(
   return result;
 }
 
-export async function recoverAdmin(services: Services, recovery: Recovery): Promise<SignInResult> {
-  const { owner, apply } = await preparePasswordChange(services, 'recovery', recovery);
+export async function recoverAdmin(services: Services, code: CodeRow, recovery: Recovery): Promise<SignInResult> {
+  const { owner, apply } = await preparePasswordChange(code, recovery.password);
   const { result } = await services.writer.write({ ...owner, deviceId: recovery.deviceId }, async (write) => {
     const account = await apply(write);
     if (account.role !== 'admin') throw invalidCode();

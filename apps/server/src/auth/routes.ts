@@ -10,27 +10,50 @@ import {
   signInResultSchema,
   tokensSchema,
 } from '@clinic-photos/domain';
+import { isoTime } from '../clock';
+import type { CodeRow } from '../db/schema';
 import { deviceStanding } from '../devices/store';
 import { PUBLIC } from '../http/access';
 import type { Feature } from '../http/api';
+import { findCode, invalidCode } from './codes';
+import { Guesses, TooManyTries } from './guesses';
 import { acceptInvite, recoverAdmin } from './password-codes';
 import { refreshSession } from './sessions';
 import { setUpClinic } from './setup';
-import { signIn } from './sign-in';
+import { checkCredentials, invalidCredentials, signIn } from './sign-in';
 
 export const authRoutes: Feature = (api, services) => {
   const signedIn = { 200: signInResultSchema };
+  const { db, now } = services;
+  const guesses = new Guesses(db, now);
+
+  async function provenCode(
+    { ip, body }: { ip: string; body: { code: string } },
+    ...purposes: CodeRow['purpose'][]
+  ): Promise<CodeRow> {
+    const code = await guesses.code(ip, () => findCode(db, body.code, purposes, isoTime(now())));
+    if (!code) throw invalidCode();
+    return code;
+  }
+
+  api.addHook('onError', async (_request, reply, error) => {
+    if (error instanceof TooManyTries) reply.header('retry-after', error.waitSeconds);
+  });
 
   api.post(
     '/setup',
     { config: PUBLIC, schema: { summary: 'Create a clinic with a setup code', body: setupSchema, response: signedIn } },
-    ({ body }) => setUpClinic(services, body),
+    async (request) => setUpClinic(services, await provenCode(request, 'firstClinic', 'furtherClinic'), request.body),
   );
 
   api.post(
     '/auth/login',
     { config: PUBLIC, schema: { summary: 'Sign in', body: loginSchema, response: signedIn } },
-    ({ body }) => signIn(services, body),
+    async ({ body, ip }) => {
+      const account = await guesses.password(body, ip, () => checkCredentials(db, body));
+      if (!account) throw invalidCredentials();
+      return signIn(services, account, body);
+    },
   );
 
   api.post(
@@ -49,13 +72,13 @@ export const authRoutes: Feature = (api, services) => {
         response: { 200: acceptedInviteSchema },
       },
     },
-    ({ body }) => acceptInvite(services, body),
+    async (request) => acceptInvite(services, await provenCode(request, 'password'), request.body.password),
   );
 
   api.post(
     '/auth/recover',
     { config: PUBLIC, schema: { summary: 'Recover a locked-out admin', body: recoverySchema, response: signedIn } },
-    ({ body }) => recoverAdmin(services, body),
+    async (request) => recoverAdmin(services, await provenCode(request, 'recovery'), request.body),
   );
 
   api.post(
@@ -64,6 +87,6 @@ export const authRoutes: Feature = (api, services) => {
       config: PUBLIC,
       schema: { summary: "A device's own standing", body: deviceProofSchema, response: { 200: deviceStandingSchema } },
     },
-    ({ body }) => deviceStanding(services.db, body),
+    ({ body }) => deviceStanding(db, body),
   );
 };

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Setup, SignInResult } from '@clinic-photos/domain';
 import { isoTime } from '../clock';
-import type { Db } from '../db/schema';
+import type { CodeRow, Db } from '../db/schema';
 import { approveDevice, enrolDevice } from '../devices/service';
 import type { Services } from '../services';
 import { addAccount } from '../staff/service';
 import { getAccount } from '../staff/store';
-import { findCode, type IssuedCode, issueCode, spendCode } from './codes';
+import { type IssuedCode, issueCode, spendCode } from './codes';
 import { hashPassword } from './passwords';
 import { grantSession, openSession } from './sessions';
 
@@ -20,8 +20,7 @@ export async function issueFirstSetupCode({ db, now }: Pick<Services, 'db' | 'no
 }
 
 /** Creates a clinic, its admin and its first approved device. A refusal leaves the code unspent. */
-export async function setUpClinic(services: Services, setup: Setup): Promise<SignInResult> {
-  const code = await findCode(services.db, setup.code, ['firstClinic', 'furtherClinic'], isoTime(services.now()));
+export async function setUpClinic(services: Services, code: CodeRow, setup: Setup): Promise<SignInResult> {
   const passwordHash = await hashPassword(setup.password);
   const actor = { clinicId: randomUUID(), userId: randomUUID(), deviceId: setup.deviceId };
   const session = await services.writer.foundClinic(setup.clinicName, actor, async (write) => {

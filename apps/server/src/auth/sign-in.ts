@@ -1,4 +1,5 @@
-import { ERROR_CODES, type Login, type SignInResult } from '@clinic-photos/domain';
+import { type Credentials, ERROR_CODES, type Login, type SignInResult } from '@clinic-photos/domain';
+import type { Db, UserRow } from '../db/schema';
 import { enrolDevice } from '../devices/service';
 import { Refusal } from '../errors';
 import type { Services } from '../services';
@@ -7,14 +8,17 @@ import { userDeactivated } from './caller';
 import { passwordMatches } from './passwords';
 import { grantSession, openSession } from './sessions';
 
-function invalidCredentials(): Refusal {
+export function invalidCredentials(): Refusal {
   return new Refusal(401, ERROR_CODES.invalidCredentials, 'Wrong e-mail or password');
 }
 
-export async function signIn(services: Services, login: Login): Promise<SignInResult> {
-  const claimed = await findAccountByEmail(services.db, login.email);
-  if (!(await passwordMatches(claimed?.passwordHash, login.password)) || !claimed) throw invalidCredentials();
+/** The account whose e-mail address and password these are, or null. */
+export async function checkCredentials(db: Db, { email, password }: Credentials): Promise<UserRow | null> {
+  const account = await findAccountByEmail(db, email);
+  return (await passwordMatches(account?.passwordHash, password)) && account ? account : null;
+}
 
+export async function signIn(services: Services, claimed: UserRow, login: Login): Promise<SignInResult> {
   const actor = { clinicId: claimed.clinicId, userId: claimed.id, deviceId: login.deviceId };
   const { result } = await services.writer.write(actor, async (write) => {
     // An admin may have acted while the password was being checked.

@@ -45,14 +45,24 @@ export async function listDevices(scope: Scope, { cursor = '', limit }: PageQuer
   return pageOf(rows.map(toDevice), limit, (device) => device.id);
 }
 
-/** A device that has met two clinics hears of the one that it was in touch with last. */
-export async function deviceStanding(db: Db, { deviceId, deviceSecret }: DeviceProof): Promise<DeviceStanding> {
-  const { status, stolen } = await db
+/** A device may have met two clinics; the one that it was in touch with last comes first. */
+function selectProven(
+  db: Db,
+  { deviceId, deviceSecret }: DeviceProof,
+): SelectQueryBuilder<Tables, 'devices', DeviceRow> {
+  return db
     .selectFrom('devices')
-    .select(['status', 'stolen'])
+    .selectAll()
     .where('id', '=', deviceId)
     .where('secretHash', '=', hashSecret(deviceSecret))
-    .orderBy('lastSeenAt', 'desc')
-    .executeTakeFirstOrThrow(() => notFound('device'));
+    .orderBy('lastSeenAt', 'desc');
+}
+
+export async function deviceStanding(db: Db, proof: DeviceProof): Promise<DeviceStanding> {
+  const { status, stolen } = await selectProven(db, proof).executeTakeFirstOrThrow(() => notFound('device'));
   return { status, stolen: stolen === 1 };
+}
+
+export async function findApprovingClinic(db: Db, proof: DeviceProof): Promise<string | undefined> {
+  return (await selectProven(db, proof).where('status', '=', 'approved').executeTakeFirst())?.clinicId;
 }

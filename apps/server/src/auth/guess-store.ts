@@ -1,0 +1,50 @@
+import type { Db } from '../db/schema';
+
+/** Some wrong tries are free; after those, one more is allowed each time that one is forgotten. */
+export interface Allowance {
+  subject: string;
+  free: number;
+  forgetsEveryMs: number;
+}
+
+/**
+ * Counts one try, or answers how many milliseconds remain until one is allowed. It is a single statement,
+ * so processes that race cannot share a try. A refused try is not counted, and so never lengthens the wait.
+ */
+export async function takeTry(db: Db, allowance: Allowance, now: number): Promise<number | null> {
+  const { subject, free, forgetsEveryMs } = allowance;
+  const limit = now + (free - 1) * forgetsEveryMs;
+  const counted = await db
+    .insertInto('guesses')
+    .values({ subject, forgottenAt: now + forgetsEveryMs })
+    .onConflict((conflict) =>
+      conflict
+        .column('subject')
+        .doUpdateSet((row) => ({
+          forgottenAt: row
+            .case()
+            .when('guesses.forgottenAt', '<', now)
+            .then(row.ref('excluded.forgottenAt'))
+            .else(row('guesses.forgottenAt', '+', forgetsEveryMs))
+            .end(),
+        }))
+        .where('guesses.forgottenAt', '<=', limit),
+    )
+    .returning('subject')
+    .executeTakeFirst();
+  if (counted) return null;
+  const held = await db.selectFrom('guesses').select('forgottenAt').where('subject', '=', subject).executeTakeFirst();
+  return Math.max(1, (held?.forgottenAt ?? 0) - limit);
+}
+
+export async function giveTryBack(db: Db, { subject, forgetsEveryMs }: Allowance): Promise<void> {
+  await db
+    .updateTable('guesses')
+    .set((row) => ({ forgottenAt: row('forgottenAt', '-', forgetsEveryMs) }))
+    .where('subject', '=', subject)
+    .execute();
+}
+
+export async function dropForgottenTries(db: Db, now: number): Promise<void> {
+  await db.deleteFrom('guesses').where('forgottenAt', '<', now).execute();
+}
