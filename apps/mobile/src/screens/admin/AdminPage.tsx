@@ -16,6 +16,7 @@ import type { Navigation } from '@/navigation/routes';
 const TABS = [
   { value: 'AdminStaff', label: 'Staff' },
   { value: 'AdminDevices', label: 'Devices' },
+  { value: 'AuditLog', label: 'Audit Log' },
 ] as const;
 
 export function ClinicName(): ReactElement {
@@ -42,13 +43,13 @@ export function AdminActions(): ReactElement {
   );
 }
 
-interface AdminPageProps<Item> {
+export function AdminPage({
+  tab,
+  children,
+}: {
   tab: (typeof TABS)[number]['value'];
-  list: UseQueryResult<Item[]>;
-  children: (items: Item[]) => ReactNode;
-}
-
-export function AdminPage<Item>({ tab, list, children }: AdminPageProps<Item>): ReactElement {
+  children: ReactNode;
+}): ReactElement {
   const navigation = useNavigation<Navigation>();
   return (
     <Screen scroll className="gap-5 px-4 pb-8 pt-1">
@@ -58,18 +59,27 @@ export function AdminPage<Item>({ tab, list, children }: AdminPageProps<Item>): 
         options={TABS}
         value={tab}
         onChange={(chosen) => navigation.navigate(chosen, undefined, { pop: true })}
-        className="wide:w-80"
+        className="wide:w-96"
       />
-      {list.data ? (
-        children(list.data)
-      ) : list.error ? (
-        <ErrorState title="The list could not be loaded" error={list.error} onRetry={list.refetch} />
-      ) : (
-        <Card>
-          <SkeletonRows count={3} />
-        </Card>
-      )}
+      {children}
     </Screen>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Keeps showing what was read when a later refresh fails. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  if (query.data) return children(query.data);
+  if (query.error)
+    return <ErrorState title="The list could not be loaded" error={query.error} onRetry={query.refetch} />;
+  return (
+    <Card>
+      <SkeletonRows count={3} />
+    </Card>
   );
 }
 

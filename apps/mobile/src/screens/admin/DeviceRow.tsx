@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useStatus } from '@/engine';
 import { formatClockTime } from '@/format/clock-time';
+import { formatCount } from '@/format/numbers';
 import { cx } from '@/theme';
 import { useDeviceDecision } from './queries';
 import type { DeviceDecision } from './queries';
@@ -22,7 +23,17 @@ const KINDS: Record<DeviceKind, { name: string; icon: IconName }> = {
   workstation: { name: 'Workstation', icon: 'desktop-outline' },
 };
 const STATUS_TONES = { pending: 'warning', approved: 'accent', revoked: 'neutral' } as const;
-const OUTCOMES = { approve: 'Device approved', revoke: 'Device revoked' } as const;
+const DECISIONS = {
+  approve: { label: 'Approve', variant: 'filled', outcome: 'Device approved' },
+  revoke: { label: 'Revoke', variant: 'plainDestructive', outcome: 'Device revoked' },
+  markStolen: { label: 'Mark as stolen', variant: 'plainDestructive', outcome: 'Device marked as stolen' },
+} as const;
+
+function decisionsFor({ status, stolen }: Device): DeviceDecision[] {
+  if (status === 'pending') return ['revoke', 'approve'];
+  if (status === 'approved') return ['markStolen', 'revoke'];
+  return stolen ? [] : ['markStolen'];
+}
 
 function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boolean): Question {
   if (decision === 'approve') {
@@ -32,17 +43,28 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
       confirmLabel: 'Approve',
     };
   }
+  const warning = isThisDevice ? 'This is the device that you are using. ' : '';
+  if (decision === 'markStolen') {
+    const unsent =
+      device.unsentCount > 0 ? ` It had ${formatCount(device.unsentCount, 'unsent item')} at its last sync.` : '';
+    return {
+      title: `Mark ${device.label} as stolen?`,
+      message: `${warning}The server takes nothing more from it, and it erases everything when it next connects. Photos that it has not sent are lost for good.${unsent} If it is only mislaid, revoke it instead.`,
+      confirmLabel: 'Mark as stolen',
+      destructive: true,
+    };
+  }
   return {
     title: `Revoke ${device.label}?`,
-    message: `${isThisDevice ? 'This is the device that you are using. ' : ''}It is signed out and its copies of the clinic’s records are erased. Photos that it has not sent yet still reach the server.`,
+    message: `${warning}It is signed out and its copies of the clinic’s records are erased. Photos that it has not sent yet still reach the server.`,
     confirmLabel: 'Revoke',
     destructive: true,
   };
 }
 
 function describeContact({ status, lastSeenAt, lastSyncAt, unsentCount }: Device): string {
-  if (status !== 'approved' || lastSyncAt === null) return `Seen ${formatClockTime(lastSeenAt)}`;
-  return `Last sync ${formatClockTime(lastSyncAt)}${unsentCount === 0 ? '\nNothing unsent' : ''}`;
+  const allSent = status === 'approved' && lastSyncAt !== null && unsentCount === 0;
+  return `Last seen ${formatClockTime(lastSeenAt)}${allSent ? ' · Nothing unsent' : ''}`;
 }
 
 interface DeviceRowProps {
@@ -60,18 +82,20 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
   async function decide(decision: DeviceDecision): Promise<void> {
     if (!(await confirm(questionFor(decision, device, isThisDevice)))) return;
     mutate(decision, {
-      onSuccess: () => toast(OUTCOMES[decision]),
+      onSuccess: () => toast(DECISIONS[decision].outcome),
       onError: (error) => toast(errorMessage(error), 'error'),
     });
   }
 
-  function decisionButton(decision: DeviceDecision, label: string): ReactElement {
+  function decisionButton(decision: DeviceDecision): ReactElement {
+    const { label, variant } = DECISIONS[decision];
     return (
       <Button
+        key={decision}
         label={label}
         aria-label={`${label} ${device.label} ${device.shortCode}`}
         size="small"
-        variant={decision === 'approve' ? 'filled' : 'plainDestructive'}
+        variant={variant}
         loading={isPending && variables === decision}
         onPress={() => decide(decision)}
       />
@@ -93,21 +117,19 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
               {device.label}
             </Text>
             <Badge label={device.shortCode} tone={device.status === 'pending' ? 'warning' : 'neutral'} />
+            {device.stolen && <Badge label="Stolen" tone="danger" />}
             {isThisDevice && <Badge label="This device" tone="accent" />}
             {device.status === 'approved' && device.unsentCount > 0 && (
               <Badge label={`${device.unsentCount} unsent`} tone="warning" icon="cloud-upload-outline" />
             )}
           </View>
           <Text variant="footnote" color="secondary">
-            {[kind.name, userName].filter(Boolean).join(' · ')}
+            {[kind.name, userName && `Last used by ${userName}`].filter(Boolean).join(' · ')}
             {`\n${describeContact(device)}`}
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-2">
-        {device.status !== 'revoked' && decisionButton('revoke', 'Revoke')}
-        {device.status === 'pending' && decisionButton('approve', 'Approve')}
-      </View>
+      <View className="flex-row gap-1">{decisionsFor(device).map(decisionButton)}</View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { newUserSchema, roleSchema } from '@clinic-photos/domain';
-import type { NewUser, Role } from '@clinic-photos/domain';
+import { newUserSchema } from '@clinic-photos/domain';
+import type { NewUser } from '@clinic-photos/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
@@ -7,18 +7,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormSegmentedField, FormTextField, useSubmit } from '@/components/form';
 import { FormScreen } from '@/components/FormScreen';
 import { INPUT_KINDS } from '@/components/input-kinds';
-import { ROLE_NAMES } from '@/components/role-names';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { InviteCode } from './InviteCode';
 import { useInvite } from './queries';
-
-const ROLE_OPTIONS = roleSchema.options.map((value) => ({ value, label: ROLE_NAMES[value] }));
-const ROLE_HINTS: Record<Role, string> = {
-  doctor: 'Adds patients, and takes and marks up photos.',
-  therapist: 'Sees patients and photos, and changes nothing.',
-  admin: 'Manages staff and devices, and sees no photos.',
-};
+import { ROLE_HINTS, ROLE_OPTIONS } from './roles';
 
 export function InviteScreen({ navigation }: ScreenProps<'InviteStaff'>): ReactElement {
   const { data: invited, mutateAsync: invite } = useInvite();

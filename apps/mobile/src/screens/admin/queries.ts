@@ -1,63 +1,117 @@
-import { deviceSchema, invitedUserSchema, userSchema } from '@clinic-photos/domain';
-import type { Device, InvitedUser, NewUser, User } from '@clinic-photos/domain';
+import { auditEventSchema, deviceSchema, invitedUserSchema, userSchema } from '@clinic-photos/domain';
+import type { AuditEvent, Device, InvitedUser, NewUser, User, UserEdit } from '@clinic-photos/domain';
+import type { ServerApi, ServerCall } from '@clinic-photos/sync';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useEngine } from '@/engine';
 
 const REFRESH_MS = 3000;
+const EVENTS_A_PAGE = 50;
 
-function useList<Item>(path: string, itemSchema: z.ZodType<Item>): UseQueryResult<Item[]> {
+interface Page<Item> {
+  items: Item[];
+  nextCursor?: string | null;
+}
+
+/** The server takes a blank parameter as absent. */
+function readPage<Item>(
+  server: ServerApi,
+  path: string,
+  query: Record<string, string>,
+  itemSchema: z.ZodType<Item>,
+): Promise<Page<Item>> {
+  const pageSchema = z.object({ items: z.array(itemSchema), nextCursor: z.string().nullish() });
+  return server.json({ path: `${path}?${new URLSearchParams(query).toString()}` }, pageSchema);
+}
+
+function useList<Item>(
+  path: string,
+  itemSchema: z.ZodType<Item>,
+  nameOf: (item: Item) => string,
+): UseQueryResult<Item[]> {
   const { server } = useEngine();
   return useQuery({
     queryKey: [path],
     queryFn: async () => {
-      const pageSchema = z.object({ items: z.array(itemSchema), nextCursor: z.string().nullish() });
-      let page = await server.json({ path }, pageSchema);
-      const { items } = page;
-      while (page.nextCursor) {
-        page = await server.json({ path: `${path}?cursor=${encodeURIComponent(page.nextCursor)}` }, pageSchema);
+      const items: Item[] = [];
+      let cursor = '';
+      do {
+        const page = await readPage(server, path, { cursor }, itemSchema);
         items.push(...page.items);
-      }
-      return items;
+        cursor = page.nextCursor ?? '';
+      } while (cursor);
+      return items.sort((one, other) => nameOf(one).localeCompare(nameOf(other)));
     },
     refetchInterval: REFRESH_MS,
   });
 }
 
 export function useStaff(): UseQueryResult<User[]> {
-  return useList('/users', userSchema);
+  return useList('/users', userSchema, (user) => user.displayName);
 }
 
 export function useDevices(): UseQueryResult<Device[]> {
-  return useList('/devices', deviceSchema);
+  return useList('/devices', deviceSchema, (device) => device.label);
+}
+
+/** A blank `mrn` or `userId` matches all. */
+export interface AuditFilter {
+  mrn: string;
+  userId: string;
+  downloads: boolean;
+}
+
+export function useAuditPage(filter: AuditFilter, cursor = ''): UseQueryResult<Page<AuditEvent>> {
+  const { server } = useEngine();
+  const query = { ...filter, downloads: String(filter.downloads), cursor, limit: String(EVENTS_A_PAGE) };
+  return useQuery({
+    queryKey: ['/audit-events', query],
+    queryFn: () => readPage(server, '/audit-events', query, auditEventSchema),
+    // Only the newest page can change.
+    refetchInterval: cursor ? false : REFRESH_MS,
+    gcTime: 0,
+  });
+}
+
+/** A call after which the list that it changed is read again. */
+function useChange<Input, Result>(
+  list: '/users' | '/devices',
+  callFor: (input: Input) => ServerCall,
+  schema: z.ZodType<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const { server } = useEngine();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => server.json(callFor(input), schema),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [list] }),
+  });
 }
 
 export function useInvite(): UseMutationResult<InvitedUser, Error, NewUser> {
-  const { server } = useEngine();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => server.json({ method: 'POST', path: '/users', body }, invitedUserSchema),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['/users'] }),
-  });
+  return useChange('/users', (body) => ({ method: 'POST', path: '/users', body }), invitedUserSchema);
 }
 
-export function useInviteRenewal(): UseMutationResult<InvitedUser, Error, User> {
-  const { server } = useEngine();
-  return useMutation({
-    mutationFn: ({ id }) =>
-      server.json({ method: 'POST', path: `/users/${id}/reset-password`, body: {} }, invitedUserSchema),
-  });
+export function useUserEdit(id: string): UseMutationResult<User, Error, UserEdit> {
+  return useChange('/users', (body) => ({ method: 'PATCH', path: `/users/${id}`, body }), userSchema);
 }
 
-export type DeviceDecision = 'approve' | 'revoke';
+export function usePasswordReset(id: string): UseMutationResult<InvitedUser, Error, void> {
+  const call = { method: 'POST', path: `/users/${id}/reset-password`, body: {} } as const;
+  return useChange('/users', () => call, invitedUserSchema);
+}
 
-export function useDeviceDecision(deviceId: string): UseMutationResult<unknown, Error, DeviceDecision> {
-  const { server } = useEngine();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (decision) =>
-      server.json({ method: 'POST', path: `/devices/${deviceId}/${decision}`, body: {} }, z.unknown()),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['/devices'] }),
-  });
+const DECISION_CALLS = {
+  approve: { action: 'approve', body: {} },
+  revoke: { action: 'revoke', body: {} },
+  markStolen: { action: 'revoke', body: { stolen: true } },
+};
+export type DeviceDecision = keyof typeof DECISION_CALLS;
+
+export function useDeviceDecision(id: string): UseMutationResult<Device, Error, DeviceDecision> {
+  function callFor(decision: DeviceDecision): ServerCall {
+    const { action, body } = DECISION_CALLS[decision];
+    return { method: 'POST', path: `/devices/${id}/${action}`, body };
+  }
+  return useChange('/devices', callFor, deviceSchema);
 }

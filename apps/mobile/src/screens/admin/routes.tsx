@@ -1,15 +1,19 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { RouteTable } from '@/navigation/routes';
 import { AdminActions, ClinicName } from './AdminPage';
+import { AuditLogScreen } from './AuditLogScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { InviteScreen } from './InviteScreen';
+import { StaffMemberScreen } from './StaffMemberScreen';
 import { StaffScreen } from './StaffScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
     AdminStaff: undefined;
     AdminDevices: undefined;
+    AuditLog: undefined;
     InviteStaff: undefined;
+    StaffMember: { userId: string };
   }
 }
 
@@ -20,7 +24,7 @@ const TAB_OPTIONS: NativeStackNavigationOptions = {
   headerRight: () => <AdminActions />,
 };
 
-export const routes: RouteTable<'AdminStaff' | 'AdminDevices' | 'InviteStaff'> = {
+export const routes: RouteTable<'AdminStaff' | 'AdminDevices' | 'AuditLog' | 'InviteStaff' | 'StaffMember'> = {
   AdminStaff: {
     component: StaffScreen,
     path: 'staff',
@@ -32,6 +36,18 @@ export const routes: RouteTable<'AdminStaff' | 'AdminDevices' | 'InviteStaff'> =
     path: 'devices',
     permission: 'manageDevices',
     options: { ...TAB_OPTIONS, title: 'Devices' },
+  },
+  AuditLog: {
+    component: AuditLogScreen,
+    path: 'audit',
+    permission: 'readAuditLog',
+    options: { ...TAB_OPTIONS, title: 'Audit Log' },
+  },
+  StaffMember: {
+    component: StaffMemberScreen,
+    path: 'staff/member/:userId',
+    permission: 'manageStaff',
+    options: { title: 'Member of staff' },
   },
   InviteStaff: {
     component: InviteScreen,

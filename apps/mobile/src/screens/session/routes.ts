@@ -1,5 +1,5 @@
 import type { RouteTable } from '@/navigation/routes';
-import { AcceptInviteScreen, RecoverAdminScreen } from './CodeScreens';
+import { CodeScreen } from './CodeScreen';
 import { SetupScreen } from './SetupScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -15,6 +15,6 @@ declare module '@/navigation/routes' {
 export const routes: RouteTable<'SignIn' | 'Setup' | 'AcceptInvite' | 'RecoverAdmin'> = {
   SignIn: { component: SignInScreen, path: 'sign-in', permission: 'signedOut' },
   Setup: { component: SetupScreen, path: 'setup', permission: 'signedOut' },
-  AcceptInvite: { component: AcceptInviteScreen, path: 'invite', permission: 'signedOut' },
-  RecoverAdmin: { component: RecoverAdminScreen, path: 'recover', permission: 'signedOut' },
+  AcceptInvite: { component: CodeScreen, path: 'invite', permission: 'signedOut' },
+  RecoverAdmin: { component: CodeScreen, path: 'recover', permission: 'signedOut' },
 };
