@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { EngineProvider } from '@/engine/EngineProvider';
 import { SessionGate } from '@/navigation/SessionGate';
+import { PrivacyCover } from '@/platform/privacy-cover';
 
 export function App(): ReactElement {
   return (
@@ -16,6 +17,7 @@ export function App(): ReactElement {
             <SessionGate />
           </EngineProvider>
         </ErrorBoundary>
+        <PrivacyCover />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

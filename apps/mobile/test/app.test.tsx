@@ -1,11 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { LOCK_AFTER_MS } from '@clinic-photos/domain';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Modal, Platform } from 'react-native';
+import type { AppStateStatus } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { App } from '@/App';
 import { launch, useRuntime } from '@/engine/runtime';
 import { readServerQr, writeInviteQr } from '@/screens/session/invite-qr';
 import { startClinic } from './support/clinic';
-import { phone } from './support/phone';
+import { phone, quitApp } from './support/phone';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -24,13 +27,35 @@ let clinic: Awaited<ReturnType<typeof startClinic>>;
 beforeAll(async () => (clinic = await startClinic()));
 afterAll(() => clinic.stop());
 
-test('a phone needs a passcode and the server’s address, waits for approval, and unlocks by the system', async () => {
+const listeners = new Set<(state: AppStateStatus) => void>();
+function moveTo(state: AppStateStatus, msAhead = 0) {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + msAhead);
+  AppState.currentState = state;
+  act(() => [...listeners].forEach((listener) => listener(state)));
+  now.mockRestore();
+}
+
+async function openApp() {
   launch();
   await waitFor(() => expect(useRuntime.getState().phase).toBe('running'), PATIENCE);
+  render(<App />);
+}
+
+async function closeApp() {
   const runtime = useRuntime.getState();
-  if (runtime.phase !== 'running') throw new Error('The engine has stopped');
+  screen.unmount();
+  useRuntime.setState({ phase: 'opening' }, true);
+  if (runtime.phase === 'running') await runtime.engine.stop();
+  quitApp();
+}
+
+test('a phone needs a passcode, the server’s address and approval, and then locks and unlocks offline', async () => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => void listeners.delete(listener) };
+  });
   try {
-    render(<App />);
+    await openApp();
     await see('Server address');
     type('E-mail', clinic.doctor.email);
     type('Password', clinic.doctor.password);
@@ -42,21 +67,46 @@ test('a phone needs a passcode and the server’s address, waits for approval, a
     type('Server address', clinic.url);
     await press('Sign in');
     await see('Device pending approval');
+
+    // Approved while in the background, where the five minutes already count.
+    moveTo('background');
     await clinic.approvePendingDevices();
     await see('Patients');
-
+    await clinic.setOnline(false);
     phone.ownerIsPresent = false;
+    expect(screen.getByTestId('privacy-cover')).toBeTruthy();
+    moveTo('active', LOCK_AFTER_MS);
+    expect(screen.queryByText('Patients')).toBeNull();
+    await see(/did not confirm who you are/);
+    phone.ownerIsPresent = true;
+    await press('Unlock');
+    await see('Patients');
+
+    moveTo('inactive');
+    expect(screen.getByTestId('privacy-cover')).toBeTruthy();
+    expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+    moveTo('active');
+    expect(screen.queryByTestId('privacy-cover')).toBeNull();
+
+    // A lock that was asked for waits for a press, though the owner's face is in view.
     await press('Account');
     await press('Lock');
     // iOS reports that the sheet has gone, which the preset's Modal does not.
     if (Platform.OS === 'ios') for (const modal of screen.UNSAFE_getAllByType(Modal)) fireEvent(modal, 'dismiss');
-    await see(/did not confirm who you are/);
-    expect(screen.queryByText('Patients')).toBeNull();
-    phone.ownerIsPresent = true;
     await press('Unlock');
     await see('Patients');
+
+    await closeApp();
+    phone.hasPasscode = false;
+    await openApp();
+    await see('Test doctor · Example Clinic');
+    await see(/^Set a passcode/);
+    expect(screen.queryByText('Patients')).toBeNull();
+    phone.hasPasscode = true;
+    await press('Change user');
+    await idleButton('Sign in');
   } finally {
-    await runtime.engine.stop();
+    await closeApp();
   }
 }, 300_000);
 

@@ -6,6 +6,13 @@ import { watchAbsence } from '@/platform/presence';
 import { hasDrafts, resumeFor, useResume } from './resume';
 import { allSaved } from './unsaved-work';
 
+let lockedUnasked = false;
+
+/** Whether the lock came from a launch or an absence. Someone who pressed Lock does not want Face ID to undo it. */
+export function wasLockedUnasked(): boolean {
+  return lockedUnasked;
+}
+
 /** Keeps `start` running for as long as the condition holds, judged at each call of `review`. */
 function whenever(holds: () => boolean, start: () => () => void): { review(): void; end(): void } {
   let stop: (() => void) | undefined;
@@ -18,10 +25,15 @@ function whenever(holds: () => boolean, start: () => () => void): { review(): vo
 
 /** Locks when the user is away, and asks before unsent work is closed, until the returned function is called. */
 export function guardSession({ status, session }: Engine): () => void {
+  lockedUnasked = true;
   const lock = whenever(
     () => status.getState().session.phase === 'active',
     () => {
-      const stopWatching = watchAbsence(LOCK_AFTER_MS, () => session.lock());
+      lockedUnasked = false;
+      const stopWatching = watchAbsence(LOCK_AFTER_MS, () => {
+        lockedUnasked = true;
+        session.lock();
+      });
       return () => {
         stopWatching();
         // A shot that is still being saved needs its plain file.

@@ -6,7 +6,8 @@ const FULL_BLUR = 1;
 
 // No timer runs in the background, so the time is judged on return. `inactive` is only a system prompt.
 export const watchAbsence: WatchAbsence = (limitMs, onAway) => {
-  let leftAt: number | null = null;
+  // A session can begin in the background, as when the device is approved just after the user has left.
+  let leftAt = AppState.currentState === 'background' ? Date.now() : null;
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'background') leftAt ??= Date.now();
     if (state !== 'active' || leftAt === null) return;

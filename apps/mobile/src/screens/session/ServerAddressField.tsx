@@ -1,42 +1,15 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useStatus } from '@/engine';
-import { useCameraAccess } from '@/platform/camera';
-import { CodeScanner } from '@/platform/code-scanner';
 import { haptic } from '@/platform/haptics';
 import { host } from '@/platform/host';
+import { CodeCamera } from '@/screens/scan/CodeCamera';
 import { useDraft } from './draft';
 import { readServerQr } from './invite-qr';
-
-function QrReader({ onRead }: { onRead: (text: string) => void }): ReactElement {
-  const access = useCameraAccess();
-  const [problem, setProblem] = useState<string>();
-  if (problem) return <EmptyState icon="camera-outline" title="The camera cannot be used" message={problem} />;
-  if (access.state === 'denied' || access.state === 'unavailable') {
-    return (
-      <EmptyState
-        icon="camera-outline"
-        title="The camera cannot be used"
-        message="Allow it in Settings, or close this and type the address."
-      >
-        <Button label="Open Settings" variant="tinted" onPress={access.openSettings} />
-      </EmptyState>
-    );
-  }
-  return (
-    <View className="mx-4 aspect-square overflow-hidden rounded-dialog bg-black">
-      {access.state === 'granted' && (
-        <CodeScanner formats={['qr']} onRead={onRead} onProblem={setProblem} style={{ flex: 1 }} />
-      )}
-    </View>
-  );
-}
 
 /** Shown only on a phone: a browser talks to the server that it loaded the app from. */
 export function ServerAddressField(): ReactElement | null {
@@ -67,7 +40,9 @@ export function ServerAddressField(): ReactElement | null {
         trailing={<IconButton icon="qr-code-outline" label="Scan QR code" onPress={() => setScanning(true)} />}
       />
       <Sheet visible={scanning} title="Scan QR code" onClose={() => setScanning(false)}>
-        {scanning && <QrReader onRead={take} />}
+        <View className="px-4">
+          {scanning && <CodeCamera formats={['qr']} onRead={take} fallback="Type the address instead." />}
+        </View>
       </Sheet>
     </>
   );

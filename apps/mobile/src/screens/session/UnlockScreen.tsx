@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { Form, FormTextField, useSubmit } from '@/components/form';
 import { INPUT_KINDS } from '@/components/input-kinds';
 import { useEngine } from '@/engine';
+import { wasLockedUnasked } from '@/engine/guards';
 import { useRuntime } from '@/engine/runtime';
 import { UnsentNotice } from '@/screens/uploads/UnsentNotice';
 import { SessionLayout } from './SessionLayout';
@@ -32,7 +33,9 @@ function SystemUnlock(): ReactElement {
   const form = useForm();
   const submit = useSubmit(form, () => session.unlock());
   const promptAtOnce = useEffectEvent(submit);
-  useEffect(() => void promptAtOnce(), []);
+  useEffect(() => {
+    if (wasLockedUnasked()) void promptAtOnce();
+  }, []);
   return <Form form={form} onSubmit={submit} submitLabel="Unlock" />;
 }
 
