@@ -114,6 +114,14 @@ test('invite, reset, recovery and setup codes share one allowance for an address
   expect((await accept()).status).toBe(200);
 });
 
+test('a clock that is set back shuts nobody out', async () => {
+  const { email, device } = world.doctor;
+  await guess(email, device);
+  time -= DAY_MS;
+  expect((await signIn(email, device)).status).toBe(200);
+  time += DAY_MS;
+});
+
 test('old tries are dropped, and the address typed is not kept', async () => {
   time += DAY_MS;
   await guess('typed@clinic.example');

@@ -1,4 +1,7 @@
+import { MINUTE_MS } from '@clinic-photos/domain';
 import type { Db } from '../db/schema';
+
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 /** Some wrong tries are free; after those, one more is allowed each time that one is forgotten. */
 export interface Allowance {
@@ -14,6 +17,8 @@ export interface Allowance {
 export async function takeTry(db: Db, allowance: Allowance, now: number): Promise<number | null> {
   const { subject, free, forgetsEveryMs } = allowance;
   const limit = now + (free - 1) * forgetsEveryMs;
+  // No try is counted this far ahead, so the clock has been set back, which must not shut anyone out.
+  const horizon = limit + forgetsEveryMs + CLOCK_SLACK_MS;
   const counted = await db
     .insertInto('guesses')
     .values({ subject, forgottenAt: now + forgetsEveryMs })
@@ -23,12 +28,12 @@ export async function takeTry(db: Db, allowance: Allowance, now: number): Promis
         .doUpdateSet((row) => ({
           forgottenAt: row
             .case()
-            .when('guesses.forgottenAt', '<', now)
-            .then(row.ref('excluded.forgottenAt'))
-            .else(row('guesses.forgottenAt', '+', forgetsEveryMs))
+            .when(row.between('guesses.forgottenAt', now, horizon))
+            .then(row('guesses.forgottenAt', '+', forgetsEveryMs))
+            .else(row.ref('excluded.forgottenAt'))
             .end(),
         }))
-        .where('guesses.forgottenAt', '<=', limit),
+        .where((row) => row.not(row.between('guesses.forgottenAt', limit + 1, horizon))),
     )
     .returning('subject')
     .executeTakeFirst();
