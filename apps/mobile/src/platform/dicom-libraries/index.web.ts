@@ -1,0 +1,3 @@
+import type { LoadDicomLibraries } from './types';
+
+export const loadDicomLibraries: LoadDicomLibraries = async () => (await import('./libraries')).libraries;

@@ -1,2 +1,0 @@
-export * from './dicom-header';
-export * from './dicom-pixels';
