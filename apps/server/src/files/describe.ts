@@ -1,5 +1,6 @@
 import type { Media } from '@clinic-photos/domain';
-import type { ByteRange } from '../crypto/chunks';
+import { describeDicom } from '../dicom/describe';
+import type { ReadRange } from '../dicom/lent-file';
 import { pictureSize, reducePicture } from './pictures';
 
 /** What the server works out from an original, where the device did not send it. */
@@ -12,8 +13,9 @@ export interface Description {
 export async function describeOriginal(
   media: Media,
   readOriginal: () => Promise<Buffer>,
-  _readRange?: (range: ByteRange) => AsyncIterable<Buffer>,
+  readRange: ReadRange,
 ): Promise<Description> {
+  if (media.kind === 'dicom') return describeDicom(media, readRange);
   if (media.kind !== 'photo') return {};
   let original: Promise<Buffer> | undefined;
   const readOnce = (): Promise<Buffer> => (original ??= readOriginal());

@@ -64,7 +64,10 @@ export function renderDicomFrame(frame: DicomFrame, window: DicomWindow, longEdg
       words[to] =
         channels === 1
           ? 0xff000000 | (first * 0x010101)
-          : 0xff000000 | first | ((table[samples[from + 1] ?? 0] ?? 0) << 8) | ((table[samples[from + 2] ?? 0] ?? 0) << 16);
+          : 0xff000000 |
+            first |
+            ((table[samples[from + 1] ?? 0] ?? 0) << 8) |
+            ((table[samples[from + 2] ?? 0] ?? 0) << 16);
     }
   }
   return { width, height, rgba };

@@ -69,7 +69,7 @@ export class ElementWalker {
     if (depth > MAX_DEPTH) throw new DicomError(`This DICOM file is nested more than ${MAX_DEPTH} levels deep.`);
     // The standard writes a sequence of unknown type in the implicit syntax, whatever the file's.
     const inner = vr === 'UN' ? SYNTAX.implicit : encoding;
-    for (let at = valueAt; ; ) {
+    for (let at = valueAt; ;) {
       const child = await this.elementAt(at, inner);
       if (DELIMITERS.includes(child.tag)) return child.valueAt;
       at = await this.endOf(child, inner, depth + 1);

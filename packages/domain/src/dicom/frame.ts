@@ -100,7 +100,11 @@ function pixelAspectOf({ dataset }: DicomHeader): number {
 }
 
 /** `bytes` begins with an uncompressed frame. */
-export async function dicomFrameFrom(header: DicomHeader, layout: PixelLayout, bytes: DicomSource): Promise<DicomFrame> {
+export async function dicomFrameFrom(
+  header: DicomHeader,
+  layout: PixelLayout,
+  bytes: DicomSource,
+): Promise<DicomFrame> {
   const picture = await readPicture(header, layout, bytes);
   return {
     ...picture,
@@ -126,7 +130,7 @@ export async function readCompressedFrame({ pixels, walker, encoding, dataset }:
   const isOnlyFrame = (numberOf(dataset, TAG.frames) ?? 1) <= 1;
   const fragments: Uint8Array[] = [];
   const firstAt = await walker.endOf(await walker.elementAt(pixels.valueAt, encoding), encoding);
-  for (let at = firstAt; ; ) {
+  for (let at = firstAt; ;) {
     const { tag, valueAt, length } = await walker.elementAt(at, encoding);
     if (tag !== FRAGMENT) break;
     if (length === null || valueAt + length > walker.source.size) throw cutShort();

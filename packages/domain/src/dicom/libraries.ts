@@ -2,7 +2,7 @@
 export type Dataset = Record<string, { Value?: unknown[] } | undefined>;
 
 interface ReadStream {
-  setDecoder(decoder: TextDecoder): void;
+  setDecoder(decoder: { decode(bytes: Uint8Array): string }): void;
 }
 
 interface Inflater {

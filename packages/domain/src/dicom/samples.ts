@@ -18,7 +18,9 @@ export interface PixelLayout {
 
 export function pixelLayoutOf({ dataset, encoding, pixels }: DicomHeader): PixelLayout {
   if (!pixels) throw new DicomError('This DICOM file holds no image.');
-  const [width, height, bitsAllocated] = [TAG.columns, TAG.rows, TAG.bitsAllocated].map((tag) => numberOf(dataset, tag));
+  const [width, height, bitsAllocated] = [TAG.columns, TAG.rows, TAG.bitsAllocated].map((tag) =>
+    numberOf(dataset, tag),
+  );
   if (!width || !height) throw new DicomError('This DICOM file does not state the size of its image.');
   if (bitsAllocated !== 8 && bitsAllocated !== 16) throw new DicomError('Only 8-bit and 16-bit images can be shown.');
   const littleEndian = encoding !== SYNTAX.bigEndian;
@@ -64,7 +66,12 @@ async function readValues(layout: PixelLayout, frame: DicomSource, from: number,
 }
 
 /** Each pixel's samples side by side, without their unused high bits, and shifted so that none is negative. */
-export async function readRows(layout: PixelLayout, frame: DicomSource, top: number, rows: number): Promise<Uint16Array> {
+export async function readRows(
+  layout: PixelLayout,
+  frame: DicomSource,
+  top: number,
+  rows: number,
+): Promise<Uint16Array> {
   const { width, height, samplesPerPixel, planar } = layout;
   const [from, count] = [top * width, rows * width];
   if (isSubsampled(layout)) {
@@ -74,7 +81,8 @@ export async function readRows(layout: PixelLayout, frame: DicomSource, top: num
       return shared[(pixel >> 1) * 4 + (sample === 0 ? pixel & 1 : sample + 1)] ?? 0;
     });
   }
-  if (!planar || samplesPerPixel === 1) return readValues(layout, frame, from * samplesPerPixel, count * samplesPerPixel);
+  if (!planar || samplesPerPixel === 1)
+    return readValues(layout, frame, from * samplesPerPixel, count * samplesPerPixel);
 
   const values = new Uint16Array(count * samplesPerPixel);
   for (let sample = 0; sample < samplesPerPixel; sample++) {

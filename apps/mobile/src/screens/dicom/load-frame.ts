@@ -1,4 +1,10 @@
-import { decodeDicomFrame, DicomError, isCompressedDicom, readDicomFrame, readDicomHeader } from '@clinic-photos/domain';
+import {
+  decodeDicomFrame,
+  DicomError,
+  isCompressedDicom,
+  readDicomFrame,
+  readDicomHeader,
+} from '@clinic-photos/domain';
 import type { DicomFrame, Media } from '@clinic-photos/domain';
 import { ApiError, OfflineError } from '@clinic-photos/sync';
 import type { Engine } from '@clinic-photos/sync';
