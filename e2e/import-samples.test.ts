@@ -60,12 +60,20 @@ async function checkPdf(page: Page, media: Media, expected: Expected) {
     canvases.map((canvas) => ({
       shape: canvas.width / canvas.height,
       text: canvas.textContent,
-      inked: canvas.getContext('2d')!.getImageData(0, 0, canvas.width, canvas.height).data.some((value) => value < 128),
+      inked: canvas
+        .getContext('2d')!
+        .getImageData(0, 0, canvas.width, canvas.height)
+        .data.some((value) => value < 128),
     })),
   );
   const [width, height] = expected.firstPageSizePt;
   const shapeAt = (degrees: number) => expect.closeTo(degrees % 180 ? height / width : width / height, 1);
-  expect.soft(pages.map(({ shape }) => shape), expected.file).toEqual(expected.pageRotations.map(shapeAt));
+  expect
+    .soft(
+      pages.map(({ shape }) => shape),
+      expected.file,
+    )
+    .toEqual(expected.pageRotations.map(shapeAt));
   expect.soft(pages[0]?.inked, expected.file).toBe(true);
   // Readers differ in how they order and shape right-to-left text.
   const words = (text?: string | null) => text?.replace(/[^\p{sc=Latin}\p{sc=Han}\p{sc=Hiragana}]/gu, '') ?? '';

@@ -41,9 +41,9 @@ test('files dropped on a chart are imported offline, and each bad one says why i
   await openPatient(page, PATIENT.fullName);
   await button(patientDetail(page), 'Import').waitFor();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  expect(await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name))).not.toContainEqual(
-    expect.stringContaining('/vendor/'),
-  );
+  expect(
+    await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name)),
+  ).not.toContainEqual(expect.stringContaining('/vendor/'));
   await device.goOffline();
 
   const drop = await dragFilesIn(page, [...Object.keys(files), 'series'].map(at));

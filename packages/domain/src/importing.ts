@@ -54,7 +54,7 @@ function pngIsWhole(bytes: Uint8Array): boolean {
 
 function heicIsWhole(bytes: Uint8Array): boolean {
   const view = viewOf(bytes);
-  for (let at = 0; at + 16 <= bytes.length; ) {
+  for (let at = 0; at + 16 <= bytes.length;) {
     const stated = view.getUint32(at);
     // 1 says that a 64-bit length follows, and 0 that the box runs to the end of the file.
     const length = stated === 1 ? view.getUint32(at + 8) * 2 ** 32 + view.getUint32(at + 12) : stated;

@@ -25,7 +25,9 @@ async function batchOf(files: Record<string, Uint8Array>, pick = pickFiles) {
 }
 
 const outcomes = (batch: Batch) =>
-  Object.fromEntries(batch.items.getState().map((item) => [item.file.name, 'problem' in item ? item.problem : item.state]));
+  Object.fromEntries(
+    batch.items.getState().map((item) => [item.file.name, 'problem' in item ? item.problem : item.state]),
+  );
 
 /** Reads each file as the outbox does. */
 async function save(batch: Batch, fullFor?: string) {
@@ -143,7 +145,9 @@ test('the PDF view reports pages, a password and damage, and its plain file goes
     [1, 3],
     [2, 3],
   ]);
-  expect(reports.onError.mock.calls).toEqual([[new Error('The PDF is damaged, or of a kind that cannot be shown. It is stored as it was imported.')]]);
+  expect(reports.onError.mock.calls).toEqual([
+    [new Error('The PDF is damaged, or of a kind that cannot be shown. It is stored as it was imported.')],
+  ]);
 
   screen.unmount();
   expect(filesAtRest()).toEqual([]);

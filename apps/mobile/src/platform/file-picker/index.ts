@@ -5,6 +5,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { preparePhoto } from '../photo';
 import { reportingFullStorage } from '../storage-full';
 import type { PickedFile, PickFiles, UseFileDrop } from './types';
 
@@ -26,7 +27,7 @@ function fromCopy(uri: string, name: string): PickedFile {
       }
     },
     sha256: () => BlobUtil.fs.hash(decodeURIComponent(uri.replace('file://', '')), 'sha256'),
-    asShot: async () => ({ picked: { uri } }),
+    toPhoto: () => preparePhoto({ picked: { uri } }),
     release() {
       if (copy.exists) copy.delete();
     },

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type * as HashWasm from 'hash-wasm';
+import { preparePhoto } from '../photo/index.web';
 import { decodeHeic } from '../web/heic';
 import { importVendor } from '../web/vendor';
 import type { PickedFile, PickFiles, UseFileDrop } from './types';
@@ -21,8 +22,8 @@ function fromBrowser(file: File): PickedFile {
       for (let at = 0; at < file.size; at += HASHED_AT_ONCE_BYTES) hash.update(await read(at, HASHED_AT_ONCE_BYTES));
       return hash.digest();
     },
-    asShot: async ({ format, isDisplayP3 }) =>
-      format === 'heic' ? { frame: await decodeHeic(file, isDisplayP3) } : { picked: { uri: '', file } },
+    toPhoto: async ({ format, isDisplayP3 }) =>
+      preparePhoto(format === 'heic' ? { frame: await decodeHeic(file, isDisplayP3) } : { picked: { uri: '', file } }),
     release() {},
   };
 }

@@ -1,11 +1,11 @@
 import type { PictureFormat } from '@clinic-photos/domain';
 import type { FileSource } from '@clinic-photos/sync';
-import type { RawShot } from '../photo';
+import type { PreparedPhoto } from '../photo';
 
 export interface PickedFile extends FileSource {
   name: string;
-  /** For `preparePhoto`, where the file is a picture. */
-  asShot(picture: { format: PictureFormat; isDisplayP3: boolean }): Promise<RawShot>;
+  /** Takes a picture through the same steps as a shot. */
+  toPhoto(picture: { format: PictureFormat; isDisplayP3: boolean }): Promise<PreparedPhoto>;
   /** Deletes the plain copy that a phone's picker made. The user's own file is never touched. */
   release(): void;
 }

@@ -12,7 +12,14 @@ const MAX_PINCH = 5;
 // Both systems report it in these words only.
 const NEEDS_PASSWORD = /Password required/;
 
-export function PdfView({ bytes, password, zoom, onPage, onNeedsPassword, onError }: PdfViewProps): ReactElement | null {
+export function PdfView({
+  bytes,
+  password,
+  zoom,
+  onPage,
+  onNeedsPassword,
+  onError,
+}: PdfViewProps): ReactElement | null {
   const [source, setSource] = useState<{ uri: string } | null>(null);
   const reportError = useEffectEvent(onError);
 

@@ -81,7 +81,9 @@ export function ImportForm({ batch, patient, episodes, askedEpisodeId }: ImportF
     if (ready.length === 0) throw new Error('Choose the files to import.');
     if (!(await belongsTo(patient, ready))) return;
     const isNew = values.episodeId === NEW_EPISODE;
-    const episodeId = isNew ? await write.createEpisode(patient.id, episodeDetailsSchema.parse(values)) : values.episodeId;
+    const episodeId = isNew
+      ? await write.createEpisode(patient.id, episodeDetailsSchema.parse(values))
+      : values.episodeId;
     const capturedAt = localInstant(Date.parse(`${values.date || today()}T00:00`));
     const saved = await batch.save(ready, write, { patientId: patient.id, episodeId, phase: values.phase, capturedAt });
 

@@ -7,7 +7,6 @@ import { createStore } from 'zustand';
 import { errorMessage } from '@/components/error-message';
 import { untilSaved } from '@/engine/unsaved-work';
 import type { PickedFile } from '@/platform/file-picker';
-import { preparePhoto } from '@/platform/photo';
 import { DAMAGED_PICTURE, inspectFile } from './inspect';
 import type { Findings } from './inspect';
 
@@ -44,13 +43,10 @@ async function prepare({ file, findings }: ReadyItem, filing: Filing): Promise<N
   if (findings.kind === 'dicom') {
     return { details: { ...details, dicomTags: findings.dicomTags }, content: file, thumbnail: null };
   }
-  const { jpeg, thumbnail, width, height } = await file
-    .asShot(findings)
-    .then(preparePhoto)
-    .catch((cause: unknown) => {
-      // The app's own errors carry a cause and a message for the doctor. A decoder's do neither.
-      throw cause instanceof Error && cause.cause ? cause : new Error(DAMAGED_PICTURE, { cause });
-    });
+  const { jpeg, thumbnail, width, height } = await file.toPhoto(findings).catch((cause: unknown) => {
+    // The app's own errors carry a cause and a message for the doctor. A decoder's do neither.
+    throw cause instanceof Error && cause.cause ? cause : new Error(DAMAGED_PICTURE, { cause });
+  });
   return { details: { ...details, width, height }, content: jpeg, thumbnail };
 }
 
@@ -106,7 +102,10 @@ export class Batch {
     return untilSaved(saves.then((saved) => saved.filter(Boolean).length));
   }
 
-  private eachInTurn<Input, Result>(inputs: readonly Input[], work: (input: Input) => Promise<Result>): Promise<Result[]> {
+  private eachInTurn<Input, Result>(
+    inputs: readonly Input[],
+    work: (input: Input) => Promise<Result>,
+  ): Promise<Result[]> {
     return Promise.all(inputs.map((input) => this.inTurn(work, input)));
   }
 

@@ -38,7 +38,12 @@ export function useChartMenu({ id: patientId, media }: Chart, selection: Selecti
       icon: 'git-merge-outline',
       onPress: () => navigate('MergePatient', { patientId }),
     },
-    canWrite && { label: 'Delete patient', icon: 'trash-outline', destructive: true, onPress: () => navigate('DeletePatient', { patientId }) },
+    canWrite && {
+      label: 'Delete patient',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => navigate('DeletePatient', { patientId }),
+    },
   ]);
 }
 
@@ -59,6 +64,11 @@ export function useSelectionActions({ id: patientId }: Chart, { media }: Selecti
       icon: 'folder-open-outline',
       onPress: () => navigate('Refile', { patientId, mediaIds }),
     },
-    media.length > 0 && { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => navigate('DeleteMedia', { patientId, mediaIds }) },
+    media.length > 0 && {
+      label: 'Delete',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => navigate('DeleteMedia', { patientId, mediaIds }),
+    },
   ]);
 }

@@ -13,7 +13,11 @@ export function PdfPage({ media }: { media: Media }): ReactElement {
   const { files } = useEngine();
   const colors = useColors();
   const [problem, setProblem] = useState<unknown>(null);
-  const { data: bytes, error, refetch } = useQuery({
+  const {
+    data: bytes,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ['document', media.id],
     queryFn: () => files.read(media, 'content'),
     // Looks again when the file reaches the server, and never once it is here.
@@ -27,9 +31,16 @@ export function PdfPage({ media }: { media: Media }): ReactElement {
   }
 
   if (error ?? problem) return <ErrorState title="The PDF did not open" error={error ?? problem} onRetry={tryAgain} />;
-  if (bytes === undefined) return <ActivityIndicator color={colors.secondary} aria-label="Loading" className="flex-1" />;
+  if (bytes === undefined)
+    return <ActivityIndicator color={colors.secondary} aria-label="Loading" className="flex-1" />;
   if (bytes === null) {
-    return <EmptyState icon="document-text-outline" title="Not here yet" message="The file has not reached the server yet." />;
+    return (
+      <EmptyState
+        icon="document-text-outline"
+        title="Not here yet"
+        message="The file has not reached the server yet."
+      />
+    );
   }
   return <PdfReader media={media} bytes={bytes} onError={setProblem} />;
 }
