@@ -18,6 +18,8 @@ export interface Call {
   token?: string;
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Takes a successful answer piece by piece, in place of `bytes`. The timeout then counts only silence. */
+  onPiece?: (piece: Bytes) => void;
 }
 
 export interface Reply {
@@ -40,6 +42,10 @@ export function readJson<Result>(reply: Reply, schema: Parser<Result>): Result {
   }
 }
 
+function isPage({ headers }: HttpResponse): boolean {
+  return headers.get('content-type')?.startsWith('text/html') ?? false;
+}
+
 /** Rejects with `ApiError` for our server's refusal and with `OfflineError` for everything else. */
 export async function sendTo(serverUrl: string, ports: Pick<Ports, 'fetch' | 'clock'>, call: Call): Promise<Reply> {
   const body = call.rawBody ?? (call.body === undefined ? undefined : encodeJson(call.body));
@@ -51,7 +57,8 @@ export async function sendTo(serverUrl: string, ports: Pick<Ports, 'fetch' | 'cl
   };
   const request = new AbortController();
   const abort = (): void => request.abort();
-  const cancelTimeout = ports.clock.after(call.timeoutMs ?? DEFAULT_TIMEOUT_MS, abort);
+  const startTimeout = (): (() => void) => ports.clock.after(call.timeoutMs ?? DEFAULT_TIMEOUT_MS, abort);
+  let cancelTimeout = startTimeout();
   if (call.signal?.aborted) abort();
   call.signal?.addEventListener('abort', abort);
 
@@ -60,8 +67,15 @@ export async function sendTo(serverUrl: string, ports: Pick<Ports, 'fetch' | 'cl
   try {
     const method = call.method ?? (body ? 'POST' : 'GET');
     response = await ports.fetch(serverUrl + call.path, { method, headers, body, signal: request.signal });
-    bytes = new Uint8Array(await response.arrayBuffer());
+    const pieces = call.onPiece && response.status < 300 && !isPage(response) ? response.body?.getReader() : undefined;
+    for (let next = await pieces?.read(); next?.value; next = await pieces?.read()) {
+      cancelTimeout();
+      cancelTimeout = startTimeout();
+      call.onPiece?.(next.value);
+    }
+    bytes = pieces ? new Uint8Array() : new Uint8Array(await response.arrayBuffer());
   } catch {
+    abort();
     throw new OfflineError();
   } finally {
     cancelTimeout();
@@ -70,6 +84,6 @@ export async function sendTo(serverUrl: string, ports: Pick<Ports, 'fetch' | 'cl
 
   const reply = { headers: response.headers, bytes };
   if (response.status >= 300) throw new ApiError(response.status, readJson(reply, errorBodySchema));
-  if (response.headers.get('content-type')?.startsWith('text/html')) throw new OfflineError();
+  if (isPage(response)) throw new OfflineError();
   return reply;
 }
