@@ -1,20 +1,31 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { createEngine } from '../../src';
-import { KEY_GUARDS, MemoryDisk, nodeCrypto } from '../support/memory-ports';
 
-const HELD_CALL_MS = 5000;
-const LATE_MS = 40_000;
+export const FAULTS = ['dropped request', 'dropped reply', 'doubled', 'doubled late', 'late request', 'late reply'];
+export const LATE_MS = 40_000;
+const WAKING_MS = 1000;
+/** Faults are kept for the calls that carry work. */
+const SPARED = /\/(health|thumbnail|preview)$/;
 
 /** Virtual time, and a network whose next requests meet the listed faults. Time moves only while the server is idle. */
 export class World {
   now = Date.now();
   faults: string[] = [];
+  /** How long the server stays down after its next crash. */
+  downtimeMs = 0;
   downUntil = 0;
+  onReply: (request, reply) => Promise<void> = async () => {};
   private busy = 0;
   private timers = new Set<{ at: number; run: () => void }>();
+  private announcements = 0;
+  private heldCalls = new Set<() => void>();
 
-  constructor(readonly app) {}
+  constructor(readonly server) {
+    server.onAnnounce = () => this.wakeHeldCalls();
+    server.onCrash = () => {
+      this.downUntil = this.now + this.downtimeMs;
+      this.wakeHeldCalls();
+    };
+  }
 
   after(delayMs, run) {
     const timer = { at: this.now + delayMs, run };
@@ -25,7 +36,10 @@ export class World {
   async run(durationMs, isDone = () => false) {
     const end = this.now + durationMs;
     for (;;) {
-      do await nextTurn();
+      do
+        await (this.busy > 0
+          ? new Promise<void>((resolve) => (this.onIdle = resolve)).then(() => nextTurn())
+          : nextTurn());
       while (this.busy > 0);
       if (isDone()) return;
       const [next] = [...this.timers].filter(({ at }) => at <= end).sort((first, second) => first.at - second.at);
@@ -36,84 +50,62 @@ export class World {
     }
   }
 
+  /** Null where the server is down, or dies first. */
   async inject(request) {
+    if (this.now < this.downUntil) return null;
     this.busy++;
-    return this.app.inject(request).finally(() => this.busy--);
+    try {
+      const reply = await this.server.inject(request);
+      if (reply) await this.onReply(request, reply);
+      return reply;
+    } finally {
+      if (--this.busy === 0) this.onIdle();
+    }
   }
 
-  async fetch(url, { method, headers, body, signal }) {
-    const sleep = (delayMs) =>
-      new Promise<void>((resolve, reject) => {
-        this.after(delayMs, resolve);
-        signal.addEventListener('abort', reject, { once: true });
-      });
-    const path = url.replace(/^http:..[^/]+/, '');
-    const polled = path.replace(/wait=\d+/, 'wait=0');
-    if (polled !== path) await sleep(HELD_CALL_MS);
-    const send = () => this.inject({ method, url: polled, headers, payload: body && Buffer.from(body) });
-    const fault = path === '/health' ? undefined : this.faults.shift();
-    if (fault === 'late request' || fault === 'doubled late') this.after(LATE_MS, send);
-    if (signal.aborted || this.now < this.downUntil || fault === 'dropped request' || fault === 'late request')
-      throw new Error('No route');
-    const [reply] = await Promise.all([send(), fault === 'doubled' && send()]);
-    if (fault === 'late reply') await sleep(LATE_MS);
-    if (fault === 'dropped reply' || this.now < this.downUntil) throw new Error('No reply');
-    return {
-      status: reply.statusCode,
-      headers: { get: (name) => reply.headers[name]?.toString() ?? null },
-      arrayBuffer: async () => new Uint8Array(reply.rawPayload).buffer,
+  /** One device's way to the server. A held `/sync` call waits here, in virtual time, until the server announces a change. */
+  link() {
+    let heard = -1;
+    return async (url, { method, headers, body, signal }) => {
+      const path = url.replace(/^http:..[^/]+/, '');
+      const holdMs = Number(/wait=(\d+)/.exec(path)?.[1] ?? 0) * 1000;
+      if (holdMs > 0 && heard === this.announcements) await this.sleep(holdMs, signal, this.heldCalls);
+      if (holdMs > 0) await this.sleep(WAKING_MS, signal);
+      if (path.startsWith('/sync?')) heard = this.announcements;
+      const request = { method, url: path.replace(/wait=\d+/, 'wait=0'), headers, payload: body && Buffer.from(body) };
+      const reply = await this.carry(request, signal);
+      return {
+        status: reply.statusCode,
+        headers: { get: (name) => reply.headers[name]?.toString() ?? null },
+        arrayBuffer: async () => new Uint8Array(reply.rawPayload).buffer,
+      };
     };
   }
-}
 
-/** The real engine. A crash cuts it off from its disk and network at once, in the middle of whatever it was doing. */
-export class SimulatedDevice {
-  engine;
-  readonly disk = new MemoryDisk();
-  readonly credentials = { email: `${randomUUID()}@clinic.example`, password: 'correct horse battery' };
-  clockLeadMs = 0;
-  offline = false;
-  private life = { over: false };
+  private onIdle = () => {};
 
-  constructor(private readonly world: World) {}
-
-  get status() {
-    return this.engine.status.getState();
+  private async carry(request, signal) {
+    const send = () => this.inject(request);
+    const fault = SPARED.test(request.url) ? undefined : this.faults.shift();
+    if (fault === 'late request' || fault === 'doubled late') this.after(LATE_MS, send);
+    if (signal.aborted || fault === 'dropped request' || fault === 'late request') throw new Error('No route');
+    const [reply] = await Promise.all([send(), fault === 'doubled' && send()]);
+    if (fault === 'late reply') await this.sleep(LATE_MS, signal);
+    if (!reply || fault === 'dropped reply') throw new Error('No reply');
+    return reply;
   }
 
-  get isSignedIn() {
-    return 'user' in this.status.session;
-  }
-
-  halt() {
-    this.life.over = true;
-  }
-
-  async boot() {
-    this.halt();
-    const life = (this.life = { over: false });
-    const whileAlive =
-      (call) =>
-      (...args) =>
-        life.over ? new Promise(() => undefined) : call(...args);
-    const fenced = (port) => Object.fromEntries(Object.entries(port).map(([name, call]) => [name, whileAlive(call)]));
-    const { store, cache, secrets } = this.disk.ports();
-    this.engine = createEngine({
-      store: fenced(store),
-      cache: fenced(cache),
-      secrets: fenced(secrets),
-      crypto: nodeCrypto,
-      keyGuard: KEY_GUARDS.phone,
-      device: { kind: 'phone', label: 'Simulated phone' },
-      defaultServerUrl: 'http://localhost',
-      fetch: whileAlive((url, request) =>
-        this.offline ? Promise.reject(new Error('Offline')) : this.world.fetch(url, request),
-      ),
-      clock: {
-        now: () => this.world.now + this.clockLeadMs,
-        after: (delayMs, run) => this.world.after(delayMs, whileAlive(run)),
-      },
+  private sleep(delayMs, signal, wakers?) {
+    return new Promise<void>((resolve, reject) => {
+      this.after(delayMs, resolve);
+      wakers?.add(resolve);
+      signal.addEventListener('abort', reject, { once: true });
     });
-    await this.engine.start();
+  }
+
+  private wakeHeldCalls() {
+    this.announcements++;
+    for (const wake of this.heldCalls) wake();
+    this.heldCalls.clear();
   }
 }
