@@ -41,7 +41,7 @@ function readableFiles(...pictures: Uint8Array[]) {
     .map(({ name }) => name);
 }
 
-test('a photo taken while the server is down outlives a restart and reaches a second phone, never readable at rest', async () => {
+test('a photo taken while the server is down outlives a restart and a move of the app’s folder, and reaches a second phone, never readable at rest', async () => {
   try {
     await enrol();
     await clinic.setOnline(false);

@@ -1,10 +1,16 @@
-import { type Bundle, type BundleReason, calendarDateOf, type Episode, type Media } from '@clinic-photos/domain';
-import { needsSignIn } from '../auth/caller';
+import {
+  type Bundle,
+  type BundleReason,
+  calendarDateOf,
+  type Episode,
+  type HeldWork,
+  type Media,
+} from '@clinic-photos/domain';
 import { hashSecret } from '../crypto/keyring';
 import { notFound } from '../errors';
 import { authorship } from '../records/authorship';
 import { chartExists, holdsEpisode, requireEpisodeIn, resolveChartId } from '../records/charts';
-import { createOnce, type Draft, findRecord, saveRecord } from '../records/store';
+import { createOnce, type Draft, findRecord, getRecord, saveRecord, selectRecords } from '../records/store';
 import type { StaffWrite } from '../writes/write';
 
 /** How new work reached the server. */
@@ -14,6 +20,9 @@ export interface Intake {
   /** It comes from a device's queue, perhaps with the only copy of a photo, so a mismatch must not refuse it. */
   queued: boolean;
 }
+
+/** Every device keeps bundles in memory, so a long hand-over goes on in a further one. */
+const MAX_HELD_WORK = 200;
 
 type BundleStart = Pick<Bundle, 'id' | 'reason'> & Partial<Pick<Bundle, 'typedPatient' | 'suggestedPatientId'>>;
 
@@ -27,13 +36,18 @@ export async function reopened(write: StaffWrite, bundle: Bundle): Promise<Bundl
   return bundle.status === 'open' ? bundle : saveRecord(write, 'bundle', { ...bundle, status: 'open' });
 }
 
+/** Reopening a deleted bundle must not bring back held work that a doctor has turned down. */
+function takesMore({ status, heldWork = [] }: Bundle): boolean {
+  return status === 'open' ? heldWork.length < MAX_HELD_WORK : status === 'deleted' && heldWork.length === 0;
+}
+
 /** The one bundle that holds what this sender has for a chart. Once it is filed, the next takes its place. */
 export async function holdingBundle(write: StaffWrite, reason: BundleReason, chartId: string): Promise<Bundle> {
   for (let turn = 0; ; turn++) {
     const digest = hashSecret([write.actor.deviceId, write.actor.userId, chartId, turn].join(' '));
     const id = digest.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
     const bundle = await findRecord(write, 'bundle', id);
-    if (bundle && bundle.status !== 'filed') return reopened(write, bundle);
+    if (bundle && takesMore(bundle)) return reopened(write, bundle);
     if (await chartExists(write, id)) continue;
     return createOnce(write, {
       type: 'bundle',
@@ -43,13 +57,8 @@ export async function holdingBundle(write: StaffWrite, reason: BundleReason, cha
   }
 }
 
-function mayAddTo(write: StaffWrite, { handOver }: Intake, bundle: Bundle | undefined): boolean {
-  return !handOver || bundle?.deviceId === write.actor.deviceId;
-}
-
-/** A hand-over adds annotations and comparisons only to its own bundles. */
-export async function requireMayAddTo(write: StaffWrite, intake: Intake, chartId: string): Promise<void> {
-  if (!mayAddTo(write, intake, await findRecord(write, 'bundle', chartId))) throw needsSignIn();
+function mayAddTo(write: StaffWrite, { handOver }: Intake, bundle: Bundle): boolean {
+  return !handOver || (bundle.deviceId === write.actor.deviceId && takesMore(bundle));
 }
 
 /** Where new work for the named chart goes: there, or to a bundle where it would otherwise be hidden or unchecked. */
@@ -61,6 +70,36 @@ export async function chartForNewWork(write: StaffWrite, intake: Intake, namedId
   if (bundle && mayAddTo(write, intake, bundle)) return (await reopened(write, bundle)).id;
   if (!patient && !bundle && !intake.queued) throw notFound('patient');
   return (await holdingBundle(write, intake.handOver ?? (patient ? 'deleted_patient' : 'unknown_patient'), chartId)).id;
+}
+
+export async function noteHeldWork(write: StaffWrite, bundleId: string, work: HeldWork): Promise<void> {
+  const bundle = await getRecord(write, 'bundle', bundleId);
+  await saveRecord(write, 'bundle', { ...bundle, heldWork: [...(bundle.heldWork ?? []), work] });
+}
+
+/** Where an annotation or a comparison goes: to its photo's chart, unless it is handed over and that chart is not the sender's bundle. */
+export async function chartForAddition(
+  write: StaffWrite,
+  intake: Intake,
+  photoChartId: string,
+  work: HeldWork,
+): Promise<string> {
+  const chartId = intake.handOver ? await chartForNewWork(write, intake, photoChartId) : photoChartId;
+  if (chartId !== photoChartId) await noteHeldWork(write, chartId, work);
+  return chartId;
+}
+
+/** A bundle that only held files for a chart has nothing left to file once they are refiled. */
+export async function closeIfEmptied(write: StaffWrite, chartId: string): Promise<void> {
+  const bundle = await findRecord(write, 'bundle', chartId);
+  if (!bundle?.suggestedPatientId || bundle.typedPatient || bundle.heldWork?.length) return;
+  const left = await selectRecords(write)
+    .select('id')
+    .where('chartId', '=', chartId)
+    .where('type', 'in', ['media', 'episode'])
+    .limit(1)
+    .execute();
+  if (left.length === 0) await saveRecord(write, 'bundle', { ...bundle, status: 'deleted' });
 }
 
 type Filing = Pick<Media, 'patientId' | 'episodeId' | 'capturedAt'>;

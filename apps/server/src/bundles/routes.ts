@@ -1,7 +1,9 @@
 import { bundleFilingSchema, bundleSchema, chartDeletionSchema, newBundleSchema } from '@clinic-photos/domain';
+import { z } from 'zod';
 import { EDIT_CHARTS, NEW_WORK } from '../http/access';
 import { type Feature, idParamsSchema } from '../http/api';
 import { addReadRoutes } from '../records/read-routes';
+import { heldEditQuerySchema, heldEditSchema, holdEdit } from './held-edits';
 import { createBundle, deleteBundle, fileBundle } from './service';
 
 const response = { 200: bundleSchema };
@@ -16,6 +18,23 @@ export const bundleRoutes: Feature = (api) => {
       schema: { summary: 'Open a bundle for an unidentified patient', body: newBundleSchema, response },
     },
     ({ commit, intake, body }) => commit((write) => createBundle(write, intake, body)),
+  );
+
+  api.post(
+    '/bundles/held-edits',
+    {
+      config: NEW_WORK,
+      schema: {
+        summary: "Write down a revoked device's edit in Needs filing, without applying it",
+        querystring: heldEditQuerySchema,
+        body: heldEditSchema,
+        response: { 200: z.object({ id: z.string() }) },
+      },
+    },
+    async ({ commit, intake, query, body }) => {
+      await commit((write) => holdEdit(write, intake, { ...query, ...body }));
+      return { id: body.changeId };
+    },
   );
 
   api.post(

@@ -1,5 +1,5 @@
 import { alignmentProblem, type Comparison, type Media, type NewComparison, pixelSizeOf } from '@clinic-photos/domain';
-import { type Intake, requireMayAddTo } from '../bundles/intake';
+import { chartForAddition, type Intake } from '../bundles/intake';
 import type { Scope } from '../db/schema';
 import { Refusal, wrongPatient } from '../errors';
 import { authorship } from '../records/authorship';
@@ -27,26 +27,28 @@ export function createComparison(write: StaffWrite, intake: Intake, details: New
       const before = await getRecord(write, 'media', details.beforeMediaId);
       const after = await getRecord(write, 'media', details.afterMediaId);
       const host = await hostPhoto(write, before, after);
-      if (!host) throw wrongPatient('Compare requires two photos of the same patient', 'afterMediaId');
-      await requireMayAddTo(write, intake, host.patientId);
+      // While it waited in a queue, one of its photos may have been refiled to another patient.
+      if (!host && !intake.queued)
+        throw wrongPatient('Compare requires two photos of the same patient', 'afterMediaId');
       if (before.kind !== 'photo' || after.kind !== 'photo')
         throw new Refusal(422, 'not_a_photo', 'Only photos can be compared');
       const problem = details.alignment && alignmentProblem(details.alignment, pixelSizeOf(after), pixelSizeOf(before));
       if (problem) throw new Refusal(422, 'invalid_alignment', problem, { field: 'alignment' });
 
-      // While it waited in a queue, its photos may have been filed under another episode.
-      const hasMoved = intake.queued && !(await holdsEpisode(write, host.patientId, details.episodeId));
-      const episodeId = hasMoved ? host.episodeId : details.episodeId;
-      await requireEpisodeIn(write, host.patientId, episodeId);
+      const photo = host ?? ((await holdsEpisode(write, before.patientId, details.episodeId)) ? before : after);
+      const hasMoved = intake.queued && !(await holdsEpisode(write, photo.patientId, details.episodeId));
+      const episodeId = hasMoved ? photo.episodeId : details.episodeId;
+      await requireEpisodeIn(write, photo.patientId, episodeId);
+      const work = { id: details.id, kind: 'comparison', note: null } as const;
       return {
         ...details,
         ...authorship(write),
-        patientId: host.patientId,
+        patientId: await chartForAddition(write, intake, photo.patientId, work),
         episodeId,
         note: details.note || null,
         mode: details.mode ?? 'sideBySide',
         alignment: details.alignment ?? null,
-        withdrawn: false,
+        withdrawn: !host,
       };
     },
   });

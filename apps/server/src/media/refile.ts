@@ -1,5 +1,5 @@
 import type { Media, Refile } from '@clinic-photos/domain';
-import { reopened } from '../bundles/intake';
+import { closeIfEmptied, reopened } from '../bundles/intake';
 import { invalidInput } from '../errors';
 import { recountLastMedia } from '../patients/last-media';
 import { requireEpisodeIn, requireShown, resolveChartId } from '../records/charts';
@@ -29,6 +29,7 @@ export async function settleDeparture(write: StaffWrite, { from, to, mediaIds }:
     const lostAPhoto = mediaIds.has(comparison.beforeMediaId) || mediaIds.has(comparison.afterMediaId);
     if (lostAPhoto && !comparison.withdrawn) await saveRecord(write, 'comparison', { ...comparison, withdrawn: true });
   }
+  await closeIfEmptied(write, from);
   await recountLastMedia(write, from);
   await recountLastMedia(write, to);
 }

@@ -2,6 +2,7 @@ import {
   deletionSchema,
   fileResendSchema,
   HEADERS,
+  idSchema,
   mediaSchema,
   newMediaSchema,
   refileSchema,
@@ -15,7 +16,14 @@ import { getRecord } from '../records/store';
 import { refileMedia } from './refile';
 import { createMedia, deleteMedia, resumeUpload } from './service';
 
-const deviceClockSchema = z.looseObject({ [HEADERS.deviceTime]: z.coerce.number().optional() });
+const refiledToSchema = z
+  .string()
+  .transform((text) => ({ patientId: text.split('/')[0], episodeId: text.split('/')[1] }))
+  .pipe(z.object({ patientId: idSchema, episodeId: idSchema }));
+const senderSchema = z.looseObject({
+  [HEADERS.deviceTime]: z.coerce.number().optional(),
+  [HEADERS.refiledTo]: refiledToSchema.optional(),
+});
 
 export const mediaRoutes: Feature = (api, { vault }) => {
   addReadRoutes(api, '/media', 'media', mediaSchema);
@@ -26,13 +34,18 @@ export const mediaRoutes: Feature = (api, { vault }) => {
       config: NEW_WORK,
       schema: {
         summary: 'Create a media record, or learn where its upload stands',
-        headers: deviceClockSchema,
+        headers: senderSchema,
         body: newMediaSchema,
         response: { 200: uploadTargetSchema },
       },
     },
     ({ commit, intake, body, headers }) =>
-      commit((write) => createMedia(write, vault, intake, body, headers[HEADERS.deviceTime])),
+      commit((write) =>
+        createMedia(write, vault, intake, body, {
+          deviceTime: headers[HEADERS.deviceTime],
+          refiledTo: headers[HEADERS.refiledTo],
+        }),
+      ),
   );
 
   api.post(

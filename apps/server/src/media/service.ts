@@ -89,12 +89,33 @@ export async function resumeUpload(
   return { ...current, uploadUrl: `/media/${media.id}/content`, offset: (await getFile(write, media.id)).heldBytes };
 }
 
+interface SenderNotes {
+  deviceTime: number | undefined;
+  /** Where its author has since refiled it. That edit waits for their session. */
+  refiledTo: Pick<Media, 'patientId' | 'episodeId'> | undefined;
+}
+
+/** A file that its author knows to be misfiled never enters the chart that it names. */
+async function place(
+  write: StaffWrite,
+  intake: Intake,
+  details: NewMedia,
+  { refiledTo }: SenderNotes,
+): Promise<NewMedia> {
+  if (!refiledTo || refiledTo.patientId === details.patientId) {
+    return { ...details, patientId: await chartForNewFile(write, intake, details) };
+  }
+  const unconfirmed: Intake = { handOver: intake.handOver ?? 'unknown_patient', queued: true };
+  const refiled = { ...details, ...refiledTo };
+  return { ...refiled, patientId: await chartForNewFile(write, unconfirmed, refiled) };
+}
+
 export async function createMedia(
   write: StaffWrite,
   vault: FileVault,
   intake: Intake,
   details: NewMedia,
-  deviceTime: number | undefined,
+  notes: SenderNotes,
 ): Promise<UploadTarget> {
   const { id } = details;
   const media = await createOnce(write, {
@@ -102,11 +123,11 @@ export async function createMedia(
     id,
     origin: [details.patientId, details.sha256, String(details.bytes)],
     build: async () => {
-      const placed = { ...details, patientId: await chartForNewFile(write, intake, details) };
+      const placed = await place(write, intake, details, notes);
       await openFile(write, vault, id);
       await noteNewMedia(write, placed);
       return {
-        ...draftMedia(write, placed, deviceTime),
+        ...draftMedia(write, placed, notes.deviceTime),
         hasThumbnail: await keepThumbnail(write, vault, id, details.thumbnail),
       };
     },

@@ -4,7 +4,7 @@ import { READ_CHARTS } from '../http/access';
 import { type Api, idParamsSchema } from '../http/api';
 import { chartPageQuerySchema, pageSchema } from '../http/paging';
 import { resolveChartId } from './charts';
-import { getRecord, listRecords } from './store';
+import { findRecord, getRecord, listRecords } from './store';
 
 /** Adds `GET path` and `GET path/:id` for one type of record. */
 export function addReadRoutes(api: Api, path: string, type: ChangeType, recordSchema: z.ZodType): void {
@@ -18,11 +18,12 @@ export function addReadRoutes(api: Api, path: string, type: ChangeType, recordSc
         response: { 200: pageSchema(recordSchema) },
       },
     },
-    async ({ scope, query }) =>
-      listRecords(scope, type, {
-        ...query,
-        patientId: query.patientId && (await resolveChartId(scope, query.patientId)),
-      }),
+    async ({ scope, query }) => {
+      // A photo's annotations are those in its chart, and not those that wait in Needs filing.
+      const chartId =
+        query.patientId ?? (query.mediaId && (await findRecord(scope, 'media', query.mediaId))?.patientId);
+      return listRecords(scope, type, { ...query, patientId: chartId && (await resolveChartId(scope, chartId)) });
+    },
   );
 
   api.get(

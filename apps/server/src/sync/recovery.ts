@@ -1,15 +1,16 @@
-import type {
-  Annotation,
-  Bundle,
-  Change,
-  Comparison,
-  Episode,
-  Media,
-  Patient,
-  PatientAlias,
-  User,
+import {
+  type Annotation,
+  type Bundle,
+  type Change,
+  type Comparison,
+  type Episode,
+  HELD_VERSION,
+  type Media,
+  type Patient,
+  type PatientAlias,
+  type User,
 } from '@clinic-photos/domain';
-import { annotationVersions } from '../annotations/service';
+import { annotationVersions } from '../annotations/versions';
 import { chartForNewWork } from '../bundles/intake';
 import { hostPhoto } from '../comparisons/service';
 import { Refusal } from '../errors';
@@ -51,6 +52,12 @@ async function recoverPatient(write: StaffWrite, lost: Patient): Promise<void> {
 }
 
 async function recoverBundle(write: StaffWrite, lost: Bundle): Promise<void> {
+  const held = await findRecord(write, 'bundle', lost.id);
+  const known = new Set(held?.heldWork?.map(({ id }) => id));
+  const lostWork = lost.heldWork?.filter(({ id }) => !known.has(id)) ?? [];
+  if (held && lostWork.length > 0) {
+    return saveRecovered(write, 'bundle', { ...held, heldWork: [...(held.heldWork ?? []), ...lostWork] }, lost.id);
+  }
   if (await chartExists(write, lost.id)) return;
   // Its alias files it again.
   await saveRecovered(write, 'bundle', { ...lost, status: lost.status === 'deleted' ? 'deleted' : 'open' }, lost.id);
@@ -70,10 +77,17 @@ async function recoverEpisode(write: StaffWrite, lost: Episode): Promise<void> {
   await saveRecovered(write, 'episode', { ...lost, patientId }, patientId);
 }
 
+/** Held work goes back to its bundle for as long as nobody has filed that. */
+async function isStillHeld(write: StaffWrite, { id, patientId }: Annotation | Comparison): Promise<boolean> {
+  const bundle = await findRecord(write, 'bundle', patientId);
+  return bundle?.status !== 'filed' && (bundle?.heldWork?.some((work) => work.id === id) ?? false);
+}
+
 async function recoverAnnotation(write: StaffWrite, lost: Annotation): Promise<void> {
   const media = await findRecord(write, 'media', lost.mediaId);
   if (!media || (await findRecord(write, 'annotation', lost.id))) return;
-  const taken = await annotationVersions(write, media);
+  if (await isStillHeld(write, lost)) return saveRecovered(write, 'annotation', lost, lost.patientId);
+  const taken = [HELD_VERSION, ...(await annotationVersions(write, media))];
   const version = taken.includes(lost.version) ? Math.max(...taken) + 1 : lost.version;
   await saveRecovered(write, 'annotation', { ...lost, patientId: media.patientId, version }, media.patientId);
 }
@@ -82,6 +96,7 @@ async function recoverComparison(write: StaffWrite, lost: Comparison): Promise<v
   const before = await findRecord(write, 'media', lost.beforeMediaId);
   const after = await findRecord(write, 'media', lost.afterMediaId);
   if (!before || !after || (await findRecord(write, 'comparison', lost.id))) return;
+  if (await isStillHeld(write, lost)) return saveRecovered(write, 'comparison', lost, lost.patientId);
   const host = await hostPhoto(write, before, after);
   const { patientId, episodeId: photoEpisodeId }: Media = host ?? after;
   const episodeId = (await holdsEpisode(write, patientId, lost.episodeId)) ? lost.episodeId : photoEpisodeId;

@@ -7,10 +7,11 @@ import {
   receiptsSchema,
   type SyncPage,
   syncPageSchema,
+  uploadTokenSchema,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { isoTime } from '../clock';
-import { READ_CHARTS } from '../http/access';
+import { EDIT_CHARTS, READ_CHARTS } from '../http/access';
 import type { Feature } from '../http/api';
 import { sendLargeJson } from '../http/large-json';
 import { changesJson } from '../records/charts';
@@ -50,6 +51,15 @@ export const syncRoutes: Feature = (api, services) => {
       const rest: Omit<SyncPage, 'changes'> = { ...pulled, cursor, serverTime: isoTime(services.now()) };
       await sendLargeJson(reply, `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`);
     },
+  );
+
+  api.post(
+    '/sync/upload-token',
+    {
+      config: EDIT_CHARTS,
+      schema: { summary: 'An upload token for a user who has become a doctor', response: { 200: uploadTokenSchema } },
+    },
+    async ({ caller }) => ({ uploadToken: await services.tokens.signUpload(caller, caller.role, caller.sessionId) }),
   );
 
   api.post(

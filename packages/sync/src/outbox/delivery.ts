@@ -3,14 +3,16 @@ import { OfflineError } from '../errors';
 import { type Call, readJson, type Reply, type Send, TRANSFER_TIMEOUT_MS } from '../net/transport';
 import { originalName, partsOf } from '../storage/parts';
 import { type DeviceKey, openSealed } from '../storage/sealed-store';
-import type { Entry } from './entry';
-import { routeOf } from './operations';
+import { type Entry, isAddition } from './entry';
+import { heldEditRoute, routeOf } from './operations';
 import { bodyName, type Outbox } from './outbox';
 
 /** Who sends an item, and the key that opens it if this device has it now. */
 export interface Courier {
   send: Send;
   key: DeviceKey | null;
+  /** False under the upload-only credential. */
+  isAuthor: boolean;
 }
 
 export interface Answer {
@@ -19,6 +21,27 @@ export interface Answer {
   /** Set once the server has the whole item. */
   doneAtPosition: number | null;
   receipt: string | null;
+}
+
+/** The patient and episode that the last unsent refile of a file names. */
+function refiledTo(outbox: Outbox, mediaId: string): string | undefined {
+  const refile = outbox.entries
+    .map(({ envelope }) => envelope)
+    .filter(({ kind, alters, needs }) => kind === 'refile' && needs.length > 0 && alters.includes(mediaId))
+    .filter(({ chartIds }) => chartIds.length > 1)
+    .at(-1);
+  return refile && `${refile.chartIds.at(-1)}/${refile.needs[0]}`;
+}
+
+function recordCall(outbox: Outbox, entry: Entry, { isAuthor }: Courier): Call {
+  const { envelope, mismatched } = entry;
+  if (!isAuthor && !isAddition(entry)) return heldEditRoute(envelope.kind, envelope);
+  const destination = !isAuthor && envelope.kind === 'createMedia' && refiledTo(outbox, envelope.id);
+  const headers = {
+    ...(mismatched && { [HEADERS.queuedWork]: 'true' }),
+    ...(destination && { [HEADERS.refiledTo]: destination }),
+  };
+  return { ...routeOf(envelope.kind, envelope), headers };
 }
 
 /** Sends the next piece of an item: its record, which also tells where a file resumes, or one part. */
@@ -45,10 +68,7 @@ export async function deliverNextPiece(outbox: Outbox, entry: Entry, courier: Co
         },
         timeoutMs: TRANSFER_TIMEOUT_MS,
       })
-    : await sendPayload(bodyName(envelope), {
-        ...routeOf(envelope.kind, envelope),
-        headers: entry.mismatched ? { [HEADERS.queuedWork]: 'true' } : {},
-      });
+    : await sendPayload(bodyName(envelope), recordCall(outbox, entry, courier));
 
   const progress = fileBytes === null ? null : readJson(reply, uploadProgressSchema);
   if (progress && progress.uploadState !== 'stored') return { progress, doneAtPosition: null, receipt: null };

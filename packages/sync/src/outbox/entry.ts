@@ -65,6 +65,16 @@ export function isUnsent({ envelope }: Entry): boolean {
   return envelope.doneAtPosition === null;
 }
 
+/** The upload-only credential adds records and sends bytes. It changes nothing. */
+export function isAddition({ envelope }: Entry): boolean {
+  return envelope.creates !== null || envelope.fileBytes !== null;
+}
+
+/** All that a revoked device lets go unsent: what the server has turned down, unless it has a file. */
+export function isBeyondHandOver({ envelope: { fileBytes, creates, refused }, parked, inFlight }: Entry): boolean {
+  return fileBytes === null && !inFlight && (refused || (parked && creates !== null));
+}
+
 /** A file is never let go, and neither is a new record that may yet get through. */
 export function canDiscard({ envelope, parked, inFlight }: Entry): boolean {
   const { fileBytes, creates, failed, refused } = envelope;

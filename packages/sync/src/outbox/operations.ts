@@ -54,7 +54,7 @@ export interface Links {
   alters: string[];
   /** Records that must exist on the server first. */
   needs: string[];
-  /** The charts in which it shows. */
+  /** The charts in which it shows. A refile names its destination last. */
   chartIds: string[];
 }
 
@@ -65,4 +65,10 @@ export function permissionFor(kind: OperationKind): Permission {
 export function routeOf(kind: OperationKind, links: Links & { id: string }): { method: string; path: string } {
   const [method = '', path = ''] = OPERATIONS[kind].route.split(' ');
   return { method, path: path.replace(':id', links.alters[0] ?? links.id) };
+}
+
+/** Where a revoked device sends an edit, to be written down and not applied. A refile's note joins its files. */
+export function heldEditRoute(kind: OperationKind, { alters, chartIds }: Links): { method: string; path: string } {
+  const chartId = chartIds.at(kind === 'refile' ? -1 : 0);
+  return { method: 'POST', path: `/bundles/held-edits?kind=${kind}&targetId=${alters[0]}&chartId=${chartId}` };
 }

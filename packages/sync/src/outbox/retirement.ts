@@ -7,7 +7,7 @@ import type { Identity } from '../session/identity';
 import { originalName } from '../storage/parts';
 import type { DeviceKey } from '../storage/sealed-store';
 import type { UploadCredentials } from './credentials';
-import { canDiscard, type Entry, isUnsent } from './entry';
+import { type Entry, isBeyondHandOver, isUnsent } from './entry';
 import type { Outbox } from './outbox';
 
 interface OpenReplica {
@@ -51,8 +51,7 @@ export class Retirement {
     await outbox.remove(
       outbox.entries.filter((entry) => {
         const { keyId, kind } = entry.envelope;
-        // A revoked device's edits have no session to wait for.
-        if (!identity.ownsKey(keyId)) return !isUnsent(entry) || canDiscard(entry);
+        if (!identity.ownsKey(keyId)) return !isUnsent(entry) || isBeyondHandOver(entry);
         return !isUnsent(entry) && (kind === 'logEvent' || (replica !== null && keyId !== replica.key.id));
       }),
     );

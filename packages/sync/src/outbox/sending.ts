@@ -5,7 +5,7 @@ import type { Identity } from '../session/identity';
 import type { Sessions } from '../session/sessions';
 import { outboxStatus } from '../view/outbox-status';
 import type { Courier } from './delivery';
-import { canDiscard, type Entry, isUnsent } from './entry';
+import { canDiscard, type Entry, isAddition, isBeyondHandOver, isUnsent } from './entry';
 import { permissionFor } from './operations';
 import { Retirement } from './retirement';
 import { Sender } from './sender';
@@ -16,33 +16,35 @@ export interface Sending {
   finish(): Promise<void>;
 }
 
-/** The upload-only credential adds records and sends bytes. It changes nothing. */
-function isAddition({ envelope }: Entry): boolean {
-  return envelope.creates !== null || envelope.fileBytes !== null;
-}
-
 /** Keeps the outbox moving and its status current, whoever is signed in. */
 export function startSending(device: DeviceState, identity: Identity, sessions: Sessions): Sending {
   const { outbox, credentials, connection, copies, status, stopped } = device;
   const isHandOver = ({ envelope }: Entry): boolean => !identity.ownsKey(envelope.keyId);
+  /** A revoked device's edit has no session to wait for, and goes to Needs filing as a note. */
+  const needsAuthor = (entry: Entry): boolean => !isAddition(entry) && !isHandOver(entry);
 
   function authorsCourier({ envelope: { keyId, authorId, kind } }: Entry): Courier | null {
     const { live } = sessions;
     if (live?.charts?.key.id !== keyId || live.user.id !== authorId) return null;
-    return roleCan(live.user.role, permissionFor(kind)) ? { send: live.access.send, key: live.charts.key } : null;
+    return roleCan(live.user.role, permissionFor(kind))
+      ? { send: live.access.send, key: live.charts.key, isAuthor: true }
+      : null;
   }
 
   /** An item goes under its author's session, or else under their upload-only credential. */
   function courierFor(entry: Entry): Courier | null {
     const { live } = sessions;
     if (entry.mismatched && live?.isResendingLostWork) return null;
-    const token = isAddition(entry) && credentials.tokenFor(entry.envelope);
+    const token = !needsAuthor(entry) && credentials.tokenFor(entry.envelope);
     const key = live?.charts?.key.id === entry.envelope.keyId ? live.charts.key : null;
-    return authorsCourier(entry) ?? (token ? { send: (call) => connection.send({ ...call, token }), key } : null);
+    return (
+      authorsCourier(entry) ??
+      (token ? { send: (call) => connection.send({ ...call, token }), key, isAuthor: false } : null)
+    );
   }
 
   function parkEdits(entry: Entry): void {
-    outbox.setParked(entry, isUnsent(entry) && !isAddition(entry) && !authorsCourier(entry));
+    outbox.setParked(entry, isUnsent(entry) && needsAuthor(entry) && !authorsCourier(entry));
   }
 
   const retirement = new Retirement({
@@ -78,7 +80,7 @@ export function startSending(device: DeviceState, identity: Identity, sessions: 
 
   outbox.changed.on(({ entry, progressOnly }) => {
     publish();
-    if (isHandOver(entry) && canDiscard(entry)) retire();
+    if (isHandOver(entry) && isBeyondHandOver(entry)) retire();
     if (progressOnly) return;
     if (!isAddition(entry)) parkEdits(entry);
     sender.pump();

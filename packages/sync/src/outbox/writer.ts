@@ -2,11 +2,12 @@ import {
   DUPLICATE_MRN_MESSAGE,
   fileSizeProblem,
   localInstant,
+  MAX_JSON_BODY_BYTES,
   patientDetailsSchema,
   type Permission,
   roleCan,
 } from '@clinic-photos/domain';
-import { toBase64 } from '../bytes';
+import { encodeJson, toBase64 } from '../bytes';
 import { InputError, parseInput } from '../errors';
 import type { Bytes, Ports } from '../ports';
 import type { DeviceKey } from '../storage/sealed-store';
@@ -54,6 +55,12 @@ export function createWriter(parts: WriterParts): RecordWriter {
   ): Promise<string> {
     const { kind } = unchecked;
     const operation = { kind, body: parseInput<unknown>(OPERATIONS[kind].schema, unchecked.body) } as Operation;
+    // The server would refuse it, long after its author could have done something about that.
+    if (encodeJson(operation.body).length > MAX_JSON_BODY_BYTES) {
+      throw new InputError(
+        `This is too large to save: the limit is ${MAX_JSON_BODY_BYTES / 1e6} MB. Remove some of it`,
+      );
+    }
     await parts.outbox.add({ ...envelopeBy(author, clock.now()), id, kind, ...links }, operation, author.key, file);
     return id;
   }
@@ -158,7 +165,8 @@ export function createWriter(parts: WriterParts): RecordWriter {
         throw new InputError('Give the reason for the change of patient', 'reason');
       }
       const mediaIds = media.map(({ id }) => id);
-      const chartIds = [...new Set([...media.map((item) => item.patientId), ...(patientId ? [patientId] : [])])];
+      const leftIds = new Set(media.map((item) => item.patientId).filter((id) => id !== patientId));
+      const chartIds = [...leftIds, ...(patientId ? [patientId] : [])];
       await alter(
         'refile',
         { ...correction, mediaIds },

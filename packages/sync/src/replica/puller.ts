@@ -81,7 +81,7 @@ export async function pullChanges(parts: PullerParts, signal: AbortSignal): Prom
     caughtUp = false;
     cursorWithoutReplica = null;
     await parts.resendLostWork();
-    await replica?.reset();
+    if (!signal.aborted) await replica?.reset();
   }
 
   while (!signal.aborted) {

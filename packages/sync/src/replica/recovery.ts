@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import { encodeJson } from '../bytes';
 import { readJson, type Send, TRANSFER_TIMEOUT_MS } from '../net/transport';
+import { DamagedDataError } from '../storage/sealed-store';
 import { RecordSet } from './record-set';
 import type { Replica } from './replica';
 
@@ -28,12 +29,18 @@ const RECORDS_PER_CALL = 200;
 
 const versionSchema = z.object({
   type: z.string(),
-  record: z.object({ id: z.string(), seq: z.number(), changedAt: z.string().optional() }),
+  record: z.object({
+    id: z.string(),
+    seq: z.number(),
+    changedAt: z.string().optional(),
+    uploadState: z.string().optional(),
+  }),
 });
 const versionsPageSchema = z.object({ changes: z.array(versionSchema), cursor: z.string(), hasMore: z.boolean() });
 
+/** A recovered record keeps its time and may get its old number again, while its file is still missing. */
 function versionOf({ type, record }: z.infer<typeof versionSchema>): string {
-  return `${type} ${record.id} ${record.seq} ${record.changedAt}`;
+  return `${type} ${record.id} ${record.seq} ${record.changedAt} ${record.uploadState}`;
 }
 
 async function versionsOnServer(send: Send): Promise<Set<string>> {
@@ -47,6 +54,17 @@ async function versionsOnServer(send: Send): Promise<Set<string>> {
     path = page.hasMore ? `/sync?since=${encodeURIComponent(page.cursor)}` : null;
   }
   return versions;
+}
+
+/** One damaged chart must not keep the others from the server. */
+async function readSoundCharts(replica: Replica, chartIds: string[]): Promise<Change[]> {
+  try {
+    return await replica.readCharts(chartIds);
+  } catch (error) {
+    if (!(error instanceof DamagedDataError)) throw error;
+    if (chartIds.length === 1) return [];
+    return (await Promise.all(chartIds.map((id) => readSoundCharts(replica, [id])))).flat();
+  }
 }
 
 async function heldOnlyHere(replica: Replica, onServer: ReadonlySet<string>): Promise<RecordSet> {
@@ -63,7 +81,7 @@ async function heldOnlyHere(replica: Replica, onServer: ReadonlySet<string>): Pr
   );
   const chartIds = await replica.chartIds();
   for (let start = 0; start < chartIds.length; start += CHARTS_AT_ONCE) {
-    keepLost(await replica.readCharts(chartIds.slice(start, start + CHARTS_AT_ONCE)));
+    keepLost(await readSoundCharts(replica, chartIds.slice(start, start + CHARTS_AT_ONCE)));
   }
   return lost;
 }

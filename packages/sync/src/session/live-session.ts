@@ -1,7 +1,7 @@
-import { MINUTE_MS, type Role, roleCan } from '@clinic-photos/domain';
+import { MINUTE_MS, type Role, roleCan, uploadTokenSchema } from '@clinic-photos/domain';
 import { fromBase64 } from '../bytes';
 import { type DeviceState, NO_SYNC_STATUS } from '../device-state';
-import type { Send } from '../net/transport';
+import { readJson, type Send } from '../net/transport';
 import { OpenCharts } from '../open-charts';
 import { queueLostFile } from '../outbox/lost-file';
 import { pullChanges, type Pulled } from '../replica/puller';
@@ -36,7 +36,8 @@ export class LiveSession {
     private readonly listener: LiveSessionListener,
   ) {
     this.access = new Access(device.connection, saved.refreshToken, accessToken, {
-      onRefreshed: (refreshToken, role) => this.update({ refreshToken }, role),
+      onRefreshed: (refreshToken, role) =>
+        this.update({ refreshToken }, this.isPromotion(role) ? this.user.role : role),
       onEnded: (reason) => listener.onEnded(this, reason),
     });
   }
@@ -104,12 +105,26 @@ export class LiveSession {
       setAsideCount: replica?.setAside.length ?? 0,
     });
     // The next pull tells the role again, should saving it fail.
-    if (role !== this.user.role) this.update({}, role).catch(() => undefined);
+    if (role !== this.user.role) this.takeRole(role).catch(() => undefined);
     if (connection.serverNow() - this.lastExpiryAt > EXPIRY_INTERVAL_MS) {
       this.lastExpiryAt = connection.serverNow();
       void copies.expire();
     }
     this.listener.onPulled();
+  }
+
+  private isPromotion(role: Role): boolean {
+    return roleCan(role, 'writeCharts') && !roleCan(this.user.role, 'writeCharts') && this.charts !== null;
+  }
+
+  /** A therapist's upload token sends no photo, so a new doctor gets another before they can take one. */
+  private async takeRole(role: Role): Promise<void> {
+    if (this.charts && this.isPromotion(role)) {
+      const holder = { keyId: this.charts.key.id, authorId: this.user.id };
+      const reply = await this.access.send({ path: '/sync/upload-token', body: {}, signal: this.closing.signal });
+      await this.device.credentials.keep({ ...holder, token: readJson(reply, uploadTokenSchema).uploadToken });
+    }
+    await this.update({}, role);
   }
 
   private async update(secrets: { refreshToken?: string }, role: Role): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Media } from '@clinic-photos/domain';
+import { HELD_VERSION, type Media } from '@clinic-photos/domain';
 import type { Entry } from '../outbox/entry';
 import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
@@ -60,7 +60,7 @@ export async function buildChart(chartId: string, replica: Replica, entries: rea
     ),
     annotations: records
       .all('annotation')
-      .filter(({ mediaId }) => mediaIds.has(mediaId))
+      .filter(({ mediaId, version }) => mediaIds.has(mediaId) && version !== HELD_VERSION)
       .sort((first, second) => first.version - second.version || first.id.localeCompare(second.id)),
     comparisons: inChart(records.all('comparison')).sort(
       (first, second) =>

@@ -68,10 +68,16 @@ export class TestDevice {
     return until(() => this.status.unsentCount === 0);
   }
 
+  /** Everything is sent, pulled back and out of the outbox. */
+  untilRetired() {
+    return until(() => ![...this.disk.store.keys()].some((key) => key.startsWith('outbox/item')));
+  }
+
   private after(delayMs, run) {
     const isBackoff = [2000, 4000, 16_000].includes(delayMs) || (delayMs === 8000 && run.name !== 'abort');
     if (isBackoff && this.status.online) this.backoffs.push(delayMs);
-    const timer = setTimeout(run, isBackoff ? delayMs / 100 : delayMs);
+    const asksForApproval = delayMs === 1000 && this.status.session.phase === 'pending';
+    const timer = setTimeout(run, isBackoff || asksForApproval ? delayMs / 100 : delayMs);
     return () => clearTimeout(timer);
   }
 

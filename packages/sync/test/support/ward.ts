@@ -79,5 +79,19 @@ export async function untilChart({ engine }: TestDevice, patientId, isReady) {
   });
 }
 
+export const bundlesOf = (device) => device.engine.records.directory.getState().bundles;
+export const untilBundle = (device) => until(() => bundlesOf(device)[0]);
+
+/** Two doctors' phones that both show one chart with one stored photo. */
+export async function wardWithChart(serverOptions: object = { inMemory: true }) {
+  const ward = await openWard(serverOptions);
+  const [phone, desk] = [await ward.signedInDevice(), await ward.signedInDevice('phone', 'colleague')];
+  const chart = await addChart(phone);
+  await shoot(phone, chart);
+  const [before] = (await untilChart(desk, chart.patientId, holdsStored(1))).media;
+  await phone.untilRetired();
+  return { ward, phone, desk, chart, before };
+}
+
 export const holdsStored = (count) => (chart) =>
   chart.media.length === count && chart.media.every((media) => media.uploadState === 'stored');

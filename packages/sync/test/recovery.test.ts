@@ -1,0 +1,104 @@
+import { cp, rm } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { addChart, holdsStored, sha256, shoot, until, untilChart, wardWithChart } from './support';
+
+/** Copies the server's data folder, and returns a function that puts the copy back. */
+async function copyData({ server }) {
+  const { data } = server.storage;
+  await server.restart(() => cp(data, `${data}-copy`, { recursive: true }));
+  return () =>
+    server.restart(() => rm(data, { recursive: true }).then(() => cp(`${data}-copy`, data, { recursive: true })));
+}
+
+async function expectOnServer(ward, { id, content }) {
+  const reader = await ward.signedInDevice('phone', 'colleague');
+  const read = () => reader.engine.server.bytes({ path: `/media/${id}/content` }).catch(() => null);
+  expect(sha256(await until(read))).toBe(sha256(content));
+}
+
+test('a server put back to an older copy regains its records and files, though its sequence has moved on', async () => {
+  const { ward, phone, desk, before } = await wardWithChart({ embedded: true });
+  const putBack = await copyData(ward);
+  await desk.goOffline();
+  const lost = await addChart(phone, { mrn: 'LOST-1' });
+  const shot = await shoot(phone, lost);
+  await phone.engine.write.deleteMedia(before, 'Blurred');
+  await phone.untilRetired();
+  await phone.goOffline();
+  const queued = await shoot(phone, lost);
+
+  await putBack();
+  desk.goOnline();
+  for (let count = 0; count < 8; count++) await addChart(desk, { mrn: `NEW-${count}` });
+  await desk.untilSent();
+  phone.goOnline();
+
+  const { media } = await untilChart(desk, lost.patientId, holdsStored(2));
+  expect(media).toMatchObject([
+    { id: shot.id, recovered: true, capturedBy: ward.staff.get('doctor').id },
+    { id: queued.id },
+  ]);
+  expect(sha256(await desk.engine.files.read(media[0], 'content'))).toBe(sha256(shot.content));
+  await untilChart(desk, before.patientId, (chart) => chart.deletedMedia.length === 1);
+  await until(() => phone.patients.length === 10);
+});
+
+test('a crash between resending a record and queueing its file loses nothing, though the record got its old number', async () => {
+  const { ward, phone, desk, chart } = await wardWithChart({ embedded: true });
+  const putBack = await copyData(ward);
+  await desk.goOffline();
+  const shot = await shoot(phone, chart);
+  await phone.untilRetired();
+  const { seq } = (await phone.engine.records.readChart(chart.patientId)).media[1];
+  await phone.goOffline();
+  await putBack();
+
+  desk.goOnline();
+  const head = async () => (await desk.engine.server.json({ path: '/sync' }, { parse: (page) => page })).head;
+  while ((await head()) < seq - 1) {
+    await desk.engine.write.editEpisode({ id: chart.episodeId, ...chart }, { title: 'Renamed' });
+    await desk.untilSent();
+  }
+  let recovered;
+  phone.intercept = async ({ line }, pass) => {
+    if (recovered) throw new Error('The app has died');
+    const reply = await pass();
+    if (line !== 'POST /sync/recover') return reply;
+    recovered = true;
+    throw new Error('The app has died');
+  };
+  phone.goOnline();
+  const { media } = await untilChart(desk, chart.patientId, (shown) => shown.media.length === 2);
+  expect(media[1]).toMatchObject({ seq, uploadState: 'queued' });
+  await phone.engine.stop();
+  phone.intercept = null;
+  await phone.start();
+  await expectOnServer(ward, shot);
+});
+
+test('a damaged chart on the device keeps no other from being resent', async () => {
+  const { ward, phone, desk, chart } = await wardWithChart({ embedded: true });
+  const putBack = await copyData(ward);
+  await desk.goOffline();
+  const shot = await shoot(phone, await addChart(phone, { mrn: 'LOST-1' }));
+  await phone.untilRetired();
+  await phone.goOffline();
+  phone.disk.store.get(`replica/chart/${chart.patientId}`)[20] ^= 1;
+  await putBack();
+  phone.goOnline();
+  await expectOnServer(ward, shot);
+});
+
+test('what the server acknowledged and then lost is sent again, though it was never pulled', async () => {
+  const { ward, phone, desk } = await wardWithChart({ embedded: true });
+  const putBack = await copyData(ward);
+  await Promise.all([phone.goOffline(), desk.goOffline()]);
+  phone.intercept = ({ line }, pass) => (line === 'GET /sync' ? Promise.reject(new Error('Slow link')) : pass());
+  const shot = await shoot(phone, await addChart(phone, { mrn: 'LOST-1' }));
+  phone.goOnline();
+  await phone.untilSent();
+  await putBack();
+  phone.intercept = null;
+  await phone.restart();
+  await expectOnServer(ward, shot);
+});
