@@ -2,6 +2,7 @@ import { MAX_JSON_BODY_BYTES } from '@clinic-photos/domain';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { keepHeadsSigned } from './audit/keep-signed';
 import { FEATURES } from './features';
 import { guardRoutes } from './http/access';
 import { answerError } from './http/error-handler';
@@ -86,6 +87,7 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   guardRoutes(app, services);
   openSealedBodies(app, services.keys);
   closeGracefully(app, services);
+  keepHeadsSigned(app, services.auditHeads);
   await publishOpenApi(app);
   for (const feature of FEATURES) {
     await app.register(async (scope) => feature(scope.withTypeProvider<ZodTypeProvider>(), services));

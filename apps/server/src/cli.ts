@@ -5,6 +5,7 @@ import { backupCommand, markRestoredCommand, restoreCommand } from './commands/b
 import { recoverAdminCommand } from './commands/recover-admin';
 import { serveCommand } from './commands/serve';
 import { OperatorError, systemCodeOf } from './errors';
+import { icdCommand } from './icd/command';
 import { StorageUnavailable } from './storage-unavailable';
 import { VERSION } from './version';
 
@@ -16,7 +17,8 @@ const program = new Command('clinic-photos')
   .addCommand(restoreCommand())
   .addCommand(markRestoredCommand())
   .addCommand(addClinicCommand())
-  .addCommand(recoverAdminCommand());
+  .addCommand(recoverAdminCommand())
+  .addCommand(icdCommand());
 
 // Whatever the server creates is for its own user alone.
 process.umask(0o077);

@@ -1,3 +1,4 @@
+import { AuditHeads } from './audit/heads';
 import { Tokens } from './auth/tokens';
 import type { Clock } from './clock';
 import { Presence } from './devices/presence';
@@ -16,6 +17,7 @@ export interface Services extends Storage {
   now: Clock;
   feed: ChangeFeed;
   writer: Writer;
+  auditHeads: AuditHeads;
   tokens: Tokens;
   presence: Presence;
   vault: FileVault;
@@ -32,6 +34,7 @@ export function createServices(
     now,
     feed,
     writer: new Writer(db, keys.audit, feed, now),
+    auditHeads: new AuditHeads(storage, now),
     tokens: new Tokens(keys.tokens, now, accessTokenSeconds),
     presence: new Presence(db, now),
     vault: new FileVault(blobs, keys),

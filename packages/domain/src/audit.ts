@@ -42,7 +42,9 @@ export const auditEventSchema = z.object({
   clinicId: z.string(),
   /** Null for what the operator did with the `clinic-photos` command. */
   userId: z.string().nullable(),
+  userName: z.string().nullable(),
   deviceId: z.string().nullable(),
+  deviceLabel: z.string().nullable(),
   action: auditActionSchema,
   targetType: z.string(),
   targetId: z.string(),

@@ -2,10 +2,10 @@ import { auditActionSchema, type AuditEvent, type DeviceEvent, idSchema, mrnSche
 import { z } from 'zod';
 import type { Scope } from '../db/schema';
 import { type Page, pageOf, pageQuerySchema } from '../http/paging';
-import { findPatientIdByMrn } from '../patients/store';
 import { getRecord } from '../records/store';
-import { requireChart } from '../records/charts';
+import { chartIdsOf, requireChart } from '../records/charts';
 import type { StaffWrite } from '../writes/write';
+import { findEvents, findLoggedPatientId } from './store';
 
 export const auditQuerySchema = pageQuerySchema.extend({
   cursor: z.coerce.number().int().min(1).optional(),
@@ -16,6 +16,7 @@ export const auditQuerySchema = pageQuerySchema.extend({
   /** Devices fetch ahead, so a download is no sign that anyone looked. */
   downloads: z.enum(['true', 'false']).optional(),
 });
+type AuditQuery = z.infer<typeof auditQuerySchema>;
 
 export async function recordDeviceEvent(write: StaffWrite, event: DeviceEvent): Promise<void> {
   if (await write.isRepeat(event.id)) return;
@@ -25,40 +26,18 @@ export async function recordDeviceEvent(write: StaffWrite, event: DeviceEvent): 
   await write.audit(event.action, event.targetType, event.targetId, event);
 }
 
-/** Newest first, in the order that the server learnt of them. */
-export async function listAuditEvents(
-  scope: Scope,
-  filter: z.infer<typeof auditQuerySchema>,
-): Promise<Page<AuditEvent>> {
-  let query = scope.db
-    .selectFrom('auditEvents as event')
-    .leftJoin('patientKeys as patient', (join) =>
-      join.onRef('patient.clinicId', '=', 'event.clinicId').onRef('patient.patientId', '=', 'event.patientId'),
-    )
-    .select([
-      'position',
-      'id',
-      'event.clinicId',
-      'userId',
-      'deviceId',
-      'action',
-      'targetType',
-      'targetId',
-      'event.patientId',
-      'mrn',
-      'at',
-      'receivedAt',
-    ])
-    .where('event.clinicId', '=', scope.clinicId);
-  if (filter.cursor) query = query.where('position', '<', filter.cursor);
-  if (filter.patientId) query = query.where('event.patientId', '=', filter.patientId);
-  if (filter.mrn) query = query.where('event.patientId', '=', (await findPatientIdByMrn(scope, filter.mrn)) ?? '');
-  if (filter.userId) query = query.where('userId', '=', filter.userId);
-  if (filter.action) query = query.where('action', '=', filter.action);
-  else if (filter.downloads !== 'true') query = query.where('action', '!=', 'download');
-  const rows = await query
-    .orderBy('position', 'desc')
-    .limit(filter.limit + 1)
-    .execute();
-  return pageOf(rows, filter.limit, (event) => String(event.position));
+/** Undefined where the filter names no patient, and empty where it names none that exists. */
+async function chartIdsFor(scope: Scope, { mrn, patientId }: AuditQuery): Promise<string[] | undefined> {
+  const id = mrn ? await findLoggedPatientId(scope, mrn) : patientId;
+  if (!id) return mrn ? [] : undefined;
+  const chartIds = await chartIdsOf(scope, id);
+  return !patientId || chartIds.includes(patientId) ? chartIds : [];
+}
+
+export async function listAuditEvents(scope: Scope, query: AuditQuery): Promise<Page<AuditEvent>> {
+  const { userId, action, cursor, limit } = query;
+  const chartIds = await chartIdsFor(scope, query);
+  const filter = { chartIds, userId, action, downloads: query.downloads === 'true', before: cursor, limit: limit + 1 };
+  const events = chartIds?.length === 0 ? [] : await findEvents(scope, filter);
+  return pageOf(events, limit, (event) => String(event.position));
 }

@@ -17,6 +17,8 @@ const snapshotSchema = z.object({
   format: z.literal(FORMAT),
   migration: z.string(),
   tables: z.array(z.object({ name: z.string(), segments: z.array(z.string()) })),
+  /** Each clinic's signed audit head, in base64. */
+  auditHeads: z.record(z.string(), z.string()).optional(),
 });
 /** The database at one instant: its last migration, and the segments that hold each table's rows. */
 export type Snapshot = Omit<z.infer<typeof snapshotSchema>, 'format'>;

@@ -1,3 +1,4 @@
+import { headNoteName } from '../audit/heads';
 import { sealedLength } from '../crypto/chunks';
 import type { MediaKey } from '../db/schema';
 import { findUnsoundFiles } from '../files/integrity';
@@ -15,10 +16,22 @@ export interface BackupResult {
   damaged: MediaKey[];
 }
 
+async function readAuditHeads({ db, blobs }: Storage): Promise<Record<string, string>> {
+  const heads: Record<string, string> = {};
+  for (const { id } of await db.selectFrom('clinics').select('id').execute()) {
+    // An empty head fails its signature, so a loss is still found after a restore.
+    heads[id] = (await blobs.getNote(headNoteName(id)))?.toString('base64') ?? '';
+  }
+  return heads;
+}
+
 /** Files are copied after the records, which is safe because a stored file's objects are never removed. */
-export async function backUp({ db, blobs, keys }: Storage, folder: string, progress: Progress): Promise<BackupResult> {
+export async function backUp(storage: Storage, folder: string, progress: Progress): Promise<BackupResult> {
+  const { db, blobs, keys } = storage;
   const archive = new Archive(folder, keys);
   const takenAt = new Date();
+  // Read before the records, so that no head is ahead of its log.
+  const auditHeads = await readAuditHeads(storage);
   const tables = await saveTables(db, archive, progress);
   const copies = await archive.openObjects();
   const newObjects = await copyObjects(blobs, copies, progress);
@@ -36,5 +49,5 @@ export async function backUp({ db, blobs, keys }: Storage, folder: string, progr
     },
     progress('Checking files'),
   );
-  return { snapshot: await archive.saveSnapshot(takenAt, tables), newObjects, damaged };
+  return { snapshot: await archive.saveSnapshot(takenAt, { ...tables, auditHeads }), newObjects, damaged };
 }

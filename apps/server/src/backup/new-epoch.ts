@@ -49,5 +49,6 @@ export async function readmitAdmins(services: Services): Promise<AdminRecovery[]
       recoveries.push({ email, clinicName: clinic.name, ...(await issueRecoveryCode(services, email)) });
     }
   }
+  await services.auditHeads.signAll();
   return recoveries;
 }

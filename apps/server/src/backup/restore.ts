@@ -1,3 +1,4 @@
+import { AuditHeads, headNoteName } from '../audit/heads';
 import { hasClinic } from '../auth/setup';
 import { isoTime } from '../clock';
 import { readKeyFile } from '../crypto/key-file';
@@ -35,14 +36,25 @@ async function requireEmpty(db: Db, { migration }: Snapshot): Promise<void> {
   }
 }
 
+async function restoreAuditHeads(storage: Storage, { auditHeads = {} }: Snapshot): Promise<void> {
+  for (const { id } of await storage.db.selectFrom('clinics').select('id').execute()) {
+    const head = auditHeads[id];
+    // A clinic that was set up during the backup has no head in it.
+    if (head === undefined) await new AuditHeads(storage, Date.now).begin(id);
+    else await storage.blobs.putNote(headNoteName(id), Buffer.from(head, 'base64'));
+  }
+}
+
 /** The records go in last and all at once, so a restore that was cut off can simply be run again. */
-async function fill({ db, blobs }: Storage, archive: Archive, snapshot: Snapshot, progress: Progress): Promise<void> {
+async function fill(storage: Storage, archive: Archive, snapshot: Snapshot, progress: Progress): Promise<void> {
+  const { db, blobs } = storage;
   await requireEmpty(db, snapshot);
   await migrate(db, snapshot.migration);
   await copyObjects(await archive.openObjects(), blobs, progress);
   await db.transaction().execute(async (transaction) => {
     await requireEmpty(transaction, snapshot);
     await loadTables(transaction, archive, snapshot, progress);
+    await restoreAuditHeads({ ...storage, db: transaction }, snapshot);
     await startNewEpoch(transaction, isoTime(Date.now()));
   });
 }

@@ -15,7 +15,7 @@ export interface BlobStore {
   list(prefix?: string): AsyncIterable<string>;
   /** Null when there is no such object. */
   sizeOf(key: string): Promise<number | null>;
-  /** Replaces a small value, atomically and durably. Notes are not listed, swept or backed up. Names are `[a-z0-9-]+`. */
+  /** Replaces a small value, atomically and durably. Notes are not listed or swept. Names are `[a-z0-9-]+`. */
   putNote(name: string, body: Buffer): Promise<void>;
   getNote(name: string): Promise<Buffer | null>;
   /** Rejects when the store cannot take objects. */

@@ -68,6 +68,7 @@ export function markRestoredCommand(): Command {
     .action((options: StorageOptions) =>
       withExistingData(options, async (services) => {
         await services.db.transaction().execute((db) => startNewEpoch(db, isoTime(services.now())));
+        await services.auditHeads.declareRestored();
         printRecoveries(await readmitAdmins(services));
       }),
     );

@@ -100,7 +100,7 @@ export interface FilePart extends StoredObject {
   start: number;
 }
 
-export interface AuditRow extends Omit<AuditEvent, 'mrn'> {
+export interface AuditRow extends Omit<AuditEvent, 'mrn' | 'userName' | 'deviceLabel'> {
   position: number;
   hash: string;
 }
