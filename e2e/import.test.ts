@@ -3,7 +3,8 @@ import { mkdir, mkdtemp, rm, truncate, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { MAX_FILE_BYTES } from '@clinic-photos/domain';
-import { blankPng, sampleDicom, samplePdf, takenLateInTokyo } from '../apps/mobile/test/support/sample-files';
+import { blankPng, samplePdf, takenLateInTokyo } from '../apps/mobile/test/support/sample-files';
+import { dicomFile } from '../packages/domain/test/dicom-files';
 import { button, choose, dialog, fill } from './screens/controls';
 import { dragFilesIn, importButton, importRow, importScreen } from './screens/import';
 import { mediaTiles, patientDetail, storedTiles } from './screens/patient-detail';
@@ -23,11 +24,11 @@ test('files dropped on a chart are imported offline, and each bad one says why i
     'late.pdf': await takenLateInTokyo(photo),
     'panorama.png': await blankPng(12_500, 8000),
     'consent.pdf': samplePdf('Consent to treatment'),
-    IM0001: sampleDicom('OTHER-9'),
+    IM0001: dicomFile({ patientId: 'OTHER-9' }),
     'empty.jpg': Buffer.alloc(0),
     'cut.jpg': photo.subarray(0, 5000),
     'notes.dcm': Buffer.from('Not a scan'),
-    'huge.dcm': sampleDicom(PATIENT.mrn),
+    'huge.dcm': dicomFile(),
   };
   const at = (name: string) => path.join(folder, name);
   for (const [name, bytes] of Object.entries(files)) await writeFile(at(name), bytes);
@@ -36,7 +37,7 @@ test('files dropped on a chart are imported offline, and each bad one says why i
 
   const { api } = clinic.doctor;
   const patient = await api.addPatient(PATIENT);
-  const device = await openDevice({ context: { timezoneId: 'Pacific/Pago_Pago' } });
+  const device = await openDevice({ context: { timezoneId: 'Pacific/Pago_Pago', serviceWorkers: 'allow' } });
   const { page } = device;
   await openPatient(page, PATIENT.fullName);
   await button(patientDetail(page), 'Import').waitFor();
@@ -87,7 +88,7 @@ test('files dropped on a chart are imported offline, and each bad one says why i
   const filed = { episodeId: episode?.id, patientId: patient.id, phase: 'post' };
   const stored = (await api.records('media')).sort((a, b) => a.fileName!.localeCompare(b.fileName!));
   expect(stored).toMatchObject([
-    { ...filed, kind: 'document', capturedAt: '2024-03-13T00:00:00.000-11:00' },
+    { ...filed, kind: 'document', capturedAt: '2024-03-13T00:00:00.002-11:00' },
     { ...filed, kind: 'photo', capturedAt: '2024-03-12T23:30:00.000+09:00' },
     { ...filed, kind: 'photo', width: 4096, height: 2621 },
   ]);

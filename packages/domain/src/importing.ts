@@ -1,4 +1,5 @@
 import { latestDateOnEarth, localInstant } from './dates';
+import { looksLikeDicom } from './dicom';
 import { instantSchema } from './fields';
 
 export const MAX_IMPORT_FILES = 500;
@@ -9,16 +10,12 @@ export const PDF_TAIL_BYTES = 64 * 1024;
 export type PictureFormat = 'jpeg' | 'png' | 'webp' | 'heic';
 export type FileFormat = PictureFormat | 'pdf' | 'dicom';
 
-// In order: the 128 bytes before a DICOM signature may hold another format's, and any file may quote a PDF's.
+// In order, since any file may quote a PDF's signature.
 const SIGNATURES: [FileFormat, RegExp][] = [
-  ['dicom', /^[^]{128}DICM/],
   ['jpeg', /^\xff\xd8\xff/],
   ['png', /^\x89PNG\r\n/],
   ['webp', /^RIFF[^]{4}WEBP/],
   ['heic', /^[^]{4}ftyp(hei[cxms]|hev[cx]|(mif1|msf1)([^]{4}){1,12}hei[cx])/],
-  // An old DICOM file has no signature, and opens with an early element of group 2 or 8.
-  // eslint-disable-next-line no-control-regex
-  ['dicom', /^[\x02\x08]\0[^]\0/],
   ['pdf', /^(?!PK)[^]*%PDF-\d/],
 ];
 
@@ -27,6 +24,8 @@ const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes
 
 /** From a file's first bytes, since its name may have no extension or the wrong one. */
 export function fileFormatOf(head: Uint8Array): FileFormat | null {
+  // First, since the 128 bytes before its signature may hold another format's.
+  if (looksLikeDicom(head)) return 'dicom';
   const text = asText(head.subarray(0, FILE_HEAD_BYTES));
   return SIGNATURES.find(([, signature]) => signature.test(text))?.[0] ?? null;
 }
@@ -83,11 +82,11 @@ export function pdfIsWhole(tail: Uint8Array): boolean {
 }
 
 /**
- * The instant that a file states, from digits in the order year to second as EXIF and DICOM write them.
+ * The instant that a file states, from a date and perhaps a time, such as EXIF's `2027:01:06 23:30:00`.
  * With no offset it is read on this device's clock. Null where it is missing, impossible or in the future.
  */
 export function statedInstant(written: string | undefined, offset: string | undefined, now: number): string | null {
-  const parts = /^(\d{4})\D?(\d\d)\D?(\d\d)(?:\D?(\d\d)(?:\D?(\d\d)(?:\D?(\d\d))?)?)?/.exec(written?.trim() ?? '');
+  const parts = /^(\d{4})\D?(\d\d)\D?(\d\d)(?:\D(\d\d):(\d\d)(?::(\d\d))?)?/.exec(written?.trim() ?? '');
   if (!parts) return null;
   const [, year, month, day, hour = '00', minute = '00', second = '00'] = parts;
   const date = `${year}-${month}-${day}`;

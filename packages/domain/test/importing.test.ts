@@ -30,7 +30,7 @@ test('an end mark counts only where it ends the picture or the last revision', (
 test('a stated time keeps its wall clock, and an impossible one is no time', () => {
   expect(statedInstant('2024:03:12 23:30:05', '+09:00', NOW)).toBe('2024-03-12T23:30:05.000+09:00');
   expect(statedInstant('2024:03:12 23:30:05', '   :  ', NOW)).toMatch(/^2024-03-12T23:30:05\.000[+-]\d\d:\d\d$/);
-  expect(statedInstant('2024-03-12 2330', undefined, NOW)).toMatch(/^2024-03-12T23:30:00/);
+  expect(statedInstant('2024-03-12T23:30', undefined, NOW)).toMatch(/^2024-03-12T23:30:00/);
   expect(statedInstant('2024-03-12 ', undefined, NOW)).toMatch(/^2024-03-12T00:00:00/);
   for (const written of [undefined, '', '0000:00:00 00:00:00', '2023:02:29 10:00:00', '2031:01:01 10:00:00']) {
     expect(statedInstant(written, undefined, NOW)).toBeNull();

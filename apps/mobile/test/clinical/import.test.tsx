@@ -10,10 +10,11 @@ import { pickFiles, pickFromGallery } from '@/platform/file-picker';
 import { PdfView } from '@/platform/pdf-view';
 import { sweepPlainFiles } from '@/platform/photo';
 import { Batch, foreignPatientId, isReady } from '@/screens/import/batch';
+import { dicomFile } from '../../../../packages/domain/test/dicom-files';
 import { uprightJpeg } from '../platform/photo-contract';
 import { filesAtRest, phone } from '../support/phone';
 import { cornersPicture, describePicture, noisePicture } from '../support/pictures';
-import { blankPng, sampleDicom, samplePdf, takenLateInTokyo } from '../support/sample-files';
+import { blankPng, samplePdf, takenLateInTokyo } from '../support/sample-files';
 
 const FILING = { patientId: 'p', episodeId: 'e', phase: 'pre', capturedAt: '2020-02-02T00:00:00.000+01:00' } as const;
 
@@ -52,14 +53,17 @@ test('gallery photos are stored upright, with their own time and no location, an
   };
   const added = await save(await batchOf(files, pickFromGallery!));
 
-  expect(added.map(({ capturedAt }) => capturedAt)).toEqual(['2024-03-12T23:30:00.000+09:00', FILING.capturedAt]);
+  expect(added.map(({ capturedAt }) => capturedAt)).toEqual([
+    '2024-03-12T23:30:00.000+09:00',
+    '2020-02-02T00:00:00.001+01:00',
+  ]);
   for (const { bytes } of added) expect(await describePicture(bytes)).toEqual(uprightJpeg([480, 640]));
   expect(filesAtRest()).toEqual([]);
   expect(phone.bitmaps.size).toBe(0);
 });
 
 test('a PDF and a DICOM file are known by content, and are hashed and read in parts', async () => {
-  const files = { 'consent 50%.jpg': samplePdf('Consent', 3_000_000), IM0001: sampleDicom('qc-1') };
+  const files = { 'consent 50%.jpg': samplePdf('Consent', 3_000_000), IM0001: dicomFile({ patientId: 'qc-1' }) };
   const batch = await batchOf(files);
   const scan = batch.items.getState().filter(isReady)[1]!.findings;
   expect([foreignPatientId(scan, 'QC-1'), foreignPatientId(scan, 'QC-01')]).toEqual([null, 'qc-1']);
@@ -67,7 +71,7 @@ test('a PDF and a DICOM file are known by content, and are hashed and read in pa
 
   expect(added.map(({ kind, capturedAt, dicomTags }) => [kind, capturedAt.slice(0, 16), dicomTags])).toEqual([
     ['document', '2020-02-02T00:00', undefined],
-    ['dicom', '2024-03-11T14:15', { modality: 'SR', studyDate: '2024-03-11' }],
+    ['dicom', '2025-03-01T00:00', { modality: 'DX', studyDate: '2025-03-01' }],
   ]);
   for (const [index, bytes] of Object.values(files).entries()) {
     expect(added[index]?.bytes.equals(bytes)).toBe(true);
@@ -88,7 +92,7 @@ test('each bad file says what is wrong with it, and stops no other', async () =>
     'cut.png': cut(png),
     'cut.webp': cut(await sharp(jpeg).webp().toBuffer()),
     'cut.pdf': cut(samplePdf('Letter')),
-    'cut.dcm': sampleDicom('QC-157204').subarray(0, -3),
+    'cut.dcm': dicomFile().subarray(0, -3),
     'spoilt.png': Buffer.from(png).fill(7, 100, 400),
     'huge.png': await blankPng(10_000, 10_000),
     'huge.pdf': samplePdf('Atlas', MAX_FILE_BYTES.document),

@@ -19,25 +19,6 @@ export function samplePdf(text: string, padding = 0) {
   return Buffer.from(`${body}${table}trailer\n<< /Size 5 /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`, 'latin1');
 }
 
-/** An image-less DICOM file in the implicit syntax, with no preamble, as old scanners wrote them. */
-export function sampleDicom(patientId: string) {
-  const element = (group: number, number: number, text: string) => {
-    const value = Buffer.from(text.length % 2 ? `${text} ` : text);
-    const head = Buffer.alloc(8);
-    head.writeUInt16LE(group);
-    head.writeUInt16LE(number, 2);
-    head.writeUInt32LE(value.length, 4);
-    return [head, value];
-  };
-  return Buffer.concat([
-    ...element(0x08, 0x16, '1.2.840.10008.5.1.4.1.1.88.11\0'),
-    ...element(0x08, 0x20, '20240311'),
-    ...element(0x08, 0x30, '141500.25'),
-    ...element(0x08, 0x60, 'SR'),
-    ...element(0x10, 0x20, patientId),
-  ]);
-}
-
 /** The picture with a geotag, and with 23:30 on 12 March 2024 at UTC+9 as its capture time. */
 export function takenLateInTokyo(picture: Uint8Array) {
   return sharp(picture)

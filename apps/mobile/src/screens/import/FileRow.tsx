@@ -7,11 +7,12 @@ import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
-import { formatCaptureTime } from '@/format/dates';
+import { formatCaptureDate, formatCaptureTime } from '@/format/dates';
 import { formatBytes } from '@/format/numbers';
 import { cx, useColors } from '@/theme';
 import { foreignPatientId } from './batch';
 import type { Batch, Item } from './batch';
+import type { Findings } from './inspect';
 
 const KINDS: Record<MediaKind, { name: string; icon: IconName }> = {
   photo: { name: 'Photo', icon: 'image-outline' },
@@ -23,8 +24,14 @@ function describe(item: Item): string {
   if (item.state === 'checking') return 'Checking…';
   if (item.state === 'refused') return item.problem;
   const { kind, capturedAt } = item.findings;
-  const date = capturedAt ? formatCaptureTime(capturedAt) : 'No date';
+  const date = capturedAt ? (kind === 'photo' ? formatCaptureTime : formatCaptureDate)(capturedAt) : 'No date';
   return [KINDS[kind].name, formatBytes(item.file.size), item.state === 'imported' ? 'Imported' : date].join(' · ');
+}
+
+function patientWarning(findings: Findings, mrn: string): string | null {
+  const id = foreignPatientId(findings, mrn);
+  const name = findings.kind === 'dicom' && findings.summary.patientName?.replace(/[\^=]+/g, ' ').trim();
+  return id && `Patient ID ${id} is not this MRN.${name ? ` The file names ${name}.` : ''}`;
 }
 
 interface FileRowProps {
@@ -38,14 +45,14 @@ export const FileRow = memo(function FileRow({ batch, item, mrn, divider }: File
   const colors = useColors();
   const { state, file } = item;
   const refused = state === 'refused';
-  const foreignId = item.state === 'ready' && foreignPatientId(item.findings, mrn);
+  const warning = item.state === 'ready' && patientWarning(item.findings, mrn);
   const icon = 'findings' in item ? KINDS[item.findings.kind].icon : refused ? 'alert-circle' : 'document-outline';
   return (
     <View
       testID="import-file"
       className={cx('flex-row items-center gap-3 py-2.5 pl-3 pr-1', divider && 'border-t border-divider/60')}
     >
-      <IconTile icon={icon} tone={refused ? 'danger' : foreignId ? 'warning' : 'accent'} />
+      <IconTile icon={icon} tone={refused ? 'danger' : warning ? 'warning' : 'accent'} />
       <View className="flex-1 gap-0.5">
         <Text variant="callout" weight="medium" numberOfLines={2}>
           {file.name}
@@ -53,8 +60,10 @@ export const FileRow = memo(function FileRow({ batch, item, mrn, divider }: File
         <Text variant="footnote" color={refused ? 'danger' : 'secondary'}>
           {describe(item)}
         </Text>
-        {!!foreignId && (
-          <Text variant="footnote" color="warning" weight="medium">{`Patient ID ${foreignId} is not this MRN`}</Text>
+        {!!warning && (
+          <Text variant="footnote" color="warning" weight="medium">
+            {warning}
+          </Text>
         )}
       </View>
       <View className="h-11 w-11 items-center justify-center">

@@ -28,7 +28,7 @@ const isWaiting = ({ state }: Item): boolean => state === 'checking' || state ==
 
 /** The patient ID in a DICOM file, where it is not this MRN. */
 export function foreignPatientId(findings: Findings, mrn: string): string | null {
-  const id = findings.kind === 'dicom' ? findings.patientId : null;
+  const id = findings.kind === 'dicom' ? findings.summary.patientId : null;
   return id && mrnKey(id) !== mrnKey(mrn) ? id : null;
 }
 
@@ -36,12 +36,17 @@ function nameToKeep({ name }: PickedFile): string | null {
   return [...name.normalize('NFC').trim()].slice(-MAX_NAME_LENGTH).join('') || null;
 }
 
-async function prepare({ file, findings }: ReadyItem, filing: Filing): Promise<NewFile> {
-  const capturedAt = findings.capturedAt ?? filing.capturedAt;
+async function prepare({ file, findings }: ReadyItem, filing: Filing, position: number): Promise<NewFile> {
+  // Files that share a date and have no time are a millisecond apart, so that a series or a letter's pages stay in order.
+  const capturedAt = (findings.capturedAt ?? filing.capturedAt).replace(
+    'T00:00:00.000',
+    `T00:00:00.${String(position).padStart(3, '0')}`,
+  );
   const details = { ...filing, kind: findings.kind, capturedAt, fileName: nameToKeep(file) };
   if (findings.kind === 'document') return { details, content: file, thumbnail: null };
   if (findings.kind === 'dicom') {
-    return { details: { ...details, dicomTags: findings.dicomTags }, content: file, thumbnail: null };
+    const { tags: dicomTags, width, height } = findings.summary;
+    return { details: { ...details, dicomTags, width, height }, content: file, thumbnail: null };
   }
   const { jpeg, thumbnail, width, height } = await file.toPhoto(findings).catch((cause: unknown) => {
     // The app's own errors carry a cause and a message for the doctor. A decoder's do neither.
@@ -85,11 +90,11 @@ export class Batch {
 
   /** Resolves to the number imported. Their places are reserved first, so a lock or a sign-out stops nothing. */
   save(ready: readonly ReadyItem[], write: RecordWriter, filing: Filing): Promise<number> {
-    const reserved = ready.map((item) => ({ item, slot: write.reserveFile() }));
+    const reserved = ready.map((item, position) => ({ item, position, slot: write.reserveFile() }));
     for (const item of ready) this.advance(item, { state: 'importing', findings: item.findings });
-    const saves = this.eachInTurn(reserved, async ({ item, slot }) => {
+    const saves = this.eachInTurn(reserved, async ({ item, position, slot }) => {
       try {
-        await slot.add(await prepare(item, filing));
+        await slot.add(await prepare(item, filing, position));
       } catch (error) {
         slot.cancel();
         this.refuse(item, error);

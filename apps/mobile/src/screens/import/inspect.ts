@@ -1,27 +1,24 @@
 import {
-  dicomKeyTags,
-  dicomText,
   FILE_HEAD_BYTES,
   fileFormatOf,
   fileSizeProblem,
   PDF_TAIL_BYTES,
   pdfIsWhole,
   pictureIsWhole,
-  readDicomHeader,
   statedInstant,
 } from '@clinic-photos/domain';
-import type { MediaDetails, MediaKind, PictureFormat } from '@clinic-photos/domain';
+import type { DicomSummary, MediaKind, PictureFormat } from '@clinic-photos/domain';
 import type { PickedFile } from '@/platform/file-picker';
 import { loadHeaderReader, MAX_MEGAPIXELS } from '@/platform/picture-header';
 import type { PictureHeader } from '@/platform/picture-header';
+import { summarizeDicom } from '../dicom/summarize';
 
 export const DAMAGED_PICTURE = 'This picture is damaged, and could not be opened.';
-const DICOM_TAG = { studyTime: 0x00080030, patientId: 0x00100020 };
 
 /** What a file is, by its content. `capturedAt` is null where it does not say when it was made. */
 export type Findings = { capturedAt: string | null } & (
   | { kind: 'photo'; format: PictureFormat; isDisplayP3: boolean }
-  | { kind: 'dicom'; dicomTags: MediaDetails['dicomTags']; patientId: string | null }
+  | { kind: 'dicom'; summary: DicomSummary }
   | { kind: 'document' }
 );
 
@@ -59,11 +56,8 @@ async function inspectPdf(file: PickedFile): Promise<Findings> {
 
 async function inspectDicom(file: PickedFile): Promise<Findings> {
   requireSize('dicom', file);
-  const header = await readDicomHeader(file);
-  const dicomTags = dicomKeyTags(header);
-  const studied = dicomTags.studyDate && `${dicomTags.studyDate} ${dicomText(header, DICOM_TAG.studyTime) ?? ''}`;
-  const capturedAt = statedInstant(studied ?? undefined, undefined, Date.now());
-  return { kind: 'dicom', dicomTags, patientId: dicomText(header, DICOM_TAG.patientId), capturedAt };
+  const summary = await summarizeDicom(file);
+  return { kind: 'dicom', summary, capturedAt: statedInstant(summary.tags.studyDate ?? '', undefined, Date.now()) };
 }
 
 /** Rejects, with a message for the doctor, a file that cannot be imported. Only a picture is read whole. */
