@@ -25,6 +25,7 @@ export async function setUpClinic(services: Services, code: CodeRow, setup: Setu
   const actor = { clinicId: randomUUID(), userId: randomUUID(), deviceId: setup.deviceId };
   const session = await services.writer.foundClinic(setup.clinicName, actor, async (write) => {
     await spendCode(write.db, code);
+    await services.auditHeads.begin(actor.clinicId);
     await write.db.deleteFrom('codes').where('purpose', '=', 'firstClinic').execute();
     await write.audit('create', 'clinic', actor.clinicId);
     await addAccount(write, {
