@@ -39,6 +39,10 @@ export class ApiClient {
     private tokens?: Tokens,
   ) {}
 
+  get authorization(): string | undefined {
+    return this.tokens && `Bearer ${this.tokens.accessToken}`;
+  }
+
   /** Sends the body as it is, and gives the answer whatever its status. */
   async send(method: string, route: string, body?: string | Uint8Array): Promise<Response> {
     const response = await this.sendOnce(method, route, body);
@@ -116,7 +120,7 @@ export class ApiClient {
 
   private sendOnce(method: string, route: string, body?: string | Uint8Array): Promise<Response> {
     const headers = new Headers();
-    if (this.tokens) headers.set('authorization', `Bearer ${this.tokens.accessToken}`);
+    if (this.authorization) headers.set('authorization', this.authorization);
     if (body !== undefined) {
       headers.set('content-type', typeof body === 'string' ? 'application/json' : 'application/octet-stream');
     }

@@ -11,7 +11,7 @@ export interface StaffMember extends Account {
   api: ApiClient;
 }
 
-function newDevice(deviceLabel: string): DeviceFields {
+export function newDevice(deviceLabel: string): DeviceFields {
   return {
     deviceId: randomUUID(),
     deviceSecret: randomBytes(24).toString('hex'),
@@ -34,32 +34,51 @@ export interface Clinic extends Record<Role, StaffMember> {
   addStaff(account: Account): Promise<StaffMember>;
 }
 
-/** Sets up a new server's clinic through the public API. Its three people share one approved device. */
-export async function setUpClinic(server: ServerProcess, clinicName: string, password: string): Promise<Clinic> {
-  const nobody = new ApiClient(server.url);
-  const device = newDevice('Records office');
-  const accountOf = (role: Role, displayName: string): Account => ({
-    role,
-    displayName,
-    email: `${role}@clinic.example`,
-    password,
-  });
-  const signIn = async (route: string, account: Account, more?: object): Promise<StaffMember> => ({
-    ...account,
-    api: new ApiClient(server.url, await nobody.post<Tokens>(route, { ...account, ...device, ...more })),
-  });
+const NAMES = { admin: 'Alex Example', doctor: 'Dr Dana Example', therapist: 'Theo Example' };
 
-  const code = await server.setupCode();
-  const admin = await signIn('/setup', accountOf('admin', 'Alex Example'), { code, clinicName });
-  const addStaff = async (account: Account): Promise<StaffMember> => {
-    const { email, displayName, role } = account;
-    const { inviteCode } = await admin.api.post<InvitedUser>('/users', { email, displayName, role });
-    await nobody.post('/auth/accept-invite', { code: inviteCode, password: account.password });
-    return signIn('/auth/login', account);
-  };
+function accountOf(role: Role, password: string): Account {
+  return { role, displayName: NAMES[role], email: `${role}@clinic.example`, password };
+}
+
+export async function signInOn(url: string, account: Account, device: DeviceFields): Promise<StaffMember> {
+  const tokens = await new ApiClient(url).post<Tokens>('/auth/login', { ...account, ...device });
+  return { ...account, api: new ApiClient(url, tokens) };
+}
+
+async function addStaff(admin: ApiClient, account: Account, device: DeviceFields): Promise<StaffMember> {
+  const { email, displayName, role } = account;
+  const { inviteCode } = await admin.post<InvitedUser>('/users', { email, displayName, role });
+  await new ApiClient(admin.url).post('/auth/accept-invite', { code: inviteCode, password: account.password });
+  return signInOn(admin.url, account, device);
+}
+
+async function staffed(
+  admin: StaffMember,
+  device: DeviceFields,
+  join: (account: Account) => Promise<StaffMember>,
+): Promise<Clinic> {
   const [doctor, therapist] = await Promise.all([
-    addStaff(accountOf('doctor', 'Dr Dana Example')),
-    addStaff(accountOf('therapist', 'Theo Example')),
+    join(accountOf('doctor', admin.password)),
+    join(accountOf('therapist', admin.password)),
   ]);
-  return { admin, doctor, therapist, addStaff };
+  return { admin, doctor, therapist, addStaff: (account) => addStaff(admin.api, account, device) };
+}
+
+/** Sets up a new server's clinic through the public API. Its three people share one approved device. */
+export async function setUpClinic(
+  server: ServerProcess,
+  clinicName: string,
+  password: string,
+  device = newDevice('Records office'),
+): Promise<Clinic> {
+  const account = accountOf('admin', password);
+  const setup = { ...account, ...device, clinicName, code: await server.setupCode() };
+  const api = new ApiClient(server.url, await new ApiClient(server.url).post<Tokens>('/setup', setup));
+  return staffed({ ...account, api }, device, (colleague) => addStaff(api, colleague, device));
+}
+
+/** Signs the same three people in again, on the device that `setUpClinic` was given. */
+export async function returnToClinic(url: string, password: string, device: DeviceFields): Promise<Clinic> {
+  const signIn = (account: Account): Promise<StaffMember> => signInOn(url, account, device);
+  return staffed(await signIn(accountOf('admin', password)), device, signIn);
 }

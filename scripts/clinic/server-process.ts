@@ -38,6 +38,10 @@ export class ServerProcess {
     return `http://127.0.0.1:${this.port}`;
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   get dataFolder(): string {
     return path.join(this.folder, 'data');
   }
