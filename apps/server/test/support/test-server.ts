@@ -106,6 +106,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         storage = other;
       }),
     async stop() {
+      // A connection that was opened and never used would be waited for.
+      app.server.closeAllConnections();
       await halt();
       await memory?.db.destroy();
       await rm(root, { recursive: true, force: true });

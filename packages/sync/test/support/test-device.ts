@@ -5,7 +5,7 @@ import { KEY_GUARDS, MemoryDisk, nodeCrypto } from './memory-ports';
 export const until = (condition) => vi.waitUntil(condition, { timeout: 30_000, interval: 10 });
 
 type Interceptor = (
-  call: { line: string; request: HttpRequest },
+  call: { line: string; url: string; request: HttpRequest },
   pass: () => Promise<HttpResponse>,
 ) => Promise<HttpResponse>;
 
@@ -86,6 +86,6 @@ export class TestDevice {
     const line = `${request.method} ${new URL(url).pathname}`;
     this.requests.push(line);
     const pass = () => fetch(url, { ...request, signal: AbortSignal.any([request.signal, this.link.signal]) });
-    return this.intercept ? this.intercept({ line, request }, pass) : pass();
+    return this.intercept ? this.intercept({ line, url, request }, pass) : pass();
   }
 }
