@@ -4,7 +4,6 @@ import http from 'node:http';
 import { enrolDevice } from '../scripts/clinic/clinic';
 import { button, dialog, heading } from './screens/controls';
 import { arrivals } from './screens/just-in';
-import { countPainted } from './screens/patient-detail';
 import { createPatient } from './screens/patient-form';
 import { signIn, unlock } from './screens/session';
 import { viewer } from './screens/viewer';
@@ -32,24 +31,24 @@ function cachedPaths(page) {
   });
 }
 
-test('with the server down a restarted browser opens recent originals, and revoking it empties it', async ({
+test('with the server down a restarted browser opens originals never opened before, and revoking it empties it', async ({
   server,
   clinic,
   openDevice,
 }) => {
   const { episode } = await seedChart(clinic);
   const device = await openDevice({ persistent: true, context: WITH_WORKER });
-  const fetched = device.page.waitForEvent('requestfinished', (request) => request.url().endsWith('/content'));
   const photo = await clinic.doctor.api.addFile(episode, await generatedPhoto(1, 2400, 1800), {
     width: 2400,
     height: 1800,
   });
-  await arrivals(device.page).getByTestId('media-tile').click();
-  await expect.poll(() => countPainted(viewer(device.page))).toBe(1);
-  await device.page.mouse.dblclick(700, 400);
-  await fetched;
+  await expect.poll(() => storedKeys(device.page, 'cache')).toContain(`${photo.id}.content.0`);
+  await device.page.getByText(/[1-9].* of 20.0 GB kept offline/).waitFor();
   await expect.poll(() => appIsKept(device.page), { timeout: 90_000 }).toBe(true);
-  await expect.poll(async () => (await storedKeys(device.page, 'cache')).length).toBeGreaterThan(1);
+  const views = async () =>
+    (await clinic.admin.api.get('/audit-events')).items.filter(({ action }) => action === 'view');
+  // Just in showed the patient. Downloading the photo was no view of it.
+  await expect.poll(views).toMatchObject([{ targetId: episode.patientId }]);
 
   await server.stop();
   await device.restart();
@@ -65,13 +64,16 @@ test('with the server down a restarted browser opens recent originals, and revok
   const wasm = kept.find((path) => path.endsWith('.wasm'));
   expect(await page.evaluate(async (path) => (await fetch(path, { cache: 'no-store' })).status, wasm)).toBe(200);
 
-  const viewLogged = page.waitForResponse('**/audit-events', { timeout: 60_000 });
+  // It is revoked before it can send the views that it queued.
+  await device.goOffline();
   await server.start();
-  await viewLogged;
   await clinic.admin.api.post(`/devices/${device.id}/revoke`);
+  expect(await views()).toHaveLength(1);
+  await device.goOnline();
   await page.getByText('An admin revoked this device').waitFor({ timeout: 60_000 });
   await expect.poll(() => storedKeys(page, 'store')).toEqual([]);
   expect(await storedKeys(page, 'cache')).toEqual([]);
+  expect(await views()).toContainEqual(expect.objectContaining({ targetId: photo.id, deviceId: device.id }));
   expect(await storedKeys(page, 'secrets')).not.toContain('session');
   const worker = await (await fetch(`${server.url}/service-worker.js`)).text();
   const { files } = JSON.parse(/^const BUILD = (.*);$/m.exec(worker)[1]);

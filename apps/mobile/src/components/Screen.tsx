@@ -24,6 +24,7 @@ export const ReportShapeContext = createContext<((shape: ScreenShape) => void) |
 interface ScreenProps extends Partial<ScreenShape> {
   /** Leave it off where a list scrolls by itself. */
   scroll?: boolean;
+  onScrollTo?: (offset: number) => void;
   /** Stays in place over the content. */
   overlay?: ReactNode;
   className?: string;
@@ -34,6 +35,7 @@ export function Screen({
   scroll = false,
   width = USUAL_SHAPE.width,
   background = USUAL_SHAPE.background,
+  onScrollTo,
   overlay,
   className,
   children,
@@ -49,6 +51,8 @@ export function Screen({
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
+          onScroll={onScrollTo && (({ nativeEvent }) => onScrollTo(nativeEvent.contentOffset.y))}
+          scrollEventThrottle={100}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
         >
           {column}

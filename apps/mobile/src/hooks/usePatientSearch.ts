@@ -1,11 +1,18 @@
 import type { Patient } from '@clinic-photos/domain';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useEngine } from '@/engine';
 import { useDirectory } from './useDirectory';
+
+const TYPING_PAUSE_MS = 200;
 
 /** The patients who match, kept up to date; everyone for a blank query. */
 export function usePatientSearch(query: string): readonly Patient[] {
   const { records } = useEngine();
   const everyone = useDirectory((directory) => directory.patients);
+  // During the first sync the server knows patients whom this device does not.
+  useEffect(() => {
+    const timer = setTimeout(() => void records.fetchMatches(query), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [records, query]);
   return useMemo(() => (query.trim() ? records.searchPatients(query) : everyone), [records, query, everyone]);
 }

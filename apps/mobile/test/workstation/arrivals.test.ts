@@ -3,13 +3,13 @@ import { latestPatients, latestVisit } from '@/screens/workstation/arrivals';
 
 const ids = (records: { id: string }[]) => records.map(({ id }) => id);
 
-test('patients are listed by the server’s order, after those with work unsent here', () => {
+test('patients are listed by the server’s time of arrival, after those with work unsent here', () => {
   const patients = [
-    { id: 'fast clock', lastMediaAt: '2031-01-01T00:00:00Z', seq: 4 },
-    { id: 'no photos', lastMediaAt: null, seq: 7 },
-    { id: 'slow clock', lastMediaAt: '2001-01-01T00:00:00Z', seq: 6 },
-    { id: 'unsent', lastMediaAt: '2027-01-01T00:00:00Z', seq: 0 },
-    { id: 'yesterday', lastMediaAt: '2027-01-05T10:00:00Z', seq: 5 },
+    { id: 'fast clock', lastMediaAt: '2031-01-01T00:00:00Z', lastReceivedAt: '2027-01-04T10:00:00.000Z' },
+    { id: 'no photos', lastMediaAt: null, lastReceivedAt: null },
+    { id: 'slow clock', lastMediaAt: '2001-01-01T00:00:00Z', lastReceivedAt: '2027-01-06T10:00:00.000Z' },
+    { id: 'unsent', lastMediaAt: '2027-01-01T00:00:00Z', lastReceivedAt: null },
+    { id: 'yesterday', lastMediaAt: '2027-01-05T10:00:00Z', lastReceivedAt: '2027-01-05T10:00:00.000Z' },
   ] as Patient[];
   expect(ids(latestPatients(patients, new Set(['unsent']), 3))).toEqual(['unsent', 'slow clock', 'yesterday']);
   expect(ids(latestPatients(patients, new Set(), 9))).toEqual(['slow clock', 'yesterday', 'fast clock']);

@@ -8,6 +8,7 @@ import { SkeletonRows } from '@/components/Skeleton';
 import { useEngine, useStatus } from '@/engine';
 import { usePatientSearch } from '@/hooks/usePatientSearch';
 import { host } from '@/platform/host';
+import { DeletedPatientLink } from '@/screens/delete/DeletedPatientLink';
 import { lookUpWristband } from '@/screens/scan/look-up';
 import { DESK_FROM } from '@/theme';
 import { FirstSyncProgress } from './FirstSyncProgress';
@@ -77,6 +78,7 @@ export function PatientBrowser({ onOpen, selectedId, inSight, children }: Patien
         />
       </View>
       <FirstSyncProgress />
+      <DeletedPatientLink mrn={query} onOpen={onOpen} className="mx-4 mb-2" />
       {!query && <View className="gap-2 px-4 pb-1">{children}</View>}
       {patients.length > 0 ? (
         <PatientSections

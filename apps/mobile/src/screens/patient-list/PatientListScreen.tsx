@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
 import { NeedsFilingRow } from '@/screens/needs-filing/NeedsFilingRow';
+import { LowSpaceNotice } from '@/screens/uploads/LowSpaceNotice';
 import { JustIn } from '@/screens/workstation/JustIn';
 import { JustInRow } from '@/screens/workstation/JustInRow';
 import { NewVersionRow } from '@/screens/workstation/NewVersionRow';
@@ -40,6 +41,7 @@ export function PatientListScreen({ navigation }: ScreenProps<'PatientList'>): R
     <View testID="patient-list" className="flex-1">
       <Screen overlay={<ListActions />}>
         <PatientBrowser onOpen={open} inSight={focused}>
+          <LowSpaceNotice />
           <JustInRow onPress={() => navigation.navigate('JustIn')} />
           <NeedsFilingRow />
           <NewVersionRow />

@@ -16,12 +16,24 @@ import { PHASE_NAMES } from '@/format/media';
 import { formatCount } from '@/format/numbers';
 import { useChart } from '@/hooks/useChart';
 import { useDirectory } from '@/hooks/useDirectory';
+import { useViewLog } from '@/hooks/useViewLog';
 import { Identifiers } from '@/screens/patient-list/Identifiers';
 import { latestVisit } from './arrivals';
 
 const PADDING = 16;
 const GAP = 6;
 const SMALLEST_TILE = 104;
+const HEAD_AND_FOOT = 134;
+
+function tilesIn(width: number): { across: number; side: number } {
+  const row = width - 2 * PADDING + GAP;
+  const across = Math.max(3, Math.floor(row / (SMALLEST_TILE + GAP)));
+  return { across, side: row / across - GAP };
+}
+
+export function usualCardHeight(width: number): number {
+  return tilesIn(width).side + HEAD_AND_FOOT;
+}
 
 function distinct(names: string[]): string {
   return [...new Set(names)].join(', ');
@@ -50,16 +62,17 @@ function Summary({ latest, visit }: { latest: Media; visit: Media[] }): ReactEle
 interface ArrivalCardProps {
   patient: Patient;
   width: number;
+  /** It has been in sight, so its pictures count as a view of the patient, as a chart's do. */
+  seen: boolean;
 }
 
-export const ArrivalCard = memo(function ArrivalCard({ patient, width }: ArrivalCardProps): ReactElement {
+export const ArrivalCard = memo(function ArrivalCard({ patient, width, seen }: ArrivalCardProps): ReactElement {
   const navigation = useNavigation();
   const patientId = patient.id;
   const media = useChart(patientId).chart?.media;
   const visit = useMemo(() => latestVisit(media ?? []), [media]);
-  const row = width - 2 * PADDING + GAP;
-  const across = Math.max(3, Math.floor(row / (SMALLEST_TILE + GAP)));
-  const side = row / across - GAP;
+  const { across, side } = tilesIn(width);
+  useViewLog({ targetType: 'patient', targetId: patientId, patientId }, seen && visit.length > 0);
   const open = ({ id }: Media): void => navigation.navigate('MediaViewer', { patientId, mediaId: id });
 
   return (

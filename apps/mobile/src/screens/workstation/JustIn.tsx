@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SkeletonRows } from '@/components/Skeleton';
 import { useStatus } from '@/engine';
-import { ArrivalCard } from './ArrivalCard';
+import { ArrivalCard, usualCardHeight } from './ArrivalCard';
 import { useLatestPatients } from './useLatestPatients';
 
 const PATIENTS_SHOWN = 12;
 const TWO_COLUMNS_FROM = 900;
 const GAP = 16;
+const ABOVE_FIRST_PICTURES = 120;
 
 /** The clinic's latest photos, by patient, as they arrive. */
 export function JustIn(): ReactElement {
@@ -18,10 +19,19 @@ export function JustIn(): ReactElement {
   const firstSync = useStatus((status) => status.firstSyncProgress !== null);
   // A covered screen measures 0, and keeps its last width so that its scroll position holds.
   const [whole, setWhole] = useState(0);
-  const width = Math.floor(whole >= TWO_COLUMNS_FROM ? (whole - GAP) / 2 : whole);
+  const columns = whole >= TWO_COLUMNS_FROM ? 2 : 1;
+  const width = Math.floor((whole + GAP) / columns - GAP);
+  const [furthestScroll, setFurthestScroll] = useState(0);
+  const reach = furthestScroll + useWindowDimensions().height - ABOVE_FIRST_PICTURES;
+  const cardsSeen = columns * Math.ceil(reach / (usualCardHeight(width) + GAP));
 
   return (
-    <Screen scroll width="wide" className="px-4 pb-8 pt-1">
+    <Screen
+      scroll
+      width="wide"
+      className="px-4 pb-8 pt-1"
+      onScrollTo={(offset) => setFurthestScroll(Math.max(furthestScroll, offset))}
+    >
       <View
         testID="just-in"
         onLayout={({ nativeEvent }) => setWhole(nativeEvent.layout.width || whole)}
@@ -29,7 +39,10 @@ export function JustIn(): ReactElement {
       >
         {patients.length > 0 ? (
           <View className="flex-row flex-wrap" style={{ gap: GAP }}>
-            {width > 0 && patients.map((patient) => <ArrivalCard key={patient.id} patient={patient} width={width} />)}
+            {width > 0 &&
+              patients.map((patient, index) => (
+                <ArrivalCard key={patient.id} patient={patient} width={width} seen={index < cardsSeen} />
+              ))}
           </View>
         ) : firstSync ? (
           <SkeletonRows count={4} />

@@ -4,7 +4,7 @@ import type { Media, Patient } from '@clinic-photos/domain';
 /** Files that arrived this close to a patient's latest belong to the same visit. */
 const VISIT_MS = 6 * 60 * MINUTE_MS;
 
-// Order is the server's, so a phone whose clock is fast cannot stay on top.
+// Order is by the server's clock, so a phone whose own is wrong can neither stay on top nor hide.
 // What this device has not sent yet is newer than anything that has arrived.
 const NOT_SENT = Number.MAX_SAFE_INTEGER;
 
@@ -12,12 +12,13 @@ function arrivalOf({ receivedAt }: Media): number {
   return receivedAt === null ? NOT_SENT : Date.parse(receivedAt);
 }
 
-/** The patients with files whose records changed last, latest first. One pass, since it runs after every sync. */
+/** The patients whose files arrived last, latest first. One pass, since it runs after every sync. */
 export function latestPatients(patients: readonly Patient[], unsent: ReadonlySet<string>, count: number): Patient[] {
-  const latest: { patient: Patient; at: number }[] = [];
+  const latest: { patient: Patient; at: string }[] = [];
   for (const patient of patients) {
-    const at = unsent.has(patient.id) ? NOT_SENT : patient.lastMediaAt !== null && patient.seq;
-    if (!at || at <= (latest[count - 1]?.at ?? 0)) continue;
+    // The server writes UTC, which sorts as text, and before "~".
+    const at = unsent.has(patient.id) ? '~' : patient.lastReceivedAt;
+    if (!at || at <= (latest[count - 1]?.at ?? '')) continue;
     const place = latest.findIndex((other) => other.at < at);
     latest.splice(place < 0 ? latest.length : place, 0, { patient, at });
     latest.length = Math.min(latest.length, count);
