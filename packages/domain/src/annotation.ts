@@ -42,3 +42,15 @@ export const annotationSchema = z.object({
   visibleDefault: z.boolean(),
 });
 export type Annotation = z.infer<typeof annotationSchema>;
+
+/** For each of a version's marks, the version that gave it its place and words, so that a later save takes no credit. */
+export function originsOf(annotation: Annotation, versions: readonly Annotation[]): Annotation[] {
+  const keyOf = ({ type, x, y, text }: AnnotationItem): string => `${type} ${x} ${y} ${text ?? ''}`;
+  let origins = new Map<string, Annotation>();
+  for (const version of versions) {
+    const earlier = origins;
+    origins = new Map(version.items.map(keyOf).map((key) => [key, earlier.get(key) ?? version]));
+    if (version.id === annotation.id) break;
+  }
+  return annotation.items.map((item) => origins.get(keyOf(item)) ?? annotation);
+}

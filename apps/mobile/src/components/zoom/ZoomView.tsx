@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,14 +7,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { Size } from '@/hooks/useLayoutSize';
 import { useWheel } from '@/platform/wheel';
+import { DragTracker } from './drag';
+import type { Dragging } from './drag';
 import { AT_REST, confined, fitInside, fractionAt, scaledAround, shifted } from './geometry';
 import type { Point } from './geometry';
+import { PoseContext } from './magnification';
 import { glideTo } from './useZoom';
 import type { Zoom } from './useZoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_MS = 250;
-const TAP_SLOP = 10;
+export const TAP_SLOP = 10;
 const WHEEL_PIXELS_PER_DOUBLING = 300;
 
 export interface ZoomViewProps {
@@ -25,6 +28,8 @@ export interface ZoomViewProps {
   onTap?: (at: Point) => void;
   /** Turn it off where each tap places something, so that taps count at once. */
   doubleTap?: boolean;
+  /** Takes the drags of one finger, as for drawing. Two fingers still pan. */
+  dragging?: Dragging;
   /** The room, where the parent knows it, which saves waiting a frame for the layout. */
   frame?: Size;
   testID?: string;
@@ -48,10 +53,12 @@ function Stage({
   aspectRatio,
   onTap,
   doubleTap = true,
+  dragging,
   frame: { width, height },
   children,
 }: ZoomViewProps & { frame: Size }): ReactElement {
   const surface = useRef<View>(null);
+  const [tracker] = useState(() => new DragTracker());
   const layout = useMemo(() => {
     const frame = { width, height };
     return { frame, box: aspectRatio ? fitInside(frame, aspectRatio) : frame };
@@ -67,6 +74,7 @@ function Stage({
     });
     const pan = Gesture.Pan()
       .enabled(zoomed)
+      .minPointers(dragging ? 2 : 1)
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
         pose.set(shifted({ x: changeX, y: changeY }, pose.get(), layout));
@@ -79,12 +87,14 @@ function Stage({
         if (tapped) pose.set(glideTo(zoomed ? AT_REST : scaledAround({ x, y }, DOUBLE_TAP_SCALE, AT_REST, layout)));
       });
     const oneTap = Gesture.Tap()
+      .withTestId('picture-tap')
       .maxDistance(TAP_SLOP)
       .onEnd(({ x, y }, tapped) => {
         if (tapped && onTap) scheduleOnRN(onTap, fractionAt({ x, y }, pose.get(), layout));
       });
-    return Gesture.Race(Gesture.Simultaneous(pinch, pan), doubleTap ? Gesture.Exclusive(twoTaps, oneTap) : oneTap);
-  }, [pose, zoomed, layout, onTap, doubleTap]);
+    const moves = dragging ? [pinch, pan, tracker.gesture(dragging, pose, layout)] : [pinch, pan];
+    return Gesture.Race(Gesture.Simultaneous(...moves), doubleTap ? Gesture.Exclusive(twoTaps, oneTap) : oneTap);
+  }, [pose, zoomed, layout, onTap, doubleTap, dragging, tracker]);
 
   const moved = useAnimatedStyle(() => {
     const { scale, x, y } = confined(pose.get(), layout);
@@ -95,7 +105,7 @@ function Stage({
     <GestureDetector gesture={gesture}>
       <View ref={surface} collapsable={false} style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}>
         <Animated.View testID="zoom-box" style={[layout.box, moved]}>
-          {typeof children === 'function' ? children(layout.box) : children}
+          <PoseContext value={pose}>{typeof children === 'function' ? children(layout.box) : children}</PoseContext>
         </Animated.View>
       </View>
     </GestureDetector>

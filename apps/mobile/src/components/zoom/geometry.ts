@@ -30,6 +30,8 @@ function within(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
+export const insidePicture = ({ x, y }: Point): Point => ({ x: within(x, 0, 1), y: within(y, 0, 1) });
+
 /** Keeps the picture's edges from coming inside the frame. */
 export function confined({ scale, x, y }: ZoomPose, { frame, box }: ZoomLayout): ZoomPose {
   'worklet';

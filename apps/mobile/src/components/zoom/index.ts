@@ -1,5 +1,10 @@
-export { fitInside } from './geometry';
+export { AIM_HINT, Crosshair, useAim } from './aim';
+export type { Drag, Dragging } from './drag';
+export { fitInside, insidePicture } from './geometry';
 export type { Point, ZoomPose } from './geometry';
-export { useZoom } from './useZoom';
+export { useMagnification } from './magnification';
+export { Steady } from './Steady';
+export { useZoom, zoomShortcuts } from './useZoom';
 export type { Zoom } from './useZoom';
-export { ZoomView } from './ZoomView';
+export { TAP_SLOP, ZoomView } from './ZoomView';
+export type { ZoomViewProps } from './ZoomView';

@@ -2,9 +2,11 @@ import { useMemo, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Shortcuts } from '@/keyboard/shortcuts';
 import { AT_REST, limitedScale } from './geometry';
 import type { Point, ZoomPose } from './geometry';
 
+const KEY_STEP = 1.5;
 const GLIDE_MS = 200;
 const ZOOMED_FROM = 1.01;
 
@@ -21,6 +23,16 @@ export interface Zoom {
 export function glideTo({ scale, x, y }: ZoomPose): ZoomPose {
   'worklet';
   return withTiming({ scale, x, y }, { duration: GLIDE_MS });
+}
+
+export function zoomShortcuts({ zoomBy, reset }: Zoom): Shortcuts {
+  const zoomIn = { label: 'Zoom in', run: () => zoomBy(KEY_STEP) };
+  return {
+    '+': zoomIn,
+    '=': zoomIn,
+    '-': { label: 'Zoom out', run: () => zoomBy(1 / KEY_STEP) },
+    0: { label: 'Whole photo', run: reset },
+  };
 }
 
 /** One zoom, which every ZoomView that is given it follows. */

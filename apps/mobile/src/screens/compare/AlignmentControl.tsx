@@ -1,6 +1,6 @@
 import { describeAlignment } from '@clinic-photos/domain';
 import type { Pair } from '@clinic-photos/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -27,9 +27,11 @@ interface AlignmentControlProps {
   alignment: Alignment;
   pair: Pair;
   onLandmarks: () => void;
+  /** Ends the row of buttons. */
+  children: ReactNode;
 }
 
-export function AlignmentControl({ alignment, pair, onLandmarks }: AlignmentControlProps): ReactElement {
+export function AlignmentControl({ alignment, pair, onLandmarks, children }: AlignmentControlProps): ReactElement {
   const { matrix, state, possible } = alignment;
   const explanation = matrix
     ? `For display only: ${describeAlignment(matrix, sizeOf(pair.after), sizeOf(pair.before))}.`
@@ -57,6 +59,7 @@ export function AlignmentControl({ alignment, pair, onLandmarks }: AlignmentCont
           disabled={!possible}
           onPress={onLandmarks}
         />
+        {children}
       </View>
       <Text role="status" variant="caption" color="secondary" className="text-center">
         {explanation}

@@ -1,7 +1,8 @@
 import { movePoint, placePhoto, scaleOf, turnOf } from '@clinic-photos/domain';
-import type { Matrix, Media, PixelSize } from '@clinic-photos/domain';
+import type { AnnotationItem, Matrix, Media, PixelSize } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AnnotationOverlay } from '@/components/annotations/AnnotationOverlay';
 import { Picture } from '@/components/media/Picture';
 import { Text } from '@/components/Text';
 import { describeMedia } from '@/format/media';
@@ -11,6 +12,7 @@ import { cx } from '@/theme';
 import { ROLE_NAMES } from './captions';
 import type { Role } from './captions';
 import { sizeOf } from './geometry';
+import type { ComparedAnnotations } from './useComparedAnnotations';
 
 export interface ShownPhoto {
   media: Media;
@@ -19,13 +21,21 @@ export interface ShownPhoto {
   /** Nothing sharper than a thumbnail could be had. */
   reduced: boolean;
   loading: boolean;
+  /** The annotation to draw, or a word that there is one. */
+  items: readonly AnnotationItem[] | 'hidden' | undefined;
 }
 
 /** Held above the panes, so that a change of mode neither reads a photo again nor logs another view. */
-export function useShownPhoto(media: Media, role: Role, zoomed: boolean): ShownPhoto {
+export function useShownPhoto(
+  media: Media,
+  role: Role,
+  zoomed: boolean,
+  { latest, shown }: ComparedAnnotations,
+): ShownPhoto {
   const { uri, rendition, loading } = useMediaImage(media, zoomed ? 'content' : 'preview');
   useViewLog({ targetType: 'media', targetId: media.id, patientId: media.patientId }, uri !== null);
-  return { media, role, uri, loading, reduced: !loading && rendition === 'thumbnail' };
+  const items = latest[role] && (shown[role] ? latest[role].items : 'hidden');
+  return { media, role, uri, loading, items, reduced: !loading && rendition === 'thumbnail' };
 }
 
 interface ComparedPhotoProps {
@@ -34,9 +44,9 @@ interface ComparedPhotoProps {
   alignment?: Matrix | null;
 }
 
-/** Every mode draws its photos here. The inner view is the photo's own box, so overlays at fractions go inside it. */
+/** Every mode draws its photos here. The overlay is not turned with the photo, so that its words stay upright. */
 export function ComparedPhoto({ photo, box, alignment = null }: ComparedPhotoProps): ReactElement {
-  const { media, role, uri, loading } = photo;
+  const { media, role, uri, loading, items } = photo;
   const size = sizeOf(media);
   const placement = placePhoto(size, box, alignment);
   const [width, height] = [size.width * scaleOf(placement), size.height * scaleOf(placement)];
@@ -51,6 +61,7 @@ export function ComparedPhoto({ photo, box, alignment = null }: ComparedPhotoPro
       <View testID={`${role}-photo`} className="absolute left-0 top-0" style={{ width, height, transform }}>
         {!!uri && <Picture uri={uri} fit="contain" zoomable label={`${ROLE_NAMES[role]}: ${describeMedia(media)}`} />}
       </View>
+      {!!uri && typeof items === 'object' && <AnnotationOverlay items={items} box={box} photo={{ size, placement }} />}
       {!uri && !loading && (
         <Text variant="footnote" color="secondary" className="p-4 text-center">
           {`The ${role} photo is not on this device yet`}
@@ -68,7 +79,9 @@ export function RoleTag({ photo, corner = 'left' }: { photo: ShownPhoto; corner?
       className={cx('absolute top-2 rounded-thumb bg-black/75 px-2 py-1', corner === 'left' ? 'left-2' : 'right-2')}
     >
       <Text variant="caption" weight="semibold" color="on-fill">
-        {photo.reduced ? `${ROLE_NAMES[photo.role]} · reduced copy` : ROLE_NAMES[photo.role]}
+        {[ROLE_NAMES[photo.role], photo.reduced && 'reduced copy', photo.items === 'hidden' && 'annotations hidden']
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
     </View>
   );

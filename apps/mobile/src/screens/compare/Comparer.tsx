@@ -4,6 +4,7 @@ import type { Chart } from '@clinic-photos/sync';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { AnnotationSwitch } from '@/components/annotations/switches';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -17,7 +18,7 @@ import { pairKey } from './captions';
 import type { Role } from './captions';
 import { useShownPhoto } from './ComparedPhoto';
 import { CompareHeader } from './CompareHeader';
-import { ExportSheet } from './ExportSheet';
+import { ComparisonExportSheet } from './ComparisonExportSheet';
 import { FileDialog } from './FileDialog';
 import { LandmarkEditor } from './LandmarkEditor';
 import { OpacitySlider } from './OpacitySlider';
@@ -28,6 +29,7 @@ import { FiledNote, Warning } from './Remarks';
 import { MODES, viewingShortcuts } from './shortcuts';
 import { OpacityStage, SideBySideStage } from './stages';
 import { useAlignment } from './useAlignment';
+import { useComparedAnnotations } from './useComparedAnnotations';
 import { usePairSteps } from './usePairSteps';
 import { useSlider } from './useSlider';
 import { VisitStepper } from './VisitStepper';
@@ -66,10 +68,11 @@ export function Comparer({
   const slider = useSlider();
   const alignment = useAlignment(pair, opened);
   const { views, visits } = usePairSteps(chart, pair);
+  const annotations = useComparedAnnotations(chart.annotations, pair);
   const sharp = zoom.zoomed || task === 'landmarks';
   const photos = {
-    before: useShownPhoto(pair.before, 'before', sharp),
-    after: useShownPhoto(pair.after, 'after', sharp),
+    before: useShownPhoto(pair.before, 'before', sharp, annotations),
+    after: useShownPhoto(pair.after, 'after', sharp, annotations),
   };
 
   const justFiled = chart.comparisons.find(
@@ -99,6 +102,7 @@ export function Comparer({
       : {
           ...viewingShortcuts({ mode, setMode, zoom, slider, views, visits, onPair }),
           a: { label: 'Alignment on or off', run: () => toggleAlignment(alignment, startLandmarks) },
+          h: annotations.any && { label: 'Annotations on or off', run: () => annotations.setOn(!annotations.on) },
           s: { label: 'Swap the photos', run: swap },
           e: canExport && { label: 'Export picture', run: () => setTask('export') },
         },
@@ -136,7 +140,9 @@ export function Comparer({
       {filed && <FiledNote filed={filed} />}
       <VisitStepper chart={chart} visits={visits} onPair={onPair} />
       <SegmentedControl label="Mode" options={MODES} value={mode} onChange={setMode} />
-      <AlignmentControl alignment={alignment} pair={pair} onLandmarks={startLandmarks} />
+      <AlignmentControl alignment={alignment} pair={pair} onLandmarks={startLandmarks}>
+        {annotations.any && <AnnotationSwitch on={annotations.on} onChange={annotations.setOn} />}
+      </AlignmentControl>
     </View>
   );
   const strip = <PairStrip views={views} upright={sidePanel} onPair={onPair} />;
@@ -185,7 +191,8 @@ export function Comparer({
         <PhotoChooser chart={chart} pair={pair} role={task} onPair={onPair} onClose={endTask} />
       )}
       {task === 'export' && (
-        <ExportSheet
+        <ComparisonExportSheet
+          annotations={annotations}
           chart={chart}
           patient={patient}
           pair={pair}

@@ -2,11 +2,9 @@ import type { Matrix, Point } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { useZoom, ZoomView } from '@/components/zoom';
-import type { Zoom } from '@/components/zoom';
+import { AIM_HINT, Crosshair, Steady, useAim, useZoom, ZoomView } from '@/components/zoom';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useShortcuts } from '@/keyboard/shortcuts';
 import { haptic } from '@/platform/haptics';
@@ -21,21 +19,18 @@ const RING = 28;
 const NONE: Landmarks = { before: [], after: [] };
 
 /** A ring that keeps its size at any zoom, and leaves the spot itself in view. */
-function Landmark({ at, number, zoom: { pose } }: { at: Point; number: number; zoom: Zoom }): ReactElement {
-  const steady = useAnimatedStyle(() => ({ transform: [{ scale: 1 / pose.get().scale }] }));
+function Landmark({ at, number }: { at: Point; number: number }): ReactElement {
   return (
-    <View pointerEvents="none" className="absolute" style={{ left: `${at.x * 100}%`, top: `${at.y * 100}%` }}>
-      <Animated.View testID="landmark" style={[{ width: RING, height: RING, margin: -RING / 2 }, steady]}>
-        <View className="flex-1 items-center justify-center rounded-full border-2 border-on-fill bg-accent-fill/30">
-          <View className="h-1 w-1 rounded-full bg-on-fill" />
-        </View>
-        <View className="absolute -right-3 -top-3 h-5 w-5 items-center justify-center rounded-full bg-accent-fill">
-          <Text variant="caption" weight="bold" color="on-fill" allowFontScaling={false}>
-            {number}
-          </Text>
-        </View>
-      </Animated.View>
-    </View>
+    <Steady at={at} size={RING} testID="landmark">
+      <View className="flex-1 items-center justify-center rounded-full border-2 border-on-fill bg-accent-fill/30">
+        <View className="h-1 w-1 rounded-full bg-on-fill" />
+      </View>
+      <View className="absolute -right-3 -top-3 h-5 w-5 items-center justify-center rounded-full bg-accent-fill">
+        <Text variant="caption" weight="bold" color="on-fill" allowFontScaling={false}>
+          {number}
+        </Text>
+      </View>
+    </Steady>
   );
 }
 
@@ -62,7 +57,6 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
   const landmarks = history.at(-1) ?? NONE;
   const { matrix, problem } = alignByLandmarks(landmarks, { before: photos.before.media, after: photos.after.media });
   const undo = (): void => setHistory(history.slice(0, -1));
-  useShortcuts({ Escape: { label: 'Cancel landmarks', run: onCancel }, z: { label: 'Undo', run: undo } });
 
   function place(role: Role, at: Point): void {
     haptic('light');
@@ -72,6 +66,21 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
     });
   }
 
+  // The crosshair goes to the other photo after each landmark, and starts there from the same spot.
+  const [aimedRole, setAimedRole] = useState<Role>('before');
+  const changePhoto = (): void => setAimedRole(aimedRole === 'before' ? 'after' : 'before');
+  const aim = useAim(zooms[aimedRole], (at) => {
+    place(aimedRole, at);
+    changePhoto();
+  });
+  useShortcuts({
+    ...aim.shortcuts,
+    s: { label: 'Crosshair to the other photo', run: changePhoto },
+    a: !!matrix && { label: 'Align', run: () => onAlign(matrix) },
+    z: { label: 'Undo', run: undo },
+    Escape: { label: 'Cancel landmarks', run: onCancel },
+  });
+
   return (
     <View className="flex-1 gap-2">
       <View aria-live="polite" className="min-h-16 justify-center px-4">
@@ -79,7 +88,9 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
           {problem ?? nextStep(landmarks)}
         </Text>
         <Text variant="footnote" color="secondary" className="text-center">
-          Choose spots that the treatment does not move, such as the corners of the eyes. Zoom in to be exact.
+          {aim.at
+            ? `${AIM_HINT} S changes the photo.`
+            : 'Choose spots that the treatment does not move, such as the corners of the eyes. Zoom in to be exact.'}
         </Text>
       </View>
       <View testID="landmark-room" className="flex-1" onLayout={onLayout}>
@@ -87,10 +98,11 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
           <TwoPanes room={room} photos={photos} alignment={null}>
             {(role, frame) => (
               <ZoomView zoom={zooms[role]} frame={frame} doubleTap={false} onTap={(at) => place(role, at)}>
-                <ComparedPhoto photo={photos[role]} box={frame} />
+                <ComparedPhoto photo={{ ...photos[role], items: undefined }} box={frame} />
                 {landmarks[role].map((at, index) => (
-                  <Landmark key={index} at={at} number={index + 1} zoom={zooms[role]} />
+                  <Landmark key={index} at={at} number={index + 1} />
                 ))}
+                {aim.at && role === aimedRole && <Crosshair at={aim.at} />}
               </ZoomView>
             )}
           </TwoPanes>

@@ -1,5 +1,13 @@
-import { drawComparison, orderWarning } from '@clinic-photos/domain';
-import type { CaptionedPhoto, Comparison, ComparisonPicture, Matrix, Pair, Patient } from '@clinic-photos/domain';
+import { drawComparison, notesOf, orderWarning } from '@clinic-photos/domain';
+import type {
+  Annotation,
+  CaptionedPhoto,
+  Comparison,
+  ComparisonPicture,
+  Matrix,
+  Pair,
+  Patient,
+} from '@clinic-photos/domain';
 import { OfflineError } from '@clinic-photos/sync';
 import type { Bytes, Chart, Engine } from '@clinic-photos/sync';
 import { formatCaptureDate, formatDate, today } from '@/format/dates';
@@ -9,6 +17,9 @@ import { saveFile } from '@/platform/share';
 import { intervalOf, ROLE_NAMES, ROLES, visitOf } from './captions';
 import type { Role } from './captions';
 import { sizeOf } from './geometry';
+
+/** More would make the picture taller than a device can paint. */
+const MAX_NOTES_LENGTH = 1500;
 
 export interface ExportedComparison {
   chart: Chart;
@@ -20,25 +31,37 @@ export interface ExportedComparison {
 
 export interface ExportChoices {
   patientDetails: boolean;
+  annotations: Partial<Record<Role, Annotation>>;
 }
 
 function pictureOf(
   { chart, patient, pair, alignment, filed }: ExportedComparison,
-  { patientDetails }: ExportChoices,
+  { patientDetails, annotations }: ExportChoices,
 ): ComparisonPicture {
   const captioned = (role: Role): CaptionedPhoto => {
     const media = pair[role];
-    const facts = [PHASE_NAMES[media.phase], visitOf(media, chart), role === 'after' && intervalOf(pair)];
+    const annotation = annotations[role];
+    const facts = [
+      PHASE_NAMES[media.phase],
+      visitOf(media, chart),
+      annotation && `annotations, version ${annotation.version}`,
+    ];
     return {
       mediaId: media.id,
       size: sizeOf(media),
       title: `${ROLE_NAMES[role]} · ${formatCaptureDate(media.capturedAt)}`,
       subtitle: facts.filter(Boolean).join(' · '),
+      items: annotation?.items,
     };
   };
   const identifiers = `MRN ${patient.mrn} · DOB ${formatDate(patient.dob)}`;
   // A note is free text, which may name the patient.
-  const remarks = [orderWarning(pair), patientDetails ? filed?.note : null];
+  const pointNotes = ROLES.map((role) => {
+    const notes = notesOf(annotations[role]?.items.filter(({ type }) => type === 'point') ?? []).join('  ');
+    const cut = notes.length > MAX_NOTES_LENGTH ? '… The record holds the other notes.' : '';
+    return notes && `${ROLE_NAMES[role]}: ${notes.slice(0, MAX_NOTES_LENGTH)}${cut}`;
+  });
+  const remarks = [`${intervalOf(pair)}.`, orderWarning(pair), ...(patientDetails ? [filed?.note, ...pointNotes] : [])];
   return {
     before: captioned('before'),
     after: captioned('after'),

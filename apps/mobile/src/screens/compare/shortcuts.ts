@@ -1,10 +1,10 @@
 import type { CompareMode, Pair } from '@clinic-photos/domain';
+import { zoomShortcuts } from '@/components/zoom';
 import type { Zoom } from '@/components/zoom';
 import type { Shortcut, Shortcuts } from '@/keyboard/shortcuts';
 import type { Steps } from './usePairSteps';
 import type { Slider } from './useSlider';
 
-const ZOOM_STEP = 1.5;
 const PAN_STEP = 0.15;
 
 export const MODES: readonly { value: CompareMode; label: string }[] = [
@@ -42,7 +42,6 @@ export function viewingShortcuts({ mode, setMode, zoom, slider, views, visits, o
     return { label: mode === 'wipe' ? 'Move the wipe' : 'Change the opacity', run: () => slider.step(by) };
   };
   const down = (by: number): Shortcut => (zoom.zoomed ? pan(0, by) : step('Previous or next view', views, by));
-  const zoomIn = { label: 'Zoom in', run: () => zoom.zoomBy(ZOOM_STEP) };
 
   return {
     ...Object.fromEntries(MODES.map(({ value, label }, index) => [index + 1, { label, run: () => setMode(value) }])),
@@ -52,9 +51,6 @@ export function viewingShortcuts({ mode, setMode, zoom, slider, views, visits, o
     ArrowDown: down(1),
     ',': visit(-1),
     '.': visit(1),
-    '+': zoomIn,
-    '=': zoomIn,
-    '-': { label: 'Zoom out', run: () => zoom.zoomBy(1 / ZOOM_STEP) },
-    0: { label: 'Show the whole photos', run: zoom.reset },
+    ...zoomShortcuts(zoom),
   };
 }

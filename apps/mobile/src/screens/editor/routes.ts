@@ -1,3 +1,17 @@
 import type { RouteTable } from '@/navigation/routes';
+import { PhotoEditorScreen } from './PhotoEditorScreen';
 
-export const routes: RouteTable<never> = {};
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    PhotoEditor: { patientId: string; mediaId: string };
+  }
+}
+
+export const routes: RouteTable<'PhotoEditor'> = {
+  PhotoEditor: {
+    component: PhotoEditorScreen,
+    path: 'patients/:patientId/media/:mediaId/annotate',
+    permission: 'writeCharts',
+    options: { title: 'Photo Editor', headerShown: false, presentation: 'fullScreenModal' },
+  },
+};

@@ -14,12 +14,15 @@ import { Sheet } from '@/components/Sheet';
 import { useZoom } from '@/components/zoom';
 import { cx, useIsWide } from '@/theme';
 import { ActionBar } from './ActionBar';
+import { AnnotationPanel } from './AnnotationPanel';
 import { Filmstrip } from './Filmstrip';
 import { MediaCaption } from './MediaCaption';
 import { MediaFacts } from './MediaFacts';
 import { MediaPager } from './MediaPager';
 import { pagesOf } from './paging';
 import type { Paging } from './paging';
+import { PhotoExportSheet } from './PhotoExportSheet';
+import { OverlayContext, useOverlays } from './useOverlays';
 import { useViewerKeys } from './useViewerKeys';
 import { useViewerActions } from './viewer-actions';
 
@@ -79,11 +82,14 @@ function OpenViewer({ chart, patient, media, retaken, paging, onClose }: OpenVie
   const [barsAway, setBarsAway] = useState(false);
   const toggleBars = useCallback(() => setBarsAway((away) => !away), []);
   const openDetails = (): void => setDetailsOpen(true);
-  const actions = useViewerActions(chart, media);
+  const [exporting, setExporting] = useState(false);
+  const actions = useViewerActions(chart, media, () => setExporting(true));
+  const overlayOf = useOverlays(chart.annotations);
+  const overlay = media.kind === 'photo' ? overlayOf(media.id) : null;
   const zoom = useZoom();
   const { reset: resetZoom } = zoom;
   useLayoutEffect(() => resetZoom(), [resetZoom, media.id]);
-  useViewerKeys(paging, zoom, openDetails);
+  useViewerKeys(paging, zoom, overlay, openDetails);
 
   const shown = {
     media,
@@ -104,7 +110,21 @@ function OpenViewer({ chart, patient, media, retaken, paging, onClose }: OpenVie
           <IconButton icon="information" label="Details" variant="glass" onPress={openDetails} />
         </View>
       )}
-      <MediaPager paging={paging} zoom={zoom} onTap={toggleBars} onClose={onClose} />
+      <View className={cx('flex-1', landscape && 'flex-row')}>
+        <OverlayContext value={overlayOf}>
+          <MediaPager paging={paging} zoom={zoom} onTap={toggleBars} onClose={onClose} />
+        </OverlayContext>
+        {bars && overlay && (
+          <View
+            className={cx(
+              'px-3',
+              landscape ? 'w-1/3 max-w-[380px]' : 'max-h-[38%] w-full max-w-readable self-center pt-2',
+            )}
+          >
+            <AnnotationPanel overlay={overlay} />
+          </View>
+        )}
+      </View>
       {bars ? (
         <View
           className={cx(
@@ -126,6 +146,7 @@ function OpenViewer({ chart, patient, media, retaken, paging, onClose }: OpenVie
           onPress={toggleBars}
         />
       )}
+      {exporting && <PhotoExportSheet media={media} overlay={overlay} onClose={() => setExporting(false)} />}
       <Sheet visible={detailsOpen} title="Details" onClose={() => setDetailsOpen(false)}>
         <MediaFacts shown={shown} />
       </Sheet>

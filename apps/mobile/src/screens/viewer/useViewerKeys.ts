@@ -1,20 +1,20 @@
+import { zoomShortcuts } from '@/components/zoom';
 import type { Zoom } from '@/components/zoom';
 import { useShortcuts } from '@/keyboard/shortcuts';
 import type { Shortcut } from '@/keyboard/shortcuts';
 import { showPage } from './paging';
 import type { Paging } from './paging';
+import type { Overlay } from './useOverlays';
 
-const ZOOM_STEP = 1.5;
 const PAN_STEP = 0.15;
 
 /** The arrows step, except while zoomed in, when they are the keyboard's only way around the photo. */
-export function useViewerKeys(paging: Paging, zoom: Zoom, openDetails: () => void): void {
+export function useViewerKeys(paging: Paging, zoom: Zoom, overlay: Overlay | null, openDetails: () => void): void {
   const { pages, index } = paging;
   const photo = pages[index]?.kind === 'photo';
   const turn = (label: string, to: number): Shortcut => ({ label, run: () => showPage(paging, to) });
   const pan = (x: number, y: number): Shortcut | false =>
     zoom.zoomed && { label: 'Move around the photo', run: () => zoom.panBy({ x: x * PAN_STEP, y: y * PAN_STEP }) };
-  const zoomIn = photo && { label: 'Zoom in', run: () => zoom.zoomBy(ZOOM_STEP) };
 
   useShortcuts({
     ArrowLeft: pan(1, 0) || turn('Previous', index - 1),
@@ -23,10 +23,8 @@ export function useViewerKeys(paging: Paging, zoom: Zoom, openDetails: () => voi
     ArrowDown: pan(0, -1),
     Home: photo && turn('First', 0),
     End: photo && turn('Last', pages.length - 1),
-    '+': zoomIn,
-    '=': zoomIn,
-    '-': photo && { label: 'Zoom out', run: () => zoom.zoomBy(1 / ZOOM_STEP) },
-    '0': photo && { label: 'Whole photo', run: zoom.reset },
+    ...(photo && zoomShortcuts(zoom)),
+    h: !!overlay && { label: 'Annotations on or off', run: () => overlay.choose({ shown: !overlay.shown }) },
     i: { label: 'Details', run: openDetails },
   });
 }

@@ -1,30 +1,16 @@
 import { pairWith } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
-import type { Chart, Engine } from '@clinic-photos/sync';
+import type { Chart } from '@clinic-photos/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { offered } from '@/components/chart/actions';
 import type { Action } from '@/components/chart/actions';
-import { confirm } from '@/components/confirm';
 import { errorMessage } from '@/components/error-message';
 import { toast } from '@/components/toast';
 import { useCan, useEngine, useStatus } from '@/engine';
-import { exportPhoto } from './export-photo';
-
-async function offerExport(engine: Engine, media: Media): Promise<void> {
-  const confirmed = await confirm({
-    title: 'Export this photo?',
-    message: 'The copy is not encrypted, and the audit log will record that you exported it.',
-    confirmLabel: 'Export',
-  });
-  if (!confirmed) return;
-  await exportPhoto(engine, media).catch((error: unknown) => {
-    toast(`The photo was not exported. ${errorMessage(error)}`, 'error');
-  });
-}
 
 /** The action bar, as the role and the kind of file allow. */
-export function useViewerActions(chart: Chart, media: Media): Action[] {
+export function useViewerActions(chart: Chart, media: Media, onExport: () => void): Action[] {
   const { navigate } = useNavigation();
   const engine = useEngine();
   const canWrite = useCan('writeCharts');
@@ -52,11 +38,23 @@ export function useViewerActions(chart: Chart, media: Media): Action[] {
         icon: 'camera-outline',
         onPress: () => navigate('Capture', { patientId, episodeId, afterOf: id }),
       },
+    canWrite &&
+      photo && {
+        label: 'Annotate',
+        icon: 'pencil-outline',
+        onPress: () => navigate('PhotoEditor', { patientId, mediaId: id }),
+      },
     canWrite && {
       label: 'Refile',
       icon: 'folder-open-outline',
       onPress: () => navigate('Refile', { patientId, mediaIds: id }),
     },
-    canExport && photo && { label: 'Export', icon: 'share-outline', onPress: () => offerExport(engine, media) },
+    canExport && photo && { label: 'Export', icon: 'share-outline', onPress: onExport },
+    canWrite && {
+      label: 'Delete',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => navigate('DeleteMedia', { patientId, mediaIds: id }),
+    },
   ]);
 }
