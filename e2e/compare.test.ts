@@ -71,6 +71,7 @@ test('a comparison aligns, is filed and exported, and a therapist sees the same'
   await alignedSwitch(page).click();
   await expect.poll(async () => (await drawnMatrix(page))[1]).toBeCloseTo(0);
   await page.keyboard.press('a');
+  await alignedSwitch(page).waitFor();
   await button(screen, 'Earlier visit').click();
   await screen.getByText('No sure match was found').waitFor();
   await button(screen, 'Later visit').click();

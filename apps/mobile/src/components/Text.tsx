@@ -55,10 +55,12 @@ export function Text({
   ...text
 }: TextProps): ReactElement {
   const [size, usualWeight] = VARIANTS[variant];
+  // Left to itself, a name in a right-to-left script moves to the far side, away from its MRN.
+  const aligned = /text-(center|right)/.test(className ?? '') ? undefined : 'text-left';
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading === true ? 2 : heading })}
-      className={cx('web:font-system', size, WEIGHTS[weight ?? usualWeight], COLORS[color], className)}
+      className={cx('web:font-system', size, WEIGHTS[weight ?? usualWeight], COLORS[color], aligned, className)}
       {...text}
     />
   );

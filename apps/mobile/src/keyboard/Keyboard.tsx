@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { setFullScreen, useFullScreen } from '@/components/full-screen';
 import { useCan } from '@/engine';
 import { useSideListWidth } from '@/navigation/side-list';
-import { onKeyPress } from '@/platform/keyboard';
+import { onKeyPress, onPointerPress } from '@/platform/keyboard';
 import { askForSearch } from '@/screens/patient-list/search-focus';
 import { useUsbScan } from '@/screens/scan/useUsbScan';
 import { KeyRouter } from './key-router';
@@ -39,8 +39,10 @@ export function Keyboard({ covered }: { covered: boolean }): ReactElement {
       onScan: (payload) => void onScan(payload),
     });
     const stop = onKeyPress((press) => router.press(press));
+    const stopPointer = onPointerPress(() => router.runWaiting());
     return () => {
       stop();
+      stopPointer();
       router.forget();
     };
   }, []);

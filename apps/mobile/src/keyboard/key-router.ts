@@ -69,7 +69,8 @@ export class KeyRouter {
     this.timer = setTimeout(() => this.runWaiting(), SCANNER_GAP_MS);
   }
 
-  private runWaiting(): void {
+  /** Also for a click, which must not overtake the key that came before it. */
+  runWaiting(): void {
     const shortcuts = [...this.waiting].map((character) => this.shortcutFor(character));
     if (shortcuts.includes(undefined)) return;
     this.waiting = '';

@@ -17,7 +17,7 @@ interface ExportSheetProps {
 
 /** Stays open, with the reason, if the export fails. */
 export function ExportSheet({ title, onExport, onClose, children }: ExportSheetProps): ReactElement {
-  const saving = useMutation({ mutationFn: onExport, onSuccess: onClose, networkMode: 'always' });
+  const saving = useMutation({ mutationFn: onExport, onSuccess: onClose });
   return (
     <Sheet visible title={title} onClose={onClose}>
       <View className="gap-3 px-4 pb-1">

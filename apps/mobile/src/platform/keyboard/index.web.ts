@@ -1,4 +1,4 @@
-import type { HoldFocus, KeyPress, OnKeyPress } from './types';
+import type { HoldFocus, KeyPress, OnKeyPress, OnPointerPress } from './types';
 
 export type { KeyPress } from './types';
 
@@ -52,6 +52,11 @@ export const onKeyPress: OnKeyPress = (listener) => {
   window.addEventListener('keydown', onDown, options);
   window.addEventListener('keyup', onUp, options);
   return () => subscription.abort();
+};
+
+export const onPointerPress: OnPointerPress = (listener) => {
+  window.addEventListener('pointerdown', listener, true);
+  return () => window.removeEventListener('pointerdown', listener, true);
 };
 
 const lastFocused = new WeakMap<HTMLElement, HTMLElement>();

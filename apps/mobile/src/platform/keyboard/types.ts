@@ -15,5 +15,8 @@ export interface KeyPress {
 /** Hears a hardware keyboard, or a scanner that acts as one, until the returned function is called. */
 export type OnKeyPress = (listener: (press: KeyPress) => void) => () => void;
 
+/** Hears a mouse button or a finger come down, until the returned function is called. */
+export type OnPointerPress = (listener: () => void) => () => void;
+
 /** Brings the keyboard's focus into a screen, to where it last was, and follows it until the returned function is called. */
 export type HoldFocus = (screen: View) => () => void;

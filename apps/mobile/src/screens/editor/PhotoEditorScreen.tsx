@@ -35,7 +35,6 @@ export function PhotoEditorScreen({ navigation, route }: ScreenProps<'PhotoEdito
 
   const saving = useMutation({
     mutationFn: ({ media, marks }: { media: Media; marks: Marks }) => untilSaved(save(media, marks)),
-    networkMode: 'always',
   });
   useDiscardQuestion(draft !== null && isChanged(draft), 'Your marks have not been saved.');
 
