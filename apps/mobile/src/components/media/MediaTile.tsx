@@ -87,7 +87,8 @@ export const MediaTile = memo(function MediaTile({
       onLongPress={onLongPress && (() => onLongPress(media))}
       className="w-full rounded-thumb p-0.5"
     >
-      <View className="w-full overflow-hidden rounded-thumb" style={{ aspectRatio }}>
+      {/* A browser drops a click whose target is replaced during it, as an arriving picture's placeholder is. */}
+      <View className="w-full overflow-hidden rounded-thumb" style={{ aspectRatio, pointerEvents: 'none' }}>
         <Thumbnail media={media} />
         {retaken && <View className="absolute inset-0 bg-surface/50" />}
         {words !== '' && (
