@@ -43,7 +43,7 @@ async function checkPhoto(page: Page, media: Media, expected: Expected, download
   for (const [quadrant, wanted] of (expected.quadrantLuma ?? []).entries()) {
     expect.soft(Math.abs(luma[quadrant]! - wanted), expected.file).toBeLessThan(LUMA_TOLERANCE);
   }
-  await shownPhoto(page).waitFor();
+  await shownPhoto(page).first().waitFor();
 }
 
 async function checkPdf(page: Page, media: Media, expected: Expected) {
@@ -86,7 +86,9 @@ async function checkDicom(page: Page, media: Media, expected: Expected) {
   const { sha256, modality, studyDate } = expected;
   expect.soft(media, expected.file).toMatchObject({ kind: 'dicom', sha256, dicomTags: { modality, studyDate } });
   expect.soft(media.capturedAt.slice(0, 10), expected.file).toBe(studyDate ?? CONFIRMED_DATE);
-  await (expected.hasPixelData ? shownPhoto(page) : viewer(page).getByText('Preview unavailable')).waitFor();
+  await (
+    expected.hasPixelData ? shownPhoto(page, /^DICOM image/) : viewer(page).getByText('Preview unavailable')
+  ).waitFor();
 }
 
 test('every public photo, PDF and DICOM file imports in one batch, and opens', async ({ clinic, openDevice, skip }) => {

@@ -44,7 +44,7 @@ test('files dropped on a chart are imported offline, and each bad one says why i
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   expect(
     await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name)),
-  ).not.toContainEqual(expect.stringContaining('/vendor/'));
+  ).not.toContainEqual(expect.stringMatching(/pdf|heic|hash-wasm|read-/));
   await device.goOffline();
 
   const drop = await dragFilesIn(page, [...Object.keys(files), 'series'].map(at));

@@ -28,7 +28,10 @@ function phoneProject(system) {
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': [transformer, { ...options, configFile: require.resolve('./babel.config.js') }],
+      '\\.[jt]sx?$': [
+        transformer,
+        { ...options, configFile: require.resolve('./babel.config.js'), plugins: ['dynamic-import-node'] },
+      ],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
