@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import type { FieldProps } from '@/components/Field';
+import { Icon } from '@/components/Icon';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -68,7 +69,7 @@ export function PatientPicker({
   const exact = searching ? records.findByMrn(query.trim()) : null;
   const found = searching ? [...(exact ? [exact] : []), ...matches.filter(({ id }) => id !== exact?.id)] : suggestions;
   const offered = found.filter(({ id, deleted }) => id !== excludedId && !deleted);
-  const note = searching ? searchNote(offered.length) : offered.length > 0 && 'Possible matches';
+  const note = searching ? searchNote(offered.length) : offered.length > 0 && 'Choose a possible match, or search';
   return (
     <Field {...field}>
       <SearchField label="Search by name or MRN" value={query} onChangeText={setQuery} />
@@ -84,9 +85,10 @@ export function PatientPicker({
               key={patient.id}
               testID="patient-choice"
               onPress={() => onChange(patient.id)}
-              className="flex-row bg-surface"
+              className="flex-row items-center bg-surface pr-4"
             >
               <PatientSummary patient={patient} />
+              <Icon name="ellipse-outline" size={24} color="outline" />
             </Touchable>
           ))}
         </Card>

@@ -18,6 +18,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { toast } from '@/components/toast';
 import { useEngine } from '@/engine';
+import { formatMediaCount } from '@/format/media';
 import { formatCount } from '@/format/numbers';
 import { usePatientSearch } from '@/hooks/usePatientSearch';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
@@ -41,7 +42,7 @@ function MergeForm({ chart, duplicate }: { chart: Chart; duplicate: Patient }): 
   const form = useForm({ resolver: zodResolver(mergeSchema), defaultValues: { intoId: '', reason: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'intoId' });
   const kept = records.findPatient(field.value);
-  const contents = `${formatCount(chart.episodes.length, 'episode')} and ${formatCount(chart.media.length, 'file')}`;
+  const contents = `${formatCount(chart.episodes.length, 'episode')} and ${formatMediaCount(chart.media)}`;
 
   const submit = useSubmit(form, async ({ reason }) => {
     if (!kept) return;
@@ -60,7 +61,7 @@ function MergeForm({ chart, duplicate }: { chart: Chart; duplicate: Patient }): 
 
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel="Merge">
-      <Field label="Duplicate" hint={`Its ${contents} move, and it leaves the patient list.`}>
+      <Field label="Duplicate" hint={`This chart leaves the patient list. What it holds moves: ${contents}.`}>
         <Card className="flex-row">
           <PatientSummary patient={duplicate} />
         </Card>

@@ -3,27 +3,19 @@ import type { Chart } from '@clinic-photos/sync';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/chart/Fact';
+import { Notice } from '@/components/Notice';
 import { formatClockTime } from '@/format/clock-time';
 import { formatDate } from '@/format/dates';
-import { formatCount } from '@/format/numbers';
 import { SEX_NAMES } from '@/format/patient';
 import { useStaffName } from '@/hooks/useDirectory';
+import { contentsOf, unappliedChanges } from './bundle-contents';
 import { BUNDLE_REASONS } from './bundle-reasons';
-
-function contentsOf({ media, annotations, comparisons, episodes }: Chart): string {
-  return [
-    formatCount(media.length, 'file'),
-    annotations.length > 0 && formatCount(annotations.length, 'annotation'),
-    comparisons.length > 0 && formatCount(comparisons.length, 'comparison'),
-    ...episodes.map(({ title, procedureDate }) => `${title}, ${formatDate(procedureDate)}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
 
 export function BundleFacts({ chart, bundle }: { chart: Chart; bundle: Bundle }): ReactElement {
   const author = useStaffName(bundle.createdBy);
   const typed = bundle.typedPatient;
+  const episodes = chart.episodes.map(({ title, procedureDate }) => `${title}, ${formatDate(procedureDate)}`);
+  const changes = unappliedChanges(bundle);
   return (
     <Card className="mb-5 gap-3 p-4">
       <Fact label="Why it is here" value={BUNDLE_REASONS[bundle.reason].explanation} />
@@ -33,8 +25,17 @@ export function BundleFacts({ chart, bundle }: { chart: Chart; bundle: Bundle })
           value={`${typed.fullName}\nMRN ${typed.mrn} · DOB ${formatDate(typed.dob)} · ${SEX_NAMES[typed.sex]}`}
         />
       )}
-      <Fact label="Holds" value={contentsOf(chart)} />
+      <Fact label="Holds" value={[contentsOf(chart, bundle), ...episodes].join('\n')} />
       <Fact label="From" value={`${author}, ${formatClockTime(bundle.createdAt)}`} />
+      {changes.length > 0 && (
+        <>
+          <Fact label="Changes that were not applied" value={changes.join('\n\n')} />
+          <Notice
+            tone="warning"
+            message="Filing does not apply these changes. If they are right, make them again in the chart."
+          />
+        </>
+      )}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import { toast } from '@/components/toast';
 import { useEngine } from '@/engine';
 import type { Navigation } from '@/navigation/routes';
 
-const TITLE = 'Delete these photos?';
+const TITLE = 'Delete without filing?';
 
 export function DeleteBundleDialog({ bundleId, onClose }: { bundleId: string; onClose: () => void }): ReactElement {
   const { write } = useEngine();
@@ -33,7 +33,8 @@ export function DeleteBundleDialog({ bundleId, onClose }: { bundleId: string; on
           {TITLE}
         </Text>
         <Text variant="subhead" color="secondary" className="pb-2">
-          They leave this list. The server keeps the files, and the audit log keeps your reason.
+          This leaves Needs filing and enters no chart. The server keeps any photos, and the audit log keeps your
+          reason.
         </Text>
         <FormTextField control={form.control} name="reason" label="Reason" onSubmitEditing={() => void submit()} />
         {!!errors.root?.message && <Notice tone="danger" message={errors.root.message} />}

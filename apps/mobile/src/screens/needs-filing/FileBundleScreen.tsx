@@ -11,13 +11,16 @@ import { PatientPicker } from '@/components/chart/PatientPicker';
 import { Form, useSubmit } from '@/components/form';
 import { Screen } from '@/components/Screen';
 import { useEngine } from '@/engine';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
+import { cx } from '@/theme';
 import { BundleFacts } from './BundleFacts';
 import { BundleGate } from './BundleGate';
 import { BundlePhotos } from './BundlePhotos';
 import { DeleteBundleDialog } from './DeleteBundleDialog';
 import { useFileBundle } from './useFileBundle';
 
+const SIDE_BY_SIDE_FROM = 760;
 const filingSchema = z.object({ patientId: z.string().min(1, 'Choose the patient') });
 
 function FilingChoices({ bundle }: { bundle: Bundle }): ReactElement {
@@ -53,17 +56,23 @@ function FilingChoices({ bundle }: { bundle: Bundle }): ReactElement {
 }
 
 export function FileBundleScreen({ route }: ScreenProps<'FileBundle'>): ReactElement {
+  const [room, onLayout] = useLayoutSize();
+  const beside = (room?.width ?? 0) >= SIDE_BY_SIDE_FROM;
   return (
-    <View testID="file-bundle" className="flex-1">
+    <View testID="file-bundle" className="flex-1" onLayout={onLayout}>
       <BundleGate bundleId={route.params.bundleId}>
         {(chart, bundle) => (
-          <Screen scroll width="wide" className="px-5 pb-8 pt-2 wide:flex-row wide:gap-8">
+          <Screen
+            scroll
+            width={beside ? 'wide' : 'form'}
+            className={cx('px-5 pb-8 pt-2', beside && 'flex-row justify-center gap-8')}
+          >
             {chart.media.length > 0 && (
-              <View className="wide:flex-1">
+              <View className={cx(beside && 'flex-1')}>
                 <BundlePhotos media={chart.media} />
               </View>
             )}
-            <View className="wide:max-w-form wide:flex-1">
+            <View className={cx(beside && 'max-w-form flex-1')}>
               <BundleFacts chart={chart} bundle={bundle} />
               <FilingChoices bundle={bundle} />
             </View>

@@ -8,26 +8,32 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { Screen } from '@/components/Screen';
+import { useEngine } from '@/engine';
 import { formatClockTime } from '@/format/clock-time';
-import { formatCount } from '@/format/numbers';
 import { useChart } from '@/hooks/useChart';
 import { useDirectory, useStaffName } from '@/hooks/useDirectory';
 import type { ScreenProps } from '@/navigation/routes';
+import { contentsOf } from './bundle-contents';
 import { BUNDLE_REASONS } from './bundle-reasons';
 
 function BundleRow({ bundle, onOpen }: { bundle: Bundle; onOpen: () => void }): ReactElement {
-  const media = useChart(bundle.id).chart?.media;
+  const { records } = useEngine();
+  const { chart } = useChart(bundle.id);
+  const cover = chart?.media[0];
   const author = useStaffName(bundle.createdBy);
-  const facts = [media && formatCount(media.length, 'file'), author, formatClockTime(bundle.createdAt)];
+  const name = useDirectory(
+    () => (bundle.typedPatient ?? records.findPatient(bundle.suggestedPatientId ?? ''))?.fullName,
+  );
+  const facts = [chart && contentsOf(chart, bundle), author];
   return (
     <Card className="mx-4 mb-2">
       <ListRow
         testID="bundle-row"
-        title={[bundle.typedPatient?.fullName, BUNDLE_REASONS[bundle.reason].title].filter(Boolean).join(' · ')}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        title={[name, BUNDLE_REASONS[bundle.reason].title].filter(Boolean).join(' · ')}
+        subtitle={`${facts.filter(Boolean).join(' · ')}\n${formatClockTime(bundle.createdAt)}`}
         leading={
           <View className="my-3 h-16 w-16 items-center justify-center overflow-hidden rounded-thumb">
-            {media?.[0] ? <Thumbnail media={media[0]} /> : <IconTile icon="file-tray-outline" tone="neutral" />}
+            {cover ? <Thumbnail media={cover} /> : <IconTile icon="file-tray-outline" tone="neutral" />}
           </View>
         }
         chevron

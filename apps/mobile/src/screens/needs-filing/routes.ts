@@ -22,7 +22,7 @@ export const routes: RouteTable<'NeedsFiling' | 'FileBundle' | 'FileAsNewPatient
     component: FileBundleScreen,
     path: 'needs-filing/:bundleId',
     permission: 'writeCharts',
-    options: { title: 'Whose photos?' },
+    options: { title: 'Which patient?' },
   },
   FileAsNewPatient: {
     component: FileAsNewPatientScreen,

@@ -13,7 +13,7 @@ import { Thumbnail } from '@/components/media/Thumbnail';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useEngine } from '@/engine';
-import { formatCount } from '@/format/numbers';
+import { formatMediaCount } from '@/format/media';
 import { useChart } from '@/hooks/useChart';
 import { useDirectory } from '@/hooks/useDirectory';
 import type { Navigation } from '@/navigation/routes';
@@ -25,7 +25,12 @@ import type { RefileValues } from './refile-values';
 
 const MOST_THUMBNAILS = 4;
 
-function Chosen({ media }: { media: readonly Media[] }): ReactElement {
+interface RefileFormProps {
+  chart: Chart;
+  media: readonly Media[];
+}
+
+function Chosen({ chart: { patient }, media }: RefileFormProps): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-2 pb-5">
       {media.slice(0, MOST_THUMBNAILS).map((item) => (
@@ -33,14 +38,14 @@ function Chosen({ media }: { media: readonly Media[] }): ReactElement {
           <Thumbnail media={item} />
         </View>
       ))}
-      <Text variant="subhead" color="secondary">
-        {formatCount(media.length, 'file')}
+      <Text variant="subhead" color="secondary" className="w-full px-1">
+        {`${formatMediaCount(media)}, now in the chart of ${patient?.fullName}`}
       </Text>
     </View>
   );
 }
 
-export function RefileForm({ chart, media }: { chart: Chart; media: readonly Media[] }): ReactElement {
+export function RefileForm({ chart, media }: RefileFormProps): ReactElement {
   const { write } = useEngine();
   const navigation = useNavigation<Navigation>();
   const shotLists = useDirectory((directory) => directory.shotLists);
@@ -69,14 +74,14 @@ export function RefileForm({ chart, media }: { chart: Chart; media: readonly Med
     if (Object.keys(correction).length > 0) {
       await write.refile(media, correction);
       haptic('success');
-      toast(`${formatCount(media.length, 'file')} ${moving ? `moved to ${target?.patient?.fullName}` : 'refiled'}`);
+      toast(`${formatMediaCount(media)} ${moving ? `moved to ${target?.patient?.fullName}` : 'refiled'}`);
     }
     navigation.popTo('PatientDetail', { patientId: chart.id });
   });
 
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel="Refile">
-      <Chosen media={media} />
+      <Chosen chart={chart} media={media} />
       <PatientPicker
         label="Patient"
         patientId={patientId}

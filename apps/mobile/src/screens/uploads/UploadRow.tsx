@@ -9,19 +9,16 @@ import { IconTile } from '@/components/IconTile';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { UPLOAD_LOOKS } from '@/components/media/upload-state';
 import { Text } from '@/components/Text';
-import { useEngine, useSessionUser } from '@/engine';
+import { useCan, useEngine, useSessionUser } from '@/engine';
 import { formatCaptureTime } from '@/format/dates';
 import { mediaTitle } from '@/format/media';
 import { formatBytes } from '@/format/numbers';
 import { useDirectory, useStaffName } from '@/hooks/useDirectory';
+import { offerDiscard, retry } from './outbox-actions';
 import { ProgressBar } from './ProgressBar';
 
-interface UploadRowProps {
-  item: OutboxItem;
-  onRetry: () => unknown;
-  /** Left out where the item holds the only copy of something. */
-  onDiscard?: () => unknown;
-}
+/** A record has no bytes to count, and is listed only while it is stuck. */
+const RECORD_LABELS = { queued: 'Waiting', uploading: 'Sending', failed: 'Not sent' } as const;
 
 function useOwnerName({ patientId }: OutboxItem): string | null {
   const { records } = useEngine();
@@ -37,11 +34,13 @@ function problemOf({ problem, state, tries }: OutboxItem): string | null {
   return `${problem} (${state === 'failed' ? `tried ${tries} times` : `try ${tries} of ${MAX_UPLOAD_TRIES}`})`;
 }
 
-export function UploadRow({ item, onRetry, onDiscard }: UploadRowProps): ReactElement {
+export function UploadRow({ item }: { item: OutboxItem }): ReactElement {
   const { media, state, sentBytes, totalBytes } = item;
+  const engine = useEngine();
   const owner = useOwnerName(item);
   const author = useStaffName(item.authorId);
   const byAnother = useSessionUser().id !== item.authorId;
+  const mayDiscard = (useCan('writeCharts') || !byAnother) && item.canDiscard;
   const what = media ? `${mediaTitle(media)}, ${formatCaptureTime(media.capturedAt)}` : item.label;
   const size = totalBytes > 0 && `${sentBytes > 0 ? `${formatBytes(sentBytes)} of ` : ''}${formatBytes(totalBytes)}`;
   const problem = problemOf(item);
@@ -60,7 +59,7 @@ export function UploadRow({ item, onRetry, onDiscard }: UploadRowProps): ReactEl
           {[owner && what, byAnother && `by ${author}`].filter(Boolean).join(' · ')}
         </Text>
         <View className="flex-row items-center gap-2">
-          <Badge label={totalBytes > 0 ? look.label : 'Not saved'} tone={look.tone} icon={look.icon} />
+          <Badge label={totalBytes > 0 ? look.label : RECORD_LABELS[state]} tone={look.tone} icon={look.icon} />
           <Text variant="footnote" color="secondary" className="shrink">
             {size}
           </Text>
@@ -71,10 +70,19 @@ export function UploadRow({ item, onRetry, onDiscard }: UploadRowProps): ReactEl
             {problem}
           </Text>
         )}
-        {state === 'failed' && (
+        {(state === 'failed' || mayDiscard) && (
           <View className="mt-1 flex-row flex-wrap gap-2">
-            <Button label="Retry" icon="refresh" variant="tinted" size="small" onPress={onRetry} />
-            {onDiscard && <Button label="Discard" variant="plainDestructive" size="small" onPress={onDiscard} />}
+            {state === 'failed' && (
+              <Button label="Retry" icon="refresh" variant="tinted" size="small" onPress={() => retry(engine, item)} />
+            )}
+            {mayDiscard && (
+              <Button
+                label="Discard"
+                variant="plainDestructive"
+                size="small"
+                onPress={() => offerDiscard(engine, item, owner)}
+              />
+            )}
           </View>
         )}
       </View>

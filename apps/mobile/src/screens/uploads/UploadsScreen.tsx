@@ -4,24 +4,23 @@ import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { errorMessage } from '@/components/error-message';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
 import { useEngine, useStatus } from '@/engine';
 import { formatCount } from '@/format/numbers';
+import { retry } from './outbox-actions';
 import { StorageStatus } from './StorageStatus';
 import { UploadRow } from './UploadRow';
 
 const hasFailed = (item: OutboxItem): boolean => item.state === 'failed';
-const showFailure = (error: unknown): void => toast(errorMessage(error), 'error');
 
 function Summary(): ReactElement {
   const engine = useEngine();
   const files = useStatus((status) => status.pendingFiles);
   const changes = useStatus((status) => status.unsentCount - status.pendingFiles);
   const setAside = useStatus((status) => status.setAsideCount);
+  const online = useStatus((status) => status.online);
   const canRetry = useStatus((status) => status.outbox.some(hasFailed));
   const waiting = [files > 0 && formatCount(files, 'file'), changes > 0 && formatCount(changes, 'change')]
     .filter(Boolean)
@@ -36,9 +35,14 @@ function Summary(): ReactElement {
         />
       )}
       {waiting !== '' && (
-        <View className="min-h-11 flex-row items-center gap-3 pl-1">
-          <Text variant="headline" heading className="flex-1">{`${waiting} to send`}</Text>
-          {canRetry && <Button label="Retry all" size="small" onPress={() => engine.retry().catch(showFailure)} />}
+        <View className="min-h-11 flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="headline" heading>{`${waiting} to send`}</Text>
+            <Text variant="footnote" color="secondary">
+              {online ? 'Kept safe on this device' : 'Kept safe until the server can be reached'}
+            </Text>
+          </View>
+          {canRetry && <Button label="Retry all" size="small" onPress={() => retry(engine)} />}
         </View>
       )}
     </View>
@@ -46,7 +50,6 @@ function Summary(): ReactElement {
 }
 
 export function UploadsScreen(): ReactElement {
-  const engine = useEngine();
   const outbox = useStatus((status) => status.outbox);
   const allSent = useStatus((status) => status.unsentCount === 0);
   const { bottom } = useSafeAreaInsets();
@@ -69,7 +72,7 @@ export function UploadsScreen(): ReactElement {
               />
             ) : null
           }
-          renderItem={({ item }) => <UploadRow item={item} onRetry={() => engine.retry(item.id).catch(showFailure)} />}
+          renderItem={({ item }) => <UploadRow item={item} />}
         />
       </Screen>
     </View>
