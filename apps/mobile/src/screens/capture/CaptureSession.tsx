@@ -48,9 +48,9 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
   const shots = useShots(camera, subject);
   const set = useShotSet(subject, request, shots.presses);
   const { choices, slots, current, before } = set;
-  const lens = useLens(before);
   const shooting = reviewKey === null;
   const latest = subject.media.flatMap(({ id }) => slots.find(({ photo }) => photo?.id === id) ?? []).at(-1);
+  const lens = useLens(before, latest?.photo ?? null);
 
   function shoot(): void {
     Keyboard.dismiss();

@@ -54,6 +54,13 @@ export function useShotSet(records: Records, request: CaptureRequest, presses: r
   }
 
   const slots = slotsOf(choices, records.media, presses);
+  // A view whose shot was not saved comes back at once, while the patient still holds the pose.
+  const [lastFailure, setLastFailure] = useState<number>();
+  const failed = slots.find(({ view, press }) => view && press?.state === 'failed' && press === presses.at(-1));
+  if (failed?.press && failed.press.number !== lastFailure) {
+    setLastFailure(failed.press.number);
+    chooseSlot(failed.key);
+  }
   const current =
     slots.find(({ key }) => key === currentKey) ??
     slots.find(({ view, photo, state }) => view && !photo && state === 'failed') ??

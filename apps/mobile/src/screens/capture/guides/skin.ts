@@ -2,7 +2,7 @@ import { across, curves, ellipse, paired, placed, UPRIGHT_SHEET } from './pen';
 import type { Drawing } from './pen';
 
 const LESION = curves('0,-30 17,-31 27,-17 35,-2 28,16 16,29 -3,28 -21,30 -31,13 -30,-6 -20,-23 0,-30');
-const WOUND = curves('-72,4 -52,-24 -16,-36 20,-30 54,-26 74,-2 54,24 20,32 -14,38 -50,28 -72,4');
+const WOUND = curves('-58,6 -55,-22 -34,-42 -6,-44 16,-33 42,-34 60,-14 57,14 40,30 22,44 -8,42 -26,33 -48,28 -58,6');
 
 /** Sights on the middle of the sheet, which leave the lesion itself clear. */
 function target(radius: number): string {
@@ -26,21 +26,28 @@ export const LESION_OVERVIEW: Drawing = {
     across(
       '0,44 19,51 27,72 24,96 16,110 18,124 40,135 66,144 79,166 87,216 98,268 108,322 110,352 101,356 92,324 75,270 65,226 58,190',
     ) + paired(curves('58,190 53,232 49,270 57,312 64,350 62,384')),
-  detail: placed(LESION, { y: 200, scaleX: 0.18 }),
+  detail:
+    placed(LESION, { y: 200, scaleX: 0.18 }) +
+    paired(curves('7,146 26,142 52,146', '50,326 28,352 8,380')) +
+    across('0,116 9,115 16,110') +
+    ellipse(0, 292, 2.6, 4),
   landmarks: target(22),
 };
 
-/** A forearm between the elbow and the hand. */
+/** A forearm from the elbow to the fingertips. */
 export const LESION_MID_RANGE: Drawing = {
   ...UPRIGHT_SHEET,
   outline: curves(
-    '-50,390 -52,340 -57,290 -52,230 -38,170 -31,136 -40,112 -58,92 -72,66 -66,58 -52,70 -36,82 -35,50 -34,16',
-    '50,390 49,344 55,296 50,232 36,170 30,136 38,100 40,60 39,24',
+    '-37,390 -36,356 -39,322 -41,286 -34,240 -25,200 -22,174 -30,156 -44,140 -55,120 -62,106 -56,101 -46,111 -37,122 -30,120',
+    '-30,120 -31,98 -35,70 -36,50 -30,44 -24,50 -20,72 -16,94',
+    '-16,94 -15,64 -13,40 -7,34 -1,40 0,66 1,93',
+    '1,93 5,68 9,47 15,42 20,49 18,72 16,97',
+    '16,97 22,82 28,67 34,64 37,71 33,90 30,112 29,144 22,174 25,200 34,240 41,286 40,324 36,356 37,390',
   ),
   detail:
-    placed(LESION, { y: 200, scaleX: 0.36 }) +
-    curves('-22,136 0,139 21,136', '-30,340 -4,346 26,341', '-15,54 -15,14', '4,52 4,12', '22,56 22,16'),
-  landmarks: target(26),
+    placed(LESION, { y: 240, scaleX: 0.3 }) +
+    curves('-15,174 0,177 15,174', '-22,346 -2,351 20,347', '-24,120 -10,136 -5,162', '-12,112 6,118 24,114'),
+  landmarks: placed(target(20), { y: 40 }),
 };
 
 export const LESION_CLOSE_UP: Drawing = {
@@ -71,7 +78,7 @@ export const WOUND_LOCATING: Drawing = {
 export const WOUND_CLOSE_UP: Drawing = {
   ...UPRIGHT_SHEET,
   outline: CORNERS + placed(WOUND, { y: 190, scaleX: 1.2 }),
-  detail: placed(WOUND, { y: 190, scaleX: 0.95, scaleY: 0.8 }) + ruler(100, 268),
+  detail: placed(WOUND, { y: 190, scaleX: 1.02, scaleY: 0.96, degrees: 5 }) + ruler(100, 268),
   landmarks: 'M0,104L0,258M-122,190L122,190',
 };
 

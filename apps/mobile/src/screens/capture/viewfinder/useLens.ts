@@ -29,16 +29,17 @@ const USUAL: LensSettings = {
   can: { flash: false, torch: false, zoom: false, flip: false },
 };
 
-/** The zoom follows each photo to be matched, where this same device took it. */
-export function useLens(before: Media | null): Lens {
+/** The zoom resumes from the set's latest shot and follows each photo to be matched, where this same device took it. */
+export function useLens(before: Media | null, latest: Media | null): Lens {
   const deviceId = useStatus((status) => status.deviceId);
-  const [settings, setSettings] = useState(USUAL);
+  const zoomOf = (photo: Media | null): number | null => (photo?.deviceId === deviceId ? photo.zoom : null);
+  const [settings, setSettings] = useState({ ...USUAL, zoom: zoomOf(latest) ?? USUAL.zoom });
   const [matchedId, setMatchedId] = useState<string>();
   const set = (changes: Partial<LensSettings>): void => setSettings((current) => ({ ...current, ...changes }));
 
   if (before?.id !== matchedId) {
     setMatchedId(before?.id);
-    if (before?.deviceId === deviceId && before.zoom !== null) set({ zoom: before.zoom });
+    set({ zoom: zoomOf(before) ?? settings.zoom });
   }
   const zoomBy = (step: number): void =>
     setSettings((current) => ({ ...current, zoom: Math.min(1, Math.max(0, current.zoom + step)) }));
