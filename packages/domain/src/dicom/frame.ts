@@ -3,7 +3,7 @@ import { colourConverter } from './colour';
 import type { DicomFrame, DicomWindow } from './display';
 import { ascii, cutShort, SYNTAX } from './elements';
 import type { DicomHeader } from './header';
-import { joined } from './inflate';
+import { DEFLATED_SYNTAXES, joined } from './inflate';
 import { frameBytesOf, type PixelLayout, pixelLayoutOf, readRows, signOffsetOf } from './samples';
 import { DicomError, type DicomSource } from './source';
 import { lookUp, tableIn } from './tables';
@@ -12,7 +12,7 @@ import { numberOf, TAG, textOf } from './tags';
 type Picture = Pick<DicomFrame, 'width' | 'height' | 'channels' | 'samples' | 'reduced'>;
 type Tone = Pick<DicomFrame, 'slope' | 'intercept' | 'inverted' | 'window' | 'curve'>;
 
-const UNCOMPRESSED: readonly string[] = [...Object.values(SYNTAX), '1.2.840.10008.1.2.1.99'];
+const UNCOMPRESSED: readonly string[] = [...Object.values(SYNTAX), ...DEFLATED_SYNTAXES];
 const BAND_PIXELS = 512 * 1024;
 const FRAGMENT = 0xfffee000;
 const MAX_COMPRESSED_FRAME_MB = 64;

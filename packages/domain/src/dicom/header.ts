@@ -1,5 +1,5 @@
 import { ascii, cutShort, type DicomElement, ElementWalker, type Encoding, SYNTAX, viewOf } from './elements';
-import { inflated } from './inflate';
+import { DEFLATED_SYNTAXES, inflated } from './inflate';
 import type { Dataset, DicomLibraries } from './libraries';
 import { DicomError, type DicomSource } from './source';
 import { TAG, textOf } from './tags';
@@ -19,7 +19,6 @@ const PREAMBLE_BYTES = 128;
 const META_AT = PREAMBLE_BYTES + 4;
 const PIXEL_DATA = 0x7fe00010;
 const STANDARD_SYNTAX = /^1\.2\.840\.10008\./;
-const DEFLATED = ['1.2.840.10008.1.2.1.99', '1.2.840.10008.1.2.4.95'];
 const WANTED = new Map(Object.values(TAG).map((tag) => [parseInt(tag, 16), tag]));
 const MAX_ELEMENT_BYTES = 1024 * 1024;
 
@@ -89,7 +88,8 @@ export async function readDicomHeader(libraries: DicomLibraries, source: DicomSo
   }
 
   const stated = textOf(dataset, TAG.syntax);
-  if (stated && DEFLATED.includes(stated)) [walker, at] = [new ElementWalker(await inflated(libraries, source, at)), 0];
+  if (stated && DEFLATED_SYNTAXES.includes(stated))
+    [walker, at] = [new ElementWalker(await inflated(libraries, source, at)), 0];
   const encoding = stated === SYNTAX.bigEndian ? stated : await encodingAt(at);
   const header = { syntax: stated ?? encoding, encoding, dataset, pixels: null, walker };
   try {

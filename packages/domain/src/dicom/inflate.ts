@@ -2,6 +2,7 @@ import { cutShort } from './elements';
 import type { DicomLibraries } from './libraries';
 import { DicomError, dicomInMemory, type DicomSource } from './source';
 
+export const DEFLATED_SYNTAXES = ['1.2.840.10008.1.2.1.99', '1.2.840.10008.1.2.4.95'];
 const MAX_INFLATED_MB = 64;
 // Deflate can grow a thousandfold, so a piece is small.
 const PIECE_BYTES = 8 * 1024;
