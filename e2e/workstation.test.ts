@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, LOCK_AFTER_MS } from '@clinic-photos/domain';
+import { sha256 } from '../scripts/clinic/api-client';
 import { capture, openCapture, takeShots } from './screens/capture';
 import { button, dialog, field, fill, heading } from './screens/controls';
 import { arrivals } from './screens/just-in';
@@ -15,7 +17,8 @@ test('a phone’s shot shows in Just in and in the open chart before its origina
   clinic,
   openDevice,
 }) => {
-  await seedChart(clinic, { photos: [{ capturedAt: inDays(-1) }] });
+  // Both earlier photos come from phones whose clocks are fast.
+  await seedChart(clinic, { photos: [{ capturedAt: inDays(300) }] });
   await seedChart(clinic, { mrn: 'F-1', fullName: 'Fay Fastclock', photos: [{ capturedAt: inDays(365) }] });
   const scene = await generatedPhoto(7);
   const [{ page: desk }, phone] = await Promise.all([openDevice(), openDevice({ size: 'phone', camera: scene })]);
@@ -50,7 +53,7 @@ test('a phone’s shot shows in Just in and in the open chart before its origina
 });
 
 test('the keyboard and a USB scanner run the desk, with WebGL off', async ({ clinic, openDevice }) => {
-  const { patient } = await seedChart(clinic, { mrn: 'QC-157', photos: [{ phase: 'pre' }, { phase: 'post' }] });
+  const { patient, photos } = await seedChart(clinic, { mrn: 'QC-157', photos: [{ phase: 'pre' }, { phase: 'post' }] });
   const other = await seedChart(clinic, { mrn: '123', fullName: 'Otto Other' });
   const { page } = await openDevice();
   const { keyboard } = page;
@@ -87,14 +90,26 @@ test('the keyboard and a USB scanner run the desk, with WebGL off', async ({ cli
   await keyboard.press('Enter');
   await expect.poll(() => countPainted(viewer(page))).toBe(1);
   expect(await patientList(page).count()).toBe(0);
+  await keyboard.press('ArrowRight');
+  await expect.poll(() => page.url()).toContain(photos[1].id);
   await keyboard.press('?');
   await heading(dialog(page), 'Keyboard shortcuts').waitFor();
   expect(await accessibilityProblems(page)).toEqual([]);
   await keyboard.press('Escape');
   await dialog(page).waitFor({ state: 'hidden' });
 
+  // Turned to the patient, the screen shows nobody else.
+  await keyboard.press('f');
+  await button(viewer(page), 'Leave full screen').waitFor();
   await keyboard.press('Escape');
-  await patientDetail(page).waitFor();
+  await button(viewer(page), 'Full screen').waitFor();
+  await keyboard.press('Escape');
+  await tabTo(button(patientDetail(page), 'Compare'));
+  await keyboard.press('Enter');
+  const painted = () =>
+    page.locator('img:visible').evaluateAll((all) => all.filter((image) => image.naturalWidth > 320).length);
+  await expect.poll(() => page.url()).toContain('compare');
+  await expect.poll(painted).toBeGreaterThanOrEqual(2);
 
   await scan(']C1123', 'Enter');
   await expect.poll(() => page.url()).toMatch(new RegExp(`${other.patient.id}$`));
@@ -149,4 +164,30 @@ test('the idle lock and a second tab lose neither typed text nor a shot', async 
   await unlock(first, PASSWORD);
   const states = async () => (await clinic.doctor.api.records('media')).map(({ uploadState }) => uploadState);
   await expect.poll(states).toEqual(['stored']);
+});
+
+test('a click on a photo holds while its thumbnail arrives, and low space is told', async ({ clinic, openDevice }) => {
+  const { episode } = await seedChart(clinic);
+  const { page } = await openDevice();
+  const content = await generatedPhoto(1);
+  const { uploadUrl } = await clinic.doctor.api.post('/media', {
+    id: randomUUID(),
+    episodeId: episode.id,
+    patientId: episode.patientId,
+    kind: 'photo',
+    phase: 'pre',
+    capturedAt: inDays(0),
+    sha256: sha256(content),
+    bytes: content.length,
+  });
+  const tile = arrivals(page).getByTestId('media-tile');
+  await tile.locator('[aria-hidden]').first().waitFor();
+  await tile.hover();
+  await page.mouse.down();
+  await page.evaluate(() => void (navigator.storage.estimate = async () => ({ quota: 2 ** 20, usage: 0 })));
+  await clinic.doctor.api.send('PUT', uploadUrl, content);
+  await expect.poll(() => countPainted(tile)).toBe(1);
+  await patientList(page).getByText('This device is low on space').waitFor();
+  await page.mouse.up();
+  await expect.poll(() => countPainted(viewer(page))).toBe(1);
 });

@@ -92,15 +92,15 @@ test('fetching ahead is broken off for a picture that someone is waiting for, an
   const shot = await storedShot(phone, 'QC-1');
   const desk = await ward.newDevice('workstation');
   const stalled: AbortSignal[] = [];
-  desk.intercept = async ({ line, request: { signal } }, pass) => {
-    if (line !== `GET /media/${shot.id}/content` || stalled.push(signal) > 2) return pass();
+  desk.intercept = async ({ request: { signal, headers } }, pass) => {
+    if (headers.range !== `bytes=0-${shot.content.length - 1}` || stalled.push(signal) > 2) return pass();
     return new Promise((_, reject) => signal.addEventListener('abort', reject));
   };
   await ward.signIn(desk);
   const { media } = await untilChart(desk, shot.patientId, holdsStored(1));
 
   await until(() => stalled.length === 1);
-  await desk.engine.files.readDerived(media[0], `alignment?to=${shot.id}`);
+  await desk.engine.files.readRange(media[0], 0, 16);
   expect(stalled[0].aborted).toBe(true);
   await until(() => stalled.length === 2);
   await shoot(desk, { patientId: shot.patientId, episodeId: media[0].episodeId });

@@ -99,14 +99,17 @@ describe.each([0, YEAR_MS, -YEAR_MS])('with a clock %i ms off', (leadMs) => {
   });
 });
 
-test('at the budget a new original replaces older ones, and never a picture or a newer one', async () => {
+test('at the budget an original replaces only older originals, and a picture any original or an older picture', async () => {
   const shelf = await syncedShelf();
   await shelf.keep('a.preview', 500 * MEBIBYTE);
   const beforeAll = shelf.time;
   for (const name of ['b', 'c', 'd']) await shelf.keep(`${name}.content`, 500 * MEBIBYTE);
-  expect(await shelf.copies.admit(100 * MEBIBYTE, beforeAll)).toBe(false);
-  expect(await shelf.copies.admit(100 * MEBIBYTE, shelf.time)).toBe(true);
+  expect(await shelf.copies.admit(100 * MEBIBYTE, beforeAll, true)).toBe(false);
+  expect(await shelf.copies.admit(100 * MEBIBYTE, shelf.time, true)).toBe(true);
   expect(shelf.names).toEqual(['a.preview', 'c.content', 'd.content']);
+  expect(await shelf.copies.admit(2000 * MEBIBYTE, 0, false)).toBe(false);
+  expect(shelf.names).toEqual(['a.preview']);
+  expect(await shelf.copies.admit(2000 * MEBIBYTE, shelf.time, false)).toBe(true);
 });
 
 test('when space runs low originals go first, with a warning, and a shot on a full disk makes room', async () => {
@@ -123,7 +126,7 @@ test('when space runs low originals go first, with a warning, and a shot on a fu
   await shelf.copies.idle();
   expect(shelf.names).toEqual(['a.preview', 'c.content']);
   expect(shelf.copies.state.getState().low).toBe(true);
-  expect(await shelf.copies.admit(1)).toBe(false);
+  expect(await shelf.copies.admit(1, 0, false)).toBe(false);
 
   [shelf.capacity, shotBytes] = [400 * MEBIBYTE, MEBIBYTE];
   await shoot('second');
@@ -135,6 +138,20 @@ test('when space runs low originals go first, with a warning, and a shot on a fu
   shelf.capacity = Infinity;
   await shelf.copies.checkSpace();
   expect(shelf.copies.state.getState().low).toBe(false);
+});
+
+test('a refused write outranks a browser that reports room, for a day', async () => {
+  const shelf = await syncedShelf();
+  for (const name of ['a', 'b', 'c']) await shelf.keep(`${name}.content`, 200 * MEBIBYTE);
+  shelf.disk.full = true;
+  await shelf.keep('d.content');
+  shelf.disk.full = false;
+  await shelf.copies.checkSpace();
+  expect(shelf.names).toEqual(['c.content']);
+  expect([shelf.copies.state.getState().low, await shelf.copies.admit(1, 0, false)]).toEqual([true, false]);
+  shelf.time += 2 * DAY_MS;
+  await shelf.copies.checkSpace();
+  expect([shelf.copies.state.getState().low, await shelf.copies.admit(1, 0, false)]).toEqual([false, true]);
 });
 
 test('a download cut short by a crash, and a copy that the system deleted, are not held', async () => {

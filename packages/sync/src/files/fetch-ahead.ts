@@ -6,13 +6,12 @@ import { originalName } from '../storage/parts';
 import { copyName } from './downloads';
 import type { MediaFiles } from './media-files';
 import type { SlowLane } from './slow-lane';
-import { chartsToCheck, leastUrgentFirst, type Wanted, wantedOf } from './wanted';
+import { chartsToCheck, isHarderToFit, isOriginal, leastUrgentFirst, type Wanted, wantedOf } from './wanted';
 
 const REPLAN_MS = 60 * MINUTE_MS;
 const FIRST_RETRY_MS = 10_000;
 /** After a pull, the screens ask for what they show first. */
 const HEAD_START_MS = 300;
-const USUAL_PICTURE_BYTES = 512 * 1024;
 
 /** Ready for theatre: fetches the pictures of current patients, and on a workstation the clinic's new originals. */
 export class FetchAhead {
@@ -114,12 +113,14 @@ export class FetchAhead {
     const next = this.queue.pop();
     if (!next) return false;
     this.done++;
-    const { file, rendition, arrivedAt } = next;
-    const { copies } = this.device;
     if (!(await this.isMissing(next))) return true;
-    const fits = rendition === 'content' ? copies.admit(file.bytes, arrivedAt) : copies.admit(USUAL_PICTURE_BYTES);
+    if (!(await this.device.copies.admit(next.bytes, next.since, isOriginal(next)))) {
+      this.queue = this.queue.filter((wanted) => !isHarderToFit(wanted, next));
+      return true;
+    }
     // Meanwhile a screen may have fetched it.
-    if (!(await fits) || !(await this.isMissing(next))) return true;
+    if (!(await this.isMissing(next))) return true;
+    const { file, rendition } = next;
     if (!(await this.files.fetchAhead(file, rendition))) this.unavailable.add(copyName(file, rendition));
     return true;
   }

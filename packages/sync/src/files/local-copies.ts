@@ -2,17 +2,16 @@ import { LOCAL_COPY_LIFETIME_MS, MINUTE_MS } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { decodeJson, encodeJson } from '../bytes';
-import type { Bytes, Ports } from '../ports';
+import { type Bytes, type Ports, StorageFullError } from '../ports';
 import { Emitter, pause } from '../signals';
 import { type FilePart, originalName, partsOf } from '../storage/parts';
 import type { StorageState } from '../types';
 import { CopyIndex, type CopyInfo } from './copy-index';
 import { type ClockReading, ExpiryClock } from './expiry-clock';
+import { FreeSpace, RESERVE_BYTES } from './free-space';
 
 const MEBIBYTE = 1024 * 1024;
 const BUDGET_BYTES = { phone: 2048 * MEBIBYTE, tablet: 4096 * MEBIBYTE, workstation: 20_480 * MEBIBYTE };
-/** Kept free for new shots. Fetching ahead leaves twice this, so that it never causes an eviction. */
-const RESERVE_BYTES = 300 * MEBIBYTE;
 const HOUR_MS = 60 * MINUTE_MS;
 const CLOCK_KEY = 'copy-clock/1';
 
@@ -27,6 +26,7 @@ export class LocalCopies {
   readonly lost = new Emitter();
   private readonly index: CopyIndex;
   private readonly clock: ExpiryClock;
+  private readonly free: FreeSpace;
   private readonly oneAtATime = pLimit(1);
   private readonly arriving = new Set<string>();
   private readonly viewed = new Set<string>();
@@ -41,6 +41,7 @@ export class LocalCopies {
     this.state = createStore<StorageState>(() => ({ usedBytes: 0, budgetBytes, low: false, fetching: null }));
     this.index = new CopyIndex(ports);
     this.clock = new ExpiryClock(() => ports.clock.now());
+    this.free = new FreeSpace(ports, () => this.index.usedBytes);
   }
 
   readSealed(partName: string): Promise<Bytes | null> {
@@ -75,6 +76,7 @@ export class LocalCopies {
       if (!copy.whole) await this.index.save([{ ...copy, whole: true }]);
     } catch (error) {
       await this.index.remove([copy]);
+      if (error instanceof StorageFullError) void this.makeRoom();
       throw error;
     } finally {
       this.arriving.delete(name);
@@ -82,11 +84,15 @@ export class LocalCopies {
     }
   }
 
-  /** Whether a file may be fetched ahead. At the budget it replaces only originals last used before `arrivedAt`. */
-  admit(bytes: number, arrivedAt = Infinity): Promise<boolean> {
+  /** Whether a file may be fetched ahead. At the budget it replaces older copies of its kind, and a picture any original. */
+  admit(bytes: number, since: number, original: boolean): Promise<boolean> {
     return this.inTurn(async () => {
-      if ((await this.ports.cache.freeBytes()) - bytes < 2 * RESERVE_BYTES) return false;
-      await this.evict(this.excessWith(bytes), (copy) => isOriginal(copy) && copy.lastUsedAt < arrivedAt);
+      // Twice the reserve, so that fetching ahead never causes an eviction.
+      if ((await this.free.bytes()) - bytes < 2 * RESERVE_BYTES) return false;
+      const isOlder = (copy: CopyInfo): boolean => copy.lastUsedAt < since;
+      await this.evict(this.excessWith(bytes), (copy) =>
+        original ? isOriginal(copy) && isOlder(copy) : isOriginal(copy) || isOlder(copy),
+      );
       return this.excessWith(bytes) <= 0;
     });
   }
@@ -134,8 +140,11 @@ export class LocalCopies {
 
   /** For a write that found the disk full. Says whether any copy went. */
   makeRoom(): Promise<boolean> {
-    this.state.setState({ low: true });
-    return this.inTurn(() => this.evict(RESERVE_BYTES)).catch(() => false);
+    return this.inTurn(async () => {
+      await this.free.noteRefusedWrite();
+      this.state.setState({ low: true });
+      return this.evict(RESERVE_BYTES);
+    }).catch(() => false);
   }
 
   /** For a wipe, which also deletes the index from the store. Nothing more is kept until `reopen`. */
@@ -211,7 +220,7 @@ export class LocalCopies {
   }
 
   private async keepReserve(): Promise<void> {
-    const free = await this.ports.cache.freeBytes();
+    const free = await this.free.bytes();
     // Dropping copies restores the reserve, and the warning stays until there is room for them again.
     this.state.setState(({ low }) => ({ low: free < (low ? 2 : 1) * RESERVE_BYTES }));
     await this.evict(RESERVE_BYTES - free);
