@@ -12,6 +12,8 @@ export class SimulatedDevice {
   readonly credentials = { email: `${randomUUID()}@clinic.example`, password: 'correct horse battery' };
   /** A revoked device takes another. */
   firstId;
+  /** The position of the last page that reached it. */
+  pulledUpTo = 0;
   clockLeadMs = 0;
   offline = false;
   life!: Life;
@@ -50,7 +52,7 @@ export class SimulatedDevice {
         life.survives() ? call(...args) : never();
     const fenced = (port) => Object.fromEntries(Object.entries(port).map(([name, call]) => [name, whileAlive(call)]));
     const { store, cache, secrets } = this.disk.ports();
-    const link = this.world.link();
+    const link = this.world.link((position) => (this.pulledUpTo = position));
     this.engine = createEngine({
       store: fenced(store),
       cache: fenced(cache),

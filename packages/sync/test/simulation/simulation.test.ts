@@ -7,7 +7,7 @@ import { ACTIONS, CHOICES, revoke } from './actions';
 import { openClinic } from './clinic';
 import { checkInvariants } from './invariants';
 import { SimulatedServer } from './server';
-import { FAULTS, LATE_MS, World } from './world';
+import { FAULTS, World } from './world';
 
 vi.mock('../../../../apps/server/src/auth/passwords', () => ({
   hashPassword: async (password) => password,
@@ -58,8 +58,11 @@ async function settle(world, clinic) {
   await world.run(10 * MINUTE_MS, () => devices.every(isAtRest));
   const queues = devices.map((device) => isAtRest(device) || device.status.outbox);
   expect(queues, 'queues drain, and wipes end').toEqual([true, true, true]);
-  // Late requests land, and every device pulls again.
-  await world.run(1.5 * LATE_MS);
+  for (const device of revoked) device.life.over = true;
+  await world.quieten();
+  // A device may still be sitting out an earlier failure.
+  const { head } = await clinic.read('/sync?limit=1');
+  await world.run(MINUTE_MS, () => devices.every((device) => revoked.has(device) || device.pulledUpTo === head));
 }
 
 async function play(server, steps) {

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 export const FAULTS = ['dropped request', 'dropped reply', 'doubled', 'doubled late', 'late request', 'late reply'];
-export const LATE_MS = 40_000;
+const LATE_MS = 40_000;
 const WAKING_MS = 1000;
 /** Faults are kept for the calls that carry work. */
 const SPARED = /\/(health|thumbnail|preview)$/;
@@ -15,6 +15,7 @@ export class World {
   downUntil = 0;
   onReply: (request, reply) => Promise<void> = async () => {};
   private busy = 0;
+  private lateRequests = 0;
   private timers = new Set<{ at: number; run: () => void }>();
   private announcements = 0;
   private heldCalls = new Set<() => void>();
@@ -50,6 +51,12 @@ export class World {
     }
   }
 
+  /** Lets every late request land, and every device hear of it. */
+  async quieten() {
+    await this.run(LATE_MS, () => this.lateRequests === 0);
+    await this.run(2 * WAKING_MS);
+  }
+
   /** Null where the server is down, or dies first. */
   async inject(request) {
     if (this.now < this.downUntil) return null;
@@ -64,7 +71,7 @@ export class World {
   }
 
   /** One device's way to the server. A held `/sync` call waits here, in virtual time, until the server announces a change. */
-  link() {
+  link(onPulled) {
     let heard = -1;
     return async (url, { method, headers, body, signal }) => {
       const path = url.replace(/^http:..[^/]+/, '');
@@ -74,6 +81,7 @@ export class World {
       if (path.startsWith('/sync?')) heard = this.announcements;
       const request = { method, url: path.replace(/wait=\d+/, 'wait=0'), headers, payload: body && Buffer.from(body) };
       const reply = await this.carry(request, signal);
+      if (path.startsWith('/sync?')) onPulled(reply.json().position);
       return {
         status: reply.statusCode,
         headers: { get: (name) => reply.headers[name]?.toString() ?? null },
@@ -87,12 +95,20 @@ export class World {
   private async carry(request, signal) {
     const send = () => this.inject(request);
     const fault = SPARED.test(request.url) ? undefined : this.faults.shift();
-    if (fault === 'late request' || fault === 'doubled late') this.after(LATE_MS, send);
+    if (fault === 'late request' || fault === 'doubled late') this.sendLate(send);
     if (signal.aborted || fault === 'dropped request' || fault === 'late request') throw new Error('No route');
     const [reply] = await Promise.all([send(), fault === 'doubled' && send()]);
     if (fault === 'late reply') await this.sleep(LATE_MS, signal);
     if (!reply || fault === 'dropped reply') throw new Error('No reply');
     return reply;
+  }
+
+  private sendLate(send) {
+    this.lateRequests++;
+    this.after(LATE_MS, () => {
+      this.lateRequests--;
+      void send();
+    });
   }
 
   private sleep(delayMs, signal, wakers?) {
