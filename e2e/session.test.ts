@@ -30,6 +30,7 @@ test('the setup link leads to a doctor on an approved device, and revoking it sa
   const invite = await shown(admin, 'invite-code').innerText();
   expect(invite).not.toBe(lostInvite);
   await button(admin, 'Done').click();
+  await button(admin, 'Back').click();
 
   const { page: phone } = await openNewDevice({ size: 'phone', context: { colorScheme: 'dark' } });
   await acceptInvite(phone, invite, PASSWORD);

@@ -1,53 +1,85 @@
-import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createApp } from '../src/app';
-import { addChart, addMedia, drawPicture, newMedia, newPatient, refusal, useWorld } from './fixtures';
-import { ApiClient, createTestClinic } from './support';
+import { type CallerName, callersOf, type Callers } from './access/callers';
+import { addScene, SECRETS, type Scene, secretsIn } from './access/scene';
+import { type Row, ROWS } from './access/table';
+import { addChart, newMedia, newPatient, refusal, useWorld } from './fixtures';
+import { ApiClient } from './support';
 
 const world = useWorld();
+let scene: Scene;
+let callers: Callers;
+beforeAll(async () => {
+  scene = await addScene(world);
+  callers = await callersOf(world);
+});
 
-const OPEN = /^\w+ \/(health|openapi\.json|setup|auth\/.*)$/;
-const FOR_ADMINS = /^\w+ \/(users|devices)|^GET \/audit-events/;
-const ADDITIONS = /^(POST \/(patients|episodes|media|annotations|comparisons|bundles|shot-lists)$)/;
-
-function allowedCallers(route: string) {
-  if (route === 'GET /sync') return ['admin', 'doctor', 'therapist'];
-  if (FOR_ADMINS.test(route)) return ['admin'];
-  // A therapist's device may send back a file that the server has lost.
-  if (/^(POST \/audit-events|POST .*\/resend|PUT .*)$/.test(route)) return ['doctor', 'therapist', 'uploadToken'];
-  if (/^(GET |POST \/sync\/)/.test(route)) return ['doctor', 'therapist'];
-  return ADDITIONS.test(route) ? ['doctor', 'uploadToken'] : ['doctor'];
+async function prepare(route: string, row: Row) {
+  const [method = '', template = ''] = route.split(' ');
+  const { id = '', query = {}, body } = (await row.call?.(scene)) ?? {};
+  const path = `${template.replace('{id}', id)}?${new URLSearchParams(query).toString()}`;
+  return (api: ApiClient) => api.call(method, path, body);
 }
 
-test('every documented route admits its own callers and nobody else', async () => {
-  const { clinic, admin, anonymous, doctor } = world;
-  const [revoked, deactivated] = [await clinic.addDoctor(), await clinic.addDoctor()];
-  await admin.post(`/devices/${revoked.device.deviceId}/revoke`);
-  await admin.patch(`/users/${deactivated.user.id}`, { active: false });
-  const callers = {
-    anonymous,
-    admin,
-    doctor: doctor.api,
-    therapist: (await clinic.addTherapist()).api,
-    uploadToken: new ApiClient(admin.url, doctor.uploadToken),
-    refreshToken: new ApiClient(admin.url, doctor.refreshToken),
-    revoked: revoked.api,
-    deactivated: deactivated.api,
-  };
-  const paths: Record<string, object> = (await anonymous.get('/openapi.json')).paths;
+function expectedStatus({ who, namesOurs, except }: Row, name: CallerName) {
+  const { standing, foreign } = callers[name];
+  if (except?.[name]) return except[name];
+  if (who === 'anyone') return 200;
+  if (!standing) return 401;
+  if (!who.includes(standing)) return 403;
+  return foreign && namesOurs ? 404 : 200;
+}
+
+const clinicHead = () =>
+  world.server.services.db
+    .selectFrom('clinics')
+    .select(['seq', 'auditPosition'])
+    .where('id', '=', world.doctor.clinic.id)
+    .executeTakeFirstOrThrow();
+
+test('the access table has one row for each route of the OpenAPI document', async () => {
+  const paths: Record<string, object> = (await world.anonymous.get('/openapi.json')).paths;
   const routes = Object.entries(paths).flatMap(([path, methods]) =>
-    Object.keys(methods).map((method) => [method.toUpperCase(), path] as const),
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
   );
-  expect(routes.length).toBeGreaterThan(40);
-  for (const [method, path] of routes.filter((route) => !OPEN.test(route.join(' ')))) {
-    const admitted = [];
-    for (const [name, api] of Object.entries(callers)) {
-      const { status } = await api.call(method, path.replace('{id}', randomUUID()));
-      expect(status).toBeLessThan(500);
-      if (status !== 401 && status !== 403) admitted.push(name);
-    }
-    expect(admitted, `${method} ${path}`).toEqual(allowedCallers(`${method} ${path}`));
+  expect(Object.keys(ROWS).sort()).toEqual(routes.sort());
+});
+
+test.for(Object.entries(ROWS))('%s admits its own callers and nobody else', async ([route, row]) => {
+  let send = null;
+  for (const [name, { api, standing, foreign }] of Object.entries(callers)) {
+    send ??= await prepare(route, row);
+    const before = await clinicHead();
+    const { status, body } = await send(api);
+    expect(status, `${name}: ${JSON.stringify(body).slice(0, 200)}`).toBe(expectedStatus(row, name as CallerName));
+
+    const refused = status >= 400;
+    if (refused || foreign || (standing !== 'doctor' && standing !== 'therapist'))
+      expect(secretsIn(body), name).toEqual([]);
+    if (row.who !== 'anyone' && (refused || foreign)) expect(await clinicHead(), name).toEqual(before);
+    if (row.who !== 'anyone' && foreign) expect(JSON.stringify(body), name).not.toContain(world.doctor.clinic.id);
+    // What it used may now be spent, deleted or merged.
+    if (!refused) send = null;
   }
+});
+
+test("nothing that an admin can fetch holds a patient's name or a picture, all of which a doctor is sent", async () => {
+  const found = { admin: new Set<string>(), doctor: new Set<string>() };
+  for (const [route, row] of Object.entries(ROWS).filter(([name]) => /^GET |^POST \/exports$/.test(name))) {
+    for (const role of ['admin', 'doctor'] as const) {
+      const { body } = await (await prepare(route, row))(callers[role].api);
+      for (const secret of secretsIn(body)) found[role].add(secret);
+    }
+  }
+  expect([...found.admin]).toEqual([]);
+  expect([...found.doctor].sort()).toEqual(Object.keys(SECRETS).sort());
+});
+
+test('an admin knows a patient by MRN, and is sent no hash of a password or a device secret', async () => {
+  const paths = ['/sync', `/audit-events?patientId=${scene.patientId}`, '/users', '/devices'];
+  const fetched = JSON.stringify(await Promise.all(paths.map((path) => world.admin.get(path))));
+  expect(fetched).toContain(scene.mrn);
+  expect(fetched).not.toMatch(/Hash|argon2/);
 });
 
 test('a route that declares no access is denied', async () => {
@@ -61,28 +93,11 @@ test('a route that declares no access is denied', async () => {
   expect(answer.statusCode).toBe(403);
 });
 
-test("another clinic's ids behave as unknown ids", async () => {
-  const { server, api, doctor } = world;
-  const patient = newPatient();
-  const chart = await addChart(api, patient);
-  const photo = await drawPicture(64, 48).toBuffer();
-  const media = await addMedia(api, chart, photo);
-  const other = await createTestClinic({ url: server.url, setupCode: await server.newSetupCode() });
-  const stranger = (await other.addDoctor()).api;
-
-  const reads = ['', '/content', '/thumbnail', '/preview'].map((tail) => `/media/${media.id}${tail}`);
-  for (const path of [...reads, `/patients/${patient.id}`, `/patients/${patient.id}/chart`]) {
-    expect((await api.call('GET', path)).status).toBe(200);
-    expect(await stranger.call('GET', path)).toMatchObject(refusal(404, 'not_found'));
-  }
-  expect((await stranger.call('PUT', `/media/${media.id}/content`, photo)).status).toBe(404);
-  expect((await stranger.call('POST', '/media', newMedia(chart, photo))).status).toBe(404);
-  expect((await other.admin.api.call('POST', `/devices/${doctor.device.deviceId}/revoke`)).status).toBe(404);
-  expect((await other.admin.api.call('PATCH', `/users/${doctor.user.id}`, { active: false })).status).toBe(404);
-  expect(JSON.stringify(await stranger.get('/sync'))).not.toContain(patient.id);
-
-  await stranger.post('/patients', { ...patient, fullName: 'Someone Else' });
-  expect((await api.get(`/patients/${patient.id}`)).fullName).toBe(patient.fullName);
+test('another clinic can use the same id, and changes nothing of ours', async () => {
+  const { api } = callers.foreignDoctor;
+  const { id } = await world.api.post('/patients', newPatient());
+  await api.post('/patients', newPatient({ id, fullName: 'Someone Else' }));
+  expect((await world.api.get(`/patients/${id}`)).fullName).toBe('Sample Patient');
 });
 
 test('an upload token is answered with receipts, never records', async () => {
@@ -94,13 +109,4 @@ test('an upload token is answered with receipts, never records', async () => {
   const uploadUrl = `/media/${media.id}/content`;
   expect(await sender.post('/media', media)).toEqual({ id: media.id, uploadUrl, offset: 0, uploadState: 'queued' });
   expect(await sender.ok('PUT', uploadUrl, content)).toEqual({ offset: content.length, uploadState: 'stored' });
-});
-
-test("nothing that an admin fetches holds a patient's name", async () => {
-  await addChart(world.api, { fullName: 'Zelda Unmistakable', mrn: 'SEEN-1' });
-  const fetched = JSON.stringify(
-    await Promise.all(['/sync', '/audit-events', '/users', '/devices'].map((path) => world.admin.get(path))),
-  );
-  expect(fetched).toContain('SEEN-1');
-  expect(fetched).not.toMatch(/Zelda|Hash/);
 });

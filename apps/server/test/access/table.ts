@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+import { issueRecoveryCode } from '../../src/auth/password-codes';
+import { newMedia, newPatient } from '../fixtures';
+import { newDevice, TEST_PASSWORD as password } from '../support';
+import type { CallerName, Standing } from './callers';
+import { marks, type Scene, shotList } from './scene';
+
+interface Call {
+  /** Fills `{id}` in the path. */
+  id?: string;
+  query?: Record<string, string>;
+  body?: unknown;
+}
+
+export interface Row {
+  who: 'anyone' | Standing[];
+  /** A valid call, on records that exist. */
+  call?: (scene: Scene) => Call | Promise<Call>;
+  /** The call names something of our clinic, so another clinic gets 404. */
+  namesOurs?: boolean;
+  /** Callers whose status is not the usual one. */
+  except?: Partial<Record<CallerName, number>>;
+}
+
+const ADMIN: Standing[] = ['admin'];
+const DOCTOR: Standing[] = ['doctor'];
+const READERS: Standing[] = ['doctor', 'therapist'];
+const SENDERS: Standing[] = ['doctor', 'uploadToken'];
+const READERS_AND_SENDERS: Standing[] = ['doctor', 'therapist', 'uploadToken'];
+const EXPORTERS: Standing[] = ['doctor', 'admin'];
+
+const open = (call?: Row['call']): Row => ({ who: 'anyone', call });
+/** The call names no record: each clinic is answered from its own. */
+const own = (who: Standing[], call?: Row['call']): Row => ({ who, call });
+const ours = (who: Standing[], call: Row['call'], except?: Row['except']): Row => ({
+  who,
+  call,
+  except,
+  namesOurs: true,
+});
+
+/** Queued work for an unknown patient is never refused: it goes to the sender's own Needs filing. */
+const KEPT_BY_SENDER = { foreignUploadToken: 200 };
+
+const create = (fields = {}) => ({ body: { id: randomUUID(), ...fields } });
+const newUser = (role = 'doctor') => ({ email: `${randomUUID()}@clinic.example`, displayName: 'New', role });
+const reason = { reason: 'A reason' };
+
+async function pendingDeviceId({ anonymous, doctor }: Scene) {
+  const device = newDevice();
+  await anonymous.call('POST', '/auth/login', { email: doctor.email, password, ...device });
+  return device.deviceId;
+}
+
+/** Who may call each route, written out apart from the server's own declarations. */
+export const ROWS: Record<string, Row> = {
+  'GET /health': open(),
+  'GET /openapi.json': open(),
+  'GET /signing-key': open(),
+  'POST /setup': open(async ({ server }) => ({
+    body: { code: await server.newSetupCode(), clinicName: 'New', ...newUser(), password, ...newDevice() },
+  })),
+  'POST /auth/login': open(({ doctor }) => ({ body: { email: doctor.email, password, ...doctor.device } })),
+  'POST /auth/refresh': open(({ doctor }) => ({ body: { refreshToken: doctor.refreshToken } })),
+  'POST /auth/accept-invite': open(async ({ admin }) => ({
+    body: { code: (await admin.post('/users', newUser())).inviteCode, password },
+  })),
+  'POST /auth/recover': open(async ({ admin, server }) => {
+    const { code } = await issueRecoveryCode(server.services, (await admin.post('/users', newUser('admin'))).email);
+    return { body: { code, password, ...newDevice() } };
+  }),
+  'POST /auth/device-status': open(({ doctor }) => ({ body: doctor.device })),
+
+  'GET /users': own(ADMIN),
+  'POST /users': own(ADMIN, () => ({ body: newUser() })),
+  'PATCH /users/{id}': ours(ADMIN, ({ doctor }) => ({ id: doctor.user.id, body: { displayName: 'Renamed' } })),
+  'POST /users/{id}/reset-password': ours(ADMIN, ({ admin }) => admin.post('/users', newUser())),
+  'GET /devices': own(ADMIN),
+  'POST /devices/{id}/approve': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),
+  'POST /devices/{id}/revoke': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),
+  'GET /audit-events': own(ADMIN, ({ mrn }) => ({ query: { mrn, downloads: 'true' } })),
+  'POST /audit-events': ours(READERS_AND_SENDERS, ({ patientId, mediaId }) =>
+    create({ action: 'view', targetType: 'media', targetId: mediaId, patientId, at: new Date().toISOString() }),
+  ),
+  'GET /evidence': ours(EXPORTERS, ({ mrn }) => ({ query: { mrn } })),
+  'POST /exports': ours(EXPORTERS, ({ patientId }) => create({ patientId, annotations: true })),
+  'GET /patients/{id}/exports': ours(DOCTOR, ({ patientId }) => ({ id: patientId })),
+
+  'GET /patients': own(READERS, ({ mrn }) => ({ query: { mrn } })),
+  'POST /patients': own(SENDERS, () => ({ body: newPatient() })),
+  'GET /patients/{id}': ours(READERS, ({ patientId }) => ({ id: patientId })),
+  'GET /patients/{id}/chart': ours(READERS, ({ patientId }) => ({ id: patientId })),
+  'PATCH /patients/{id}': ours(DOCTOR, ({ patientId }) => ({ id: patientId, body: { sex: 'X' } })),
+  'POST /patients/{id}/delete': ours(DOCTOR, async ({ addPatient }) => ({ id: await addPatient(), body: reason })),
+  'POST /patients/{id}/restore': ours(DOCTOR, async ({ addPatient, api }) => ({
+    id: (await api.post(`/patients/${await addPatient()}/delete`, reason)).id,
+    body: {},
+  })),
+  'POST /patients/{id}/merge': ours(DOCTOR, async ({ addPatient }) => ({
+    id: await addPatient(),
+    body: { intoPatientId: await addPatient(), ...reason },
+  })),
+  'GET /icd/search': own(DOCTOR, () => ({ query: { q: 'acne' } })),
+
+  'GET /episodes': own(READERS, ({ patientId }) => ({ query: { patientId } })),
+  'POST /episodes': ours(
+    SENDERS,
+    ({ patientId }) => create({ patientId, title: 'New', procedureDate: '2025-03-01' }),
+    KEPT_BY_SENDER,
+  ),
+  'GET /episodes/{id}': ours(READERS, ({ episodeId }) => ({ id: episodeId })),
+  'PATCH /episodes/{id}': ours(DOCTOR, ({ episodeId }) => ({ id: episodeId, body: { procedureDate: '2025-03-02' } })),
+
+  'GET /media': own(READERS, ({ patientId }) => ({ query: { patientId } })),
+  'POST /media': ours(SENDERS, ({ chart, photo }) => ({ body: newMedia(chart, photo) }), KEPT_BY_SENDER),
+  // A therapist's device may send back a file that the server has lost, so the file is looked up first.
+  'PUT /media/{id}/content': ours(
+    SENDERS,
+    async ({ api, chart, photo }) => ({ id: (await api.post('/media', newMedia(chart, photo))).id, body: photo }),
+    { foreignTherapist: 404 },
+  ),
+  'POST /media/{id}/resend': ours(READERS_AND_SENDERS, ({ mediaId }) => ({ id: mediaId, body: {} })),
+  'GET /media/{id}': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
+  'GET /media/{id}/content': ours(READERS, ({ dicomId }) => ({ id: dicomId })),
+  'GET /media/{id}/thumbnail': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
+  'GET /media/{id}/preview': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
+  'GET /media/{id}/frame': ours(READERS, ({ dicomId }) => ({ id: dicomId })),
+  'GET /media/{id}/alignment': ours(READERS, ({ mediaId, afterId }) => ({ id: afterId, query: { to: mediaId } })),
+  'POST /media/{id}/delete': ours(DOCTOR, async ({ addPhoto }) => ({ id: await addPhoto(), body: reason })),
+  'POST /media/refile': ours(DOCTOR, ({ afterId }) => ({ body: { mediaIds: [afterId], phase: 'post' } })),
+
+  'GET /annotations': own(READERS, ({ mediaId }) => ({ query: { mediaId } })),
+  'POST /annotations': ours(SENDERS, ({ mediaId }) => create({ mediaId, ...marks })),
+  'GET /annotations/{id}': ours(READERS, ({ annotationId }) => ({ id: annotationId })),
+  'GET /comparisons': own(READERS, ({ patientId }) => ({ query: { patientId } })),
+  'POST /comparisons': ours(SENDERS, ({ pair }) => create(pair)),
+  'GET /comparisons/{id}': ours(READERS, ({ comparisonId }) => ({ id: comparisonId })),
+  'GET /shot-lists': own(READERS),
+  'POST /shot-lists': own(SENDERS, () => create(shotList)),
+  'GET /shot-lists/{id}': ours(READERS, ({ shotListId }) => ({ id: shotListId })),
+
+  'GET /bundles': own(READERS),
+  'POST /bundles': own(SENDERS, () => create()),
+  'GET /bundles/{id}': ours(READERS, ({ bundleId }) => ({ id: bundleId })),
+  'POST /bundles/{id}/file': ours(DOCTOR, async ({ addBundle, patientId }) => ({
+    id: await addBundle(),
+    body: { patientId },
+  })),
+  'POST /bundles/{id}/delete': ours(DOCTOR, async ({ addBundle }) => ({ id: await addBundle(), body: reason })),
+  'POST /bundles/held-edits': ours(
+    SENDERS,
+    ({ patientId }) => ({
+      query: { kind: 'editPatient', targetId: patientId, chartId: patientId },
+      body: { changeId: randomUUID(), sex: 'M' },
+    }),
+    { ...KEPT_BY_SENDER, foreignDoctor: 200 },
+  ),
+
+  'GET /sync': own(['doctor', 'therapist', 'admin']),
+  'POST /sync/upload-token': own(DOCTOR),
+  'POST /sync/receipts': own(READERS, () => ({ body: { receipts: [] } })),
+  // Nothing is lost here, and a cursor is signed for its clinic.
+  'POST /sync/recover': {
+    who: READERS,
+    call: async ({ api }) => ({ body: { cursor: (await api.get('/sync?limit=1')).cursor, changes: [] } }),
+    except: { doctor: 409, therapist: 409, foreignDoctor: 400, foreignTherapist: 400 },
+  },
+};
