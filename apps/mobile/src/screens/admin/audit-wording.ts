@@ -71,8 +71,8 @@ export function describeEvent({ action, targetType, targetId }: AuditEvent, name
   return AUDIT_WORDING[action].say(name ?? TARGETS[targetType] ?? 'a record', targetType);
 }
 
-export function describeActor({ userId, deviceId }: AuditEvent, names: Names): string {
-  const user = userId === null ? 'The server’s operator' : (names.user.get(userId) ?? 'A member of staff');
+export function describeActor({ userId, userName, deviceId }: AuditEvent, names: Names): string {
+  const user = userId === null ? 'The server’s operator' : (userName ?? 'A member of staff');
   const device = deviceId && names.device.get(deviceId);
   return device ? `${user} on ${device}` : user;
 }
