@@ -48,14 +48,14 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
     const unsent =
       device.unsentCount > 0 ? ` It had ${formatCount(device.unsentCount, 'unsent item')} at its last sync.` : '';
     return {
-      title: `Mark ${device.label} as stolen?`,
+      title: `Mark ${device.label} (${device.shortCode}) as stolen?`,
       message: `${warning}The server takes nothing more from it, and it erases everything when it next connects. Photos that it has not sent are lost for good.${unsent} If it is only mislaid, revoke it instead.`,
       confirmLabel: 'Mark as stolen',
       destructive: true,
     };
   }
   return {
-    title: `Revoke ${device.label}?`,
+    title: `Revoke ${device.label} (${device.shortCode})?`,
     message: `${warning}It is signed out and its copies of the clinic’s records are erased. Photos that it has not sent yet still reach the server.`,
     confirmLabel: 'Revoke',
     destructive: true,

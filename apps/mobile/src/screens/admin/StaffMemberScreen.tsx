@@ -68,7 +68,7 @@ function Controls({ user, onReset, resetting }: { user: User; onReset: () => voi
   }
 
   return (
-    <View>
+    <View className="gap-4">
       <Field label="Role" hint={ROLE_HINTS[user.role]}>
         <SegmentedControl
           label="Role"
@@ -84,7 +84,7 @@ function Controls({ user, onReset, resetting }: { user: User; onReset: () => voi
             title={user.hasPassword ? 'Reset password' : 'Make a new code'}
             subtitle={user.hasPassword ? undefined : 'It replaces the code that they have not used.'}
             leading={<IconTile icon="key-outline" />}
-            className="min-h-16"
+            className="py-1"
             onPress={reset}
           />
         )}
@@ -98,7 +98,7 @@ function Controls({ user, onReset, resetting }: { user: User; onReset: () => voi
               <IconTile icon="person-add-outline" tone="success" />
             )
           }
-          className="min-h-16"
+          className="py-1"
           onPress={() =>
             change(standingQuestion(user), { active: !user.active }, user.active ? 'Deactivated' : 'Reactivated')
           }
