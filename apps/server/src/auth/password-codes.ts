@@ -1,5 +1,4 @@
 import type { Recovery, SignInResult } from '@clinic-photos/domain';
-import { isoTime } from '../clock';
 import type { CodeRow, UserRow } from '../db/schema';
 import { approveDevice, enrolDevice } from '../devices/service';
 import { OperatorError } from '../errors';
