@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createApp } from '../src/app';
 import { CODES_FROM_ONE_ADDRESS, PASSWORDS_FROM_ONE_GROUP, PASSWORDS_FROM_ONE_SOURCE } from '../src/auth/guesses';
 import { createServices } from '../src/services';
-import { openStorage } from '../src/storage';
+import { openStorage, type Storage } from '../src/storage';
 import { useWorld } from './fixtures';
 import { createTestClinic, newDevice, TEST_PASSWORD } from './support';
 
@@ -16,18 +16,23 @@ const { free, forgetsEveryMs } = PASSWORDS_FROM_ONE_SOURCE;
 const WARD = '192.0.2.1';
 
 // Two more servers on the same data, each with its own connection and memory, as separate processes have.
-const servers: FastifyInstance[] = [];
+const servers: { app: FastifyInstance; storage: Storage }[] = [];
 beforeAll(async () => {
   while (servers.length < 2) {
     const storage = await openStorage(world.server.storage);
-    servers.push((await createApp(createServices(storage, { now }))).addHook('onClose', () => storage.db.destroy()));
+    servers.push({ storage, app: await createApp(createServices(storage, { now })) });
   }
 });
-afterAll(() => Promise.all(servers.map((server) => server.close())));
+afterAll(async () => {
+  for (const { app, storage } of servers) {
+    await app.close();
+    await storage.db.destroy();
+  }
+});
 
 let calls = 0;
 async function post(url: string, payload: object, remoteAddress = WARD) {
-  const answer = await servers[calls++ % servers.length]!.inject({ method: 'POST', url, payload, remoteAddress });
+  const answer = await servers[calls++ % servers.length]!.app.inject({ method: 'POST', url, payload, remoteAddress });
   return { status: answer.statusCode, body: answer.json(), retryAfter: answer.headers['retry-after'] };
 }
 const guess = (email: string, device = newDevice(), address = WARD) =>
