@@ -111,6 +111,20 @@ test('a comparison aligns, is filed and exported, and a therapist sees the same'
   expect(await button(compareScreen(second), /File|Export/).count()).toBe(0);
   await screenshot(second, 'compare-filed');
 
+  // The keyboard alone sets landmarks: the same two spots on both photos, which is no change at all.
+  await openCompare(page);
+  await button(screen, 'Landmarks').press('Enter');
+  for (const [round, arrow] of ['ArrowLeft', 'ArrowRight'].entries()) {
+    for (let step = 0; step < 5 * (round + 1); step++) await page.keyboard.press(arrow);
+    for (const placed of [1, 2]) {
+      await page.keyboard.press('x');
+      await expect.poll(() => screen.getByTestId('landmark').count()).toBe(2 * round + placed);
+    }
+  }
+  await page.keyboard.press('a');
+  await screen.getByText(/For display only: turned 0°/).waitFor();
+  await button(screen, 'Close').click();
+
   const [{ afterMediaId }] = await clinic.doctor.api.records('comparison');
   await clinic.doctor.api.post(`/media/${afterMediaId}/delete`, { reason: 'Out of focus' });
   await compareScreen(second).getByText('The after photo was deleted').waitFor();
@@ -139,9 +153,8 @@ test('offline, two landmarks align a chosen pair, and the filing arrives later',
       ['before', changed.inScene(spot), scene],
       ['after', spot, changed],
     ]) {
-      const pane = screen.getByTestId(`${role}-pane`);
-      const scale = (await pane.boundingBox()).width / width;
-      await pane.click({ position: { x: x * scale, y: y * scale } });
+      const pane = await screen.getByTestId(`${role}-pane`).boundingBox();
+      await page.mouse.click(pane.x + (x * pane.width) / width, pane.y + (y * pane.width) / width);
     }
   }
   expect(await accessibilityProblems(page)).toEqual([]);

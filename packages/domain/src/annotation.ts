@@ -43,6 +43,11 @@ export const annotationSchema = z.object({
 });
 export type Annotation = z.infer<typeof annotationSchema>;
 
+/** One photo's versions, in the order of the chart, which is oldest first. */
+export function versionsOf(annotations: readonly Annotation[], mediaId: string): Annotation[] {
+  return annotations.filter((annotation) => annotation.mediaId === mediaId);
+}
+
 /** For each of a version's marks, the version that gave it its place and words, so that a later save takes no credit. */
 export function originsOf(annotation: Annotation, versions: readonly Annotation[]): Annotation[] {
   const keyOf = ({ type, x, y, text }: AnnotationItem): string => `${type} ${x} ${y} ${text ?? ''}`;

@@ -90,7 +90,7 @@ export function drawComparison({ before, after, alignment, patient, remarks }: C
     : [];
   // A note of many short lines would make the picture taller than a device can paint.
   const paragraphs = remarks.map((remark) => remark.replace(/\s+/g, ' '));
-  for (const remark of [...aligned, ...paragraphs]) bottom = write(remark, 'detail', across(bottom + GAP));
+  for (const remark of [...paragraphs, ...aligned]) bottom = write(remark, 'detail', across(bottom + GAP));
 
   const height = Math.ceil(bottom + MARGIN);
   return { width, height, marks: [{ kind: 'box', x: 0, y: 0, width, height, color: '#FFFFFF' }, ...marks] };

@@ -1,12 +1,6 @@
 import { z } from 'zod';
 import { authoredFields, idSchema, paragraphSchema, syncedFields } from './fields';
 
-export * from './annotated-picture';
-export * from './annotation-look';
-export * from './comparison-picture';
-export * from './drawing';
-export * from './similarity';
-
 export const compareModeSchema = z.enum(['sideBySide', 'opacity', 'wipe']);
 export type CompareMode = z.infer<typeof compareModeSchema>;
 

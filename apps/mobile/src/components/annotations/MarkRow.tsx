@@ -15,7 +15,6 @@ interface MarkProps {
 export function MarkChip({ item, number }: MarkProps): ReactElement {
   return (
     <View
-      aria-hidden
       className="h-8 w-8 items-center justify-center rounded-full border-[3px] bg-surface"
       style={{ borderColor: item.color }}
     >
@@ -38,11 +37,9 @@ interface MarkRowProps extends MarkProps {
 }
 
 export function MarkRow({ item, number, current, onPress, children }: MarkRowProps): ReactElement {
-  const name = markName(item, number);
   return (
     <Touchable
       testID="mark-row"
-      aria-label={item.text ? `${name}: ${item.text}` : name}
       aria-current={current}
       onPress={onPress}
       className={cx('min-h-11 flex-row items-center gap-3 rounded-card px-2 py-1', current && 'bg-accent-tint')}
@@ -50,7 +47,7 @@ export function MarkRow({ item, number, current, onPress, children }: MarkRowPro
       <MarkChip item={item} number={number} />
       <View className="flex-1">
         <Text variant="subhead" color={item.text ? 'label' : 'secondary'}>
-          {item.text || name}
+          {item.text || markName(item, number)}
         </Text>
         {children}
       </View>

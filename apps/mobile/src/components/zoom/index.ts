@@ -1,6 +1,6 @@
 export { AIM_HINT, Crosshair, useAim } from './aim';
 export type { Drag, Dragging } from './drag';
-export { fitInside, insidePicture } from './geometry';
+export { fitInside, isOnPicture } from './geometry';
 export type { Point, ZoomPose } from './geometry';
 export { useMagnification } from './magnification';
 export { Steady } from './Steady';

@@ -176,7 +176,7 @@ export function Comparer({
           {mode === 'opacity' && <OpacitySlider slider={slider} />}
         </View>
         {sidePanel ? (
-          <View className="w-80 gap-3">
+          <View className="w-[360px] gap-3">
             <ScrollView style={{ flexGrow: 0, flexShrink: 0, maxHeight: '75%' }}>{controls}</ScrollView>
             {strip}
           </View>

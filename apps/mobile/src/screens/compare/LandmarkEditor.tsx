@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { AIM_HINT, Crosshair, Steady, useAim, useZoom, ZoomView } from '@/components/zoom';
+import { AIM_HINT, Crosshair, isOnPicture, Steady, useAim, useZoom } from '@/components/zoom';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useShortcuts } from '@/keyboard/shortcuts';
 import { haptic } from '@/platform/haptics';
@@ -59,6 +59,7 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
   const undo = (): void => setHistory(history.slice(0, -1));
 
   function place(role: Role, at: Point): void {
+    if (!isOnPicture(at)) return;
     haptic('light');
     setHistory((steps) => {
       const last = steps.at(-1) ?? NONE;
@@ -95,15 +96,15 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
       </View>
       <View testID="landmark-room" className="flex-1" onLayout={onLayout}>
         {room && (
-          <TwoPanes room={room} photos={photos} alignment={null}>
-            {(role, frame) => (
-              <ZoomView zoom={zooms[role]} frame={frame} doubleTap={false} onTap={(at) => place(role, at)}>
-                <ComparedPhoto photo={{ ...photos[role], items: undefined }} box={frame} />
+          <TwoPanes room={room} photos={photos} alignment={null} zooms={zooms} onTap={place}>
+            {(role, box) => (
+              <>
+                <ComparedPhoto photo={{ ...photos[role], items: undefined }} box={box} />
                 {landmarks[role].map((at, index) => (
                   <Landmark key={index} at={at} number={index + 1} />
                 ))}
                 {aim.at && role === aimedRole && <Crosshair at={aim.at} />}
-              </ZoomView>
+              </>
             )}
           </TwoPanes>
         )}

@@ -30,7 +30,7 @@ export function OpacitySlider({ slider }: { slider: Slider }): ReactElement {
   const knob = useAnimatedStyle(() => ({ transform: [{ translateX: live.get() * travel }] }));
 
   return (
-    <View className="my-1 w-full max-w-form flex-row items-center gap-3 self-center rounded-full bg-surface px-4">
+    <View className="mb-1 mt-2 w-[94%] max-w-form flex-row items-center gap-3 self-center rounded-full bg-surface px-4">
       <Text variant="footnote" weight="semibold">
         Before
       </Text>

@@ -61,7 +61,11 @@ function pictureOf(
     const cut = notes.length > MAX_NOTES_LENGTH ? '… The record holds the other notes.' : '';
     return notes && `${ROLE_NAMES[role]}: ${notes.slice(0, MAX_NOTES_LENGTH)}${cut}`;
   });
-  const remarks = [`${intervalOf(pair)}.`, orderWarning(pair), ...(patientDetails ? [filed?.note, ...pointNotes] : [])];
+  const remarks = [
+    `Taken ${intervalOf(pair).replace('Same', 'on the same')}.`,
+    orderWarning(pair),
+    ...(patientDetails ? [filed?.note, ...pointNotes] : []),
+  ];
   return {
     before: captioned('before'),
     after: captioned('after'),

@@ -1,4 +1,4 @@
-import type { Matrix, PixelSize } from '@clinic-photos/domain';
+import type { Matrix, PixelSize, Point } from '@clinic-photos/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -20,11 +20,17 @@ export interface StageProps {
 }
 
 interface TwoPanesProps extends Pick<StageProps, 'room' | 'photos' | 'alignment'> {
-  children: (role: Role, frame: PixelSize) => ReactNode;
+  zooms: Record<Role, Zoom>;
+  /** With it, every tap counts at once. */
+  onTap?: (role: Role, at: Point) => void;
+  children: (role: Role, box: PixelSize) => ReactNode;
 }
 
-/** An aligned after photo takes the before photo's frame, so that the same spot shows the same place in both. */
-export function TwoPanes({ room, photos, alignment, children }: TwoPanesProps): ReactElement {
+/**
+ * An aligned after photo takes the before photo's frame, so that the same spot shows the same place in both.
+ * Zoomed in, each photo spreads into the room that its shape left empty.
+ */
+export function TwoPanes({ room, photos, alignment, zooms, onTap, children }: TwoPanesProps): ReactElement {
   const before = ratioOf(photos.before.media);
   const layout = layOutPanes(room, { before, after: alignment ? before : ratioOf(photos.after.media) });
   return (
@@ -32,23 +38,35 @@ export function TwoPanes({ room, photos, alignment, children }: TwoPanesProps): 
       className="absolute inset-0 items-center justify-center"
       style={{ flexDirection: layout.stacked ? 'column' : 'row', gap: PANE_GAP }}
     >
-      {ROLES.map((role) => (
-        <View key={role} testID={`${role}-pane`} style={layout[role]}>
-          {children(role, layout[role])}
-          <RoleTag photo={photos[role]} />
-        </View>
-      ))}
+      {ROLES.map((role) => {
+        const box = layout[role];
+        const lane = layout.stacked ? { ...box, width: room.width } : { ...box, height: room.height };
+        return (
+          <View key={role} className="items-center justify-center" style={lane}>
+            <ZoomView
+              zoom={zooms[role]}
+              frame={lane}
+              aspectRatio={box.width / box.height}
+              doubleTap={!onTap}
+              onTap={onTap && ((at) => onTap(role, at))}
+            >
+              {children(role, box)}
+            </ZoomView>
+            <View pointerEvents="none" style={zooms[role].zoomed ? lane : box} testID={`${role}-pane`}>
+              <RoleTag photo={photos[role]} />
+            </View>
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 export function SideBySideStage({ zoom, ...panes }: StageProps): ReactElement {
   return (
-    <TwoPanes {...panes}>
-      {(role, frame) => (
-        <ZoomView zoom={zoom} frame={frame}>
-          <ComparedPhoto photo={panes.photos[role]} box={frame} alignment={role === 'after' ? panes.alignment : null} />
-        </ZoomView>
+    <TwoPanes {...panes} zooms={{ before: zoom, after: zoom }}>
+      {(role, box) => (
+        <ComparedPhoto photo={panes.photos[role]} box={box} alignment={role === 'after' ? panes.alignment : null} />
       )}
     </TwoPanes>
   );

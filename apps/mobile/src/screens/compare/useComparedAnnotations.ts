@@ -1,3 +1,4 @@
+import { versionsOf } from '@clinic-photos/domain';
 import type { Annotation, Pair } from '@clinic-photos/domain';
 import { useState } from 'react';
 import { ROLES } from './captions';
@@ -18,7 +19,7 @@ export function useComparedAnnotations(annotations: readonly Annotation[], pair:
   const latest: ComparedAnnotations['latest'] = {};
   const shown = { before: false, after: false };
   for (const role of ROLES) {
-    const annotation = annotations.filter(({ mediaId }) => mediaId === pair[role].id).at(-1);
+    const annotation = versionsOf(annotations, pair[role].id).at(-1);
     if (!annotation?.items.length) continue;
     latest[role] = annotation;
     shown[role] = chosen ?? annotation.visibleDefault;

@@ -20,7 +20,11 @@ import { EditorCanvas } from './EditorCanvas';
 import { MarkList } from './MarkList';
 import { ColorRow, MarkOptions } from './ToolPanel';
 import { TOOLS } from './tools';
+import type { ChangeDraft } from './useDraft';
 import { useEditing } from './useEditing';
+
+/** A browser follows a tap with a mouse press, which would take the focus from a new label's field. */
+const KEEP_FOCUS = { onMouseDown: (event: { preventDefault: () => void }) => event.preventDefault() };
 
 interface EditorProps {
   patient: Patient;
@@ -28,7 +32,7 @@ interface EditorProps {
   latest: Annotation | undefined;
   draft: Draft;
   saving: { busy: boolean; error: unknown };
-  onDraft: (draft: Draft) => void;
+  onDraft: ChangeDraft;
   onSave: () => void;
   onClose: () => void;
 }
@@ -65,7 +69,7 @@ export function Editor({ patient, media, latest, draft, saving, onDraft, onSave,
       draft={draft}
       selected={editing.selected}
       onSelect={selectFromList}
-      onVisibleDefault={(visibleDefault) => onDraft({ ...draft, visibleDefault })}
+      onVisibleDefault={(visibleDefault) => onDraft((now) => ({ ...now, visibleDefault }))}
     />
   );
   const tools = (
@@ -108,7 +112,7 @@ export function Editor({ patient, media, latest, draft, saving, onDraft, onSave,
         <Notice tone="danger" className="mx-3 mb-2" message={`Not saved. ${errorMessage(saving.error)}`} />
       )}
       <View className={cx('flex-1 gap-2', sidePanel && 'flex-row')}>
-        <View testID="editor-room" className="flex-1" onLayout={onLayout}>
+        <View testID="editor-room" className="flex-1" onLayout={onLayout} {...KEEP_FOCUS}>
           {room && <EditorCanvas media={media} room={room} editing={editing} />}
         </View>
         {sidePanel ? (

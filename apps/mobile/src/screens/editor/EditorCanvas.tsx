@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { AnnotationOverlay, pinSizeIn } from '@/components/annotations/AnnotationOverlay';
 import { ZoomablePhoto } from '@/components/media/ZoomablePhoto';
 import { Text } from '@/components/Text';
-import { AIM_HINT, Crosshair, fitInside, TAP_SLOP, useAim, useZoom } from '@/components/zoom';
+import { AIM_HINT, Crosshair, fitInside, isOnPicture, TAP_SLOP, useAim, useZoom } from '@/components/zoom';
 import type { Drag } from '@/components/zoom';
 import { useShortcuts } from '@/keyboard/shortcuts';
-import { extended, isOnPhoto, markAt, storedSpot } from './geometry';
+import { extended, markAt, storedSpot } from './geometry';
 import type { Editing } from './useEditing';
 
 const PEN_SLOP = 3;
@@ -46,7 +46,7 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
 
   function tap(at: Point): void {
     const index = find(at, 'tap');
-    if (index !== null || tool === 'stroke' || !isOnPhoto(at)) editing.select(index);
+    if (index !== null || tool === 'stroke' || !isOnPicture(at)) editing.select(index);
     else editing.add({ type: tool, ...storedSpot(at), color });
   }
 
@@ -69,7 +69,7 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
 
   function startDrag(from: Point): Drag | null {
     if (tool === 'stroke') {
-      if (!isOnPhoto(from)) return null;
+      if (!isOnPicture(from)) return null;
       const { x, y } = storedSpot(from);
       const item: AnnotationItem = { type: 'stroke', x, y, points: [[x, y]], width, color };
       editing.setShown(true);

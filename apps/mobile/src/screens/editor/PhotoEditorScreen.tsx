@@ -1,3 +1,4 @@
+import { versionsOf } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
@@ -24,7 +25,7 @@ export function PhotoEditorScreen({ navigation, route }: ScreenProps<'PhotoEdito
   const { patientId, mediaId } = route.params;
   const { write } = useEngine();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const [draft, setDraft] = useDraft();
+  const [draft, changeFrom] = useDraft();
 
   async function save(media: Media, { items, visibleDefault }: Marks): Promise<void> {
     const problem = sizeProblem(items);
@@ -80,7 +81,7 @@ export function PhotoEditorScreen({ navigation, route }: ScreenProps<'PhotoEdito
                 </EmptyState>
               );
             }
-            const latest = chart.annotations.filter((annotation) => annotation.mediaId === mediaId).at(-1);
+            const latest = versionsOf(chart.annotations, mediaId).at(-1);
             const marks = draft ?? draftFrom(latest ?? null);
             return (
               <Editor
@@ -89,7 +90,7 @@ export function PhotoEditorScreen({ navigation, route }: ScreenProps<'PhotoEdito
                 latest={latest}
                 draft={marks}
                 saving={{ busy: saving.isPending || saving.isSuccess, error: saving.error }}
-                onDraft={setDraft}
+                onDraft={changeFrom(marks)}
                 onSave={() => saving.mutate({ media, marks })}
                 onClose={close}
               />

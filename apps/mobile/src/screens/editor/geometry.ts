@@ -7,8 +7,6 @@ const STEPS = 10_000;
 /** In points on the screen. */
 const STROKE_SPACING = 2;
 
-export const isOnPhoto = ({ x, y }: Point): boolean => x >= 0 && x <= 1 && y >= 0 && y <= 1;
-
 /** The nearest spot of the photo, as it is stored. */
 export function storedSpot(at: Point): Point {
   const { x, y } = insidePicture(at);

@@ -3,9 +3,9 @@ import type { AnnotationItem } from '@clinic-photos/domain';
 
 export type Tool = AnnotationItem['type'];
 
-export const TOOLS: readonly { value: Tool; label: string; hint: string }[] = [
-  { value: 'point', label: 'Point', hint: 'Tap the photo to place a treatment point. Drag one to move it.' },
-  { value: 'stroke', label: 'Pen', hint: 'Draw with one finger. Tap a stroke to change or remove it.' },
+export const TOOLS: readonly { value: Tool; label: string; hint?: string }[] = [
+  { value: 'point', label: 'Point', hint: 'Tap to place a treatment point. Drag it to move it.' },
+  { value: 'stroke', label: 'Pen' },
   { value: 'label', label: 'Label', hint: 'Tap the exact spot, then type the label.' },
 ];
 

@@ -6,6 +6,7 @@ import { redone, sizeProblem, undone, withItems } from './draft';
 import type { Draft } from './draft';
 import { COLORS, WIDTHS } from './tools';
 import type { Tool } from './tools';
+import type { ChangeDraft } from './useDraft';
 
 export interface Editing {
   items: AnnotationItem[];
@@ -26,8 +27,7 @@ export interface Editing {
   redo(): void;
 }
 
-export function useEditing(draft: Draft, setDraft: (draft: Draft) => void): Editing {
-  const { items } = draft;
+export function useEditing({ items }: Draft, changeDraft: ChangeDraft): Editing {
   const [tool, setTool] = useState<Tool>('point');
   const [pen, setPen] = useState({ color: COLORS.Blue, width: WIDTHS.Medium });
   const [chosen, choose] = useState<number | null>(null);
@@ -36,15 +36,32 @@ export function useEditing(draft: Draft, setDraft: (draft: Draft) => void): Edit
   const selected = item ? chosen : null;
 
   /** Nothing changes unseen. */
-  function show(next: Draft, select: number | null): void {
-    setDraft(next);
+  function apply(step: (draft: Draft) => Draft, select: number | null): void {
+    changeDraft(step);
     choose(select);
     setShown(true);
   }
 
   function change(index: number, fields: Partial<AnnotationItem>): void {
-    const changed = items.map((each, at) => (at === index ? { ...each, ...fields } : each));
-    show(withItems(draft, changed, 'text' in fields ? `text ${index}` : null), index);
+    const changed = (each: AnnotationItem, at: number): AnnotationItem =>
+      at === index ? { ...each, ...fields } : each;
+    apply((now) => withItems(now, now.items.map(changed), 'text' in fields ? `text ${index}` : null), index);
+  }
+
+  function add(added: AnnotationItem): void {
+    setShown(true);
+    changeDraft((now) => {
+      // A label that was left without words gives way to the next mark.
+      const next = [...now.items.filter((each, at) => at !== selected || !isWordless(each)), added];
+      const problem = sizeProblem(next);
+      if (problem) {
+        toast(problem, 'error');
+        return now;
+      }
+      haptic('light');
+      choose(added.type === 'stroke' ? null : next.length - 1);
+      return withItems(now, next);
+    });
   }
 
   return {
@@ -65,20 +82,18 @@ export function useEditing(draft: Draft, setDraft: (draft: Draft) => void): Edit
       setPen({ ...pen, ...choice });
       if (selected !== null) change(selected, choice);
     },
-    add(added) {
-      // A label that was left without words gives way to the next mark.
-      const next = [...items.filter((each, at) => at !== selected || !isWordless(each)), added];
-      const problem = sizeProblem(next);
-      if (problem) return toast(problem, 'error');
-      haptic('light');
-      show(withItems(draft, next), added.type === 'stroke' ? null : next.length - 1);
-    },
-    remove() {
-      const others = items.filter((_item, at) => at !== selected);
-      if (item) show(withItems(draft, others), null);
-    },
-    undo: () => show(undone(draft), null),
-    redo: () => show(redone(draft), null),
+    add,
+    remove: () =>
+      apply(
+        (now) =>
+          withItems(
+            now,
+            now.items.filter((each) => each !== item),
+          ),
+        null,
+      ),
+    undo: () => apply(undone, null),
+    redo: () => apply(redone, null),
   };
 }
 

@@ -6,7 +6,7 @@ import type { Action } from '@/components/chart/actions';
 export function ActionBar({ actions }: { actions: readonly Action[] }): ReactElement | null {
   if (actions.length === 0) return null;
   return (
-    <View className="max-w-full flex-row self-center rounded-full border border-white/10 bg-surface px-2">
+    <View className="max-w-[96%] shrink flex-row self-center rounded-full border border-white/10 bg-surface px-1.5">
       {actions.map((action) => (
         <ActionButton key={action.label} action={action} className="w-20 min-w-11 shrink rounded-card py-1.5" />
       ))}

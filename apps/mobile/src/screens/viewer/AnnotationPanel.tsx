@@ -25,11 +25,11 @@ function Notes({ overlay: { annotation, versions, highlighted, choose } }: { ove
   const numbers = pointNumbers(annotation.items);
   const origins = originsOf(annotation, versions);
   const rows = annotation.items.map((item, index) => ({ item, index, origin: origins[index] ?? annotation }));
-  const points = rows.filter(({ item }) => item.type === 'point');
-  const worded = rows.filter(({ item }) => item.type !== 'point' && item.text);
+  const notes = rows.filter(({ item }) => item.text);
+  const pointsFirst = [...notes.filter(({ index }) => numbers[index]), ...notes.filter(({ index }) => !numbers[index])];
   return (
     <ScrollView>
-      {[...points, ...worded].map(({ item, index, origin }) => (
+      {pointsFirst.map(({ item, index, origin }) => (
         <MarkRow
           key={index}
           item={item}

@@ -1,3 +1,4 @@
+import { versionsOf } from '@clinic-photos/domain';
 import type { Annotation } from '@clinic-photos/domain';
 import { createContext, useState } from 'react';
 
@@ -23,7 +24,7 @@ export const OverlayContext = createContext<OverlayOf>(() => null);
 export function useOverlays(annotations: readonly Annotation[]): OverlayOf {
   const [chosen, setChosen] = useState<Record<string, Partial<Choices>>>({});
   return (mediaId) => {
-    const versions = annotations.filter((annotation) => annotation.mediaId === mediaId);
+    const versions = versionsOf(annotations, mediaId);
     const latest = versions.at(-1);
     if (!latest) return null;
     return {

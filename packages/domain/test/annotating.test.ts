@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { drawAnnotatedPhoto, drawAnnotation, drawComparison, drawingAsSvg, originsOf } from '../src';
+import type { Annotation, AnnotationItem, InkMark } from '../src';
+
+const SIZE = { width: 1600, height: 1200 };
+const LAYOUT = { size: SIZE, placement: { a: 1, b: 0, x: 0, y: 0 }, frame: { x: 0, y: 0, ...SIZE }, pinSize: 50 };
+const mark = (type: AnnotationItem['type'], x: number, y: number, text?: string) => ({
+  type,
+  x,
+  y,
+  text,
+  color: 'red',
+});
+const textsOf = (marks: InkMark[] = []) => marks.filter((each) => each.kind === 'text');
+
+test('points are numbered among themselves, and follow an alignment', () => {
+  const items = [mark('stroke', 0, 0), mark('point', 0.25, 0.5), mark('label', 0.5, 0.5), mark('point', 0.5, 0.5)];
+  const photo = { mediaId: 'm', size: SIZE, title: '', subtitle: '', items };
+  const { marks } = drawComparison({
+    before: photo,
+    after: photo,
+    alignment: [1, 0, 0.1, 0, 1, 0],
+    patient: null,
+    remarks: [],
+  });
+  const pins = marks.flatMap((each) =>
+    each.kind === 'photo' ? textsOf(each.overlay).map(({ text, x }) => `${text} at ${x - each.clip.x}`) : [],
+  );
+  expect(pins).toEqual(['1 at 400', '2 at 800', '1 at 560', '2 at 960']);
+});
+
+test.each([
+  [0, 0],
+  [1, 1],
+])('a long label at the corner %d, %d keeps its three lines inside the photo', (x, y) => {
+  const lines = textsOf(drawAnnotation([mark('label', x, y, '山'.repeat(500))], LAYOUT));
+  expect(lines).toHaveLength(3);
+  for (const line of lines) {
+    expect(Math.abs(line.x - 800)).toBeLessThan(800 - 6.5 * line.size);
+    expect(Math.abs(line.y - 600)).toBeLessThan(600 - line.size);
+  }
+});
+
+test('an annotated copy keeps markup as text, and a height that can be painted', () => {
+  const items = Array.from({ length: 500 }, (_item, at) =>
+    mark(at ? 'point' : 'label', 0.5, 0.5, '<script>&'.repeat(55)),
+  );
+  const drawing = drawAnnotatedPhoto({ mediaId: 'm', size: SIZE, items, caption: '<i>Dr' });
+  const svg = drawingAsSvg(drawing, () => 'photo.jpg');
+  expect(svg).not.toMatch(/<script|<i>/);
+  expect(svg).toContain('The record holds the other notes');
+  expect(drawing.height).toBeLessThan(4096);
+});
+
+test('a mark is credited to the version that gave it its place and words', () => {
+  const [kept, reworded] = [mark('point', 0.1, 0.1, 'Kept'), mark('point', 0.2, 0.2, 'Old')];
+  const versions = [
+    [kept, reworded],
+    [kept, { ...reworded, text: 'New' }],
+    [kept, reworded],
+  ].map((items, at) => ({ id: `v${at + 1}`, items }) as unknown as Annotation);
+  const origins = versions.map((version) => originsOf(version, versions).map(({ id }) => id));
+  expect(origins).toEqual([
+    ['v1', 'v1'],
+    ['v1', 'v2'],
+    ['v1', 'v3'],
+  ]);
+});
