@@ -8,7 +8,7 @@ export function editor(page: Page): Locator {
 
 export async function openEditor(page: Page): Promise<void> {
   await button(viewer(page), 'Annotate').click();
-  await editor(page).getByRole('img', { name: /photo/ }).waitFor();
+  await editor(page).getByRole('img', { name: /photo/ }).last().waitFor();
 }
 
 export async function saveAnnotations(page: Page): Promise<void> {

@@ -13,9 +13,9 @@ export async function shownHash(page: Page): Promise<string> {
   return hash.replace(/\s/g, '');
 }
 
-/** The photo on show; its neighbours are hidden from assistive technology. */
+/** The photo on show; its neighbours are hidden from assistive technology. For a moment, as it sharpens, there are two. */
 export function shownPhoto(page: Page, name?: RegExp): Locator {
-  return viewer(page).getByTestId('pager').getByRole('img', { name });
+  return viewer(page).getByTestId('pager').getByRole('img', { name }).last();
 }
 
 export async function drag(page: Page, [fromX, fromY]: [number, number], [toX, toY]: [number, number]): Promise<void> {

@@ -75,7 +75,7 @@ function label(at: Point, text: string, color: string, { frame, pinSize }: Annot
   const dot = [disc(at, pinSize * 0.2, WHITE), disc(at, pinSize * 0.15, color)];
   const cutOff = at.x < frame.x - 1 || at.x > frame.x + frame.width + 1;
   if (text.trim() === '' || cutOff) return dot;
-  const size = pinSize * 0.46;
+  const size = pinSize * 0.43;
   const all = wrapText(text.trim().replace(/\s+/g, ' '), Math.min(LABEL_EMS, frame.width / size - 2));
   const lines = all
     .slice(0, LABEL_LINES)

@@ -9,7 +9,7 @@ import { describeMarks } from './words';
 
 /** On the screen, at any zoom. It is smaller on a small picture, so as to leave the skin in view. */
 export function pinSizeIn({ width, height }: PixelSize): number {
-  return Math.min(32, Math.max(22, Math.max(width, height) / 14));
+  return Math.min(30, Math.max(22, Math.max(width, height) / 16));
 }
 
 export interface ShownMarks {

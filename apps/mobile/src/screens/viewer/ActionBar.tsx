@@ -8,7 +8,11 @@ export function ActionBar({ actions }: { actions: readonly Action[] }): ReactEle
   return (
     <View className="max-w-[96%] shrink flex-row self-center rounded-full border border-white/10 bg-surface px-1.5">
       {actions.map((action) => (
-        <ActionButton key={action.label} action={action} className="w-20 min-w-11 shrink rounded-card py-1.5" />
+        <ActionButton
+          key={action.label}
+          action={action}
+          className="min-w-12 shrink rounded-card px-1.5 py-1.5 wide:w-20"
+        />
       ))}
     </View>
   );
