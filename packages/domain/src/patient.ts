@@ -56,7 +56,7 @@ export type PatientEdit = z.infer<typeof patientEditSchema>;
 export const patientMergeSchema = z.object({ ...changeIdField, intoPatientId: idSchema, reason: reasonSchema });
 export type PatientMerge = z.infer<typeof patientMergeSchema>;
 
-/** Deletes a patient or a bundle. With `seenMediaIds`, any other file in it stays in Needs filing. */
+/** Deletes a patient or a bundle. With `seenMediaIds`, any other file or held work in it stays in Needs filing. */
 export const chartDeletionSchema = deletionSchema.extend({ seenMediaIds: z.array(idSchema).optional() });
 export type ChartDeletion = z.infer<typeof chartDeletionSchema>;
 

@@ -17,17 +17,19 @@ test('deleting a patient or a bundle hides no photo that the doctor has not seen
   await untilChart(desk, bundle.id, (shown) => shown.bundle.status === 'open' && shown.media[0]?.id === late.id);
 });
 
-test('a shot for a merged duplicate lands with the true patient', async () => {
+test('a shot for a merged duplicate lands with the true patient, whom an edit of the duplicate cannot rename', async () => {
   const { phone, desk, chart } = await wardWithChart();
   const duplicate = await addChart(phone, { mrn: 'QC-175' });
   await until(() => desk.patients.length === 2);
   await phone.goOffline();
   await shoot(phone, duplicate);
+  await phone.engine.write.editPatient(duplicate.patientId, { fullName: 'Al Example' });
   await desk.engine.write.mergePatient(duplicate.patientId, chart.patientId, 'Mistyped MRN');
   await desk.untilSent();
   phone.goOnline();
   await untilChart(desk, chart.patientId, holdsStored(2));
-  await until(() => phone.patients.length === 1);
+  await until(() => phone.patients.length === 1 && phone.status.outbox[0]?.problem?.includes('merged'));
+  expect([phone, desk].map(({ patients }) => patients[0].fullName)).toEqual(['Zoë Sample', 'Zoë Sample']);
 });
 
 test('two offline edits of one patient merge field by field, and two annotations both become versions', async () => {

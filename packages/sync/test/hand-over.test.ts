@@ -68,6 +68,44 @@ test('all that a revoked device had not sent waits in Needs filing, and changes 
   });
 });
 
+test("a revoked device's edits are written down, and deleting their bundle hides none that the doctor has not seen", async () => {
+  const { ward, phone, desk, chart, before } = await wardWithChart();
+  const other = await addChart(phone, { mrn: 'QC-2', fullName: 'Al Example' });
+  await phone.untilRetired();
+  await phone.goOffline();
+  const { write } = phone.engine;
+  await write.editEpisode({ id: other.episodeId, ...other }, { title: 'Otoplasty' });
+  await write.refile([before], { ...other, phase: 'post', reason: 'Wrong chart' });
+  await write.mergePatient(other.patientId, chart.patientId, 'Duplicate');
+  await write.deletePatient(other.patientId, 'Test entry');
+  await write.restorePatient(other.patientId);
+  await phone.engine.session.signOut();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  phone.intercept = ({ url }, pass) => (url.includes('kind=restorePatient') ? released.then(pass) : pass());
+  const wiped = revoke(ward, phone);
+
+  const bundle = await until(() => bundlesOf(desk).find(({ heldWork }) => heldWork?.length === 4));
+  expect(bundle.heldWork.map(({ note }) => note.replace(/taken [\d :-]+/, '')).sort()).toEqual([
+    'Change an episode\nEpisode: Rhinoplasty\nTitle: Otoplasty',
+    'Delete the patient\nReason: Test entry',
+    'Merge the patient into another\nTo: Zoë Sample, MRN QC-157\nReason: Duplicate',
+    'Refile\nFile: (Zoë Sample, MRN QC-157)\nTo: Al Example, MRN QC-2\nEpisode: Rhinoplasty\nPhase: post\nReason: Wrong chart',
+  ]);
+  await desk.goOffline();
+  await desk.engine.write.deleteBundle(bundle.id, 'Read');
+  release();
+  await wiped;
+  desk.goOnline();
+  await desk.untilRetired();
+  expect(bundlesOf(desk)).toMatchObject([{ id: bundle.id, heldWork: { length: 5 } }]);
+  expect(desk.patients).toHaveLength(2);
+
+  await desk.engine.write.deleteBundle(bundle.id, 'Read');
+  await desk.untilRetired();
+  expect(bundlesOf(desk)).toEqual([]);
+});
+
 test('a stolen device sends nothing and wipes everything', async () => {
   const { ward, phone, desk, chart } = await wardWithChart();
   await phone.goOffline();

@@ -58,7 +58,8 @@ export async function deleteBundle(write: StaffWrite, id: string, deletion: Char
   if (bundle.status === 'filed') throw alreadyFiled();
   const { seen, unseen } = await mediaBySight(write, id, deletion);
   for (const media of seen) await deleteMedia(write, media.id, deletion);
-  if (unseen.length > 0) return bundle;
+  const hasUnseenWork = bundle.heldWork?.some((work) => deletion.seenMediaIds?.includes(work.id) === false);
+  if (unseen.length > 0 || hasUnseenWork) return bundle;
   await write.audit('delete', 'bundle', id, { patientId: id });
   return saveRecord(write, 'bundle', { ...bundle, status: 'deleted' });
 }

@@ -1,11 +1,12 @@
-import type {
-  AuditAction,
-  Bundle,
-  ChartDeletion,
-  Patient,
-  PatientEdit,
-  PatientMerge,
-  PatientRestore,
+import {
+  type AuditAction,
+  type Bundle,
+  type ChartDeletion,
+  isSamePerson,
+  type Patient,
+  type PatientEdit,
+  type PatientMerge,
+  type PatientRestore,
 } from '@clinic-photos/domain';
 import { borrowEpisode, holdingBundle } from '../bundles/intake';
 import { deleteBundle, fileBundle, mediaBySight } from '../bundles/service';
@@ -43,7 +44,10 @@ export async function editPatient(
     return saveRecord(write, 'bundle', { ...bundle, typedPatient: { mrn, fullName, dob, sex } });
   }
   const patient = await getPatient(write, id);
-  return (await write.isRepeat(changeId)) ? patient : changePatient(write, 'edit', patient, changed);
+  if (await write.isRepeat(changeId)) return patient;
+  // Whoever corrected a duplicate did not mean to give another person's name or MRN to the chart that it joined.
+  if (patient.id !== id && !isSamePerson(patient, { ...patient, ...changed })) throw alreadyMerged();
+  return changePatient(write, 'edit', patient, changed);
 }
 
 function alreadyMerged(): Refusal {

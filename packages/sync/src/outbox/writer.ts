@@ -24,7 +24,7 @@ export interface Author {
 export interface WriterParts {
   ports: Pick<Ports, 'crypto' | 'clock'>;
   outbox: Outbox;
-  records: Pick<RecordReader, 'findByMrn' | 'lookUpMrn'>;
+  records: Pick<RecordReader, 'directory' | 'findByMrn' | 'lookUpMrn'>;
   /** The files that this device shows in a chart. */
   shownMediaIds(chartId: string): Promise<string[]>;
   /** Throws where nobody with access to charts is signed in. */
@@ -105,7 +105,9 @@ export function createWriter(parts: WriterParts): RecordWriter {
   });
 
   async function deleteChart(kind: 'deletePatient' | 'deleteBundle', id: string, reason: string): Promise<void> {
-    await alter(kind, { reason, seenMediaIds: await parts.shownMediaIds(id) }, ofChart(id));
+    const heldWork = parts.records.directory.getState().bundles.find((bundle) => bundle.id === id)?.heldWork ?? [];
+    const seenMediaIds = [...(await parts.shownMediaIds(id)), ...heldWork.map((work) => work.id)];
+    await alter(kind, { reason, seenMediaIds }, ofChart(id));
   }
 
   async function addFileBy(author: Author, { details, content, thumbnail }: NewFile): Promise<string> {
