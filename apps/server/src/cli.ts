@@ -4,6 +4,7 @@ import { addClinicCommand } from './commands/add-clinic';
 import { backupCommand, markRestoredCommand, restoreCommand } from './commands/backup';
 import { recoverAdminCommand } from './commands/recover-admin';
 import { serveCommand } from './commands/serve';
+import { verifyCommand } from './commands/verify';
 import { OperatorError, systemCodeOf } from './errors';
 import { icdCommand } from './icd/command';
 import { StorageUnavailable } from './storage-unavailable';
@@ -16,6 +17,7 @@ const program = new Command('clinic-photos')
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
   .addCommand(markRestoredCommand())
+  .addCommand(verifyCommand())
   .addCommand(addClinicCommand())
   .addCommand(recoverAdminCommand())
   .addCommand(icdCommand());

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3-multiple-ciphers';
-import { type DialectAdapter, Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
+import { type DialectAdapter, Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError, systemCodeOf } from '../errors';
 import type { Db, Tables } from './schema';
@@ -46,7 +46,13 @@ function connect(path: string, key: Buffer): Database.Database {
 
 export function openSqlite(path: string, key: Buffer): Db {
   const connection = connect(path, key);
-  const statements = new LRUCache<string, SqliteStatement>({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
-  const database = { prepare: (sql: string) => statements.memo(sql), close: () => void connection.close() };
+  const statements = new LRUCache<string, SqliteStatement>({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  const database = { prepare: (text: string) => statements.memo(text), close: () => void connection.close() };
   return new Kysely<Tables>({ dialect: new AtomicMigrationDialect({ database }) });
+}
+
+/** Reads every page in use, each of which carries its own authentication code. */
+export async function findDamagedPages(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ finding: string }>`select quick_check as finding from pragma_quick_check`.execute(db);
+  return rows.filter(({ finding }) => finding !== 'ok').map(({ finding }) => `The database is damaged: ${finding}`);
 }

@@ -2,9 +2,10 @@ import { createHash } from 'node:crypto';
 import type { Media } from '@clinic-photos/domain';
 import { DamagedDataError } from '../crypto/seal';
 import type { Db, MediaKey, Scope } from '../db/schema';
+import { Refusal } from '../errors';
 import { listRecords } from '../records/store';
 import type { Storage } from '../storage';
-import { getFile, listParts } from './store';
+import { findPreview, getFile, listParts } from './store';
 import { FileVault } from './vault';
 
 const AT_ONCE = 8;
@@ -32,18 +33,37 @@ export async function findUnsoundFiles(db: Db, isSound: IsSound, onChecked?: () 
   return unsound;
 }
 
+/** False where stored bytes, or the rows that list them, are missing or altered. */
+function unlessDamaged(check: Promise<boolean>): Promise<boolean> {
+  return check.catch((error: unknown) => {
+    if (error instanceof DamagedDataError || error instanceof Refusal) return false;
+    throw error;
+  });
+}
+
+export function matchesHash(scope: Scope, vault: FileVault, { id, bytes, sha256 }: Media): Promise<boolean> {
+  async function check(): Promise<boolean> {
+    const hash = createHash('sha256');
+    const content = vault.read(await getFile(scope, id), await listParts(scope, id), { start: 0, end: bytes });
+    for await (const piece of content) hash.update(piece);
+    return hash.digest('hex') === sha256;
+  }
+  return unlessDamaged(check());
+}
+
 /** Reads every stored original, and gives those that are missing or do not match their SHA-256. */
 export function findDamagedFiles({ db, blobs, keys }: Storage, onChecked?: () => void): Promise<MediaKey[]> {
   const vault = new FileVault(blobs, keys);
-  const matchesHash: IsSound = async (scope, { id, bytes, sha256 }) => {
-    const hash = createHash('sha256');
-    const content = vault.read(await getFile(scope, id), await listParts(scope, id), { start: 0, end: bytes });
-    try {
-      for await (const piece of content) hash.update(piece);
-    } catch (error) {
-      if (!(error instanceof DamagedDataError)) throw error;
-    }
-    return hash.digest('hex') === sha256;
+  return findUnsoundFiles(db, (scope, media) => matchesHash(scope, vault, media), onChecked);
+}
+
+/** The files whose kept preview no longer opens. */
+export function findDamagedPreviews({ db, blobs, keys }: Storage, onChecked?: () => void): Promise<MediaKey[]> {
+  const vault = new FileVault(blobs, keys);
+  const opens: IsSound = async (scope, { id }) => {
+    const preview = await findPreview(scope, id);
+    if (preview) await vault.readWhole(await getFile(scope, id), [{ ...preview, start: 0 }], preview.bytes);
+    return true;
   };
-  return findUnsoundFiles(db, matchesHash, onChecked);
+  return findUnsoundFiles(db, (scope, media) => unlessDamaged(opens(scope, media)), onChecked);
 }

@@ -1,0 +1,91 @@
+import { createPublicKey, type KeyObject } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { Command } from 'commander';
+import { verifyAuditLogs } from '../audit/verify';
+import { readKeyFile } from '../crypto/key-file';
+import { createKeyring } from '../crypto/keyring';
+import { signingKeyOf } from '../crypto/signing';
+import { findDamagedPages } from '../db/sqlite';
+import { OperatorError } from '../errors';
+import { checkExport } from '../evidence/check';
+import { findDamagedFiles, findDamagedPreviews } from '../files/integrity';
+import type { Services } from '../services';
+import { showProgress } from './show-progress';
+import { pathSetting, setting, type StorageOptions, withExistingData, withStorageOptions } from './storage-options';
+
+interface VerifyOptions extends StorageOptions {
+  publicKey?: string;
+  passphrase?: string;
+}
+
+function failOn(problems: string[]): void {
+  for (const problem of problems) console.log(problem);
+  if (problems.length > 0) throw new OperatorError(`The check failed. Problems found: ${problems.length}.`);
+}
+
+async function readPublicKey(path: string): Promise<KeyObject> {
+  const pem = await readFile(path);
+  try {
+    const key = createPublicKey(pem);
+    if (key.asymmetricKeyType === 'ed25519') return key;
+  } catch {
+    // The same message suits a file that holds no key at all.
+  }
+  throw new OperatorError(`${path} is not the public key that a server gives at /signing-key.`);
+}
+
+async function trustedKey({ publicKey, keyFile }: VerifyOptions): Promise<KeyObject | null> {
+  if (publicKey) return readPublicKey(publicKey);
+  return existsSync(keyFile) ? createPublicKey(signingKeyOf(createKeyring(await readKeyFile(keyFile)))) : null;
+}
+
+async function verifyExport(path: string, options: VerifyOptions): Promise<void> {
+  const key = await trustedKey(options);
+  const passphrase = options.passphrase?.trim().toUpperCase();
+  const { problems, filesChecked } = await checkExport(path, key, passphrase);
+  if (filesChecked === null) console.log('The export is encrypted. Give --passphrase to check its files one by one.');
+  failOn(problems);
+  if (!key) {
+    throw new OperatorError(
+      "No damage was found, but who signed this export is unchecked. Give --public-key, with the key from the server's /signing-key, or the server's --key-file.",
+    );
+  }
+  const files = filesChecked === null ? '' : ` Files checked: ${filesChecked}.`;
+  console.log(`The export is unchanged since the server signed it.${files}`);
+}
+
+async function verifyStorage(services: Services, { databaseUrl }: VerifyOptions): Promise<void> {
+  if (!databaseUrl) failOn(await findDamagedPages(services.db));
+  let files = 0;
+  const advance = showProgress('Checking files');
+  const originals = await findDamagedFiles(services, () => {
+    files++;
+    advance();
+  });
+  const previews = await findDamagedPreviews(services, showProgress('Checking previews'));
+  const audit = await verifyAuditLogs(services, showProgress('Checking the audit log'));
+  for (const remark of audit.remarks) console.log(remark);
+  failOn([
+    ...originals.map(({ clinicId, mediaId }) => `File ${mediaId} of clinic ${clinicId} is missing or damaged`),
+    ...previews.map(
+      ({ clinicId, mediaId }) =>
+        `The preview of file ${mediaId} of clinic ${clinicId} is missing or damaged, and is made again when next opened`,
+    ),
+    ...audit.problems,
+  ]);
+  console.log(`Everything is intact. Stored files: ${files}. Audit events: ${audit.events}.`);
+}
+
+export function verifyCommand(): Command {
+  return withStorageOptions(new Command('verify'))
+    .description('check an evidence export, or with no file, the stored files and the audit log')
+    .argument('[file]', 'an exported ZIP')
+    .addOption(pathSetting('--public-key <file>', "the server's public key, in place of its master key"))
+    .addOption(setting('--passphrase <text>', "for an admin's export; best given by the variable"))
+    .action((file: string | undefined, options: VerifyOptions) =>
+      file === undefined
+        ? withExistingData(options, (services) => verifyStorage(services, options))
+        : verifyExport(file, options),
+    );
+}
