@@ -58,3 +58,15 @@ test('a write that fails within a group leaves no event and no gap in the chain'
   const auditHash = events.reduce((previous, event) => chainHash(keys.audit, previous, event), '');
   expect(await db.selectFrom('clinics').select('auditHash').execute()).toEqual([{ auditHash }]);
 });
+
+test("a merged patient's events are found under either MRN, with who did what and where", async () => {
+  const { api, admin, doctor } = world;
+  const [kept, mistyped] = [await addChart(api, { mrn: 'KEPT-1' }), await addChart(api, { mrn: 'Typo-1' })];
+  await api.post(`/patients/${mistyped.patientId}/merge`, { intoPatientId: kept.patientId, reason: 'Mistyped' });
+  const { items } = await admin.get('/audit-events?mrn=KEPT-1&action=create');
+  expect(items.map(({ mrn }) => mrn)).toEqual(['Typo-1', 'Typo-1', 'KEPT-1', 'KEPT-1']);
+  expect(items[0]).toMatchObject({ userName: doctor.user.displayName, deviceLabel: doctor.device.deviceLabel });
+  expect((await admin.get('/audit-events?mrn=TYPO-1&action=create')).items).toEqual(items);
+  expect(await actions(`patientId=${mistyped.patientId}&userId=${doctor.user.id}&action=create`)).toHaveLength(4);
+  expect(await actions('mrn=NOBODY')).toEqual([]);
+});

@@ -46,7 +46,10 @@ function connect(path: string, key: Buffer): Database.Database {
 
 export function openSqlite(path: string, key: Buffer): Db {
   const connection = connect(path, key);
-  const statements = new LRUCache<string, SqliteStatement>({ max: 500, memoMethod: (text) => connection.prepare(text) });
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    memoMethod: (text) => connection.prepare(text),
+  });
   const database = { prepare: (text: string) => statements.memo(text), close: () => void connection.close() };
   return new Kysely<Tables>({ dialect: new AtomicMigrationDialect({ database }) });
 }

@@ -44,7 +44,8 @@ function readEntry(entry: FileEntry, write: (piece: Uint8Array) => void): Promis
 
 async function smallFile(entry: FileEntry | undefined): Promise<Buffer | null> {
   const pieces: Uint8Array[] = [];
-  const isRead = entry && entry.uncompressedSize <= MAX_LIST_BYTES && (await readEntry(entry, (piece) => pieces.push(piece)));
+  const isRead =
+    entry && entry.uncompressedSize <= MAX_LIST_BYTES && (await readEntry(entry, (piece) => pieces.push(piece)));
   return isRead ? Buffer.concat(pieces) : null;
 }
 
@@ -94,7 +95,10 @@ async function checkSeal(
     return { key: trusted, problem: 'The ZIP was changed after it was sealed' };
   }
   const isForeign = trusted && !trusted.equals(seal.signer);
-  return { key: seal.signer, problem: isForeign ? 'The ZIP was signed with another key than this server’s' : undefined };
+  return {
+    key: seal.signer,
+    problem: isForeign ? 'The ZIP was signed with another key than this server’s' : undefined,
+  };
 }
 
 /** With no trusted key it still finds damage, but cannot tell a forgery from an export. */

@@ -19,7 +19,13 @@ export function html(parts: TemplateStringsArray, ...values: Content[]): Markup 
 /** A list of facts, without those that have no value. */
 export function facts(values: Record<string, Content>): Markup {
   const known = Object.entries(values).filter(([, value]) => render(value) !== '');
-  return html`<dl>${known.map(([name, value]) => html`<dt>${name}</dt><dd><bdi>${value}</bdi></dd>`)}</dl>`;
+  return html`<dl>
+    ${known.map(
+      ([name, value]) =>
+        html`<dt>${name}</dt>
+          <dd><bdi>${value}</bdi></dd>`,
+    )}
+  </dl>`;
 }
 
 export const PAGE_STYLE = new Markup(`<style>

@@ -20,11 +20,15 @@ interface Page extends PatientRecord, Packing {
 }
 
 const notice = (content: Content): Markup => html`<div class="notice">${content}</div>`;
-const list = (items: Content[]): Content => items.length > 0 && html`<ul>${items.map((item) => html`<li><bdi>${item}</bdi></li>`)}</ul>`;
+const list = (items: Content[]): Content =>
+  items.length > 0 &&
+  html`<ul>
+    ${items.map((item) => html`<li><bdi>${item}</bdi></li>`)}
+  </ul>`;
 const pathLink = (path: string | undefined): Content => path && html`<a href="${path}">${path}</a>`;
 
 function picture(path: string | undefined, description: string): Content {
-  return path && html`<a href="${path}"><img src="${path}" alt="${description}" loading="lazy"></a>`;
+  return path && html`<a href="${path}"><img src="${path}" alt="${description}" loading="lazy" /></a>`;
 }
 
 function fileLink({ numbers }: Page, mediaId: string): Content {
@@ -37,7 +41,8 @@ function annotationPart(page: Page, { id, mediaId, version, items, createdBy, cr
   const path = page.paths.get(id);
   return html`<article class="version">
     <div>${picture(path, title)}</div>
-    <div><h4>${title}</h4>
+    <div>
+      <h4>${title}</h4>
       ${facts({ Drawn: byline(page, createdBy, createdAt), Marks: items.length, Copy: pathLink(path) })}${list(notesOf(items))}
     </div>
   </article>`;
@@ -62,10 +67,15 @@ function filePart(page: Page, media: Media): Markup {
   });
   const unpictured = notice(media.kind === 'dicom' ? 'DICOM image: open it in a DICOM viewer.' : 'PDF document');
   return html`<article id="file-${number}">
-    <div>${absence ? notice(`Not included. ${ABSENCES[absence]}`) : media.kind === 'photo' ? picture(path, title) : unpictured}</div>
-    <div><h3>${title}</h3>${page.stripped.has(media.id) && notice(STRIPPED)}${details}</div>
-  </article>
-  ${page.annotations.filter(({ mediaId }) => mediaId === media.id).map((each) => annotationPart(page, each))}`;
+      <div>
+        ${absence ? notice(`Not included. ${ABSENCES[absence]}`) : media.kind === 'photo' ? picture(path, title) : unpictured}
+      </div>
+      <div>
+        <h3>${title}</h3>
+        ${page.stripped.has(media.id) && notice(STRIPPED)}${details}
+      </div>
+    </article>
+    ${page.annotations.filter(({ mediaId }) => mediaId === media.id).map((each) => annotationPart(page, each))}`;
 }
 
 function episodeParts(page: Page): Content {
@@ -73,14 +83,23 @@ function episodeParts(page: Page): Content {
   const others = page.media.filter(({ episodeId }) => !known.has(episodeId));
   const episodes = page.episodes.map(({ id, title, procedureDate }) => {
     const files = page.media.filter(({ episodeId }) => episodeId === id).map((media) => filePart(page, media));
-    return html`<h2><bdi>${title}</bdi></h2><p>Procedure date ${procedureDate}</p>${files}`;
+    return html`<h2><bdi>${title}</bdi></h2>
+      <p>Procedure date ${procedureDate}</p>
+      ${files}`;
   });
-  return [episodes, others.length > 0 && html`<h2>Other files</h2>${others.map((media) => filePart(page, media))}`];
+  return [
+    episodes,
+    others.length > 0 &&
+      html`<h2>Other files</h2>
+        ${others.map((media) => filePart(page, media))}`,
+  ];
 }
 
 function comparisonPart(page: Page, comparison: Comparison, index: number): Markup {
   const [title, path] = [`Comparison ${serial(index)}`, page.paths.get(comparison.id)];
-  const why = comparison.withdrawn ? 'Withdrawn: one of its photos was moved to another patient.' : 'No picture could be made from the files in this export.';
+  const why = comparison.withdrawn
+    ? 'Withdrawn: one of its photos was moved to another patient.'
+    : 'No picture could be made from the files in this export.';
   const details = facts({
     Before: fileLink(page, comparison.beforeMediaId),
     After: fileLink(page, comparison.afterMediaId),
@@ -88,22 +107,38 @@ function comparisonPart(page: Page, comparison: Comparison, index: number): Mark
     Note: comparison.note,
     Picture: pathLink(path),
   });
-  return html`<article><div>${picture(path, title) || notice(why)}</div><div><h3>${title}</h3>${details}</div></article>`;
+  return html`<article>
+    <div>${picture(path, title) || notice(why)}</div>
+    <div>
+      <h3>${title}</h3>
+      ${details}
+    </div>
+  </article>`;
 }
 
 function eventRow(page: Page, { at, action, targetType, targetId, userName, deviceLabel }: PlacedEvent): Markup {
   const target = targetType === 'media' ? fileLink(page, targetId) : targetType;
   const cells = [timeOf(at), action, target, userName, deviceLabel];
-  return html`<tr>${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}</tr>`;
+  return html`<tr>
+    ${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}
+  </tr>`;
 }
 
 function trailPart(page: Page): Markup {
   const rows = page.events.filter(({ action }) => action !== 'download').map((event) => eventRow(page, event));
   return html`<h2>Audit trail</h2>
-    <p>In the order that the server learnt of them. ${pathLink('audit-trail.csv')} also lists each transfer to a device, which is no sign that anyone looked.</p>
-    <div class="scrolls"><table>
-      <tr>${['Time', 'Action', 'Of', 'By', 'Device'].map((name) => html`<th scope="col">${name}</th>`)}</tr>${rows}
-    </table></div>`;
+    <p>
+      In the order that the server learnt of them. ${pathLink('audit-trail.csv')} also lists each transfer to a device,
+      which is no sign that anyone looked.
+    </p>
+    <div class="scrolls">
+      <table>
+        <tr>
+          ${['Time', 'Action', 'Of', 'By', 'Device'].map((name) => html`<th scope="col">${name}</th>`)}
+        </tr>
+        ${rows}
+      </table>
+    </div>`;
 }
 
 function heading(page: Page): Markup {
@@ -122,11 +157,17 @@ function heading(page: Page): Markup {
     Files: `${page.media.length - absences.size} of ${page.media.length}`,
     Annotations: order.annotations ? 'Every version, drawn on copies' : 'Left out of this export',
   });
-  return html`<header><h1><bdi>${patient.fullName}</bdi></h1>${details}${missing.length > 0 && notice([html`<strong>Not in this export</strong>`, list(missing)])}</header>`;
+  return html`<header>
+    <h1><bdi>${patient.fullName}</bdi></h1>
+    ${details}${missing.length > 0 && notice([html`<strong>Not in this export</strong>`, list(missing)])}
+  </header>`;
 }
 
 const HOW_TO_CHECK = html`<h2>Checking this export</h2>
-  <p>Get the server’s public key from the clinic, or from <code>/signing-key</code> on its server, and save it as <code>key.pem</code>. Then check the ZIP:</p>
+  <p>
+    Get the server’s public key from the clinic, or from <code>/signing-key</code> on its server, and save it as
+    <code>key.pem</code>. Then check the ZIP:
+  </p>
   <p><code>clinic-photos verify FILE.zip --public-key key.pem</code></p>
   <p>Or, in this folder, check the list’s signature and then each file:</p>
   <p><code>openssl pkeyutl -verify -pubin -inkey key.pem -rawin -in SHA256SUMS -sigfile SHA256SUMS.sig</code></p>
@@ -138,14 +179,25 @@ export function indexPage(record: PatientRecord, packing: Packing): string {
   const comparisons = page.comparisons.map((comparison, index) => comparisonPart(page, comparison, index));
   return html`<!doctype html>
     <html lang="en">
-    <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src 'self' file:; style-src 'unsafe-inline'">
-    <title>Evidence export ${page.order.id.slice(0, 8)}</title>${PAGE_STYLE}
-    </head>
-    <body>
-    ${heading(page)}
-    <main>${episodeParts(page)}${comparisons.length > 0 && html`<h2>Comparisons</h2>${comparisons}`}${trailPart(page)}${HOW_TO_CHECK}</main>
-    </body></html>`.source;
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; img-src 'self' file:; style-src 'unsafe-inline'"
+        />
+        <title>Evidence export ${page.order.id.slice(0, 8)}</title>
+        ${PAGE_STYLE}
+      </head>
+      <body>
+        ${heading(page)}
+        <main>
+          ${episodeParts(page)}${
+            comparisons.length > 0 &&
+            html`<h2>Comparisons</h2>
+              ${comparisons}`
+          }${trailPart(page)}${HOW_TO_CHECK}
+        </main>
+      </body>
+    </html>`.source;
 }

@@ -1,4 +1,15 @@
-import type { Annotation, ChangeType, Comparison, Episode, EvidenceSummary, Media, Patient, RecordOf, ShotList, User } from '@clinic-photos/domain';
+import type {
+  Annotation,
+  ChangeType,
+  Comparison,
+  Episode,
+  EvidenceSummary,
+  Media,
+  Patient,
+  RecordOf,
+  ShotList,
+  User,
+} from '@clinic-photos/domain';
 import { findEvents, type PlacedEvent } from '../audit/store';
 import type { Scope } from '../db/schema';
 import { chartIdsOf, readChart } from '../records/charts';

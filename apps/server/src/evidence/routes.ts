@@ -78,7 +78,10 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
       if (!locked) requireShown(patient);
       const { at, passphrase } = await commit(async (write) => {
         await write.audit('export', 'patient', patient.id, { patientId: patient.id });
-        return { at: write.at, passphrase: locked ? await lockExport(write, passphraseKey, id, patient.id) : undefined };
+        return {
+          at: write.at,
+          passphrase: locked ? await lockExport(write, passphraseKey, id, patient.id) : undefined,
+        };
       });
       const order = { id, at, by: caller.userId, annotations, locked };
       const contents = contentsOf(await readRecord(scope, patient, order), {

@@ -1,16 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { MINUTE_MS } from '@clinic-photos/domain';
 import { reportingFullStorage } from '../storage-full';
-import type { SaveFile } from './types';
+import type { SaveFile, SaveStreamedFile } from './types';
 
 export type { OutgoingFile } from './types';
 
 // Android reports the share as done once an app is chosen, which may be before that app has read the file.
 const ANDROID_READING_TIME_MS = MINUTE_MS;
 
-export const saveFile: SaveFile = async ({ name, mimeType, bytes }) => {
+async function shareBriefly(name: string, mimeType: string, fill: (file: File) => void | Promise<void>): Promise<void> {
   // The sweep at launch and at lock empties this folder, should the app be ended in mid-share.
   const folder = new Directory(Paths.cache, 'outgoing');
   const file = new File(folder, name);
@@ -20,11 +20,23 @@ export const saveFile: SaveFile = async ({ name, mimeType, bytes }) => {
   try {
     await reportingFullStorage(() => {
       folder.create({ idempotent: true });
-      file.write(bytes);
+      return fill(file);
     });
     await shareAsync(file.uri, { mimeType });
-  } finally {
-    if (Platform.OS === 'android') setTimeout(remove, ANDROID_READING_TIME_MS);
-    else remove();
+  } catch (error) {
+    remove();
+    throw error;
   }
-};
+  if (Platform.OS === 'android') setTimeout(remove, ANDROID_READING_TIME_MS);
+  else remove();
+}
+
+export const saveFile: SaveFile = ({ name, mimeType, bytes }) =>
+  shareBriefly(name, mimeType, (file) => file.write(bytes));
+
+export const saveStreamedFile: SaveStreamedFile = ({ name, mimeType, produce }) =>
+  shareBriefly(name, mimeType, async (file) => {
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    await produce((piece) => handle.writeBytes(piece)).finally(() => handle.close());
+  });
