@@ -4,7 +4,7 @@ import type { EncodingReply } from '../web/encoder-worker';
 import type { PreparedPhoto, PreparePhoto, ShotOf, SweepPlainFiles } from './types';
 
 export type { PreparedPhoto } from './types';
-export type RawShot = ShotOf<ImageBitmap>;
+export type RawShot = ShotOf<ImageBitmap | VideoFrame>;
 
 // Started with the page, since the network may be gone by the first shot.
 const worker = new Worker(new URL('../web/encoder-worker', window.location.href));
@@ -23,7 +23,7 @@ function encodeInWorker(job: EncodingJob): Promise<PreparedPhoto> {
   });
 }
 
-export const preparePhoto: PreparePhoto<ImageBitmap> = async (shot) => {
+export const preparePhoto: PreparePhoto<ImageBitmap | VideoFrame> = async (shot) => {
   const source = 'frame' in shot ? shot.frame : shot.picked.file;
   if (!source) throw new Error('The chosen file could not be read');
   const job = { source, photoEdge: PHOTO_LONG_EDGE, thumbnailEdge: THUMBNAIL_LONG_EDGE };
