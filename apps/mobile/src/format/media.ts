@@ -23,7 +23,9 @@ export function formatSite({ bodySite, side }: Pick<Media, 'bodySite' | 'side'>)
 /** What the file shows, such as "Close-up · Lower leg (left)"; empty where nothing was recorded. */
 export function formatSubject(media: Media, clinicLists: readonly ShotList[] = []): string {
   const name = media.kind === 'photo' ? media.view && viewName(media.view, clinicLists) : media.fileName;
-  return [name, formatSite(media)].filter(Boolean).join(' · ');
+  // A scan's thumbnail can pass for a photo, and its file name is often only a number.
+  const scan = media.kind === 'dicom' && `DICOM ${media.dicomTags?.modality ?? ''}`.trim();
+  return [scan, name, formatSite(media)].filter(Boolean).join(' · ');
 }
 
 /** What a screen reader says for a picture. */

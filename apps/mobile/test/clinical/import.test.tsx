@@ -150,7 +150,7 @@ test('the PDF view reports pages, a password and damage, and its plain file goes
     [2, 3],
   ]);
   expect(reports.onError.mock.calls).toEqual([
-    [new Error('The PDF is damaged, or of a kind that cannot be shown. It is stored as it was imported.')],
+    [new Error('It may be damaged, or of a kind that cannot be shown. It is stored as it was imported.')],
   ]);
 
   screen.unmount();

@@ -10,7 +10,8 @@ import type { PdfViewProps } from './types';
 const WIDEST_FIT = 900;
 /** Room for a scroll bar. */
 const MARGINS = 24;
-const PAGES_DRAWN_EACH_WAY = 3;
+/** Width over height. It decides how many pages one screen may show, and so how many are drawn. */
+const FLATTEST_PAGE = 2;
 
 /** The line that is being read moves down the screen as it scrolls, so that a short last page is reached too. */
 function pageInView({ scrollTop, scrollHeight, clientHeight, children }: HTMLElement): number {
@@ -20,11 +21,12 @@ function pageInView({ scrollTop, scrollHeight, clientHeight, children }: HTMLEle
 
 export function PdfView({ bytes, password, zoom, onPage, onNeedsPassword, onError }: PdfViewProps): ReactElement {
   const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);
-  const [room, setRoom] = useState(0);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
   const [page, setPage] = useState(1);
   const scroller = useRef<HTMLDivElement>(null);
   const scrolledShare = useRef(0);
-  const width = Math.round(Math.min(WIDEST_FIT, room - MARGINS) * zoom);
+  const width = Math.round(Math.min(WIDEST_FIT, room.width - MARGINS) * zoom);
+  const drawnEachWay = Math.ceil((room.height * FLATTEST_PAGE) / width) + 1;
 
   function reportDamage(cause: unknown): void {
     if (cause instanceof Error && cause.name === 'PasswordException') onNeedsPassword();
@@ -62,7 +64,7 @@ export function PdfView({ bytes, password, zoom, onPage, onNeedsPassword, onErro
   }, [width]);
 
   return (
-    <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+    <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       <div
         ref={scroller}
         role="document"
@@ -82,7 +84,7 @@ export function PdfView({ bytes, password, zoom, onPage, onNeedsPassword, onErro
               pdf={pdf}
               number={index + 1}
               width={width}
-              drawn={Math.abs(index + 1 - page) <= PAGES_DRAWN_EACH_WAY}
+              drawn={Math.abs(index + 1 - page) <= drawnEachWay}
               onError={reportDamage}
             />
           ))}

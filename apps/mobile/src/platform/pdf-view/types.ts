@@ -1,6 +1,6 @@
 import type { Bytes } from '@clinic-photos/sync';
 
-export const DAMAGED_PDF = 'The PDF is damaged, or of a kind that cannot be shown. It is stored as it was imported.';
+export const DAMAGED_PDF = 'It may be damaged, or of a kind that cannot be shown. It is stored as it was imported.';
 
 /** Shows a PDF's pages in a column that scrolls. Mount a new one to try another password. */
 export interface PdfViewProps {

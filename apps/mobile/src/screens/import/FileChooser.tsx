@@ -37,7 +37,7 @@ export function FileChooser({ batch, mrn }: { batch: Batch; mrn: string }): Reac
           />
         </View>
         <Text variant="footnote" color="secondary" className="text-center">
-          {`${takesDrops ? 'Or drop them here. ' : ''}Photos, DICOM files and PDFs, several at once.`}
+          {takesDrops ? 'Or drop photos, DICOM files and PDFs here.' : 'Photos, DICOM files and PDFs, several at once.'}
         </Text>
       </Card>
       {items.length > 0 && (

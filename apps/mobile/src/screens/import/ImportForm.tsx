@@ -65,7 +65,8 @@ export function ImportForm({ batch, patient, episodes, askedEpisodeId }: ImportF
   const items = useStore(batch.items);
   const ready = items.filter(isReady);
   const undated = ready.filter(({ findings }) => !findings.capturedAt).length;
-  const busy = items.some(({ state }) => state === 'checking' || state === 'importing');
+  const importing = countOf(items, 'importing') > 0;
+  const busy = importing || countOf(items, 'checking') > 0;
   const [imported, refused] = [countOf(items, 'imported'), countOf(items, 'refused')];
   const finished = !busy && ready.length === 0 && imported > 0;
 
@@ -101,7 +102,7 @@ export function ImportForm({ batch, patient, episodes, askedEpisodeId }: ImportF
     <FormScreen form={form} onSubmit={busy ? () => {} : finished ? leave : submit} submitLabel={submitLabel(items)}>
       <PatientIdentity patient={patient} className="px-1 pb-4" />
       <FileChooser batch={batch} mrn={patient.mrn} />
-      {!finished && (
+      {!finished && !importing && (
         <>
           <ChoiceField
             label="Episode"

@@ -21,6 +21,8 @@ export async function addToBatch(batch: Batch, files: PickedFile[] | Promise<Pic
   } catch (error) {
     toast(errorMessage(error), 'error');
   }
+  // A picker can take long enough over its copies for the screen to have closed.
+  if (latest?.batch !== batch) batch.dropWaiting();
 }
 
 export function useBatch(patientId: string): Batch {

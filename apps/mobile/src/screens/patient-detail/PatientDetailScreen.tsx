@@ -63,6 +63,7 @@ function OpenChart({ chart, patient, room }: { chart: Chart; patient: Patient; r
         </>
       ),
     });
+    return () => navigation.setOptions({ headerTitle: '', headerRight: undefined });
   }, [navigation, canWrite, hasMenu, nameHidden, patient.fullName, patient.id]);
 
   return (

@@ -39,6 +39,11 @@ export function useChartMenu({ id: patientId, media }: Chart, selection: Selecti
       onPress: () => navigate('MergePatient', { patientId }),
     },
     canWrite && {
+      label: 'Export record',
+      icon: 'archive-outline',
+      onPress: () => navigate('ExportRecord', { patientId }),
+    },
+    canWrite && {
       label: 'Delete patient',
       icon: 'trash-outline',
       destructive: true,

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Platform } from 'react-native';
 import { pathOf, phone, uriOf } from '../phone';
 
-export function writeFile(file: string, bytes: Uint8Array) {
+export function writeFile(file: string, bytes: Uint8Array, flag = 'w') {
   if (phone.diskIsFull) {
     throw new Error(
       Platform.OS === 'ios'
@@ -11,7 +11,7 @@ export function writeFile(file: string, bytes: Uint8Array) {
         : 'java.io.IOException: write failed: ENOSPC (No space left on device)',
     );
   }
-  fs.writeFileSync(file, bytes);
+  fs.writeFileSync(file, bytes, { flag });
 }
 
 function noteRead(bytes: Uint8Array) {
@@ -37,6 +37,10 @@ class Entry {
 }
 
 class FileSystemFile extends Entry {
+  create() {
+    writeFile(pathOf(this.uri), new Uint8Array());
+  }
+
   write(bytes: Uint8Array) {
     writeFile(pathOf(this.uri), bytes);
   }
@@ -55,7 +59,8 @@ class FileSystemFile extends Entry {
   }
 
   open() {
-    const descriptor = fs.openSync(pathOf(this.uri), 'r');
+    const file = pathOf(this.uri);
+    const descriptor = fs.openSync(file, 'r');
     return {
       offset: 0,
       readBytes(length: number) {
@@ -64,6 +69,7 @@ class FileSystemFile extends Entry {
         this.offset += count;
         return noteRead(bytes.slice(0, count));
       },
+      writeBytes: (bytes: Uint8Array) => writeFile(file, bytes, 'a'),
       close: () => fs.closeSync(descriptor),
     };
   }
