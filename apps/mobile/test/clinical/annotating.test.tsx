@@ -22,6 +22,13 @@ const mockShared: Buffer[] = [];
 configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
+// The timers that later clear a shared file and a finished save would keep Jest waiting.
+const { setTimeout: startTimer } = globalThis;
+Object.assign(globalThis, {
+  setTimeout: (run: () => void, ms = 0, ...values: []) =>
+    ms < 60_000 ? startTimer(run, ms, ...values) : (startTimer(run, ms) as unknown as NodeJS.Timeout).unref(),
+});
+
 const SIZE = { width: 800, height: 600 };
 const near = (...colour: number[]) => colour.map((value) => expect.closeTo(value, -1.5));
 const [RED, GREY, GREEN] = [near(255, 59, 48), near(128, 128, 128), near(0, 128, 0)];

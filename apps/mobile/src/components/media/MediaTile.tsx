@@ -20,12 +20,15 @@ interface MediaTileProps {
   onPress: (media: Media) => void;
   onLongPress?: (media: Media) => void;
   retaken?: boolean;
+  annotated?: boolean;
   /** Makes it a checkbox. */
   selected?: boolean;
   /** Replaces the words on what it shows; empty for none. */
   caption?: string;
   aspectRatio?: number;
 }
+
+const ANNOTATED = { label: 'Annotated', tone: 'accent' } as const;
 
 function Flag({ label, tone }: { label: string; tone: Tone }): ReactElement {
   const [ground, color] = TONES[tone];
@@ -59,6 +62,7 @@ export const MediaTile = memo(function MediaTile({
   onPress,
   onLongPress,
   retaken = false,
+  annotated = false,
   selected,
   caption,
   aspectRatio = 1,
@@ -66,7 +70,7 @@ export const MediaTile = memo(function MediaTile({
   const lists = useClinicLists();
   const upload = useUploadLook(media);
   const stored = media.uploadState === 'stored';
-  const marks = marksOf(media, retaken);
+  const marks = [...marksOf(media, retaken), ...(annotated ? [ANNOTATED] : [])];
   const flags = stored ? marks : [upload, ...marks];
   const words = caption ?? (media.view ? viewName(media.view, lists) : formatSubject(media, lists));
   return (
