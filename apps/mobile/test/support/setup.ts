@@ -30,6 +30,16 @@ core.requireNativeViewManager = (name: string) =>
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({ ExpoFetchModule: require('./native/fetch').fetchModule }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-blob-util', () => require('./native/blob-util').blobUtil);
+// A phone has no Buffer. Seeing one, this library would take Expo's TextDecoder for Node's complete one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding.js');
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+});
 
 beforeEach(resetPhone);
 afterEach(uninstallApp);
