@@ -1,3 +1,4 @@
+import { versionsOf } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
@@ -25,6 +26,7 @@ export function TileRow({ media, view }: { media: readonly Media[]; view: ChartV
           <MediaTile
             media={item}
             retaken={view.retaken.has(item.id)}
+            annotated={!!versionsOf(view.chart.annotations, item.id).at(-1)?.items.length}
             selected={ids?.has(item.id)}
             onPress={ids ? select : open}
             onLongPress={canSelect ? select : undefined}
