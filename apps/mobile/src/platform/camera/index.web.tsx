@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useR
 import { View } from 'react-native';
 import type { Size } from '../photo/types';
 import type { CameraHandleOf, CameraProps } from './types';
-import { adjustWebcam, grabFrame, playWebcam, webcamControls } from '../web/webcam';
+import { adjustWebcam, grabFrame, playWebcam, webcamControls, type WebcamFrame } from '../web/webcam';
 
 export type { RawShot } from '../photo/index.web';
 export type { CameraAccess, CameraControls, CameraFrame } from './types';
 export { useCameraAccess } from './use-camera-access';
-export type CameraHandle = CameraHandleOf<ImageBitmap>;
+export type CameraHandle = CameraHandleOf<WebcamFrame>;
 
 const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' } as const;
 
@@ -21,7 +21,7 @@ export function Camera({
   onControls,
   onProblem,
   style,
-}: CameraProps<ImageBitmap>): ReactElement {
+}: CameraProps<WebcamFrame>): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const [frameSize, setFrameSize] = useState<Size>();
 

@@ -9,6 +9,8 @@ interface LensCapabilities extends MediaTrackCapabilities {
   zoom?: { min: number; max: number };
 }
 
+export type WebcamFrame = ImageBitmap | VideoFrame;
+
 export interface WebcamEvents {
   onFrameSize(size: Size): void;
   onProblem(message: string): void;
@@ -68,10 +70,13 @@ export async function adjustWebcam(video: HTMLVideoElement, torch: boolean, zoom
   if (settings.length > 0) await trackOf(video)?.applyConstraints({ advanced: settings });
 }
 
-export async function grabFrame(video: HTMLVideoElement | null): Promise<ImageBitmap> {
+export async function grabFrame(video: HTMLVideoElement | null): Promise<WebcamFrame> {
   if (!video || video.readyState < video.HAVE_CURRENT_DATA) throw new Error(CAMERA_NOT_READY);
   // A stopped camera leaves its last frame in the element, perhaps of another patient.
   const track = trackOf(video);
   if (track?.readyState !== 'live' || track.muted || video.paused) throw new Error(CAMERA_STOPPED);
-  return createImageBitmap(video);
+  // A bitmap is converted at once, on this thread, and the shutter waits for it. A frame is only borrowed,
+  // but it stays upright only in a browser whose frames know their rotation.
+  const framesTurn = 'VideoFrame' in window && 'rotation' in VideoFrame.prototype;
+  return framesTurn ? new VideoFrame(video) : createImageBitmap(video);
 }
