@@ -49,8 +49,7 @@ test('acceptance check 10: a revoked device signs out and is empty, and its unse
 
   const { page } = desk;
   const bundles = await openNeedsFiling(page);
-  await bundles.getByText(/^2 photos/).waitFor();
-  expect(await bundles.innerText()).toContain('From a revoked device');
+  await bundles.getByText('From a revoked device · 2 photos').waitFor();
   await screenshot(page, 'needs-filing');
   expect(await accessibilityProblems(page)).toEqual([]);
   await bundles.click();

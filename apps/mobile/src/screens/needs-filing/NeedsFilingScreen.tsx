@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { useEngine } from '@/engine';
 import { formatClockTime } from '@/format/clock-time';
 import { useChart } from '@/hooks/useChart';
-import { useDirectory, useStaffName } from '@/hooks/useDirectory';
+import { useDirectory } from '@/hooks/useDirectory';
 import type { ScreenProps } from '@/navigation/routes';
 import { contentsOf } from './bundle-contents';
 import { BUNDLE_REASONS } from './bundle-reasons';
@@ -20,17 +20,17 @@ function BundleRow({ bundle, onOpen }: { bundle: Bundle; onOpen: () => void }): 
   const { records } = useEngine();
   const { chart } = useChart(bundle.id);
   const cover = chart?.media[0];
-  const author = useStaffName(bundle.createdBy);
   const name = useDirectory(
     () => (bundle.typedPatient ?? records.findPatient(bundle.suggestedPatientId ?? ''))?.fullName,
   );
-  const facts = [chart && contentsOf(chart, bundle), author];
+  const { title } = BUNDLE_REASONS[bundle.reason];
+  const facts = [name && title, chart && contentsOf(chart, bundle), formatClockTime(bundle.createdAt)];
   return (
     <Card className="mx-4 mb-2">
       <ListRow
         testID="bundle-row"
-        title={[name, BUNDLE_REASONS[bundle.reason].title].filter(Boolean).join(' · ')}
-        subtitle={`${facts.filter(Boolean).join(' · ')}\n${formatClockTime(bundle.createdAt)}`}
+        title={name ?? title}
+        subtitle={facts.filter(Boolean).join(' · ')}
         leading={
           <View className="my-3 h-16 w-16 items-center justify-center overflow-hidden rounded-thumb">
             {cover ? <Thumbnail media={cover} /> : <IconTile icon="file-tray-outline" tone="neutral" />}

@@ -28,7 +28,7 @@ export function ChoiceField({ options, value, onChange, ...field }: ChoiceFieldP
       <ListRow
         title={title}
         subtitle={chosen?.detail}
-        accessibilityLabel={`${field.label}: ${title}`}
+        accessibilityLabel={`${field.label}: ${[title, chosen?.detail].filter(Boolean).join(' ')}`}
         trailing={<Icon name="chevron-down" size={16} color="secondary" />}
         onPress={() => setOpen(true)}
         className="rounded-card border border-outline bg-surface"

@@ -52,7 +52,7 @@ export function UploadRow({ item }: { item: OutboxItem }): ReactElement {
         {media ? <Thumbnail media={media} /> : <IconTile icon="create-outline" tone="neutral" />}
       </View>
       <View className="min-w-0 flex-1 gap-1">
-        <Text variant="callout" weight="semibold" numberOfLines={2}>
+        <Text variant="callout" weight="semibold">
           {owner ?? what}
         </Text>
         <Text variant="footnote" color="secondary">
