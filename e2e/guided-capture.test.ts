@@ -3,7 +3,9 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { capture, chooseShotList, finishCapture, openCapture, prompt, takeShots } from './screens/capture';
 import { button, dialog, fill, shown } from './screens/controls';
-import { patientDetail, storedTiles } from './screens/patient-detail';
+import { openNeedsFiling } from './screens/filing';
+import { mediaTiles, patientDetail } from './screens/patient-detail';
+import { submitPatient } from './screens/patient-form';
 import { openPatient } from './screens/patient-list';
 import { accessibilityProblems, expect, generatedPhoto, PATIENT, screenshot, seedChart, test } from './support';
 
@@ -52,6 +54,8 @@ test('a post set shot offline on a second device has each view’s overlay, and 
   const scenes = await Promise.all(VIEWS.map((_, index) => generatedPhoto(index, 960, 1280)));
   const phone = { size: 'phone', camera: scenes[0], cameraSize: { width: 960, height: 1280 } } as const;
   const [first, second] = [await openDevice(phone), await openDevice(phone)];
+  const fetchedAhead = new Set<string>();
+  second.page.on('requestfinished', (request) => request.url().endsWith('/preview') && fetchedAhead.add(request.url()));
   await openPatient(first.page, PATIENT.fullName);
   await button(patientDetail(first.page), 'Capture').click();
   await chooseShotList(first.page, 'Face');
@@ -64,9 +68,9 @@ test('a post set shot offline on a second device has each view’s overlay, and 
   await takeShots(first, scenes.slice(2));
 
   const { page } = second;
-  await openPatient(page, PATIENT.fullName);
-  await expect.poll(() => storedTiles(page).count()).toBe(5);
+  await expect.poll(() => fetchedAhead.size).toBe(5);
   await second.goOffline();
+  await openPatient(page, PATIENT.fullName);
   await button(patientDetail(page), 'Capture').click();
   await capture(page).getByRole('radio', { name: 'Post', checked: true }).waitFor();
   await second.pointCameraAt(await generatedPhoto(9));
@@ -75,6 +79,9 @@ test('a post set shot offline on a second device has each view’s overlay, and 
       .getByText(`${index + 1} of 5`)
       .waitFor();
     await expect.poll(async () => slip(await overlayAlone(page), scene)).toBeLessThanOrEqual(1);
+    // The screen-size picture, and not the thumbnail that stands in for it.
+    const overlay = shown(page, 'before-overlay').locator('img').last();
+    await expect.poll(() => overlay.evaluate((image: HTMLImageElement) => image.naturalHeight)).toBe(1280);
     await takeShots(second, [await generatedPhoto(10 + index)]);
   }
 
@@ -83,6 +90,10 @@ test('a post set shot offline on a second device has each view’s overlay, and 
   await shown(page, 'review').getByText('Right oblique · 2 of 5').waitFor();
   await screenshot(page, 'capture-review');
   expect(await accessibilityProblems(page)).toEqual([]);
+  await button(page, 'Annotate').click();
+  await button(page, 'Undo').waitFor();
+  await expect.poll(() => page.locator('video').count()).toBe(0);
+  await button(page, 'Close').click();
   await button(page, 'Retake').click();
   await button(page, 'Take photo').click();
   await finishCapture(page);
@@ -140,13 +151,13 @@ for (const [shape, width, height] of [
   });
 }
 
-test('shots taken before the patient is known wait in one bundle, with a list that the clinic gets', async ({
+test('shots taken before the patient is known are filed later on another device, which also gets the new list', async ({
   clinic,
   openDevice,
 }) => {
   await seedChart(clinic);
   const scene = await generatedPhoto(1);
-  const device = await openDevice({ size: 'tablet', camera: scene });
+  const [device, { page: desk }] = await Promise.all([openDevice({ size: 'tablet', camera: scene }), openDevice()]);
   const { page } = device;
   await button(page, 'Shoot first, identify later').click();
   await chooseShotList(page, 'New list');
@@ -168,7 +179,15 @@ test('shots taken before the patient is known wait in one bundle, with a list th
     { patientId: bundle?.id, view: 'named:eyes closed' },
     { patientId: bundle?.id, view: null },
   ]);
-  expect(await clinic.doctor.api.records('shotList')).toMatchObject([{ name: 'Eyelids' }]);
+
+  await (await openNeedsFiling(desk)).getByText('Patient not identified').click();
+  await button(desk, 'File to a new patient').click();
+  await submitPatient(desk, { ...PATIENT, mrn: 'ER-1', fullName: 'Erin Fictional' });
+  await expect.poll(() => mediaTiles(desk).count()).toBe(2);
+  await capture(page).getByText('Erin Fictional').waitFor();
+  await button(patientDetail(desk), 'Capture').click();
+  await chooseShotList(desk, 'Eyelids');
+  await button(capture(desk), /^Eyes closed, /).waitFor();
 });
 
 test('a shot that is still saving stays with its patient when another is opened', async ({ clinic, openDevice }) => {

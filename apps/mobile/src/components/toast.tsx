@@ -3,10 +3,17 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { cx } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = { success: 3000, error: 8000 } as const;
+
+// An error is red, so that it also stands out on the camera's black.
+const LOOKS = {
+  success: { ground: 'bg-label', color: 'page', icon: 'checkmark-circle' },
+  error: { ground: 'bg-danger-fill', color: 'on-fill', icon: 'alert-circle' },
+} as const;
 
 type ToastKind = keyof typeof SHOWN_FOR_MS;
 
@@ -29,6 +36,7 @@ export function ToastHost(): ReactElement {
     const timer = setTimeout(clearToast, SHOWN_FOR_MS[shown.kind]);
     return () => clearTimeout(timer);
   }, [shown]);
+  const { ground, color, icon } = LOOKS[shown?.kind ?? 'success'];
 
   return (
     <View
@@ -38,9 +46,9 @@ export function ToastHost(): ReactElement {
       style={{ top: top + 4 }}
     >
       {shown && (
-        <View className="max-w-form flex-row items-center gap-2 rounded-dialog bg-label px-4 py-3 shadow-lg">
-          <Icon name={shown.kind === 'error' ? 'alert-circle' : 'checkmark-circle'} size={20} color="page" />
-          <Text variant="subhead" weight="medium" color="page" className="shrink">
+        <View className={cx('max-w-form flex-row items-center gap-2 rounded-dialog px-4 py-3 shadow-lg', ground)}>
+          <Icon name={icon} size={20} color={color} />
+          <Text variant="subhead" weight="medium" color={color} className="shrink">
             {shown.message}
           </Text>
         </View>

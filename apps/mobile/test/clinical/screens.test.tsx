@@ -1,78 +1,110 @@
 import 'react-native-gesture-handler/jestSetup';
-import { createEngine } from '@clinic-photos/sync';
+import { LOCK_AFTER_MS } from '@clinic-photos/domain';
 import type { Engine } from '@clinic-photos/sync';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { EngineContext } from '@/engine';
-import { SessionScope } from '@/engine/SessionScope';
-import { Navigator } from '@/navigation/Navigator';
-import { openPorts } from '@/platform/ports';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import Accelerometer from 'expo-sensors/build/Accelerometer';
+import { AppState, Linking } from 'react-native';
+import { App } from '@/App';
+import { launch, useRuntime } from '@/engine/runtime';
+import { layOut, press } from '../support/app';
 import { startClinic } from '../support/clinic';
 import { filesAtRest, phone } from '../support/phone';
 import { noisePicture } from '../support/pictures';
 
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 // No date is picked here, and on Android the import alone needs the native module.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 configure({ asyncUtilTimeout: 20_000 });
 // The real engine updates the screens in its own time, outside any `act`.
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
-const FRAME = { x: 0, y: 0, width: 390, height: 844 };
-const METRICS = { frame: FRAME, insets: { top: 47, bottom: 34, left: 0, right: 0 } };
+const PATIENT = { mrn: 'QC-1', fullName: 'Marisol Fictional', dob: '1980-02-29', sex: 'F' } as const;
 
-async function signIn(engine: Engine, clinic: Awaited<ReturnType<typeof startClinic>>) {
-  await engine.start();
+let clinic: Awaited<ReturnType<typeof startClinic>>;
+let engine: Engine;
+const appStateListeners = new Set<(state: string) => void>();
+
+beforeEach(async () => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
+    if (type === 'change') appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  clinic = await startClinic();
+  useRuntime.setState({ phase: 'opening' }, true);
+  launch();
+  engine = await waitFor(() => {
+    const runtime = useRuntime.getState();
+    if (runtime.phase !== 'running') throw new Error('Not yet running');
+    return runtime.engine;
+  });
   await engine.session.useServer(clinic.url);
   await engine.session.signIn(clinic.doctor);
   await clinic.approvePendingDevices();
-  return waitFor(() => {
-    const { session } = engine.status.getState();
-    if (session.phase !== 'active') throw new Error('Not yet approved');
-    return session.user;
-  });
+  await waitFor(() => expect(engine.status.getState().session.phase).toBe('active'));
+  await engine.write.createPatient(PATIENT);
+  phone.scene = await noisePicture(640, 480);
+  render(<App />);
+}, 300_000);
+
+/** Before the phone's folder goes. */
+async function quit() {
+  await act(() => engine.stop());
+  await clinic.stop();
+  appStateListeners.clear();
 }
 
-/** Nothing is laid out under jest, so the views that wait for their size are told it. */
-function layOut(testId: string) {
-  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: FRAME } });
+const toggle = async (name: string) => fireEvent.press(await screen.findByRole('switch', { name }));
+const camera = () => screen.getByTestId('native-camera').props;
+const plainJpegs = () => filesAtRest().filter(({ bytes }) => bytes.includes('\xff\xd8\xff\xdb', 0, 'latin1'));
+
+function leaveAppFor(awayMs: number) {
+  const tell = (state: string) => [...appStateListeners].forEach((listener) => listener(state));
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - awayMs);
+  tell('background');
+  now.mockRestore();
+  tell('active');
 }
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+async function openCamera() {
+  fireEvent.press(await screen.findByText(PATIENT.fullName));
+  await press('Capture');
+  await layOut('viewfinder-room');
+}
 
-test('on a phone, a shot goes from the shutter to the chart and opens in the viewer', async () => {
-  const clinic = await startClinic();
-  const engine = createEngine(await openPorts());
+test('on a phone, a shot goes from the shutter to the viewer, and Take after repeats its site and zoom', async () => {
+  const watchTilt = jest.spyOn(Accelerometer, 'addListener');
   try {
-    const user = await signIn(engine, clinic);
-    await engine.write.createPatient({ mrn: 'QC-1', fullName: 'Marisol Fictional', dob: '1980-02-29', sex: 'F' });
-    phone.scene = await noisePicture(640, 480);
-    render(
-      <SafeAreaProvider initialMetrics={METRICS}>
-        <EngineContext value={engine}>
-          <SessionScope user={user}>
-            <Navigator role={user.role} />
-          </SessionScope>
-        </EngineContext>
-      </SafeAreaProvider>,
-    );
-
-    fireEvent.press(await screen.findByText('Marisol Fictional'));
-    await press('Capture');
+    await openCamera();
     fireEvent.changeText(await screen.findByLabelText('Body site'), 'Chin');
-    layOut('viewfinder-room');
+    await toggle('Zoom');
+    fireEvent(await screen.findByLabelText('Zoom level'), 'valueChange', 0.5);
+    await toggle('Torch');
+    await waitFor(() => expect(camera()).toMatchObject({ zoom: 0.25, enableTorch: true }));
     await press('Take photo');
     await screen.findByText('1 photo saved');
+
+    const [tilt] = watchTilt.mock.lastCall;
+    tilt({ x: 0.1, y: -1, z: 0 });
+    await screen.findByTestId('level-line');
+    tilt({ x: 0, y: 0, z: -1 });
+    await waitFor(() => expect(screen.queryByTestId('level-line')).toBeNull());
+
     await press('Flash: off');
     await press('Flip camera');
-    expect(screen.getByTestId('native-camera').props).toMatchObject({
-      flashMode: 'auto',
-      facing: 'front',
-      mirror: false,
-    });
+    await waitFor(() =>
+      expect(camera()).toMatchObject({
+        flashMode: 'auto',
+        facing: 'front',
+        mirror: false,
+        zoom: 0,
+        enableTorch: false,
+      }),
+    );
     fireEvent.changeText(screen.getByLabelText('Body site'), 'Heel');
     await press(/^Shot list/);
     await press(/^Wound/);
@@ -81,16 +113,80 @@ test('on a phone, a shot goes from the shutter to the chart and opens in the vie
     await screen.findByText('Close-up with ruler · 2 of 2');
     fireEvent.press(screen.getByRole('radio', { name: 'Post' }));
     await screen.findByTestId('before-overlay');
-    expect(filesAtRest().filter(({ bytes }) => bytes.includes('\xff\xd8\xff\xdb', 0, 'latin1'))).toEqual([]);
+    await press(/side and recent sites$/);
+    await press('Chin');
+    await screen.findByDisplayValue('Chin');
+    expect(screen.queryByTestId('before-overlay')).toBeNull();
+
     await press('Done');
     await press(/^Pre photo, .*, Chin, Stored$/);
     await screen.findByText('Visit · Chin');
-    layOut('pager-room');
+    await layOut('pager-room');
+    await screen.findByLabelText(/^Pre photo, .*, Chin$/);
+    await press('Take after');
+    await layOut('viewfinder-room');
+    await screen.findByLabelText(/^Overlay: Pre photo, .*, Chin$/);
+    expect(camera().zoom).toBe(0.25);
+    await press('Take photo');
+    await screen.findByText('1 photo saved');
 
-    expect(await screen.findByLabelText(/^Pre photo, .*, Chin$/)).toBeTruthy();
+    const { media } = await engine.records.readChart(engine.records.findByMrn(PATIENT.mrn).id);
+    expect(media.at(-1)).toMatchObject({ phase: 'post', bodySite: 'Chin', view: null, afterOf: media[0].id });
+    expect(plainJpegs()).toEqual([]);
     expect(phone.bitmaps.size).toBe(0);
   } finally {
-    await act(() => engine.stop());
-    await clinic.stop();
+    await quit();
+  }
+}, 300_000);
+
+test('on a phone, a set outlasts a refused camera, a full disk and the lock, and the phone stays awake to send it', async () => {
+  const [stayAwake, maySleep] = [jest.mocked(activateKeepAwakeAsync), jest.mocked(deactivateKeepAwake)];
+  try {
+    phone.cameraIsAllowed = false;
+    await openCamera();
+    await screen.findByText('Camera access is off');
+    await press('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    phone.cameraIsAllowed = true;
+    leaveAppFor(0);
+
+    await clinic.setOnline(false);
+    await press(/^Shot list/);
+    await press(/^Face/);
+    await toggle('Zoom');
+    fireEvent(await screen.findByLabelText('Zoom level'), 'valueChange', 0.5);
+    await press('Take photo');
+    await screen.findByLabelText('Front, saved');
+    phone.diskIsFull = true;
+    await press('Take photo');
+    await screen.findByText('The photo was not saved. This device is out of storage space');
+    await screen.findByLabelText('Right oblique, not saved');
+    phone.diskIsFull = false;
+    await screen.findByText('Right oblique · 2 of 5');
+    await press('Take photo');
+    await screen.findByLabelText('Right oblique, saved');
+
+    phone.ownerIsPresent = false;
+    leaveAppFor(LOCK_AFTER_MS);
+    await screen.findByText(/^2 photos not yet sent\. Sending resumes/);
+    expect(screen.queryByText(PATIENT.fullName)).toBeNull();
+    expect(plainJpegs()).toEqual([]);
+
+    stayAwake.mockClear();
+    maySleep.mockClear();
+    await clinic.setOnline(true);
+    engine.wake();
+    await waitFor(() => expect(stayAwake.mock.calls).toEqual([['uploads']]));
+    await waitFor(() => expect(maySleep.mock.calls).toEqual([['uploads']]));
+    expect(engine.status.getState()).toMatchObject({ pendingFiles: 0, session: { phase: 'locked' } });
+
+    phone.ownerIsPresent = true;
+    await press('Unlock');
+    await layOut('viewfinder-room');
+    await screen.findByText('Right profile · 3 of 5');
+    expect((await screen.findByTestId('native-camera')).props.zoom).toBe(0.25);
+    expect(phone.bitmaps.size).toBe(0);
+  } finally {
+    await quit();
   }
 }, 300_000);

@@ -1,13 +1,16 @@
 import { PHASES } from '@clinic-photos/domain';
 import type { Phase } from '@clinic-photos/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from '@/components/Badge';
 import { PendingBadge } from '@/components/media/PendingBadge';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { PHASE_NAMES } from '@/format/media';
 import type { CameraHandle } from '@/platform/camera';
+import { useStorage } from '@/screens/uploads/storage-summary';
 import { cx } from '@/theme';
 import { BodySiteField } from './controls/BodySiteField';
 import { CaptureHeader } from './controls/CaptureHeader';
@@ -49,6 +52,9 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
   const set = useShotSet(subject, request, shots.presses);
   const { choices, slots, current, before } = set;
   const shooting = reviewKey === null;
+  // Annotating can take minutes. A shot that is still saving may need the camera for its frame.
+  const paused = !useIsFocused() && !shooting && shots.presses.every(({ state }) => state !== 'saving');
+  const lowOnSpace = useStorage(({ low }) => low);
   const latest = subject.media.flatMap(({ id }) => slots.find(({ photo }) => photo?.id === id) ?? []).at(-1);
   const lens = useLens(before, latest?.photo ?? null);
 
@@ -91,6 +97,7 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
           viewId={current?.view?.id}
           before={before}
           shotCount={shots.count}
+          paused={paused}
           onLive={setCameraLive}
         >
           {shooting && <PreviewTools lens={lens} before={before} />}
@@ -98,7 +105,8 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
         {shooting && (
           <View pointerEvents="box-none" className="absolute inset-x-0 top-0 items-end">
             {layout.promptFloats && prompt('w-full bg-black/75 px-4')}
-            <View className={cx('mr-3', !layout.promptFloats && 'mt-1')}>
+            <View className={cx('mr-3 flex-row items-center gap-2', !layout.promptFloats && 'mt-1')}>
+              {lowOnSpace && <Badge label="Low on space" tone="warning" icon="alert-circle-outline" />}
               <PendingBadge />
             </View>
           </View>

@@ -6,6 +6,8 @@ import { PALETTES } from '@/theme';
 import { drawingOf } from './drawings';
 
 const PEN = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+const EDGE = { stroke: 'black', strokeOpacity: 0.45 } as const;
+const DASHES = '5 6';
 const LETTER = { fontSize: 15, fontWeight: '600', fontFamily: 'sans-serif', textAnchor: 'middle' } as const;
 
 interface GuideProps {
@@ -25,10 +27,16 @@ export const Guide = memo(function Guide({ viewId, small = false, mirrored = fal
       <Svg width="100%" height="100%" viewBox={`${-width / 2} 0 ${width} ${height}`}>
         <G {...PEN} transform={`scale(${sign} 1)`} stroke="white">
           {/* The dark edge keeps the lines visible on pale skin and white walls. */}
-          {!small && <Path d={outline + detail} stroke="black" strokeOpacity={0.45} strokeWidth={3} />}
-          {!small && <Path d={landmarks} stroke={PALETTES.dark.capture} strokeWidth={1} strokeDasharray="5 5" />}
-          <Path d={outline} strokeWidth={small ? 9 : 1.7} />
-          <Path d={detail} strokeWidth={small ? 5 : 1} strokeOpacity={0.85} />
+          {!small && (
+            <>
+              <Path {...EDGE} d={landmarks} strokeWidth={2.6} strokeDasharray={DASHES} />
+              <Path d={landmarks} stroke={PALETTES.dark.capture} strokeWidth={1.3} strokeDasharray={DASHES} />
+              <Path {...EDGE} d={detail} strokeWidth={2.4} />
+              <Path {...EDGE} d={outline} strokeWidth={3.6} />
+            </>
+          )}
+          <Path d={outline} strokeWidth={small ? 9 : 2} />
+          <Path d={detail} strokeWidth={small ? 5 : 1.3} />
         </G>
         {!small &&
           sides &&

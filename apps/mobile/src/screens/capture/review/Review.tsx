@@ -1,4 +1,5 @@
 import type { Media, Patient } from '@clinic-photos/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -46,6 +47,7 @@ interface ReviewProps {
 
 /** Covers the camera, which keeps running so that a retake is ready at once. */
 export function Review({ patient, slots, firstKey, layout, onCamera, onDone }: ReviewProps): ReactElement {
+  const { navigate } = useNavigation();
   const zoom = useZoom();
   const [index, setIndex] = useState(() =>
     Math.max(
@@ -85,6 +87,16 @@ export function Review({ patient, slots, firstKey, layout, onCamera, onDone }: R
             {photo ? <Photo photo={photo} zoom={zoom} /> : slot?.view && <Guide viewId={slot.view.id} />}
           </View>
         </GestureDetector>
+        {photo && patient && (
+          <Button
+            label="Annotate"
+            icon="pencil"
+            variant="grey"
+            size="small"
+            className="absolute bottom-2 left-3"
+            onPress={() => navigate('PhotoEditor', { patientId: patient.id, mediaId: photo.id })}
+          />
+        )}
         {photo && (
           <IconButton
             icon={zoom.zoomed ? 'contract' : 'search'}

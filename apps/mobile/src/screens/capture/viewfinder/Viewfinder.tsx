@@ -25,6 +25,8 @@ interface ViewfinderProps {
   before: Media | null;
   /** The preview blinks each time that it rises. */
   shotCount: number;
+  /** Turns the camera and its torch off. */
+  paused: boolean;
   /** Tells whether a shot can be taken. */
   onLive: (live: boolean) => void;
   /** Controls that float over a live preview. */
@@ -38,6 +40,7 @@ export function Viewfinder({
   viewId,
   before,
   shotCount,
+  paused,
   onLive,
   children,
 }: ViewfinderProps): ReactElement {
@@ -46,7 +49,7 @@ export function Viewfinder({
   const [room, onLayout] = useLayoutSize();
   const [frame, setFrame] = useState<CameraFrame | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
-  const running = access.state === 'granted' && problem === null;
+  const running = access.state === 'granted' && problem === null && !paused;
   if (!running && frame) setFrame(null);
 
   const live = running && frame !== null;
@@ -92,7 +95,7 @@ export function Viewfinder({
           </View>
         </GestureDetector>
       )}
-      {running || access.state === 'asking' ? (
+      {running || paused || access.state === 'asking' ? (
         !live && <ActivityIndicator color={colors.secondary} aria-label="Starting the camera" />
       ) : (
         <CameraProblem access={access} problem={problem} onRetry={tryAgain} />
