@@ -5,6 +5,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import { onTestFinished } from 'vitest';
+import { openTab } from './screens/admin';
 import { button, fill, heading, shown } from './screens/controls';
 import { chooseFromChartMenu } from './screens/filing';
 import { openPatient } from './screens/patient-list';
@@ -38,12 +39,17 @@ test('a doctor exports a record, and opens an admin’s export with its passphra
   const { api } = clinic.doctor;
   const items = [{ type: 'point', x: 0.4, y: 0.5, color: '#FF3B30', text: MARKUP }];
   await api.post('/annotations', { id: randomUUID(), mediaId: before, items, visibleDefault: true });
-  await api.post('/comparisons', { id: randomUUID(), episodeId: episode.id, beforeMediaId: before, afterMediaId: after });
+  await api.post('/comparisons', {
+    id: randomUUID(),
+    episodeId: episode.id,
+    beforeMediaId: before,
+    afterMediaId: after,
+  });
   await api.post(`/media/${deleted}/delete`, { reason: 'Blurred' });
 
   const { page: admin } = await openDevice({ role: 'admin', size: 'workstation' });
-  await admin.getByRole('tab', { name: 'Audit Log' }).click();
-  await button(admin, 'Export a record').click();
+  await openTab(admin, 'Audit Log');
+  await button(admin, /^Export a record/).click();
   await fill(admin, { MRN: 'NOBODY' });
   await button(admin, 'Find record').click();
   await admin.getByText('No patient has this MRN').waitFor();
@@ -65,7 +71,10 @@ test('a doctor exports a record, and opens an admin’s export with its passphra
   await screenshot(page, 'export-doctor');
   expect(await accessibilityProblems(page)).toEqual([]);
 
-  const reader = await page.context().browser().newPage({ viewport: { width: 1440, height: 2600 } });
+  const reader = await page
+    .context()
+    .browser()
+    .newPage({ viewport: { width: 1440, height: 2600 } });
   onTestFinished(() => reader.close());
   const painted = () => reader.evaluate(() => [...document.images].map((image) => image.naturalWidth > 0));
   await reader.goto(await unpack(locked, passphrase));
