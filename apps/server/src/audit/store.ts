@@ -42,8 +42,7 @@ export function findEvents({ db, clinicId }: Scope, filter: EventFilter): Promis
       if (userId) events = events.where('userId', '=', userId);
       if (action) events = events.where('action', '=', action);
       // A partial index is used only where the query holds its condition as written.
-      if (action ? action !== 'download' && userId : !downloads)
-        events = events.where('action', '<>', sql.lit('download'));
+      if (!action && !downloads) events = events.where('action', '<>', sql.lit('download'));
       return limit ? events.limit(limit) : events;
     })
     .selectFrom('event')

@@ -9,8 +9,9 @@ async function indexAuditLog(db: Kysely<unknown>): Promise<void> {
     db.schema.createIndex(`auditEvents_${name}`).on('auditEvents').columns(columns);
   const isShown = sql<boolean>`action <> 'download'`;
   await index('action', ['clinicId', 'action', 'position']).execute();
+  await index('actionByUser', ['clinicId', 'userId', 'action', 'position']).execute();
   await index('shown', ['clinicId', 'position']).where(isShown).execute();
-  await index('shownByUser', ['clinicId', 'userId', 'position', 'action']).where(isShown).execute();
+  await index('shownByUser', ['clinicId', 'userId', 'position']).where(isShown).execute();
 }
 
 export async function up(db: Kysely<unknown>): Promise<void> {
