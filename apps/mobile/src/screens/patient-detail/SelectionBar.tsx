@@ -12,11 +12,11 @@ export function SelectionBar({ chart, selection }: { chart: Chart; selection: Se
   return (
     <FloatingPill testID="selection-bar">
       <IconButton icon="close" label="End selection" variant="grey" onPress={selection.end} />
-      <Text variant="subhead" weight="semibold" aria-live="polite" className="shrink pl-1.5 pr-3">
+      <Text variant="subhead" weight="semibold" aria-live="polite" className="shrink px-1">
         {`${selection.media.length.toLocaleString('en')} selected`}
       </Text>
       {actions.map((action) => (
-        <ActionButton key={action.label} action={action} className="min-w-16 rounded-full px-2" />
+        <ActionButton key={action.label} action={action} className="min-w-14 rounded-full px-1.5" />
       ))}
     </FloatingPill>
   );
