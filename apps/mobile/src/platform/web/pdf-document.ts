@@ -20,7 +20,8 @@ export async function loadPdfOpener(): Promise<(bytes: Bytes, password: string) 
   const [{ getDocument, GlobalWorkerOptions, VerbosityLevel }, data] = await Promise.all([
     importVendor<typeof PdfJs>('pdf.js'),
     // Before it is needed: without it pdf.js would leave text and scans off the page, and say nothing.
-    packedData ?? loadPart<Record<string, string>>(async () => (await fetch(vendorUrl('pdf-data.json'))).json()),
+    packedData ??
+      loadPart(async () => (await (await fetch(vendorUrl('pdf-data.json'))).json()) as Record<string, string>),
   ]);
   packedData = data;
   GlobalWorkerOptions.workerSrc = vendorUrl('pdf.worker.js');
