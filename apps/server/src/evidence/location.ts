@@ -1,12 +1,12 @@
 import readExif from 'exif-reader';
 import sharp from 'sharp';
 
-const XMP_POSITION = /(Latitude|Longitude|GPSCoordinates)/i;
+/** Other GPS tags do not count: many cameras write some even when they have no fix. */
+const POSITION_TAG = /(Latitude|Longitude|GPSCoordinates|GPSAreaInformation)\b/i;
 
 function holdsPosition(exif: Buffer): boolean {
   try {
-    // Many cameras write a version number here even when they have no fix.
-    return Object.keys(readExif(exif).GPSInfo ?? {}).some((tag) => tag !== 'GPSVersionID');
+    return Object.keys(readExif(exif).GPSInfo ?? {}).some((tag) => POSITION_TAG.test(tag));
   } catch {
     return true;
   }
@@ -21,7 +21,7 @@ export async function inspectPhoto(photo: Buffer): Promise<{ extension: string; 
   const { format, exif, xmp } = metadata;
   return {
     extension: format === 'jpeg' ? 'jpg' : format,
-    isLocated: (!!exif && holdsPosition(exif)) || XMP_POSITION.test(xmp?.toString() ?? ''),
+    isLocated: (!!exif && holdsPosition(exif)) || POSITION_TAG.test(xmp?.toString() ?? ''),
   };
 }
 
