@@ -12,7 +12,7 @@ import { acceptUpload } from './upload';
 const params = idParamsSchema;
 const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
 
-function bytesOf(...types: string[]): { content: Record<string, { schema: z.ZodType }> } {
+export function bytesOf(...types: string[]): { content: Record<string, { schema: z.ZodType }> } {
   return { content: Object.fromEntries(types.map((type) => [type, { schema: binarySchema }])) };
 }
 

@@ -12,7 +12,7 @@ export class SimulatedDevice {
   readonly credentials = { email: `${randomUUID()}@clinic.example`, password: 'correct horse battery' };
   /** A revoked device takes another. */
   firstId;
-  /** The position of the last page that reached it. */
+  /** The position in its latest cursor. A page that it received but could not save does not count. */
   pulledUpTo = 0;
   clockLeadMs = 0;
   offline = false;

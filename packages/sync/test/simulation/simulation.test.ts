@@ -97,6 +97,11 @@ test(
       }
       await play(server, steps);
     });
-    await fc.assert(history, { seed: SEED, numRuns: HISTORIES, endOnFailure: true });
+    await fc.assert(history, {
+      seed: SEED,
+      path: process.env.SIMULATION_PATH ?? '',
+      numRuns: HISTORIES,
+      endOnFailure: true,
+    });
   },
 );

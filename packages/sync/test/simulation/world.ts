@@ -71,17 +71,17 @@ export class World {
   }
 
   /** One device's way to the server. A held `/sync` call waits here, in virtual time, until the server announces a change. */
-  link(onPulled) {
+  link(onCursor) {
     let heard = -1;
     return async (url, { method, headers, body, signal }) => {
       const path = url.replace(/^http:..[^/]+/, '');
+      if (path.includes('since=')) onCursor(Number(path.split('.')[2]));
       const holdMs = Number(/wait=(\d+)/.exec(path)?.[1] ?? 0) * 1000;
       if (holdMs > 0 && heard === this.announcements) await this.sleep(holdMs, signal, this.heldCalls);
       if (holdMs > 0) await this.sleep(WAKING_MS, signal);
       if (path.startsWith('/sync?')) heard = this.announcements;
       const request = { method, url: path.replace(/wait=\d+/, 'wait=0'), headers, payload: body && Buffer.from(body) };
       const reply = await this.carry(request, signal);
-      if (path.startsWith('/sync?')) onPulled(reply.json().position);
       return {
         status: reply.statusCode,
         headers: { get: (name) => reply.headers[name]?.toString() ?? null },
