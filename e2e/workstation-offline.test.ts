@@ -50,6 +50,11 @@ test('with the server down a restarted browser opens originals never opened befo
   // Just in showed the patient. Downloading the photo was no view of it.
   await expect.poll(views).toMatchObject([{ targetId: episode.patientId }]);
 
+  const browser = await device.context.newCDPSession(device.page);
+  expect(await browser.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
+  const policy = (await fetch(`${server.url}/app/patients`)).headers.get('content-security-policy');
+  expect(policy.split(';')).toContain("script-src 'self' 'wasm-unsafe-eval'");
+
   await server.stop();
   await device.restart();
   const { page } = device;
