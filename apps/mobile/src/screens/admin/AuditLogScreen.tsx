@@ -4,9 +4,13 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { formatDate, today } from '@/format/dates';
+import type { ScreenProps } from '@/navigation/routes';
 import { AdminPage, Loaded, Section } from './AdminPage';
 import type { Names } from './audit-wording';
 import { AuditFilters } from './AuditFilters';
@@ -67,7 +71,7 @@ function EventPages({ filter, names }: { filter: AuditFilter; names: Names }): R
   );
 }
 
-export function AuditLogScreen(): ReactElement {
+export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactElement {
   const [typed, setTyped] = useState<AuditFilter>({ mrn: '', userId: '', downloads: false });
   const filter = { ...typed, mrn: typed.mrn.trim() };
   const problem = filter.mrn && mrnSchema.safeParse(filter.mrn).error?.issues[0]?.message;
@@ -78,6 +82,15 @@ export function AuditLogScreen(): ReactElement {
   };
   return (
     <AdminPage tab="AuditLog">
+      <Card>
+        <ListRow
+          chevron
+          title="Export a record"
+          subtitle="Evidence of one patient’s care, found by MRN"
+          leading={<IconTile icon="archive-outline" />}
+          onPress={() => navigation.navigate('AdminExport')}
+        />
+      </Card>
       <AuditFilters filter={typed} staff={staff} onChange={setTyped} />
       {problem ? (
         <Notice tone="warning" message={problem} />

@@ -63,8 +63,9 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
 }
 
 function describeContact({ status, lastSeenAt, lastSyncAt, unsentCount }: Device): string {
-  const allSent = status === 'approved' && lastSyncAt !== null && unsentCount === 0;
-  return `Last seen ${formatClockTime(lastSeenAt)}${allSent ? ' · Nothing unsent' : ''}`;
+  const seen = `Last seen ${formatClockTime(lastSeenAt)}`;
+  if (status !== 'approved' || lastSyncAt === null) return seen;
+  return `${seen}\nLast sync ${formatClockTime(lastSyncAt)}${unsentCount === 0 ? ' · Nothing unsent' : ''}`;
 }
 
 interface DeviceRowProps {

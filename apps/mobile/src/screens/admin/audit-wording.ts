@@ -28,7 +28,11 @@ const verb =
     exceptions[targetType]?.(target) ?? `${word} ${target}`;
 
 export const AUDIT_WORDING: Record<AuditAction, Wording> = {
-  view: { icon: 'eye-outline', tone: 'neutral', say: verb('Viewed', { patient: () => 'Viewed a chart' }) },
+  view: {
+    icon: 'eye-outline',
+    tone: 'neutral',
+    say: verb('Viewed', { patient: () => 'Viewed a patient’s chart or photos' }),
+  },
   create: {
     icon: 'add-circle-outline',
     tone: 'success',

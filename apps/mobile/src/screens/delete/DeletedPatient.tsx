@@ -8,6 +8,7 @@ import { errorMessage } from '@/components/error-message';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useCan, useEngine } from '@/engine';
+import { AdminExportsNote } from '@/screens/evidence/AdminExportsNote';
 
 /** Stands in for the chart of a deleted patient, whom a doctor can bring back. */
 export function DeletedPatient({ patient, children }: { patient: Patient; children?: ReactNode }): ReactElement {
@@ -24,6 +25,7 @@ export function DeletedPatient({ patient, children }: { patient: Patient; childr
       <Text variant="subhead" color="secondary" className="pb-2 text-center">
         Reason: {patient.deleteReason}
       </Text>
+      <AdminExportsNote patientId={patient.id} />
       {canRestore && <Button label="Bring back" icon="arrow-undo-outline" loading={isPending} onPress={restore} />}
       {children}
     </EmptyState>
