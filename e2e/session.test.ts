@@ -26,7 +26,7 @@ test('the setup link leads to a doctor on an approved device, and revoking it sa
   await field(admin, 'Password').press('Enter');
   const lostInvite = await inviteFirstDoctor(admin, 'Dana Example', 'dana@clinic.example');
   await button(admin, /Dana Example.*Code not used/).click();
-  await button(admin, 'Make a new code').click();
+  await button(admin, /Make a new code/).click();
   const invite = await shown(admin, 'invite-code').innerText();
   expect(invite).not.toBe(lostInvite);
   await button(admin, 'Done').click();
