@@ -14,7 +14,9 @@ export function CodeScanner({ formats, onRead, onProblem, style }: CodeScannerPr
   const readFrame = useEffectEvent(async (reader: typeof Reader) => {
     // The camera reports its own problems, and has no frame while it starts.
     const shot = await camera.current?.shoot().catch(() => undefined);
-    return shot && 'frame' in shot ? reader.readCode(shot.frame, formats) : undefined;
+    if (!shot || !('frame' in shot)) return undefined;
+    const picture = await createImageBitmap(shot.frame).finally(() => shot.frame.close());
+    return reader.readCode(picture, formats);
   });
   const reportCode = useEffectEvent(onRead);
   const reportFailure = useEffectEvent(() => onProblem?.('The code reader did not load. Type the code instead.'));
