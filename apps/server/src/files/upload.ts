@@ -9,7 +9,7 @@ import { readUpTo } from '../http/body';
 import { getRecord, saveRecord } from '../records/store';
 import type { Commit, StaffWrite } from '../writes/write';
 import { type Attempt, newAttempt, newObjectKey, RESUMABLE_MS } from './object-keys';
-import { describeOriginal, type Description } from './describe';
+import { describeInPassing, describeOriginal, type Description } from './describe';
 import { parseContentRange } from './ranges';
 import { appendPart, clearParts, findAttempt, getFile, listParts, saveThumbnail } from './store';
 import type { FileVault } from './vault';
@@ -74,18 +74,21 @@ async function receiveEnd(
   const hash = createHash('sha256');
   for await (const piece of vault.read(file, earlier, { start: 0, end: start })) hash.update(piece);
   const bytes = media.bytes - start;
-  const part = { ...(await vault.put(file, exactly(bytes, body, hash), bytes, newObjectKey(attempt, 'end'))), start };
+  let description: Promise<Description> | undefined;
+  const checked = exactly(bytes, body, hash);
+  const plain = start === 0 ? describeInPassing(media, checked, (started) => (description = started)) : checked;
+  const part = { ...(await vault.put(file, plain, bytes, newObjectKey(attempt, 'end'))), start };
   if (hash.digest('hex') !== media.sha256) {
     await vault.discard([part]);
     return { state: 'failed' };
   }
   const parts = [...earlier, part];
-  const description = await describeOriginal(
+  description ??= describeOriginal(
     media,
     () => vault.readWhole(file, parts, media.bytes),
     (range) => vault.read(file, parts, range),
   );
-  return { state: 'stored', part, description };
+  return { state: 'stored', part, description: await description };
 }
 
 async function receive(
