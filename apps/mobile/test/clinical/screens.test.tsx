@@ -4,7 +4,7 @@ import type { Engine } from '@clinic-photos/sync';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import Accelerometer from 'expo-sensors/build/Accelerometer';
-import { AppState, Linking } from 'react-native';
+import { AppState, type AppStateStatus, Linking } from 'react-native';
 import { App } from '@/App';
 import { launch, useRuntime } from '@/engine/runtime';
 import { layOut, press } from '../support/app';
@@ -27,7 +27,7 @@ const PATIENT = { mrn: 'QC-1', fullName: 'Marisol Fictional', dob: '1980-02-29',
 
 let clinic: Awaited<ReturnType<typeof startClinic>>;
 let engine: Engine;
-const appStateListeners = new Set<(state: string) => void>();
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 beforeEach(async () => {
   jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
@@ -63,7 +63,7 @@ const camera = () => screen.getByTestId('native-camera').props;
 const plainJpegs = () => filesAtRest().filter(({ bytes }) => bytes.includes('\xff\xd8\xff\xdb', 0, 'latin1'));
 
 function leaveAppFor(awayMs: number) {
-  const tell = (state: string) => [...appStateListeners].forEach((listener) => listener(state));
+  const tell = (state: AppStateStatus) => [...appStateListeners].forEach((listener) => listener(state));
   const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - awayMs);
   tell('background');
   now.mockRestore();
@@ -88,10 +88,10 @@ test('on a phone, a shot goes from the shutter to the viewer, and Take after rep
     await press('Take photo');
     await screen.findByText('1 photo saved');
 
-    const [tilt] = watchTilt.mock.lastCall;
-    tilt({ x: 0.1, y: -1, z: 0 });
+    const [tilt] = watchTilt.mock.lastCall!;
+    tilt({ x: 0.1, y: -1, z: 0, timestamp: 1 });
     await screen.findByTestId('level-line');
-    tilt({ x: 0, y: 0, z: -1 });
+    tilt({ x: 0, y: 0, z: -1, timestamp: 2 });
     await waitFor(() => expect(screen.queryByTestId('level-line')).toBeNull());
 
     await press('Flash: off');
@@ -130,8 +130,8 @@ test('on a phone, a shot goes from the shutter to the viewer, and Take after rep
     await press('Take photo');
     await screen.findByText('1 photo saved');
 
-    const { media } = await engine.records.readChart(engine.records.findByMrn(PATIENT.mrn).id);
-    expect(media.at(-1)).toMatchObject({ phase: 'post', bodySite: 'Chin', view: null, afterOf: media[0].id });
+    const { media } = await engine.records.readChart(engine.records.findByMrn(PATIENT.mrn)!.id);
+    expect(media.at(-1)).toMatchObject({ phase: 'post', bodySite: 'Chin', view: null, afterOf: media[0]!.id });
     expect(plainJpegs()).toEqual([]);
     expect(phone.bitmaps.size).toBe(0);
   } finally {
