@@ -10,6 +10,9 @@ import type { PreparedPhoto, PreparePhoto, ShotOf, Size, SweepPlainFiles } from 
 export type { PreparedPhoto } from './types';
 export type RawShot = ShotOf<PictureRef>;
 
+/** Each holds several bitmaps on its way, which a phone has little room for. */
+export const PHOTOS_AT_ONCE = 1;
+
 const LIBRARY_FOLDERS = ['Camera', 'ImageManipulator', 'ImagePicker', 'DocumentPicker', 'outgoing', 'shown'];
 
 let photosInProgress = 0;

@@ -6,12 +6,19 @@ import type { PreparedPhoto, PreparePhoto, ShotOf, SweepPlainFiles } from './typ
 export type { PreparedPhoto } from './types';
 export type RawShot = ShotOf<ImageBitmap | VideoFrame>;
 
-// Started with the page, since the network may be gone by the first shot.
-const worker = new Worker(new URL('../web/encoder-worker', window.location.href));
-let workerIsReady = false;
-worker.addEventListener('message', () => (workerIsReady = true), { once: true });
+/** In a burst the shutter waits for an encoder, so there are two. */
+export const PHOTOS_AT_ONCE = 2;
 
-function encodeInWorker(job: EncodingJob): Promise<PreparedPhoto> {
+const readyWorkers: Worker[] = [];
+let turn = 0;
+
+// Started with the page, since the network may be gone by the first shot.
+for (let count = 0; count < PHOTOS_AT_ONCE; count++) {
+  const worker = new Worker(new URL('../web/encoder-worker', window.location.href));
+  worker.addEventListener('message', () => readyWorkers.push(worker), { once: true });
+}
+
+function encodeInWorker(worker: Worker, job: EncodingJob): Promise<PreparedPhoto> {
   const { port1, port2 } = new MessageChannel();
   return new Promise((resolve, reject) => {
     port1.onmessage = ({ data }: MessageEvent<EncodingReply>): void => {
@@ -27,8 +34,9 @@ export const preparePhoto: PreparePhoto<ImageBitmap | VideoFrame> = async (shot)
   const source = 'frame' in shot ? shot.frame : shot.picked.file;
   if (!source) throw new Error('The chosen file could not be read');
   const job = { source, photoEdge: PHOTO_LONG_EDGE, thumbnailEdge: THUMBNAIL_LONG_EDGE };
+  const worker = readyWorkers[turn++ % readyWorkers.length];
   // A shot never waits for a script that may not arrive.
-  return workerIsReady ? encodeInWorker(job) : encodePhoto(job);
+  return worker ? encodeInWorker(worker, job) : encodePhoto(job);
 };
 
 /** In a browser no picture is ever written to a plain file. */

@@ -1,6 +1,6 @@
 import { calendarDateOf, type MediaDetails } from '@clinic-photos/domain';
 import type { Bytes, Engine, Live } from '@clinic-photos/sync';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 /** A decoded 12-megapixel frame takes 48 MB. */
@@ -38,7 +38,7 @@ export function hasRoom({ decoded, unsaved }: PipelineLoad): boolean {
  */
 export class ShotPipeline<Shot> {
   private readonly store = createStore<PipelineLoad>(() => ({ decoded: 0, unsaved: 0 }));
-  private readonly encoding = pLimit(1);
+  private readonly encoding: LimitFunction;
   private readonly placing = pLimit(1);
   private lastSave: Promise<unknown> = Promise.resolve();
   readonly load: Live<PipelineLoad> = this.store;
@@ -46,7 +46,10 @@ export class ShotPipeline<Shot> {
   constructor(
     private readonly engine: Pick<Engine, 'records' | 'write'>,
     private readonly prepare: (shot: Shot) => Promise<PreparedShot>,
-  ) {}
+    preparedAtOnce = 1,
+  ) {
+    this.encoding = pLimit(preparedAtOnce);
+  }
 
   /**
    * Shoots now, and resolves to the photo's id once it is durable. With no room for another shot it

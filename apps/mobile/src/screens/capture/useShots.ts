@@ -11,12 +11,12 @@ import { untilSaved } from '@/engine/unsaved-work';
 import { perEngine } from '@/hooks/per-engine';
 import type { CameraHandle, RawShot } from '@/platform/camera';
 import { haptic } from '@/platform/haptics';
-import { preparePhoto } from '@/platform/photo';
+import { PHOTOS_AT_ONCE, preparePhoto } from '@/platform/photo';
 import type { Choices, Press, Slot } from './plan/shot-set';
 import { hasRoom, ShotPipeline } from './shot-pipeline';
 import type { ShotFiling } from './shot-pipeline';
 
-const pipelineOf = perEngine((engine) => new ShotPipeline(engine, preparePhoto));
+const pipelineOf = perEngine((engine) => new ShotPipeline(engine, preparePhoto, PHOTOS_AT_ONCE));
 
 /** Whose photos these are. */
 export interface Subject extends Pick<Chart, 'patient' | 'episodes' | 'media' | 'deletedMedia' | 'movedMedia'> {
