@@ -14,6 +14,7 @@ import { deriveKey } from '../crypto/keyring';
 import { publicPemOf, signingKeyOf } from '../crypto/signing';
 import { invalidInput, Refusal } from '../errors';
 import { Previews } from '../files/previews';
+import { bytesOf } from '../files/routes';
 import { type Access, PUBLIC } from '../http/access';
 import { type Feature, idParamsSchema } from '../http/api';
 import { findPatientIdByMrn } from '../patients/store';
@@ -27,10 +28,6 @@ import { zipOf } from './zip';
 const EXPORT: Access = { access: 'exportEvidence' };
 const [PEM, ZIP] = ['application/x-pem-file', 'application/zip'];
 
-function fileOf(type: string): { content: Record<string, { schema: z.ZodType }> } {
-  return { content: { [type]: { schema: z.unknown().meta({ type: 'string', format: 'binary' }) } } };
-}
-
 /** Whoever may not read charts gets their export encrypted. */
 function getsLockedExport({ role }: Caller): boolean {
   return !roleCan(role, 'readCharts');
@@ -43,7 +40,7 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
 
   api.get(
     '/signing-key',
-    { config: PUBLIC, schema: { summary: 'The public key that checks exports', response: { 200: fileOf(PEM) } } },
+    { config: PUBLIC, schema: { summary: 'The public key that checks exports', response: { 200: bytesOf(PEM) } } },
     (_request, reply) =>
       reply.type(PEM).header('content-disposition', 'attachment; filename="key.pem"').send(publicPemOf(signingKey)),
   );
@@ -70,7 +67,7 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
     '/exports',
     {
       config: EXPORT,
-      schema: { summary: "A patient's record as a signed ZIP", body: newExportSchema, response: { 200: fileOf(ZIP) } },
+      schema: { summary: "A patient's record as a signed ZIP", body: newExportSchema, response: { 200: bytesOf(ZIP) } },
     },
     async ({ scope, caller, commit, body: { id, patientId, annotations } }, reply) => {
       const locked = getsLockedExport(caller);
