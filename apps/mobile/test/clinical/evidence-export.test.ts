@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { EXPORT_SEAL_BYTES, EXPORT_SEAL_MARK } from '@clinic-photos/domain';
 import { OfflineError, StorageFullError } from '@clinic-photos/sync';
+import type { ServerCall } from '@clinic-photos/sync';
 import { shareAsync } from 'expo-sharing';
 import { saveExport } from '@/screens/evidence/save-export';
 import { pathOf, phone } from '../support/phone';
@@ -14,28 +15,29 @@ const leftBehind = () => fs.readdirSync(path.join(phone.folder, 'cache', 'outgoi
 
 /** Like the engine, it reports whatever breaks the answer as a lost connection. */
 function exportFrom(answer: string, afterPiece = () => undefined) {
-  async function bytes({ onPiece }) {
+  async function bytes({ onPiece }: ServerCall) {
     try {
-      for (const piece of answer.match(/.{1,100}/g)) {
-        onPiece(new TextEncoder().encode(piece));
+      for (const piece of answer.match(/.{1,100}/g) ?? []) {
+        onPiece?.(new TextEncoder().encode(piece));
         afterPiece();
       }
     } catch {
       throw new OfflineError();
     }
+    return new Uint8Array();
   }
-  return saveExport({ bytes }, order, { onProgress: () => undefined });
+  return saveExport({ bytes, json: jest.fn() }, order, { onProgress: () => undefined });
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
-  shareAsync.mockReset();
+  jest.mocked(shareAsync).mockReset();
 });
 afterEach(() => jest.useRealTimers());
 
 test('an export is shared whole, and no file stays behind', async () => {
   let shared;
-  shareAsync.mockImplementation(async (uri) => void (shared = fs.readFileSync(pathOf(uri), 'utf8')));
+  jest.mocked(shareAsync).mockImplementation(async (uri) => void (shared = fs.readFileSync(pathOf(uri), 'utf8')));
   expect(await exportFrom(ZIP)).toBe('evidence-0123abcd.zip');
   expect(shared).toBe(ZIP);
   jest.runAllTimers();
