@@ -1,6 +1,6 @@
-import type { Phase, Side } from '@clinic-photos/domain';
+import type { AnnotationItem, Phase, Side } from '@clinic-photos/domain';
 import { drawFace, type Face } from './drawings/face';
-import { drawLesion, type LesionStage } from './drawings/lesion';
+import { drawBack, drawLesion, type LesionStage } from './drawings/lesion';
 import type { Drawing, Skin } from './drawings/svg';
 import { drawBite } from './drawings/teeth';
 import { drawWoundCloseUp, drawWoundOnLeg } from './drawings/wound';
@@ -20,6 +20,10 @@ export interface Course {
   side?: Side;
   daysSinceProcedure: number;
   visits: Visit[];
+  /** Drawn on the first photo. */
+  marks?: AnnotationItem[];
+  /** The first and the last photo of one view, filed together. */
+  comparison?: { view: string; note: string };
 }
 
 const FAIR: Skin = { base: '#f0c9b0', shade: '#cf9779', mark: '#8f5a3c' };
@@ -71,6 +75,7 @@ export const RHINOPLASTY: Course = {
     { day: 7, phase: 'post', views: faceViews({ ...AUBURN, noseHump: 0.2, bruising: 1 }) },
     { day: 91, phase: 'followup', views: faceViews(AUBURN) },
   ],
+  comparison: { view: 'face.profile-left', note: 'Straight dorsum at three months. The swelling has settled.' },
 };
 
 export const ACNE_TREATMENT: Course = {
@@ -96,6 +101,7 @@ export const LEG_ULCER: Course = {
     { day: 42, phase: 'followup', views: woundViews(0.65) },
     { day: 70, phase: 'followup', views: woundViews(1) },
   ],
+  comparison: { view: 'wound.close-up', note: 'Closed at ten weeks.' },
 };
 
 export const MOLE_EXCISION: Course = {
@@ -128,4 +134,18 @@ export const PLANNED_EXCISION: Course = {
   ...MOLE_EXCISION,
   daysSinceProcedure: 0,
   visits: MOLE_EXCISION.visits.slice(0, 1),
+};
+
+export const TRIGGER_POINTS: Course = {
+  title: 'Trigger point therapy',
+  shotListId: 'body',
+  bodySite: 'Upper back',
+  daysSinceProcedure: 1,
+  visits: [{ day: 0, phase: 'pre', views: { 'body.back': drawBack(OLIVE) } }],
+  marks: [
+    { type: 'point', x: 0.62, y: 0.25, color: '#FF3B30', text: 'Upper trapezius: dry needling, then stretch' },
+    { type: 'point', x: 0.56, y: 0.36, color: '#FF3B30', text: 'Levator scapulae: pressure release, 60 s' },
+    { type: 'point', x: 0.65, y: 0.47, color: '#007AFF', text: 'Infraspinatus: massage only' },
+    { type: 'label', x: 0.36, y: 0.36, color: '#FFCC00', text: 'Left side is free of pain' },
+  ],
 };

@@ -45,7 +45,7 @@ function site(stage: LesionStage): string {
   );
 }
 
-function back(skin: Skin, stage: LesionStage): string {
+function back(skin: Skin, stage?: LesionStage): string {
   const figure =
     'M346 -60C350 20 346 60 326 82C280 112 200 116 164 150C120 190 116 280 108 380L84 680H176L210 400L226 320C240 420 262 500 250 680H550C538 500 560 420 574 320L590 400L624 680H716L692 380C684 280 680 190 636 150C600 116 520 112 474 82C454 60 450 20 454 -60Z';
   return region(
@@ -57,25 +57,26 @@ function back(skin: Skin, stage: LesionStage): string {
     glow(312, 236, 70, 76, '#fff', 0.2) + glow(488, 236, 70, 76, '#fff', 0.2),
     skinTexture(34, [80, -20, 640, 680], skin, 1.1),
     specks(35, 900, [370, 140, 240, 200], 0.45, skin.mark, 0.55),
-    moved('translate(490 236) scale(0.11)', site(stage)),
+    stage ? moved('translate(490 236) scale(0.11)', site(stage)) : '',
   );
 }
 
+const FRAME = { width: 800, height: 600, background: '#6f98b8' };
+
+export function drawBack(skin: Skin, stage?: LesionStage): Drawing {
+  const hair = shape('M340 -60H460C462 10 430 30 400 34C370 30 338 10 340 -60Z', '#5b4632');
+  return { ...FRAME, body: back(skin, stage) + hair };
+}
+
 export function drawLesion(skin: Skin, stage: LesionStage, distance: 'overview' | 'mid-range' | 'close-up'): Drawing {
-  const frame = { width: 800, height: 600, background: '#6f98b8' };
-  if (distance === 'overview') {
-    return {
-      ...frame,
-      body: back(skin, stage) + shape('M340 -60H460C462 10 430 30 400 34C370 30 338 10 340 -60Z', '#5b4632'),
-    };
-  }
+  if (distance === 'overview') return drawBack(skin, stage);
   if (distance === 'mid-range')
-    return { ...frame, body: moved('translate(400 320) scale(2.6) translate(-490 -236)', back(skin, stage)) };
+    return { ...FRAME, body: moved('translate(400 320) scale(2.6) translate(-490 -236)', back(skin, stage)) };
   const body = [
     glow(400, 280, 520, 400, '#fff', 0.2),
     skinTexture(36, [-60, -60, 920, 720], skin, 2.8),
     moved('translate(400 230)', site(stage)),
     moved('translate(160 410)', ruler(3, 160)),
   ];
-  return { ...frame, background: skin.base, body: body.join('') };
+  return { ...FRAME, background: skin.base, body: body.join('') };
 }
