@@ -1,15 +1,17 @@
 import { MAX_JSON_BODY_BYTES } from '@clinic-photos/domain';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyRequest, type FastifyServerOptions } from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { keepHeadsSigned } from './audit/keep-signed';
 import { FEATURES } from './features';
 import { guardRoutes } from './http/access';
 import { answerError } from './http/error-handler';
+import { readJsonBodies } from './http/json-body';
 import { loggerOptions } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { admitOnlyProxy, type IsProxy, trustOneHop } from './http/proxy';
 import { openSealedBodies } from './http/sealed-body';
+import { validateWithZod } from './http/validation';
 import { serveWebApp } from './http/web-app';
 import type { Services } from './services';
 
@@ -72,11 +74,11 @@ function closeGracefully(app: FastifyInstance, { feed }: Services): void {
 export async function createApp(services: Services, settings: AppSettings = {}): Promise<FastifyInstance> {
   const options = { ...fastifyOptions(settings), https: settings.tls };
   const app = Fastify(options);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(validateWithZod);
   // Response schemas type and document the answers; parsing each answer again would only cost time.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(answerError);
-  app.removeContentTypeParser('text/plain');
+  readJsonBodies(app);
   app.addHook('preValidation', async (request) => dropBlankParameters(request));
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   await app.register(helmet, {

@@ -1,5 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { readdirSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { backUp } from '../src/backup/back-up';
@@ -108,6 +117,16 @@ test('a restore refuses live data and a wrong key, and both commands name a dama
   const { damaged, recoveries } = await restore(await emptyStorage(), { folder }, noProgress);
   expect(damaged.map(({ mediaId }) => mediaId).sort()).toEqual([lost.id, decayed.id].sort());
   expect(recoveries).toHaveLength(1);
+});
+
+test("a restore leaves alone a file store that another database's audit heads are in", async () => {
+  const { server, folder } = await embeddedWorld();
+  await backUp(server.services, folder, noProgress);
+  const beside = { data: join(root, crypto.randomUUID()), keyFile: server.storage.keyFile };
+  mkdirSync(beside.data);
+  symlinkSync(join(server.storage.data, 'objects'), join(beside.data, 'objects'));
+  for (let tries = 0; tries < 2; tries++)
+    await expect(restore(beside, { folder }, noProgress)).rejects.toThrow("another database's files");
 });
 
 test('mark-restored ends all access to a database that was put back with other tools', async () => {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { decodeDicomFrame } from '@clinic-photos/domain';
+import { decodeDicomFrame, MAX_DICOM_TAGS, mediaSchema } from '@clinic-photos/domain';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { hasSharedData, NO_SHARED_DATA, sharedFile } from '../../../e2e/support/pictures';
@@ -43,6 +43,12 @@ test('a file that cannot be shown is stored whole and says why, and the next one
   const events = await world.admin.get(`/audit-events?patientId=${sound.patientId}&action=download`);
   expect(events.items).toMatchObject([{ targetId: sound.id }]);
   expect(await askFrame(await upload(jpeg, 'photo'))).toMatchObject(refusal(404, 'not_found'));
+});
+
+test('a record with as many tags as are allowed is still one that devices can read', async () => {
+  const dicomTags = Object.fromEntries(Array.from({ length: MAX_DICOM_TAGS }, (_, index) => [`tag${index}`, index]));
+  const media = await addMedia(world.api, await addChart(world.api), dicomFile(), { kind: 'dicom', dicomTags });
+  expect(mediaSchema.parse(media)).toMatchObject({ dicomTags, hasThumbnail: true });
 });
 
 describe.skipIf(!hasSharedData)(`public DICOM files (skipped where ${NO_SHARED_DATA})`, () => {

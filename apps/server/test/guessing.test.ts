@@ -3,7 +3,12 @@ import { DAY_MS } from '@clinic-photos/domain';
 import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createApp } from '../src/app';
-import { CODES_FROM_ONE_ADDRESS, PASSWORDS_FROM_ONE_GROUP, PASSWORDS_FROM_ONE_SOURCE } from '../src/auth/guesses';
+import {
+  CODES_FROM_ONE_ADDRESS,
+  PASSWORDS_FROM_ONE_ADDRESS,
+  PASSWORDS_FROM_ONE_GROUP,
+  PASSWORDS_FROM_ONE_SOURCE,
+} from '../src/auth/guesses';
 import { createServices } from '../src/services';
 import { openStorage, type Storage } from '../src/storage';
 import { useWorld } from './fixtures';
@@ -100,6 +105,13 @@ test("neither many addresses nor another clinic's devices multiply the tries, or
   expect((await signIn(email, device)).status).toBe(200);
 });
 
+test('one address cannot try a password on every account, nor shut out an approved device by trying', async () => {
+  const [address, { free: allowed }] = ['203.0.113.1', PASSWORDS_FROM_ONE_ADDRESS];
+  const tries = await countStatuses(allowed + 5, (index) => guess(`${index}@clinic.example`, newDevice(), address));
+  expect(tries).toEqual({ 401: allowed, 429: 5 });
+  expect((await signIn(world.doctor.email, world.doctor.device, address)).status).toBe(200);
+});
+
 test('right passwords are never slowed, however many come at once', async () => {
   const { email } = await world.clinic.addAccount('doctor');
   expect(await countStatuses(3 * free, () => signIn(email))).toEqual({ 403: 3 * free });
@@ -131,6 +143,6 @@ test('old tries are dropped, and the address typed is not kept', async () => {
   time += DAY_MS;
   await guess('typed@clinic.example');
   const rows = await world.server.services.db.selectFrom('guesses').selectAll().execute();
-  expect(rows).toHaveLength(2);
+  expect(rows).toHaveLength(3);
   expect(JSON.stringify(rows)).not.toContain('typed');
 });

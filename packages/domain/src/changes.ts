@@ -3,7 +3,9 @@ import { annotationSchema } from './annotation';
 import { bundleSchema } from './bundle';
 import { comparisonSchema } from './comparison';
 import { episodeSchema } from './episode';
-import { mediaSchema } from './media';
+import { idSchema, instantSchema } from './fields';
+import { fileSizeProblem } from './limits';
+import { type Media, mediaSchema } from './media';
 import { patientAliasSchema, patientSchema } from './patient';
 import { roleSchema } from './roles';
 import { shotListSchema } from './shot-list';
@@ -39,9 +41,23 @@ export const syncPageSchema = z.object({
 });
 export type SyncPage = z.infer<typeof syncPageSchema>;
 
+export const MAX_LOST_RECORDS = 200;
+
+/** A file's size bounds its upload, and its time names it in an export. */
+function isSoundFile({ kind, bytes, capturedAt }: Media): boolean {
+  return !fileSizeProblem(kind, bytes) && instantSchema.safeParse(capturedAt).success;
+}
+
+const lostRecordSchema = changeSchema.refine(
+  ({ type, record }) => idSchema.safeParse(record.id).success && (type !== 'media' || isSoundFile(record)),
+  'This is not a record that the server could have sent',
+);
+
 /** The records that a device holds from a history that the server has lost. Its stale cursor is the proof of that. */
-export const lostRecordsSchema = z.object({ cursor: z.string().max(200), changes: z.array(changeSchema) });
-export type LostRecords = z.infer<typeof lostRecordsSchema>;
+export const lostRecordsSchema = z.object({
+  cursor: z.string().max(200),
+  changes: z.array(lostRecordSchema).max(MAX_LOST_RECORDS),
+});
 export const missingFilesSchema = z.object({ missingFiles: z.array(z.string()) });
 
 export const MAX_RECEIPTS = 1000;

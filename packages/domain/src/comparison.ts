@@ -20,7 +20,7 @@ export const newComparisonSchema = z
     beforeMediaId: idSchema,
     afterMediaId: idSchema,
     note: comparisonNoteSchema.nullish(),
-    mode: compareModeSchema.optional(),
+    mode: compareModeSchema.nullish(),
     /** From the after photo to the before photo. */
     alignment: matrixSchema.nullish(),
   })

@@ -18,7 +18,7 @@ export type UploadState = z.infer<typeof uploadStateSchema>;
 export const bodySiteSchema = lineSchema('A body site', 0, 100);
 export const viewIdSchema = lineSchema('A view', 1, 100);
 
-const MAX_DICOM_TAGS = 64;
+export const MAX_DICOM_TAGS = 64;
 const dicomTagsSchema = z
   .record(z.string().max(64), z.union([z.string().max(400), z.number(), z.boolean(), z.null()]))
   .refine((tags) => Object.keys(tags).length <= MAX_DICOM_TAGS, `At most ${MAX_DICOM_TAGS} DICOM tags are kept`);
@@ -54,7 +54,10 @@ export const newMediaSchema = mediaDetailsSchema
     sha256: sha256Schema,
     bytes: z.int().nonnegative(),
     thumbnail: z
-      .base64('A thumbnail must be a JPEG in base64')
+      .string()
+      // Many encoders break their lines.
+      .overwrite((text) => text.replace(/\s/g, ''))
+      .check(z.base64('A thumbnail must be a JPEG in base64'))
       .max(Math.ceil(MAX_THUMBNAIL_BYTES / 3) * 4, `A thumbnail can be up to ${MAX_THUMBNAIL_BYTES / 1024} KB`)
       .nullish(),
   })

@@ -57,7 +57,7 @@ export const patientMergeSchema = z.object({ ...changeIdField, intoPatientId: id
 export type PatientMerge = z.infer<typeof patientMergeSchema>;
 
 /** Deletes a patient or a bundle. With `seenMediaIds`, any other file or held work in it stays in Needs filing. */
-export const chartDeletionSchema = deletionSchema.extend({ seenMediaIds: z.array(idSchema).optional() });
+export const chartDeletionSchema = deletionSchema.extend({ seenMediaIds: z.array(idSchema).max(25_000).optional() });
 export type ChartDeletion = z.infer<typeof chartDeletionSchema>;
 
 export const patientRestoreSchema = z.object(changeIdField);

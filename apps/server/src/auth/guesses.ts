@@ -8,6 +8,8 @@ import { type Allowance, dropForgottenTries, giveTryBack, takeTry } from './gues
 
 export const PASSWORDS_FROM_ONE_SOURCE = { free: 5, forgetsEveryMs: 3 * MINUTE_MS };
 export const PASSWORDS_FROM_ONE_GROUP = { free: 30, forgetsEveryMs: MINUTE_MS };
+/** Whatever accounts they name, since each try costs a slow hash. */
+export const PASSWORDS_FROM_ONE_ADDRESS = { free: 100, forgetsEveryMs: 5000 };
 /** A code has 79 random bits, so its pace can spare a ward that shares the address. */
 export const CODES_FROM_ONE_ADDRESS = { free: 20, forgetsEveryMs: 10_000 };
 
@@ -45,7 +47,11 @@ export class Guesses {
       { ...PASSWORDS_FROM_ONE_SOURCE, subject: subjectOf(login.email, group, source) },
       { ...PASSWORDS_FROM_ONE_GROUP, subject: subjectOf(login.email, group) },
     ];
-    return this.inTurn(subjectOf(login.email, group), () => this.judge(allowances, check));
+    const judgeInTurn = (all: Allowance[]): Promise<Found | null> =>
+      this.inTurn(subjectOf(login.email, group), () => this.judge(all, check));
+    if (clinicId) return judgeInTurn(allowances);
+    const subject = subjectOf(group, address);
+    return this.inTurn(subject, () => judgeInTurn([{ ...PASSWORDS_FROM_ONE_ADDRESS, subject }, ...allowances]));
   }
 
   code<Found>(address: string, check: () => Promise<Found | null>): Promise<Found | null> {

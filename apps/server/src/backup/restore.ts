@@ -36,6 +36,19 @@ async function requireEmpty(db: Db, { migration }: Snapshot): Promise<void> {
   }
 }
 
+/** Its database may be live, as in a rehearsal, and would then find its audit log signed by another. */
+async function requireUnusedStore({ db, blobs }: Storage, { auditHeads = {} }: Snapshot): Promise<void> {
+  // A restore that was cut off has passed this check, and may have left heads of its own.
+  if ((await appliedMigrations(db)).length > 0) return;
+  for (const clinicId of Object.keys(auditHeads)) {
+    if (await blobs.getNote(headNoteName(clinicId))) {
+      throw new OperatorError(
+        "This folder or bucket holds another database's files. Give an empty --data folder, or an --s3-url that ends in a new folder.",
+      );
+    }
+  }
+}
+
 async function restoreAuditHeads(storage: Storage, { auditHeads = {} }: Snapshot): Promise<void> {
   for (const { id } of await storage.db.selectFrom('clinics').select('id').execute()) {
     const head = auditHeads[id];
@@ -49,6 +62,7 @@ async function restoreAuditHeads(storage: Storage, { auditHeads = {} }: Snapshot
 async function fill(storage: Storage, archive: Archive, snapshot: Snapshot, progress: Progress): Promise<void> {
   const { db, blobs } = storage;
   await requireEmpty(db, snapshot);
+  await requireUnusedStore(storage, snapshot);
   await migrate(db, snapshot.migration);
   await copyObjects(await archive.openObjects(), blobs, progress);
   await db.transaction().execute(async (transaction) => {

@@ -1,6 +1,6 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { type Command, Option } from 'commander';
+import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { S3Settings } from '../blobs/s3-store';
 import { OperatorError } from '../errors';
 import { createServices, type Services } from '../services';
@@ -25,7 +25,11 @@ export function setting(flags: string, description: string): Option {
 }
 
 export function pathSetting(flags: string, description: string): Option {
-  return setting(flags, description).argParser((path) => resolve(path));
+  return setting(flags, description).argParser((path) => {
+    // An unset shell variable would otherwise mean the current folder.
+    if (path === '') throw new InvalidArgumentError('A path cannot be empty.');
+    return resolve(path);
+  });
 }
 
 export function withStorageOptions(command: Command): Command {

@@ -1,4 +1,4 @@
-import { type Media, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
+import { MAX_DICOM_TAGS, type Media, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
 import sharp from 'sharp';
 import type { Description } from '../files/describe';
 import type { DicomOutcome } from './dicom.worker';
@@ -18,9 +18,11 @@ export async function describeDicom(media: Media, read: ReadRange): Promise<Desc
   const { summary, draft } = await readStoredDicom(media, read, 'draft').catch((): DicomOutcome => ({}));
   if (!summary) return {};
   const { tags, width, height } = summary;
+  const dicomTags = { ...tags, ...media.dicomTags };
   return {
     thumbnail: draft && (await thumbnailOf(draft)),
     size: { width: media.width ?? width, height: media.height ?? height },
-    tags: { dicomTags: { ...tags, ...media.dicomTags } },
+    // Devices set aside a record with more.
+    tags: Object.keys(dicomTags).length <= MAX_DICOM_TAGS ? { dicomTags } : null,
   };
 }

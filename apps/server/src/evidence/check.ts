@@ -56,8 +56,10 @@ async function digestOf(entry: FileEntry): Promise<string | null> {
 }
 
 async function checkFiles(entries: FileEntry[], key: KeyObject | null): Promise<ExportFindings> {
-  const named = (path: string): FileEntry | undefined => entries.find(({ filename }) => filename === path);
-  const [list, signature] = [await smallFile(named(HASH_LIST)), await smallFile(named(HASH_LIST_SIGNATURE))];
+  const [listEntry, signatureEntry] = [HASH_LIST, HASH_LIST_SIGNATURE].map((path) =>
+    entries.find(({ filename }) => filename === path),
+  );
+  const [list, signature] = [await smallFile(listEntry), await smallFile(signatureEntry)];
   if (!list) return { problems: [`${HASH_LIST} is missing or damaged`], filesChecked: 0 };
   const problems: string[] = [];
   if (key && !(signature && verify(null, list, key, signature))) {
@@ -67,7 +69,7 @@ async function checkFiles(entries: FileEntry[], key: KeyObject | null): Promise<
   const unseen = new Map(lines.map(([, digest, path]) => [path, digest]));
   for (const entry of entries) {
     const { filename } = entry;
-    if (entry === named(HASH_LIST) || entry === named(HASH_LIST_SIGNATURE)) continue;
+    if (entry === listEntry || entry === signatureEntry) continue;
     // Quoted, since a stranger chose this name and it goes to a terminal.
     if (!unseen.has(filename)) problems.push(`${JSON.stringify(filename)} was added`);
     else if ((await digestOf(entry)) !== unseen.get(filename)) problems.push(`${filename} was changed`);

@@ -1,23 +1,16 @@
 import { ERROR_CODES } from '@clinic-photos/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DamagedDataError } from '../crypto/seal';
-import { invalidInput, notFound, Refusal, systemCodeOf } from '../errors';
+import { Refusal, systemCodeOf } from '../errors';
 
 const STORAGE_FAILURE =
   /^(SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN|NOMEM)|E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE|NFILE|ACCES|NOENT|NOTDIR)$)/;
-// Zod's own messages do not name their field, as ours do.
-const GENERIC_MESSAGE = /^(Invalid|Too (big|small))/;
-
-function validationRefusal({ validation, validationContext }: FastifyError): Refusal {
-  if (validationContext === 'params') return notFound('record');
-  const { instancePath = '', message = 'Invalid input' } = validation?.[0] ?? {};
-  const field = instancePath.slice(1).replaceAll('/', '.') || undefined;
-  return invalidInput(GENERIC_MESSAGE.test(message) ? `${field ?? validationContext}: ${message}` : message, field);
-}
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.validation) return validationRefusal(error);
+  if (error.statusCode === 415) {
+    return new Refusal(415, ERROR_CODES.invalidInput, 'Send the body as Content-Type: application/json');
+  }
   if (error.statusCode === 413) {
     return new Refusal(413, 'too_large', `A request body can be up to ${request.routeOptions.bodyLimit} bytes`);
   }

@@ -2,6 +2,7 @@ import {
   type Change,
   type ChangeType,
   MAX_JSON_BODY_BYTES,
+  MAX_LOST_RECORDS,
   type Media,
   missingFilesSchema,
 } from '@clinic-photos/domain';
@@ -25,7 +26,6 @@ const SENDING_ORDER: ChangeType[] = [
   'comparison',
 ];
 const CHARTS_AT_ONCE = 100;
-const RECORDS_PER_CALL = 200;
 
 const versionSchema = z.object({
   type: z.string(),
@@ -91,7 +91,7 @@ function* inCalls(changes: readonly Change[]): Generator<Change[]> {
   let bytes = 0;
   for (const change of changes) {
     const { length } = encodeJson(change);
-    if (call.length === RECORDS_PER_CALL || (call.length > 0 && bytes + length > 0.9 * MAX_JSON_BODY_BYTES)) {
+    if (call.length === MAX_LOST_RECORDS || (call.length > 0 && bytes + length > 0.9 * MAX_JSON_BODY_BYTES)) {
       yield call;
       [call, bytes] = [[], 0];
     }
