@@ -6,7 +6,7 @@ import { invalidInput, notFound, type Refusal } from '../errors';
 const GENERIC_MESSAGE = /^(Invalid|Too (big|small))/;
 
 // One fault is reported. Gathering all those of a long list would take the server for many seconds.
-const FIRST_FAULT: z.core.ParseContextInternal = { abortEarly: true };
+const FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
 
 function refusalOf({ issues: [issue] }: z.ZodError, httpPart: string | undefined): Refusal {
   if (httpPart === 'params') return notFound('record');
