@@ -119,6 +119,8 @@ export interface Chart {
   movedMedia: readonly Media[];
   /** In order of version. */
   annotations: readonly Annotation[];
+  /** A bundle's annotations of photos that lie in a patient's chart, oldest first. */
+  heldAnnotations: readonly Annotation[];
   /** Oldest first. */
   comparisons: readonly Comparison[];
 }

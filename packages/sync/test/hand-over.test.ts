@@ -48,7 +48,10 @@ test('all that a revoked device had not sent waits in Needs filing, and changes 
       { kind: 'edit', id: expect.any(String), note: 'Change the patient’s details\nName: Zoë Renamed' },
     ]),
   );
-  expect((await untilChart(desk, bundle.id, holdsStored(1))).episodes).toHaveLength(1);
+  expect(await untilChart(desk, bundle.id, holdsStored(1))).toMatchObject({
+    episodes: { length: 1 },
+    heldAnnotations: [{ id: annotationId, ...MARKS }],
+  });
   expect(await desk.engine.records.readChart(chart.patientId)).toEqual(untouched);
   const views = (await ward.asAdmin('GET', '/audit-events?action=view')).items;
   const userId = ward.staff.get('doctor').id;

@@ -22,6 +22,7 @@ function reuseUnchanged(previous: Chart | null, next: Chart): Chart {
     deletedMedia: reuse(previous.deletedMedia, next.deletedMedia),
     movedMedia: reuse(previous.movedMedia, next.movedMedia),
     annotations: reuse(previous.annotations, next.annotations),
+    heldAnnotations: reuse(previous.heldAnnotations, next.heldAnnotations),
     comparisons: reuse(previous.comparisons, next.comparisons),
   };
   return (Object.keys(chart) as (keyof Chart)[]).every((part) => chart[part] === previous[part]) ? previous : chart;

@@ -62,6 +62,9 @@ export async function buildChart(chartId: string, replica: Replica, entries: rea
       .all('annotation')
       .filter(({ mediaId, version }) => mediaIds.has(mediaId) && version !== HELD_VERSION)
       .sort((first, second) => first.version - second.version || first.id.localeCompare(second.id)),
+    heldAnnotations: inChart(records.all('annotation'))
+      .filter(({ version }) => version === HELD_VERSION)
+      .sort((first, second) => first.seq - second.seq),
     comparisons: inChart(records.all('comparison')).sort(
       (first, second) =>
         Date.parse(first.createdAt) - Date.parse(second.createdAt) || first.id.localeCompare(second.id),

@@ -6,6 +6,7 @@ import { Fact } from '@/components/chart/Fact';
 import { Notice } from '@/components/Notice';
 import { formatClockTime } from '@/format/clock-time';
 import { formatDate } from '@/format/dates';
+import { inlineName } from '@/format/names';
 import { SEX_NAMES } from '@/format/patient';
 import { useStaffName } from '@/hooks/useDirectory';
 import { contentsOf, unappliedChanges } from './bundle-contents';
@@ -22,11 +23,11 @@ export function BundleFacts({ chart, bundle }: { chart: Chart; bundle: Bundle })
       {typed && (
         <Fact
           label="Typed on the device"
-          value={`${typed.fullName}\nMRN ${typed.mrn} · DOB ${formatDate(typed.dob)} · ${SEX_NAMES[typed.sex]}`}
+          value={`${inlineName(typed.fullName)}\nMRN ${typed.mrn} · DOB ${formatDate(typed.dob)} · ${SEX_NAMES[typed.sex]}`}
         />
       )}
       <Fact label="Holds" value={[contentsOf(chart, bundle), ...episodes].join('\n')} />
-      <Fact label="From" value={`${author}, ${formatClockTime(bundle.createdAt)}`} />
+      <Fact label="From" value={`${inlineName(author)}, ${formatClockTime(bundle.createdAt)}`} />
       {changes.length > 0 && (
         <>
           <Fact label="Changes that were not applied" value={changes.join('\n\n')} />

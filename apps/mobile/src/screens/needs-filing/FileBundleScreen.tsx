@@ -1,4 +1,5 @@
 import type { Bundle } from '@clinic-photos/domain';
+import type { Chart } from '@clinic-photos/sync';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -7,7 +8,9 @@ import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
-import { PatientPicker } from '@/components/chart/PatientPicker';
+import { Card } from '@/components/Card';
+import { PatientPicker, PatientSummary } from '@/components/chart/PatientPicker';
+import { Field } from '@/components/Field';
 import { Form, useSubmit } from '@/components/form';
 import { Screen } from '@/components/Screen';
 import { useEngine } from '@/engine';
@@ -18,37 +21,51 @@ import { BundleFacts } from './BundleFacts';
 import { BundleGate } from './BundleGate';
 import { BundlePhotos } from './BundlePhotos';
 import { DeleteBundleDialog } from './DeleteBundleDialog';
+import { HeldWork } from './HeldWork';
 import { useFileBundle } from './useFileBundle';
 
 const SIDE_BY_SIDE_FROM = 760;
 const filingSchema = z.object({ patientId: z.string().min(1, 'Choose the patient') });
 
-function FilingChoices({ bundle }: { bundle: Bundle }): ReactElement {
+function FilingChoices({ chart, bundle }: { chart: Chart; bundle: Bundle }): ReactElement {
   const { records } = useEngine();
   const navigation = useNavigation<Navigation>();
   const [deleting, setDeleting] = useState(false);
   const fileTo = useFileBundle(bundle.id);
-  const form = useForm({ resolver: zodResolver(filingSchema), defaultValues: { patientId: '' } });
+  const suggested = records.findPatient(bundle.suggestedPatientId ?? '');
+  // Work on records that are already in a chart can belong to nobody else.
+  const isOnlyHeldWork = !!bundle.heldWork?.length && chart.media.length === 0 && chart.episodes.length === 0;
+  const owner = isOnlyHeldWork && suggested && !suggested.deleted ? suggested : null;
+  const form = useForm({ resolver: zodResolver(filingSchema), values: { patientId: owner?.id ?? '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'patientId' });
   const submit = useSubmit(form, ({ patientId }) => fileTo(patientId));
-  const suggested = bundle.suggestedPatientId && records.findPatient(bundle.suggestedPatientId);
 
   return (
     <View className="gap-2">
       <Form form={form} onSubmit={submit} submitLabel="File to this patient">
-        <PatientPicker
-          label="Patient"
-          patientId={field.value}
-          onChange={field.onChange}
-          suggestions={suggested ? [suggested] : []}
-          error={fieldState.error?.message}
-        />
+        {owner ? (
+          <Field label="Patient">
+            <Card className="flex-row">
+              <PatientSummary patient={owner} />
+            </Card>
+          </Field>
+        ) : (
+          <PatientPicker
+            label="Patient"
+            patientId={field.value}
+            onChange={field.onChange}
+            suggestions={suggested ? [suggested] : []}
+            error={fieldState.error?.message}
+          />
+        )}
       </Form>
-      <Button
-        label="File to a new patient"
-        variant="tinted"
-        onPress={() => navigation.navigate('FileAsNewPatient', { bundleId: bundle.id })}
-      />
+      {!owner && (
+        <Button
+          label="File to a new patient"
+          variant="tinted"
+          onPress={() => navigation.navigate('FileAsNewPatient', { bundleId: bundle.id })}
+        />
+      )}
       <Button label="Delete" variant="plainDestructive" onPress={() => setDeleting(true)} />
       {deleting && <DeleteBundleDialog bundleId={bundle.id} onClose={() => setDeleting(false)} />}
     </View>
@@ -67,14 +84,15 @@ export function FileBundleScreen({ route }: ScreenProps<'FileBundle'>): ReactEle
             width={beside ? 'wide' : 'form'}
             className={cx('px-5 pb-8 pt-2', beside && 'flex-row justify-center gap-8')}
           >
-            {chart.media.length > 0 && (
+            {chart.media.length + chart.heldAnnotations.length + chart.comparisons.length > 0 && (
               <View className={cx(beside && 'flex-1')}>
-                <BundlePhotos media={chart.media} />
+                <BundlePhotos chart={chart} />
+                <HeldWork chart={chart} bundle={bundle} />
               </View>
             )}
             <View className={cx(beside && 'max-w-form flex-1')}>
               <BundleFacts chart={chart} bundle={bundle} />
-              <FilingChoices bundle={bundle} />
+              <FilingChoices chart={chart} bundle={bundle} />
             </View>
           </Screen>
         )}

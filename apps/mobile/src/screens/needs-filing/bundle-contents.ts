@@ -9,8 +9,7 @@ export function unappliedChanges({ heldWork = [] }: Bundle): string[] {
 }
 
 /** Such as "2 photos · 1 annotation". A bundle may hold no file, only work on photos that are already in a chart. */
-export function contentsOf({ media, annotations, comparisons }: Chart, bundle: Bundle): string {
-  const heldAnnotations = bundle.heldWork?.filter(({ kind }) => kind === 'annotation') ?? [];
+export function contentsOf({ media, annotations, heldAnnotations, comparisons }: Chart, bundle: Bundle): string {
   const counts = {
     annotation: annotations.length + heldAnnotations.length,
     comparison: comparisons.length,
