@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { capture, chooseShotList, finishCapture, openCapture, prompt, takeShots } from './screens/capture';
 import { button, dialog, fill, shown } from './screens/controls';
+import { drawnPins, editor, saveAnnotations } from './screens/editor';
 import { openNeedsFiling } from './screens/filing';
 import { mediaTiles, patientDetail } from './screens/patient-detail';
 import { submitPatient } from './screens/patient-form';
@@ -93,7 +94,9 @@ test('a post set shot offline on a second device has each view’s overlay, and 
   await button(page, 'Annotate').click();
   await button(page, 'Undo').waitFor();
   await expect.poll(() => page.locator('video').count()).toBe(0);
-  await button(page, 'Close').click();
+  await editor(page).getByTestId('zoom-box').click();
+  await saveAnnotations(page);
+  await expect.poll(() => drawnPins(shown(page, 'review'))).toHaveLength(1);
   await button(page, 'Retake').click();
   await button(page, 'Take photo').click();
   await finishCapture(page);

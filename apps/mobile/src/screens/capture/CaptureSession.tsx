@@ -138,6 +138,7 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
       ) : (
         <Review
           patient={subject.patient}
+          annotations={subject.annotations}
           slots={slots}
           firstKey={reviewKey}
           layout={layout}

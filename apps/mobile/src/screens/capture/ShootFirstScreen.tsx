@@ -8,7 +8,7 @@ import { useEngine } from '@/engine';
 import type { ScreenProps } from '@/navigation/routes';
 import { CaptureSession } from './CaptureSession';
 
-const NOTHING_YET = { patient: null, episodes: [], media: [], deletedMedia: [], movedMedia: [] };
+const NOTHING_YET = { patient: null, episodes: [], media: [], deletedMedia: [], movedMedia: [], annotations: [] };
 
 /** The bundle is made with the first shot, so that a camera opened by mistake leaves nothing to file. */
 export function ShootFirstScreen({ navigation, route }: ScreenProps<'ShootFirst'>): ReactElement {

@@ -19,7 +19,10 @@ import type { ShotFiling } from './shot-pipeline';
 const pipelineOf = perEngine((engine) => new ShotPipeline(engine, preparePhoto, PHOTOS_AT_ONCE));
 
 /** Whose photos these are. */
-export interface Subject extends Pick<Chart, 'patient' | 'episodes' | 'media' | 'deletedMedia' | 'movedMedia'> {
+export interface Subject extends Pick<
+  Chart,
+  'patient' | 'episodes' | 'media' | 'deletedMedia' | 'movedMedia' | 'annotations'
+> {
   /** The patient's id, or that of a bundle, which may have to be made first. */
   chartId: () => string | Promise<string>;
 }

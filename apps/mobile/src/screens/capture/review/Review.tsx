@@ -1,9 +1,11 @@
-import type { Media, Patient } from '@clinic-photos/domain';
+import { versionsOf } from '@clinic-photos/domain';
+import type { Annotation, Media, Patient } from '@clinic-photos/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { AnnotationOverlay } from '@/components/annotations/AnnotationOverlay';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Picture } from '@/components/media/Picture';
@@ -25,18 +27,35 @@ const SHARPNESS_ZOOM = 4;
 const SWIPE_DISTANCE = 40;
 const EMPTY_NOTES = { open: 'Not taken', saving: 'Saving…', failed: 'Not saved', taken: '' } as const;
 
-function Photo({ photo, zoom }: { photo: Media; zoom: Zoom }): ReactElement {
+function Photo({
+  photo,
+  annotations,
+  zoom,
+}: {
+  photo: Media;
+  annotations: readonly Annotation[];
+  zoom: Zoom;
+}): ReactElement {
+  const latest = versionsOf(annotations, photo.id).at(-1);
   const { uri } = useMediaImage(photo, 'content');
   useViewLog({ targetType: 'media', targetId: photo.id, patientId: photo.patientId }, uri !== null);
   return (
     <ZoomView zoom={zoom} aspectRatio={photo.width && photo.height ? photo.width / photo.height : null}>
-      {!!uri && <Picture zoomable uri={uri} fit="contain" label={describeMedia(photo)} />}
+      {(box) =>
+        !!uri && (
+          <>
+            <Picture zoomable uri={uri} fit="contain" label={describeMedia(photo)} />
+            {latest?.visibleDefault && <AnnotationOverlay items={latest.items} box={box} />}
+          </>
+        )
+      }
     </ZoomView>
   );
 }
 
 interface ReviewProps {
   patient: Patient | null;
+  annotations: readonly Annotation[];
   slots: readonly Slot[];
   firstKey: string;
   layout: CaptureLayout;
@@ -46,7 +65,7 @@ interface ReviewProps {
 }
 
 /** Covers the camera, which keeps running so that a retake is ready at once. */
-export function Review({ patient, slots, firstKey, layout, onCamera, onDone }: ReviewProps): ReactElement {
+export function Review({ patient, annotations, slots, firstKey, layout, onCamera, onDone }: ReviewProps): ReactElement {
   const { navigate } = useNavigation();
   const zoom = useZoom();
   const [index, setIndex] = useState(() =>
@@ -84,7 +103,11 @@ export function Review({ patient, slots, firstKey, layout, onCamera, onDone }: R
       <View className={layout.preview}>
         <GestureDetector gesture={swipe}>
           <View collapsable={false} style={{ flex: 1 }}>
-            {photo ? <Photo photo={photo} zoom={zoom} /> : slot?.view && <Guide viewId={slot.view.id} />}
+            {photo ? (
+              <Photo photo={photo} annotations={annotations} zoom={zoom} />
+            ) : (
+              slot?.view && <Guide viewId={slot.view.id} />
+            )}
           </View>
         </GestureDetector>
         {photo && patient && (
