@@ -45,10 +45,10 @@ const DARK: Face = {
 function faceViews(face: Face): Visit['views'] {
   return {
     'face.front': drawFace(face, 'front'),
-    'face.oblique-left': drawFace(face, 'oblique', 'left'),
     'face.oblique-right': drawFace(face, 'oblique', 'right'),
-    'face.profile-left': drawFace(face, 'profile', 'left'),
     'face.profile-right': drawFace(face, 'profile', 'right'),
+    'face.oblique-left': drawFace(face, 'oblique', 'left'),
+    'face.profile-left': drawFace(face, 'profile', 'left'),
   };
 }
 

@@ -22,7 +22,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      <View id={noteId} aria-live="polite" className="min-h-[30px] px-1 pb-2 pt-1">
+      <View id={noteId} aria-live="polite" className="min-h-[34px] px-1 pb-3 pt-1">
         <Text variant="footnote" color={error ? 'danger' : 'secondary'}>
           {error ?? hint}
         </Text>

@@ -8,6 +8,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = { success: 3000, error: 8000 } as const;
+/** A toast must cover neither the offline banner nor the header that names the patient. */
+const HEADER_ROOM = 104;
 
 // An error is red, so that it also stands out on the camera's black.
 const LOOKS = {
@@ -43,10 +45,15 @@ export function ToastHost(): ReactElement {
       aria-live="polite"
       pointerEvents="none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ top: top + 4 }}
+      style={{ top: top + HEADER_ROOM }}
     >
       {shown && (
-        <View className={cx('max-w-form flex-row items-center gap-2 rounded-dialog px-4 py-3 shadow-lg', ground)}>
+        <View
+          className={cx(
+            'max-w-form flex-row items-center gap-2 rounded-dialog border border-white/30 px-4 py-3 shadow-lg',
+            ground,
+          )}
+        >
           <Icon name={icon} size={20} color={color} />
           <Text variant="subhead" weight="medium" color={color} className="shrink">
             {shown.message}

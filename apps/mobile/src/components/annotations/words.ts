@@ -1,5 +1,6 @@
 import type { Annotation, AnnotationItem } from '@clinic-photos/domain';
 import { formatClockTime } from '@/format/clock-time';
+import { inlineName } from '@/format/names';
 import { formatCount } from '@/format/numbers';
 import { useStaffName } from '@/hooks/useDirectory';
 
@@ -21,5 +22,5 @@ export function markName({ type }: AnnotationItem, number: number | null | undef
 /** Who saved a version, and when. */
 export function useByline(annotation: Annotation | undefined): string {
   const author = useStaffName(annotation?.createdBy ?? '');
-  return annotation ? `${author}, ${formatClockTime(annotation.createdAt)}` : '';
+  return annotation ? `${inlineName(author)}, ${formatClockTime(annotation.createdAt)}` : '';
 }

@@ -18,8 +18,12 @@ export function PatientIdentity({ patient, centered = false, className }: Patien
       <Text variant="headline" numberOfLines={1} className={cx(centered && 'text-center')}>
         {patient.fullName}
       </Text>
-      <View className={cx('flex-row flex-wrap gap-x-1', centered && 'justify-center')}>
-        <Text variant="footnote" color="secondary" className="shrink">{`MRN ${patient.mrn} ·`}</Text>
+      <View className={cx('flex-row flex-wrap gap-x-2.5', centered && 'justify-center')}>
+        <Text
+          variant="footnote"
+          color="secondary"
+          className={cx('shrink', centered && 'text-center')}
+        >{`MRN ${patient.mrn}`}</Text>
         <Text variant="footnote" color="secondary">{`DOB ${formatDate(patient.dob)}`}</Text>
       </View>
     </View>

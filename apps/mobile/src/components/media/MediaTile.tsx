@@ -8,7 +8,8 @@ import { Text } from '@/components/Text';
 import { TONES } from '@/components/tones';
 import type { Tone } from '@/components/tones';
 import { Touchable } from '@/components/Touchable';
-import { describeMedia, formatSubject } from '@/format/media';
+import { formatCaptureTime } from '@/format/dates';
+import { formatSite, formatSubject, mediaTitle } from '@/format/media';
 import { useClinicLists } from '@/hooks/useDirectory';
 import { cx } from '@/theme';
 import { marksOf } from './marks';
@@ -72,11 +73,21 @@ export const MediaTile = memo(function MediaTile({
   const stored = media.uploadState === 'stored';
   const marks = [...marksOf(media, retaken), ...(annotated ? [ANNOTATED] : [])];
   const flags = stored ? marks : [upload, ...marks];
-  const words = caption ?? (media.view ? viewName(media.view, lists) : formatSubject(media, lists));
+  const subject = media.view ? viewName(media.view, lists) : formatSubject(media, lists);
+  const words = caption ?? subject;
+  // The words on the tile come together and in their order, so that voice control finds it by them.
+  const name = [
+    mediaTitle(media),
+    formatCaptureTime(media.capturedAt),
+    media.view && formatSite(media),
+    subject,
+    ...flags.map(({ label }) => label),
+    stored && upload.label,
+  ];
   return (
     <Touchable
       testID="media-tile"
-      accessibilityLabel={[describeMedia(media, lists), ...marks.map(({ label }) => label), upload.label].join(', ')}
+      accessibilityLabel={name.filter(Boolean).join(', ')}
       {...(selected !== undefined && {
         role: 'checkbox',
         'aria-checked': selected,

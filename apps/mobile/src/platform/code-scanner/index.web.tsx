@@ -19,7 +19,7 @@ export function CodeScanner({ formats, onRead, onProblem, style }: CodeScannerPr
     return reader.readCode(picture, formats);
   });
   const reportCode = useEffectEvent(onRead);
-  const reportFailure = useEffectEvent(() => onProblem?.('The code reader did not load. Type the code instead.'));
+  const reportFailure = useEffectEvent(() => onProblem?.('The code reader did not load.'));
 
   useEffect(() => {
     let scanning = true;

@@ -1,6 +1,7 @@
 import type { AuditAction, AuditEvent } from '@clinic-photos/domain';
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/components/tones';
+import { inlineName } from '@/format/names';
 
 interface Wording {
   icon: IconName;
@@ -76,7 +77,7 @@ export function describeEvent({ action, targetType, targetId }: AuditEvent, name
 }
 
 export function describeActor({ userId, userName, deviceId }: AuditEvent, names: Names): string {
-  const user = userId === null ? 'The server’s operator' : (userName ?? 'A member of staff');
+  const user = userId === null ? 'The server’s operator' : inlineName(userName ?? 'A member of staff');
   const device = deviceId && names.device.get(deviceId);
   return device ? `${user} on ${device}` : user;
 }

@@ -36,6 +36,8 @@ import { VisitStepper } from './VisitStepper';
 import { WipeStage } from './WipeStage';
 
 const STAGES = { sideBySide: SideBySideStage, opacity: OpacityStage, wipe: WipeStage };
+/** Of an upright screen's height, so that a small phone keeps room for the photos. */
+const MOST_FOR_CONTROLS = 0.43;
 
 interface ComparerProps {
   chart: Chart;
@@ -181,10 +183,13 @@ export function Comparer({
             {strip}
           </View>
         ) : (
-          <View className="gap-2">
+          <ScrollView
+            style={{ flexGrow: 0, maxHeight: window.height * MOST_FOR_CONTROLS }}
+            contentContainerStyle={{ gap: 8 }}
+          >
             {strip}
             {controls}
-          </View>
+          </ScrollView>
         )}
       </View>
       {(task === 'before' || task === 'after') && (

@@ -9,8 +9,9 @@ import { Thumbnail } from '@/components/media/Thumbnail';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatCaptureDate, formatDate } from '@/format/dates';
-import { describeMedia, PHASE_NAMES } from '@/format/media';
+import { formatCaptureDate, formatCaptureTime, formatDate } from '@/format/dates';
+import { formatSubject, PHASE_NAMES } from '@/format/media';
+import { useClinicLists } from '@/hooks/useDirectory';
 import { ROLE_NAMES, ROLES } from './captions';
 import type { Role } from './captions';
 
@@ -26,6 +27,7 @@ interface GroupProps {
 
 function Group({ title, photos, pair, onPick }: GroupProps): ReactElement | null {
   const [count, setCount] = useState(FIRST_SHOWN);
+  const lists = useClinicLists();
   if (photos.length === 0) return null;
   return (
     <View className="px-3 pb-2">
@@ -35,11 +37,17 @@ function Group({ title, photos, pair, onPick }: GroupProps): ReactElement | null
       <View className="flex-row flex-wrap">
         {photos.slice(0, count).map((media) => {
           const role = ROLES.find((each) => pair[each].id === media.id);
+          const name = [
+            role && ROLE_NAMES[role],
+            PHASE_NAMES[media.phase],
+            formatCaptureTime(media.capturedAt),
+            formatSubject(media, lists),
+          ];
           return (
             <Touchable
               key={media.id}
               testID="photo-choice"
-              aria-label={role ? `${describeMedia(media)}, now the ${role} photo` : describeMedia(media)}
+              aria-label={name.filter(Boolean).join(', ')}
               onPress={() => onPick(media)}
               className="w-1/4 p-1"
             >

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatClockTime } from '@/format/clock-time';
+import { inlineName } from '@/format/names';
 import { useStaffName } from '@/hooks/useDirectory';
 import { useViewLog } from '@/hooks/useViewLog';
 
@@ -27,7 +28,10 @@ export function FiledNote({ filed }: { filed: Comparison }): ReactElement {
   useViewLog({ targetType: 'comparison', targetId: filed.id, patientId: filed.patientId });
   return (
     <View testID="filed-note" className="gap-0.5 rounded-card bg-surface px-3 py-2">
-      <Text variant="caption" color="secondary">{`Filed by ${author}, ${formatClockTime(filed.createdAt)}`}</Text>
+      <Text
+        variant="caption"
+        color="secondary"
+      >{`Filed by ${inlineName(author)}, ${formatClockTime(filed.createdAt)}`}</Text>
       {!!filed.note && (
         <ScrollView tabIndex={0} nestedScrollEnabled className="max-h-14 wide:max-h-40">
           <Text variant="footnote">{filed.note}</Text>

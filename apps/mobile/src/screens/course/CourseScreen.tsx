@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
+import { inlineName } from '@/format/names';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewLog } from '@/hooks/useViewLog';
 import type { ScreenProps } from '@/navigation/routes';
@@ -57,7 +58,7 @@ function EpisodeCourse({ chart, patient, episode, width }: EpisodeCourseProps): 
           {episode.title}
         </Text>
         <Text variant="footnote" color="secondary">
-          {`${patient.fullName} · Procedure date ${formatDate(episode.procedureDate)}`}
+          {`${inlineName(patient.fullName)} · Procedure date ${formatDate(episode.procedureDate)}`}
         </Text>
       </View>
       {course.views.length > 0 ? (

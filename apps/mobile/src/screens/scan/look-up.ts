@@ -27,6 +27,7 @@ export function describeMiss(miss: Miss, { online, firstSyncProgress }: Status):
   };
 }
 
+/** The MRN has a line to itself, where it is not split at a hyphen. */
 export function createLabel(mrn: string): string {
-  return `Create patient with MRN ${mrn}`;
+  return `Create patient with MRN\n${mrn}`;
 }

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useCan, useEngine, useSessionUser } from '@/engine';
 import { formatCaptureTime } from '@/format/dates';
 import { mediaTitle } from '@/format/media';
+import { inlineName } from '@/format/names';
 import { formatBytes } from '@/format/numbers';
 import { useDirectory, useStaffName } from '@/hooks/useDirectory';
 import { offerDiscard, retry } from './outbox-actions';
@@ -24,7 +25,7 @@ function useOwnerName({ patientId }: OutboxItem): string | null {
   const { records } = useEngine();
   return useDirectory(({ bundles }) => {
     const patient = patientId && records.findPatient(patientId);
-    if (patient) return `${patient.fullName} · ${patient.mrn}`;
+    if (patient) return `${inlineName(patient.fullName)} · ${patient.mrn}`;
     return bundles.some(({ id }) => id === patientId) ? 'Needs filing' : null;
   });
 }

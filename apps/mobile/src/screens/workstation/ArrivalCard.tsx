@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatClockTime } from '@/format/clock-time';
 import { PHASE_NAMES } from '@/format/media';
+import { inlineName } from '@/format/names';
 import { formatCount } from '@/format/numbers';
 import { useChart } from '@/hooks/useChart';
 import { useDirectory } from '@/hooks/useDirectory';
@@ -43,7 +44,7 @@ function Summary({ latest, visit }: { latest: Media; visit: Media[] }): ReactEle
   const staff = useDirectory((directory) => directory.staff);
   const upload = useUploadLook(visit.find(({ uploadState }) => uploadState !== 'stored') ?? latest);
   const count = formatCount(visit.length, visit.every(({ kind }) => kind === 'photo') ? 'photo' : 'file');
-  const authors = distinct(visit.map(({ capturedBy }) => staff.get(capturedBy)?.displayName ?? 'Unknown'));
+  const authors = distinct(visit.map(({ capturedBy }) => inlineName(staff.get(capturedBy)?.displayName ?? 'Unknown')));
   return (
     <View className="flex-row items-center gap-3 px-4 pb-4 pt-3">
       <View className="flex-1 gap-0.5">

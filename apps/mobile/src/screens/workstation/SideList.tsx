@@ -16,6 +16,8 @@ import { StorageStatus } from '@/screens/uploads/StorageStatus';
 import { JustInRow } from './JustInRow';
 import { NewVersionRow } from './NewVersionRow';
 
+const FOOT_BUTTON = 'shrink grow !px-2.5';
+
 interface SideListProps {
   selectedId: string | undefined;
   atHome: boolean;
@@ -55,28 +57,18 @@ export function SideList({ selectedId, atHome, inSight }: SideListProps): ReactE
       </PatientBrowser>
       <View className="border-t border-divider bg-surface">
         <View className="flex-row items-center gap-1 px-3 py-2">
-          {canWrite ? (
+          <Button
+            label="Scan wristband"
+            variant="tinted"
+            size="small"
+            className={FOOT_BUTTON}
+            onPress={() => show('Scan')}
+          />
+          {canWrite && (
             <>
-              <Button
-                label="New patient"
-                icon="add"
-                variant="tinted"
-                size="small"
-                className="mr-1 grow"
-                onPress={() => show('NewPatient')}
-              />
-              <IconButton icon="barcode-outline" label="Scan wristband" onPress={() => show('Scan')} />
               <ShootFirstAction />
+              <Button label="New patient" size="small" className={FOOT_BUTTON} onPress={() => show('NewPatient')} />
             </>
-          ) : (
-            <Button
-              label="Scan wristband"
-              icon="barcode-outline"
-              variant="tinted"
-              size="small"
-              className="grow"
-              onPress={() => show('Scan')}
-            />
           )}
         </View>
         <StorageStatus className="px-4 pb-2" />
