@@ -91,6 +91,23 @@ test('search ignores case and accents, and pages without gaps', async () => {
   expect((await world.api.get('/patients?q=山田太')).items).toHaveLength(1);
 });
 
+test('search follows a rename, a delete and a return', async () => {
+  const namesFor = async (query) => (await world.api.get(`/patients?q=${query}`)).items.map(({ fullName }) => fullName);
+  expect(await namesFor('quillon')).toEqual([]);
+  const { id } = await world.api.post('/patients', newPatient({ fullName: 'Una Quillon' }));
+  expect(await namesFor('quillon')).toEqual(['Una Quillon']);
+  await world.api.patch(`/patients/${id}`, { fullName: 'Una Wexford 鈴' });
+  expect([await namesFor('quillon'), await namesFor('exfo u'), await namesFor('鈴')]).toEqual([
+    [],
+    ['Una Wexford 鈴'],
+    ['Una Wexford 鈴'],
+  ]);
+  await world.api.post(`/patients/${id}/delete`, { reason: 'Entered twice' });
+  expect(await namesFor('wexford')).toEqual([]);
+  await world.api.post(`/patients/${id}/restore`);
+  expect(await namesFor('wexford')).toEqual(['Una Wexford 鈴']);
+});
+
 test('the last media date follows the instant, and a delete keeps the bytes', async () => {
   const { api } = world;
   const chart = await addChart(api);

@@ -18,6 +18,7 @@ import { pageQuerySchema, pageSchema } from '../http/paging';
 import { changesJson, getPatient, readChart } from '../records/charts';
 import { createPatient } from './arrival';
 import { deletePatient, editPatient, mergePatient, restorePatient } from './service';
+import { Shortlists } from './shortlist';
 import { searchPatients } from './store';
 
 const searchSchema = pageQuerySchema.extend({
@@ -29,13 +30,15 @@ const onePatient = { params: idParamsSchema, response: { 200: patientSchema } };
 const response = { 200: z.union([patientSchema, bundleSchema]) };
 
 export const patientRoutes: Feature = (api) => {
+  const shortlists = new Shortlists();
+
   api.get(
     '/patients',
     {
       config: READ_CHARTS,
       schema: { summary: 'Search patients', querystring: searchSchema, response: { 200: pageSchema(patientSchema) } },
     },
-    ({ scope, query }) => searchPatients(scope, query),
+    ({ scope, query }) => searchPatients(scope, shortlists, query),
   );
 
   api.get(

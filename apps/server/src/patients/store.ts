@@ -6,10 +6,12 @@ import {
   patientSearchKey,
   searchWords,
 } from '@clinic-photos/domain';
-import { flag, type Scope } from '../db/schema';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { flag, type Scope, type Tables } from '../db/schema';
 import { Refusal } from '../errors';
 import { type Page, pageOf, type PageQuery } from '../http/paging';
 import { type Draft, parseRecord } from '../records/store';
+import type { Shortlists } from './shortlist';
 
 /** A deleted patient keeps their MRN. */
 export async function findPatientIdByMrn({ db, clinicId }: Scope, mrn: string): Promise<string | undefined> {
@@ -50,15 +52,32 @@ export async function releaseMrn({ db, clinicId }: Scope, patientId: string): Pr
     .execute();
 }
 
+type KeysQuery = SelectQueryBuilder<Tables, 'patientKeys', object>;
+
+// SQLite keeps the order of a cross join. Given `in`, it would walk the index of names instead.
+function keysOf({ db, clinicId }: Scope, patientIds: string[]): KeysQuery {
+  const listed = sql<{ column1: string }>`(values ${sql.join(patientIds.map((id) => sql`(${id})`))})`.as('listed');
+  return db
+    .selectFrom(listed)
+    .crossJoin('patientKeys')
+    .where('clinicId', '=', clinicId)
+    .whereRef('patientId', '=', 'column1') as KeysQuery;
+}
+
 export async function searchPatients(
-  { db, clinicId }: Scope,
+  scope: Scope,
+  shortlists: Shortlists,
   { q = '', mrn, cursor, limit }: PageQuery & { q?: string; mrn?: string },
 ): Promise<Page<Patient>> {
+  const { db, clinicId } = scope;
+  const words = searchWords(q);
+  const shortlist = await shortlists.find(scope, words);
+  if (shortlist?.length === 0) return { items: [], nextCursor: null };
   const keys = db.selectFrom('patientKeys').where('clinicId', '=', clinicId);
-  let matches = keys.select(['patientId', 'searchKey']);
+  let matches = (shortlist ? keysOf(scope, shortlist) : keys).select(['patientId', 'searchKey']);
   matches = mrn ? matches.where('mrnKey', '=', mrnKey(mrn)) : matches.where('deleted', '=', 0);
   // Search words hold no punctuation, and so none of LIKE's wildcards.
-  for (const word of searchWords(q)) matches = matches.where('searchKey', 'like', `%${word}%`);
+  for (const word of words) matches = matches.where('searchKey', 'like', `%${word}%`);
   if (cursor) {
     const last = keys
       .select(['searchKey', 'patientId'])
