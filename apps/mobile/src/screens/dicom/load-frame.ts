@@ -40,7 +40,8 @@ export async function loadFrame(files: Files, media: Media): Promise<DicomFrame>
     return decodeDicomFrame(await files.readDerived(media, 'frame'));
   } catch (error) {
     if (error instanceof ApiError && error.status === 422) throw new DicomError(error.message);
-    const frame = error instanceof OfflineError && (await decodeHere(files, media));
+    // The device may hold the original.
+    const frame = await decodeHere(files, media);
     if (!frame) throw error;
     return frame;
   }
