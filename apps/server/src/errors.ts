@@ -31,7 +31,7 @@ export function idConflict(): Refusal {
 }
 
 export function wrongPatient(message: string, field: string): Refusal {
-  return new Refusal(422, 'wrong_patient', message, { field });
+  return new Refusal(422, ERROR_CODES.wrongPatient, message, { field });
 }
 
 /** The `code` that Node and the database drivers put on their errors. */

@@ -4,7 +4,7 @@ import { get } from 'node:http';
 import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { storageSettingsOf } from '../src/commands/storage-options';
+import { pathSetting, storageSettingsOf } from '../src/commands/storage-options';
 import { openStorage } from '../src/storage';
 import { addChart, addMedia, sha256 } from './fixtures';
 import { runCommand, useFolder } from './run-command';
@@ -54,6 +54,10 @@ test.each([
   const ended = await run('serve', ...flags).ended;
   expect(ended).toMatchObject(oneLine(advice));
   expect(ended.output).not.toContain('hunter2');
+});
+
+test('an empty path is refused, and not taken for the current folder', () => {
+  expect(() => pathSetting('--data <dir>', '').parseArg('', '')).toThrow('cannot be empty');
 });
 
 test('a database beyond this machine needs a choice about TLS', () => {

@@ -15,7 +15,7 @@ const passwordSchema = z
   .string('Enter a password')
   .max(MAX_PASSWORD_LENGTH, `A password can be up to ${MAX_PASSWORD_LENGTH} characters`)
   .overwrite(normalizePassword);
-export const newPasswordSchema = passwordSchema.min(10, 'A password must be 10 characters or more');
+const newPasswordSchema = passwordSchema.min(10, 'A password must be 10 characters or more');
 
 /** One-time codes are read aloud and retyped, so case, spaces and hyphens do not count. */
 export function oneTimeCodeKey(code: string): string {
@@ -77,7 +77,6 @@ export const accessClaimsSchema = z.object({
   deviceId: z.string(),
   exp: z.number(),
 });
-export type AccessClaims = z.infer<typeof accessClaimsSchema>;
 
 export const healthSchema = z.object({
   service: z.literal('clinic-photos'),

@@ -1,5 +1,6 @@
 import { latestDateOnEarth, localInstant } from './dates';
 import { looksLikeDicom } from './dicom';
+import { viewOf } from './dicom/elements';
 import { instantSchema } from './fields';
 
 export const MAX_IMPORT_FILES = 500;
@@ -20,7 +21,6 @@ const SIGNATURES: [FileFormat, RegExp][] = [
 ];
 
 const asText = (bytes: Uint8Array): string => Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
-const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** From a file's first bytes, since its name may have no extension or the wrong one. */
 export function fileFormatOf(head: Uint8Array): FileFormat | null {

@@ -8,7 +8,7 @@ import { cx, useScheme } from '@/theme';
 /** Room to leave under a list, so that its last row scrolls clear of a FloatingPill and the home bar. */
 export const FLOATING_PILL_CLEARANCE = 120;
 
-export function Pill({ className, children, ...view }: ViewProps): ReactElement {
+function Pill({ className, children, ...view }: ViewProps): ReactElement {
   return (
     <View
       className={cx('max-w-full flex-row items-center gap-1 rounded-full p-1.5 shadow-lg shadow-black/15', className)}

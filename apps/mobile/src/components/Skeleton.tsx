@@ -6,7 +6,7 @@ import { cx, useColors } from '@/theme';
 
 const HALF_PULSE_MS = 750;
 
-export function Skeleton({ className }: { className?: string }): ReactElement {
+function Skeleton({ className }: { className?: string }): ReactElement {
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.45, { duration: HALF_PULSE_MS }), -1, true)), [opacity]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));

@@ -18,7 +18,7 @@ import type { TextFieldProps } from './TextField';
 const SubmitContext = createContext<(() => unknown) | null>(null);
 
 /** Shows a refusal beside the field that it names, or else above the form's button. */
-export function showFormError<Values extends FieldValues, Output>(
+function showFormError<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
 ): void {

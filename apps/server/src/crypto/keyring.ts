@@ -24,9 +24,13 @@ export function createKeyring(masterKey: Buffer): Keyring {
   };
 }
 
+export function sha256Of(content: Buffer | string): string {
+  return createHash('sha256').update(content).digest('hex');
+}
+
 /** For random secrets, which need no slow hash. */
 export function hashSecret(secret: string): string {
-  return createHash('sha256').update(secret).digest('hex');
+  return sha256Of(secret);
 }
 
 export function keyedHash(key: Buffer, text: string): string {

@@ -1,4 +1,4 @@
-import { createHash, createPrivateKey, createPublicKey, type KeyObject } from 'node:crypto';
+import { createPrivateKey, createPublicKey, type KeyObject } from 'node:crypto';
 import { deriveKey, type Keyring } from './keyring';
 
 /** PKCS #8 for an Ed25519 key, up to its 32-byte seed (RFC 8410). */
@@ -20,8 +20,4 @@ export function rawPublicKeyOf(key: KeyObject): Buffer {
 
 export function publicKeyFromRaw(raw: Buffer): KeyObject {
   return createPublicKey({ format: 'jwk', key: { kty: 'OKP', crv: 'Ed25519', x: raw.toString('base64url') } });
-}
-
-export function sha256Of(bytes: Buffer): string {
-  return createHash('sha256').update(bytes).digest('hex');
 }

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { notFound, Refusal } from '../errors';
 import { getStoredMedia } from '../files/download';
+import { bytesOf } from '../files/routes';
 import { getFile, listParts } from '../files/store';
 import { READ_CHARTS } from '../http/access';
 import { type Feature, idParamsSchema } from '../http/api';
@@ -16,9 +16,7 @@ export const dicomRoutes: Feature = (api, { vault }) => {
       schema: {
         summary: 'The first frame of a DICOM file, decoded',
         params: idParamsSchema,
-        response: {
-          200: { content: { [FRAME_TYPE]: { schema: z.unknown().meta({ type: 'string', format: 'binary' }) } } },
-        },
+        response: { 200: bytesOf(FRAME_TYPE) },
       },
     },
     async ({ scope, commit, params: { id } }, reply) => {

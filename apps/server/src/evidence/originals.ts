@@ -1,6 +1,6 @@
 import type { Media } from '@clinic-photos/domain';
+import { sha256Of } from '../crypto/keyring';
 import { DamagedDataError } from '../crypto/seal';
-import { sha256Of } from '../crypto/signing';
 import type { Scope } from '../db/schema';
 import { matchesHash } from '../files/integrity';
 import { getFile, listParts } from '../files/store';

@@ -2,6 +2,7 @@ import { ERROR_CODES } from '@clinic-photos/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DamagedDataError } from '../crypto/seal';
 import { Refusal, systemCodeOf } from '../errors';
+import { StorageRefusal } from '../storage-unavailable';
 
 const STORAGE_FAILURE =
   /^(SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN|NOMEM)|E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE|NFILE|ACCES|NOENT|NOTDIR)$)/;
@@ -19,9 +20,7 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof DamagedDataError) {
     return new Refusal(500, 'damaged_file', 'The stored file is damaged. Ask the operator to restore it from a backup');
   }
-  if (STORAGE_FAILURE.test(systemCodeOf(error))) {
-    return new Refusal(503, 'storage_unavailable', "The server's storage is full or unavailable. Try again later");
-  }
+  if (STORAGE_FAILURE.test(systemCodeOf(error))) return new StorageRefusal();
   return new Refusal(500, 'server_error', 'The server could not finish this request');
 }
 

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { IcdEntry } from '@clinic-photos/domain';
+import { sha256Of } from '../crypto/keyring';
 import type { Db } from '../db/schema';
 import starter from './starter.json';
 
@@ -12,7 +12,7 @@ export const STARTER_ENTRIES: IcdEntry[] = starter.entries.map(([code = '', titl
 
 export async function saveRelease(db: Db, release: readonly IcdEntry[]): Promise<void> {
   const entries = JSON.stringify(release);
-  const digest = createHash('sha256').update(entries).digest('hex');
+  const digest = sha256Of(entries);
   await db.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('icdReleases').execute();
     await transaction.insertInto('icdReleases').values({ digest, entries }).execute();

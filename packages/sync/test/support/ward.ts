@@ -61,7 +61,7 @@ export async function addChart({ engine }: TestDevice, details = {}) {
 }
 
 /** Noise does not compress, so a side of 1400 makes a file of several upload parts. */
-export async function noisePhoto(side = 64) {
+async function noisePhoto(side = 64) {
   const picture = sharp(randomBytes(side * side * 3), { raw: { width: side, height: side, channels: 3 } });
   return new Uint8Array(await picture.jpeg({ quality: 98 }).toBuffer());
 }

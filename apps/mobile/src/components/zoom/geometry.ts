@@ -1,6 +1,6 @@
 import type { Size } from '@/hooks/useLayoutSize';
 
-export const MAX_SCALE = 8;
+const MAX_SCALE = 8;
 
 export interface Point {
   x: number;

@@ -6,9 +6,9 @@ import { createStore } from 'zustand/vanilla';
 /** A decoded 12-megapixel frame takes 48 MB. */
 export const MAX_DECODED_SHOTS = 3;
 /** As a JPEG it takes about 4 MB, so a whole burst can wait for a slow disk. */
-export const MAX_UNSAVED_SHOTS = 24;
+const MAX_UNSAVED_SHOTS = 24;
 
-export const FIRST_EPISODE_TITLE = 'Visit';
+const FIRST_EPISODE_TITLE = 'Visit';
 
 /** Where a shot belongs, fixed when the shutter is pressed. */
 export interface ShotFiling extends Omit<MediaDetails, 'kind' | 'episodeId' | 'width' | 'height'> {

@@ -17,7 +17,7 @@ import type { Choices, Records, Site } from './shot-set';
 const EPISODE_LAPSES_AFTER_DAYS = 400;
 /** Surgery counts 30 days as the post-operative period. */
 const POST_OPERATIVE_DAYS = 30;
-export const SET_RESUMES_WITHIN_MS = 60 * MINUTE_MS;
+const SET_RESUMES_WITHIN_MS = 60 * MINUTE_MS;
 
 /** What the screen that opened the camera asked for. */
 export interface CaptureRequest {
@@ -27,7 +27,7 @@ export interface CaptureRequest {
 }
 
 /** The episode with the nearest procedure, photo or creation, unless all of those are long past. */
-export function currentEpisode({ episodes, media }: Records, today: string): Episode | null {
+function currentEpisode({ episodes, media }: Records, today: string): Episode | null {
   const daysAway = (date: string): number => Math.abs(daysBetween(calendarDateOf(date), today));
   const ranked = episodes.map((episode) => {
     const lastPhoto = currentPhotosOf(media, episode.id).at(-1);
@@ -41,7 +41,7 @@ export function currentEpisode({ episodes, media }: Records, today: string): Epi
 }
 
 /** On the day itself the date cannot tell, so it is post once the day has photos. */
-export function likelyPhase(episode: Episode | null, photos: readonly Media[], today: string): Phase {
+function likelyPhase(episode: Episode | null, photos: readonly Media[], today: string): Phase {
   const daysSince = episode ? daysBetween(episode.procedureDate, today) : 0;
   if (daysSince > POST_OPERATIVE_DAYS) return 'followup';
   if (daysSince > 0) return 'post';
