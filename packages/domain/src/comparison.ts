@@ -20,7 +20,10 @@ export const newComparisonSchema = z
     beforeMediaId: idSchema,
     afterMediaId: idSchema,
     note: comparisonNoteSchema.nullish(),
-    mode: compareModeSchema.nullish(),
+    mode: compareModeSchema
+      .nullable()
+      .transform((mode) => mode ?? 'sideBySide')
+      .optional(),
     /** From the after photo to the before photo. */
     alignment: matrixSchema.nullish(),
   })

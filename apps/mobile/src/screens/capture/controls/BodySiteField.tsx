@@ -8,13 +8,16 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { SIDE_NAMES } from '@/format/media';
 import { useColors } from '@/theme';
 import type { Site } from '../plan/shot-set';
 import { useRecentSites } from './useRecentSites';
 
 const MAX_LENGTH = 100;
-const SIDE_NAMES = { left: 'Left', right: 'Right', none: 'No side' } as const;
-const SIDE_OPTIONS = (['left', 'right', 'none'] as const).map((value) => ({ value, label: SIDE_NAMES[value] }));
+const SIDE_OPTIONS = (['left', 'right', 'none'] as const).map((value) => ({
+  value,
+  label: value === 'none' ? 'No side' : SIDE_NAMES[value],
+}));
 
 interface BodySiteFieldProps {
   site: Site;
