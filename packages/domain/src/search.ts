@@ -17,9 +17,12 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 const KATAKANA_TO_HIRAGANA = 0x60;
+const PLAIN_TEXT = /^[A-Za-z0-9 -]*$/;
 
 /** Text without case, accents, width or punctuation, in any script. */
 export function foldText(text: string): string {
+  // A device folds every name and MRN as it starts, and most need no more than this.
+  if (PLAIN_TEXT.test(text)) return text.toLowerCase().replaceAll('-', '');
   return text
     .normalize('NFKD')
     .toLowerCase()

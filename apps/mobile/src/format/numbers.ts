@@ -1,5 +1,8 @@
+// A phone's `toLocaleString` builds a new formatter with each call.
+const GROUPED = new Intl.NumberFormat('en');
+
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${GROUPED.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatBytes(bytes: number): string {

@@ -6,6 +6,11 @@ export class RecordSet {
 
   constructor(private readonly base?: RecordSet) {}
 
+  /** Counts this set's own records. */
+  get size(): number {
+    return [...this.tables.values()].reduce((size, table) => size + table.size, 0);
+  }
+
   get<Type extends ChangeType>(type: Type, id: string): RecordOf<Type> | undefined {
     return (this.tables.get(type)?.get(id) as RecordOf<Type> | undefined) ?? this.base?.get(type, id);
   }
@@ -22,8 +27,8 @@ export class RecordSet {
   }
 
   put<Type extends ChangeType>(type: Type, record: RecordOf<Type>): void {
-    const table = this.tables.get(type) ?? new Map<string, Change['record']>();
-    this.tables.set(type, table.set(record.id, record));
+    if (!this.tables.has(type)) this.tables.set(type, new Map());
+    this.tables.get(type)?.set(record.id, record);
   }
 
   /** Answers arrive in any order, so a record replaces only an older one. */

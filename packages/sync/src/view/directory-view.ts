@@ -36,8 +36,9 @@ export class DirectoryView {
     this.records = records;
 
     const overlaidIds = [...records.own('patient'), ...records.own('patientAlias')].map(({ id }) => id);
-    const pulledIds = (pulled?.map(({ record }) => record) ?? records.all('patient')).map(({ id }) => id);
-    if (!pulled) this.index = new PatientIndex();
+    // The server's patients first, since the outbox is laid over them below.
+    if (!pulled) this.index = new PatientIndex(this.replica.directory.own('patient'));
+    const pulledIds = (pulled?.map(({ record }) => record) ?? records.all('patientAlias')).map(({ id }) => id);
     this.index.update(
       new Map([...pulledIds, ...this.overlaidIds, ...overlaidIds].map((id) => [id, this.unmerged(id)])),
     );

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { GestureResponderEvent } from 'react-native';
@@ -7,6 +7,16 @@ import { Text } from '@/components/Text';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { haptic } from '@/platform/haptics';
 import { LETTERS } from './letter-sections';
+
+const Letters = memo(function Letters(): ReactElement[] {
+  return LETTERS.map((letter) => (
+    <View key={letter} className="pointer-events-none flex-1 items-center justify-center">
+      <Text variant="caption2" color="accent" weight="semibold" allowFontScaling={false}>
+        {letter}
+      </Text>
+    </View>
+  ));
+});
 
 /** Tap or drag to reach a letter. Screen readers and keyboards use the search field instead. */
 export function LetterRail({ onLetter }: { onLetter: (letter: string) => void }): ReactElement {
@@ -39,13 +49,7 @@ export function LetterRail({ onLetter }: { onLetter: (letter: string) => void })
         onResponderGrant={begin}
         onResponderMove={follow}
       >
-        {LETTERS.map((letter) => (
-          <View key={letter} className="pointer-events-none flex-1 items-center justify-center">
-            <Text variant="caption2" color="accent" weight="semibold" allowFontScaling={false}>
-              {letter}
-            </Text>
-          </View>
-        ))}
+        <Letters />
       </View>
     </View>
   );

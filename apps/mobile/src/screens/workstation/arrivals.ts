@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@clinic-photos/domain';
 import type { Media, Patient } from '@clinic-photos/domain';
+import type { Status } from '@clinic-photos/sync';
 
 /** Files that arrived this close to a patient's latest belong to the same visit. */
 const VISIT_MS = 6 * 60 * MINUTE_MS;
@@ -12,12 +13,16 @@ function arrivalOf({ receivedAt }: Media): number {
   return receivedAt === null ? NOT_SENT : Date.parse(receivedAt);
 }
 
+export function patientsWithUnsentFiles({ outbox }: Status): string[] {
+  return [...new Set(outbox.flatMap(({ media }) => media?.patientId ?? []))];
+}
+
 /** The patients whose files arrived last, latest first. One pass, since it runs after every sync. */
 export function latestPatients(patients: readonly Patient[], unsent: ReadonlySet<string>, count: number): Patient[] {
   const latest: { patient: Patient; at: string }[] = [];
   for (const patient of patients) {
     // The server writes UTC, which sorts as text, and before "~".
-    const at = unsent.has(patient.id) ? '~' : patient.lastReceivedAt;
+    const at = unsent.size > 0 && unsent.has(patient.id) ? '~' : patient.lastReceivedAt;
     if (!at || at <= (latest[count - 1]?.at ?? '')) continue;
     const place = latest.findIndex((other) => other.at < at);
     latest.splice(place < 0 ? latest.length : place, 0, { patient, at });

@@ -1,29 +1,27 @@
 import type { Media } from '@clinic-photos/domain';
-import type { RecordReader } from '@clinic-photos/sync';
+import type { Engine } from '@clinic-photos/sync';
 import { useQuery } from '@tanstack/react-query';
 import { useEngine } from '@/engine';
+import { latestPatients, patientsWithUnsentFiles } from '@/screens/workstation/arrivals';
 import { siteOf } from '../plan/opening';
 import type { Site } from '../plan/shot-set';
 
 const CHARTS_READ = 12;
 const SITES_OFFERED = 8;
 
-async function latestClinicPhotos(records: RecordReader): Promise<Media[]> {
-  const latest = records.directory
-    .getState()
-    .patients.flatMap(({ id, lastMediaAt }) => (lastMediaAt ? [{ id, at: Date.parse(lastMediaAt) }] : []))
-    .sort((first, second) => second.at - first.at)
-    .slice(0, CHARTS_READ);
+async function latestClinicPhotos({ records, status }: Engine): Promise<Media[]> {
+  const unsent = new Set(patientsWithUnsentFiles(status.getState()));
+  const latest = latestPatients(records.directory.getState().patients, unsent, CHARTS_READ);
   const charts = await Promise.all(latest.map(({ id }) => records.readChart(id)));
   return charts.flatMap(({ media }) => [...media].reverse());
 }
 
 /** This patient's sites with their sides, then the clinic's latest without, since a side is never another patient's. */
 export function useRecentSites(ownMedia: readonly Media[], enabled: boolean): Site[] {
-  const { records } = useEngine();
+  const engine = useEngine();
   const { data = [] } = useQuery({
     queryKey: ['recent-sites'],
-    queryFn: () => latestClinicPhotos(records),
+    queryFn: () => latestClinicPhotos(engine),
     enabled,
     gcTime: 0,
   });
