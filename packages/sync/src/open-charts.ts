@@ -8,7 +8,7 @@ import { Replica } from './replica/replica';
 import { type DeviceKey, SealedStore } from './storage/sealed-store';
 import type { Chart } from './types';
 import { buildChart } from './view/chart';
-import { watchChart } from './view/chart-watch';
+import { ChartWatch } from './view/chart-watch';
 import { DirectoryView, EMPTY_DIRECTORY } from './view/directory-view';
 
 const chartAnswerSchema = z.object({ changes: z.array(z.unknown()) });
@@ -20,6 +20,7 @@ export class OpenCharts {
   private readonly fetchAhead: FetchAhead;
   private readonly closing = new AbortController();
   private readonly subscriptions = new Set<() => void>();
+  private readonly watches = new Map<string, ChartWatch>();
 
   private constructor(
     private readonly device: DeviceState,
@@ -58,16 +59,20 @@ export class OpenCharts {
 
   watchChart(patientId: string, onChart: (chart: Chart) => void, onError: (error: unknown) => void): () => void {
     void this.fetchAheadOfFirstSync(patientId);
-    const stop = watchChart(patientId, { replica: this.replica, outbox: this.device.outbox }, onChart, onError);
-    this.subscriptions.add(stop);
+    const watch = this.watches.get(patientId) ?? new ChartWatch(patientId, this.replica, this.device.outbox);
+    const watcher = { onChart, onError };
+    this.watches.set(patientId, watch);
+    watch.add(watcher);
     return () => {
-      this.subscriptions.delete(stop);
-      stop();
+      if (!watch.remove(watcher) || watch.isWatched) return;
+      this.watches.delete(patientId);
+      watch.stop();
     };
   }
 
   async close(): Promise<void> {
     for (const unsubscribe of this.subscriptions) unsubscribe();
+    for (const watch of this.watches.values()) watch.stop();
     this.closing.abort();
     this.device.outbox.conceal();
     this.device.directory.setState(EMPTY_DIRECTORY, true);

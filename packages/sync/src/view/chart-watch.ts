@@ -1,3 +1,4 @@
+import type { Change } from '@clinic-photos/domain';
 import type { Outbox } from '../outbox/outbox';
 import type { Replica } from '../replica/replica';
 import type { Chart } from '../types';
@@ -28,49 +29,102 @@ function reuseUnchanged(previous: Chart | null, next: Chart): Chart {
   return (Object.keys(chart) as (keyof Chart)[]).every((part) => chart[part] === previous[part]) ? previous : chart;
 }
 
-export function watchChart(
-  chartId: string,
-  { replica, outbox }: { replica: Replica; outbox: Outbox },
-  onChart: (chart: Chart) => void,
-  onError: (error: unknown) => void,
-): () => void {
-  let shown: Chart | null = null;
-  let state: 'idle' | 'reading' | 'readAgain' | 'stopped' = 'idle';
+export interface ChartWatcher {
+  onChart(chart: Chart): void;
+  onError(error: unknown): void;
+}
 
-  function reload(): void {
-    if (state === 'reading') state = 'readAgain';
-    if (state !== 'idle') return;
-    state = 'reading';
-    void buildChart(chartId, replica, outbox.entries)
-      .then((built) => {
-        const chart = reuseUnchanged(shown, built);
-        if (state === 'stopped' || chart === shown) return;
-        shown = chart;
-        onChart(chart);
-      })
-      .catch((error: unknown) => state !== 'stopped' && onError(error))
-      .finally(() => {
-        if (state === 'stopped') return;
-        const isStale = state === 'readAgain';
-        state = 'idle';
-        if (isStale) reload();
-      });
+/** One chart, kept up to date once for all the screens that show it. */
+export class ChartWatch {
+  private shown: Chart | null = null;
+  /** Whether `shown` holds every change so far. */
+  private isCurrent = false;
+  private state: 'idle' | 'reading' | 'readAgain' = 'idle';
+  /** Each with the chart that it was last given. */
+  private readonly watchers = new Map<ChartWatcher, Chart | null>();
+  /** Held until the replica changes, so that an upload's progress decrypts nothing. */
+  private stored: { ids: string; changes: Promise<Change[]> } | null = null;
+  private readonly subscriptions: (() => void)[];
+
+  constructor(
+    private readonly chartId: string,
+    private readonly replica: Replica,
+    private readonly outbox: Outbox,
+  ) {
+    this.subscriptions = [
+      replica.changed.on(({ changes, chartIds }) => {
+        this.stored = null;
+        if (changes) this.reloadIfTouched([...chartIds, ...changes.map(({ record }) => record.id)]);
+        else this.reload();
+      }),
+      outbox.changed.on(({ entry: { envelope } }) => this.reloadIfTouched([envelope.id, ...envelope.chartIds])),
+    ];
   }
 
-  function reloadIfTouched(ids: readonly string[]): void {
-    const linked = linkedChartIds(chartId, replica.directory, outbox.entries);
-    if (ids.some((id) => linked.has(replica.directory.resolvePatientId(id)))) reload();
+  get isWatched(): boolean {
+    return this.watchers.size > 0;
   }
 
-  const subscriptions = [
-    replica.changed.on(({ changes, chartIds }) =>
-      changes ? reloadIfTouched([...chartIds, ...changes.map(({ record }) => record.id)]) : reload(),
-    ),
-    outbox.changed.on(({ entry: { envelope } }) => reloadIfTouched([envelope.id, ...envelope.chartIds])),
-  ];
-  reload();
-  return () => {
-    state = 'stopped';
-    for (const unsubscribe of subscriptions) unsubscribe();
+  /** A new watcher's first chart holds every write made before it came, since a form may start from it. */
+  add(watcher: ChartWatcher): void {
+    this.watchers.set(watcher, null);
+    if (this.isCurrent) this.publish([watcher]);
+    else this.reload();
+  }
+
+  /** False where it had already gone. */
+  remove(watcher: ChartWatcher): boolean {
+    return this.watchers.delete(watcher);
+  }
+
+  stop(): void {
+    this.watchers.clear();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+  }
+
+  private publish(watchers: readonly ChartWatcher[]): void {
+    const { shown } = this;
+    for (const watcher of watchers) {
+      if (!shown || !this.watchers.has(watcher) || this.watchers.get(watcher) === shown) continue;
+      this.watchers.set(watcher, shown);
+      watcher.onChart(shown);
+    }
+  }
+
+  private reloadIfTouched(ids: readonly string[]): void {
+    const { directory } = this.replica;
+    const linked = linkedChartIds(this.chartId, directory, this.outbox.entries);
+    if (ids.some((id) => linked.has(directory.resolvePatientId(id)))) this.reload();
+  }
+
+  private reload(): void {
+    this.isCurrent = false;
+    if (this.state !== 'idle') this.state = 'readAgain';
+    else if (this.isWatched) void this.read();
+  }
+
+  private async read(): Promise<void> {
+    const waiting = [...this.watchers.keys()];
+    const source = { directory: this.replica.directory, readCharts: this.readStored };
+    this.state = 'reading';
+    try {
+      this.shown = reuseUnchanged(this.shown, await buildChart(this.chartId, source, this.outbox.entries));
+      this.isCurrent = this.state === 'reading';
+      this.publish(waiting);
+    } catch (error) {
+      this.stored = this.shown = null;
+      this.isCurrent = false;
+      for (const watcher of waiting) if (this.watchers.has(watcher)) watcher.onError(error);
+    } finally {
+      const isStale = this.state !== 'reading';
+      this.state = 'idle';
+      if (isStale) this.reload();
+    }
+  }
+
+  private readonly readStored = (chartIds: readonly string[]): Promise<Change[]> => {
+    const ids = chartIds.join();
+    if (this.stored?.ids !== ids) this.stored = { ids, changes: this.replica.readCharts(chartIds) };
+    return this.stored.changes;
   };
 }

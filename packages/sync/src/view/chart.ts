@@ -21,7 +21,11 @@ function byCapture(first: Media, second: Media): number {
   return Date.parse(first.capturedAt) - Date.parse(second.capturedAt) || (first.id < second.id ? -1 : 1);
 }
 
-export async function buildChart(chartId: string, replica: Replica, entries: readonly Entry[]): Promise<Chart> {
+export async function buildChart(
+  chartId: string,
+  replica: Pick<Replica, 'directory' | 'readCharts'>,
+  entries: readonly Entry[],
+): Promise<Chart> {
   const synced = new RecordSet(replica.directory);
   const chartIds = [...linkedChartIds(chartId, replica.directory, entries)];
   for (const change of await replica.readCharts(chartIds)) synced.putIfNewer(change);

@@ -16,6 +16,7 @@ import type { Size } from '@/hooks/useLayoutSize';
 import { useViewLog } from '@/hooks/useViewLog';
 import { useShortcuts } from '@/keyboard/shortcuts';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
+import { useSideListWidth } from '@/navigation/side-list';
 import { ChartDrop } from '../import/DropCover';
 import { useChartMenu } from './chart-actions';
 import { PAGE_INSET } from './chart-view';
@@ -25,12 +26,14 @@ import { useSelection } from './useSelection';
 
 export function PatientDetailScreen({ route }: ScreenProps<'PatientDetail'>): ReactElement {
   const [room, onLayout] = useLayoutSize();
-  const window = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // A wrong guess would have every tile drawn twice.
+  const likelyRoom = { width: width - useSideListWidth(), height };
   return (
     <Screen width="full">
       <View testID="patient-detail" className="flex-1" onLayout={onLayout}>
         <ChartGate patientId={route.params.patientId}>
-          {(chart, patient) => <OpenChart chart={chart} patient={patient} room={room ?? window} />}
+          {(chart, patient) => <OpenChart chart={chart} patient={patient} room={room ?? likelyRoom} />}
         </ChartGate>
       </View>
     </Screen>

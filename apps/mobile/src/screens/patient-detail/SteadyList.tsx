@@ -83,7 +83,7 @@ export function SteadyList<Row extends { key: string }>({
       getItemLayout={(_rows, index) => layouts[index] ?? { index, offset: 0, length: 0 }}
       initialNumToRender={layouts.filter(({ offset }) => offset < viewportHeight).length}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       onScroll={scrolled}
       scrollEventThrottle={16}
       contentContainerStyle={contentStyle}

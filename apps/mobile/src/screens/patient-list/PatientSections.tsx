@@ -85,7 +85,8 @@ export const PatientSections = memo(function PatientSections({
         stickyHeaderIndices={list.sections.map((section) => section.row)}
         initialNumToRender={14}
         maxToRenderPerBatch={20}
-        windowSize={3}
+        // Each keystroke replaces the results, so few are drawn beyond the window.
+        windowSize={query ? 1.5 : 3}
         showsVerticalScrollIndicator={!hasRail}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
