@@ -16,19 +16,18 @@ export function useFrame(media: Media): Loaded & { retry: () => void } {
   const [tries, setTries] = useState(0);
   const [loaded, setLoaded] = useState<Loaded>({});
 
-  const load = useEffectEvent(async (signal: AbortSignal) => {
+  const load = useEffectEvent((signal: AbortSignal) => {
     if (loaded.frame) return;
-    const outcome = await loadFrame(files, media).then(
-      (frame) => ({ frame }),
-      (error: unknown) => ({ error }),
+    loadFrame(files, media).then(
+      (frame) => signal.aborted || setLoaded({ frame }),
+      (error: unknown) => signal.aborted || setLoaded({ error }),
     );
-    if (!signal.aborted) setLoaded(outcome);
   });
 
   // A frame that was missing may be there once the file is stored or the server answers again.
   useEffect(() => {
     const controller = new AbortController();
-    void load(controller.signal);
+    load(controller.signal);
     return () => controller.abort();
   }, [stored, online, tries]);
 
