@@ -24,7 +24,7 @@ function compressedRamp() {
   });
 }
 
-test('acceptance 8: an imported DICOM file shows with no WebGL, and a drag or a key changes its brightness', async ({
+test('acceptance check 8: an imported DICOM file shows with no WebGL, and a drag or a key changes its brightness', async ({
   clinic,
   openDevice,
 }) => {
