@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useStatus } from '@/engine';
 import { cx } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = { success: 3000, error: 8000 } as const;
 /** A toast must cover neither the offline banner nor the header that names the patient. */
-const HEADER_ROOM = 104;
+const ROOM_ABOVE = { online: 68, offline: 102 } as const;
 
 // An error is red, so that it also stands out on the camera's black.
 const LOOKS = {
@@ -19,10 +20,10 @@ const LOOKS = {
 
 type ToastKind = keyof typeof SHOWN_FOR_MS;
 
-const useToast = create<{ message: string; kind: ToastKind } | null>(() => null);
+const useToast = create<{ message: string; kind: ToastKind; until: number } | null>(() => null);
 
 export function toast(message: string, kind: ToastKind = 'success'): void {
-  useToast.setState({ message, kind }, true);
+  useToast.setState({ message, kind, until: Date.now() + SHOWN_FOR_MS[kind] }, true);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -33,9 +34,11 @@ export function clearToast(): void {
 export function ToastHost(): ReactElement {
   const shown = useToast();
   const { top } = useSafeAreaInsets();
+  const online = useStatus((status) => status.online);
   useEffect(() => {
     if (!shown) return undefined;
-    const timer = setTimeout(clearToast, SHOWN_FOR_MS[shown.kind]);
+    // Each screen has its own host, which must not start the time again.
+    const timer = setTimeout(clearToast, shown.until - Date.now());
     return () => clearTimeout(timer);
   }, [shown]);
   const { ground, color, icon } = LOOKS[shown?.kind ?? 'success'];
@@ -45,7 +48,7 @@ export function ToastHost(): ReactElement {
       aria-live="polite"
       pointerEvents="none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ top: top + HEADER_ROOM }}
+      style={{ top: top + ROOM_ABOVE[online ? 'online' : 'offline'] }}
     >
       {shown && (
         <View
