@@ -26,7 +26,7 @@ async function isRed(picture, left, top) {
   return red > 225 && green < 90 && blue < 80;
 }
 
-test('acceptance 5: two points and a label are saved as version 1, and the switch hides them', async ({
+test('acceptance check 5: two points and a label are saved as version 1, and the switch hides them', async ({
   clinic,
   openDevice,
 }) => {
@@ -130,7 +130,10 @@ test('acceptance 5: two points and a label are saved as version 1, and the switc
   expect(await drawnPins(compareScreen(page))).toEqual([]);
 });
 
-test('acceptance 6: a therapist sees the points, and no control to edit or delete', async ({ clinic, openDevice }) => {
+test('acceptance check 6: a therapist sees the points, and no control to edit or delete', async ({
+  clinic,
+  openDevice,
+}) => {
   const { patient, photos } = await seedChart(clinic, { photos: [{ phase: 'pre' }] });
   const items = [
     { type: 'point', x: 0.45, y: 0.5, text: 'Upper trapezius', color: 'red' },

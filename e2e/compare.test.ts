@@ -53,7 +53,10 @@ async function exported(page, choice) {
   return readFile(await download.path());
 }
 
-test('a comparison aligns, is filed and exported, and a therapist sees the same', async ({ clinic, openDevice }) => {
+test('acceptance check 7: a comparison aligns, is filed and exported, and a therapist sees the same', async ({
+  clinic,
+  openDevice,
+}) => {
   const { patient, scene, changed } = await seedCourse(clinic, { fullName: 'محمد 山田 <b>Placeholder' });
   const { page } = await openDevice({ role: 'doctor' });
   const screen = compareScreen(page);
