@@ -144,10 +144,10 @@ test('offline, two landmarks align a chosen pair, and the filing arrives later',
   await screen.getByTestId('after-photo').locator('img').first().waitFor();
   await device.goOffline();
   await screen.getByTestId('after-caption').click();
-  await button(dialog(page), /^Post photo/).click();
+  await button(dialog(page), /^Post, /).click();
   await screen.getByText('Offline. You can still align').waitFor();
   await screen.getByTestId('after-caption').click();
-  await button(dialog(page), /^Follow-up photo/).click();
+  await button(dialog(page), /^Follow-up, /).click();
 
   await button(screen, 'Landmarks').click();
   for (const share of [0.3, 0.7]) {
