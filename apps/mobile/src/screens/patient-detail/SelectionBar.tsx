@@ -12,7 +12,7 @@ export function SelectionBar({ chart, selection }: { chart: Chart; selection: Se
   return (
     <FloatingPill testID="selection-bar">
       <IconButton icon="close" label="End selection" variant="grey" onPress={selection.end} />
-      <Text variant="subhead" weight="semibold" aria-live="polite" className="shrink px-1">
+      <Text variant="subhead" weight="semibold" numberOfLines={1} aria-live="polite" className="shrink px-1">
         {`${selection.media.length.toLocaleString('en')} selected`}
       </Text>
       {actions.map((action) => (

@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import type { NativeScrollEvent, NativeSyntheticEvent, ViewStyle } from 'react-native';
+
+/** The rows in sight get this long to load their pictures before others are drawn. */
+const HEAD_START_MS = 400;
 
 interface SteadyListProps<Row> {
   rows: readonly Row[];
@@ -37,6 +40,11 @@ export function SteadyList<Row extends { key: string }>({
   const place = useRef<Place | null>(null);
   const focused = useIsFocused();
   const [measured, setMeasured] = useState<ReadonlyMap<string, number>>(new Map());
+  const [drawsAhead, setDrawsAhead] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawsAhead(true), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const layouts = useMemo(() => {
     const all = [];
@@ -83,7 +91,7 @@ export function SteadyList<Row extends { key: string }>({
       getItemLayout={(_rows, index) => layouts[index] ?? { index, offset: 0, length: 0 }}
       initialNumToRender={layouts.filter(({ offset }) => offset < viewportHeight).length}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={drawsAhead ? 5 : 1}
       onScroll={scrolled}
       scrollEventThrottle={16}
       contentContainerStyle={contentStyle}

@@ -99,5 +99,5 @@ function NobodyListed({ query }: { query: string }): ReactElement {
   const firstSync = useStatus((status) => status.firstSyncProgress !== null);
   if (firstSync) return <SkeletonRows count={6} />;
   if (!query) return <NoPatients />;
-  return <EmptyState icon="search" title="No results" message={`No name or MRN matches “${query}”.`} />;
+  return <EmptyState icon="search" title="No results" message={`No current patient matches “${query}”.`} />;
 }

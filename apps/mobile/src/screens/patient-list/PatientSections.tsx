@@ -12,6 +12,7 @@ import { LetterRail } from './LetterRail';
 import { PatientRow } from './PatientRow';
 
 const RAIL_FROM_PATIENTS = 30;
+const AVATARS_FROM_WIDTH = 360;
 
 interface PatientSectionsProps {
   patients: readonly Patient[];
@@ -35,7 +36,7 @@ export const PatientSections = memo(function PatientSections({
   const list = useMemo(() => sectionByLetter(patients), [patients]);
   const { fontScale, width } = useWindowDimensions();
   const textScale = Math.max(1, fontScale);
-  const narrow = width >= WIDE_FROM && width < DESK_FROM;
+  const narrow = width < AVATARS_FROM_WIDTH || (width >= WIDE_FROM && width < DESK_FROM);
   const hasRail = patients.length >= RAIL_FROM_PATIENTS;
 
   useEffect(() => listView.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
@@ -88,6 +89,7 @@ export const PatientSections = memo(function PatientSections({
         // Each keystroke replaces the results, so few are drawn beyond the window.
         windowSize={query ? 1.5 : 3}
         showsVerticalScrollIndicator={!hasRail}
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: FLOATING_PILL_CLEARANCE }}
