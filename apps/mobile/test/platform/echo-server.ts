@@ -13,6 +13,9 @@ export async function startEchoServer(files: Files = {}) {
       request.pipe(response.writeHead(201, { 'X-Range': request.headers['content-range'] }));
     else if (request.url === '/count') response.writeHead(200, { 'Cache-Control': 'max-age=600' }).end(`${count++}`);
     else if (request.url === '/redirect') response.writeHead(302, { Location: '/count' }).end();
+    else if (request.url === '/cut')
+      response.writeHead(200, { 'Content-Length': 100 }).write('half', () => request.socket.end());
+    else if (request.url === '/stall') response.writeHead(200, { 'Content-Type': 'image/jpeg' }).write('half');
     else if (request.url !== '/silence') response.writeHead(404).end();
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));

@@ -193,6 +193,18 @@ export const PORTS_CONTRACT: ContractCase[] = [
     expected: ['refused', false, 'refused'],
   },
   {
+    name: 'fetch never passes off part of an answer as the whole',
+    async run({ fetch }, serverUrl) {
+      const cut = await outcome(fetch(`${serverUrl}/cut`, get()).then((response) => response.arrayBuffer()));
+      const cancel = new AbortController();
+      const stalled = await fetch(`${serverUrl}/stall`, { ...get(), signal: cancel.signal });
+      const reading = outcome(stalled.arrayBuffer());
+      cancel.abort();
+      return [cut, await reading];
+    },
+    expected: ['refused', 'refused'],
+  },
+  {
     name: 'a cancelled timer never runs',
     run: ({ clock }) =>
       new Promise((resolve) => {

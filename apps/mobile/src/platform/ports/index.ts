@@ -1,10 +1,10 @@
 import type { Ports } from '@clinic-photos/sync';
 import Constants from 'expo-constants';
 import { deviceName, DeviceType, deviceType, modelName } from 'expo-device';
-import { fetch } from 'expo/fetch';
 import { sweepPlainFiles } from '../photo';
 import { systemClock } from './clock';
 import { phoneCrypto } from '../phone/crypto';
+import { phoneFetch } from '../phone/fetch';
 import { openFileCache } from '../phone/file-cache';
 import { openInstallation } from '../phone/installation';
 import { keychainSecrets } from '../phone/keychain';
@@ -30,14 +30,7 @@ export const openPorts: OpenPorts = async () => {
     secrets: keychainSecrets,
     crypto: phoneCrypto,
     keyGuard: { kind: 'keystore', confirmOwner },
-    fetch: (url, request) =>
-      fetch(url, {
-        ...request,
-        // Expo's fetch has no cache option.
-        headers: { ...request.headers, 'Cache-Control': 'no-store' },
-        redirect: 'error',
-        credentials: 'omit',
-      }),
+    fetch: phoneFetch,
     clock: systemClock,
     device: describeDevice(),
     defaultServerUrl: typeof presetUrl === 'string' && presetUrl ? presetUrl : null,

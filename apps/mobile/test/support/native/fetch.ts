@@ -1,5 +1,5 @@
 import http from 'node:http';
-import { buffer } from 'node:stream/consumers';
+import { Platform } from 'react-native';
 
 interface RequestOptions {
   method: string;
@@ -19,7 +19,14 @@ class NativeResponse {
   }
 
   async arrayBuffer() {
-    return new Uint8Array(await buffer(messages.get(this)!)).buffer;
+    const pieces: Buffer[] = [];
+    try {
+      for await (const piece of messages.get(this)!) pieces.push(piece);
+    } catch (error) {
+      // Kotlin marks the body as complete even after an error.
+      if (Platform.OS === 'ios') throw error;
+    }
+    return new Uint8Array(Buffer.concat(pieces)).buffer;
   }
 
   addListener() {}
