@@ -50,6 +50,9 @@ test('a phone hides from the switcher, locks after five minutes away, and then s
     leaveFor(LOCK_AFTER_MS - 1);
     leaveFor(LOCK_AFTER_MS, 'inactive');
     expect(phase()).toBe('active');
+    // Each return may be to a new window, and the library acts only on a new key.
+    const keys = jest.mocked(screenCapture.preventScreenCaptureAsync).mock.calls.flat();
+    expect(new Set(keys).size).toBe(Platform.OS === 'ios' ? 0 : 3);
 
     leaveFile('cache/Camera/shot.jpg', new Uint8Array([1]));
     let finishSave = () => {};
