@@ -5,6 +5,8 @@ const APP_ID = process.env.CLINIC_PHOTOS_APP_ID ?? 'org.clinicphotos.app';
 const ICON = './assets/icon.png';
 const ICON_BACKGROUND = '#0066DB';
 const CAMERA_REASON = 'The camera takes clinical photos and scans wristbands and codes. Nothing goes to your gallery.';
+// Not upside down, where expo-camera on iOS crops away nearly half of what the preview showed.
+const IOS_ORIENTATIONS = ['Portrait', 'LandscapeLeft', 'LandscapeRight'].map((name) => `UIInterfaceOrientation${name}`);
 
 const config: ExpoConfig = {
   name: 'Clinic Photo Records',
@@ -12,20 +14,24 @@ const config: ExpoConfig = {
   scheme: 'clinicphotos',
   version,
   icon: ICON,
-  orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // Beside another app, iPadOS stops the camera.
+    requireFullScreen: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Photos are sent to your clinic’s server, which may be on this network.',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      UISupportedInterfaceOrientations: IOS_ORIENTATIONS,
+      'UISupportedInterfaceOrientations~ipad': IOS_ORIENTATIONS,
     },
   },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: ICON, backgroundColor: ICON_BACKGROUND },
     allowBackup: false,
-    // The template and libraries ask for these. The system's pickers need none of them.
+    // The template and libraries ask for these. The app and the system's pickers need none of them.
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -33,6 +39,7 @@ const config: ExpoConfig = {
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
     ],
   },
   web: { bundler: 'metro', output: 'single' },
@@ -53,6 +60,7 @@ const config: ExpoConfig = {
     ['expo-sensors', { motionPermission: 'Motion sensors help you hold the camera level.' }],
     ['expo-splash-screen', { image: ICON, imageWidth: 120, backgroundColor: ICON_BACKGROUND }],
     '@react-native-community/datetimepicker',
+    './plugins/android-network',
   ],
   extra: { serverUrl: process.env.CLINIC_PHOTOS_SERVER_URL },
 };
