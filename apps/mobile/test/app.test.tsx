@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { LOCK_AFTER_MS } from '@clinic-photos/domain';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Modal, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { App } from '@/App';
@@ -91,8 +91,6 @@ test('a phone needs a passcode, the server’s address and approval, and then lo
     // A lock that was asked for waits for a press, though the owner's face is in view.
     await press('Account');
     await press('Lock');
-    // iOS reports that the sheet has gone, which the preset's Modal does not.
-    if (Platform.OS === 'ios') for (const modal of screen.UNSAFE_getAllByType(Modal)) fireEvent(modal, 'dismiss');
     await press('Unlock');
     await see('Patients');
 

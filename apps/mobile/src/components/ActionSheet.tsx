@@ -1,10 +1,9 @@
-import { useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { useAfterDismissal } from './useAfterDismissal';
 
 export interface SheetAction {
   label: string;
@@ -23,23 +22,15 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ actions, children, ...sheet }: ActionSheetProps): ReactElement {
-  const chosen = useRef<SheetAction | null>(null);
-
-  function runChosen(): void {
-    const action = chosen.current;
-    chosen.current = null;
-    void action?.onPress();
-  }
+  const { afterDismissal, onDismiss } = useAfterDismissal();
 
   function choose(action: SheetAction): void {
-    chosen.current = action;
     sheet.onClose();
-    // iOS presents nothing new until the sheet has gone.
-    if (Platform.OS !== 'ios') runChosen();
+    afterDismissal(action.onPress);
   }
 
   return (
-    <Sheet {...sheet} onDismiss={runChosen}>
+    <Sheet {...sheet} onDismiss={onDismiss}>
       {children}
       {actions.map((action, at) => (
         <ListRow

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useScheme } from '@/theme';
 import { SchemeArea } from './DarkArea';
 
@@ -19,19 +20,24 @@ export function Layer({ visible, title, onClose, onDismiss, children }: LayerPro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // Otherwise an iPhone held sideways turns the layer upright.
+      supportedOrientations={['portrait', 'landscape']}
       visible={visible}
       aria-label={title}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <SchemeArea scheme={useScheme()} className="flex-1">
-        <View
-          className="absolute inset-0 bg-black/50"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        {children}
-      </SchemeArea>
+      {/* The screen beneath may be a card that stops short of the status bar. */}
+      <SafeAreaProvider>
+        <SchemeArea scheme={useScheme()} className="flex-1">
+          <View
+            className="absolute inset-0 bg-black/50"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          {children}
+        </SchemeArea>
+      </SafeAreaProvider>
     </Modal>
   );
 }
@@ -39,11 +45,13 @@ export function Layer({ visible, title, onClose, onDismiss, children }: LayerPro
 export function Dialog({ children, ...layer }: LayerProps): ReactElement {
   return (
     <Layer {...layer}>
-      <View pointerEvents="box-none" className="flex-1 items-center justify-center p-6">
-        <View className="max-h-full w-full max-w-[400px] overflow-hidden rounded-dialog bg-raised shadow-2xl">
-          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+        <View pointerEvents="box-none" className="flex-1 items-center justify-center p-6">
+          <View className="max-h-full w-full max-w-[400px] overflow-hidden rounded-dialog bg-raised shadow-2xl">
+            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          </View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Layer>
   );
 }

@@ -51,7 +51,15 @@ export function SegmentedControl<Value extends string>({
             onPress={() => choose(option.value)}
             className="min-h-11 min-w-11 shrink grow items-center justify-center rounded-card px-2.5 py-1"
           >
-            {chosen && <View className={cx('absolute inset-[3px] rounded-[9px] shadow-sm shadow-black/20', thumb)} />}
+            {/* Android would draw an elevated thumb over its label. */}
+            {chosen && (
+              <View
+                className={cx(
+                  'absolute inset-[3px] rounded-[9px] shadow-sm shadow-black/20 android:elevation-none',
+                  thumb,
+                )}
+              />
+            )}
             <Text variant="subhead" weight="medium" className="text-center">
               {option.label}
             </Text>

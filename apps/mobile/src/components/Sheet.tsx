@@ -18,9 +18,34 @@ function SheetGrip(): ReactElement {
   return <View className="mt-2 h-1 w-9 self-center rounded-full bg-outline/60" />;
 }
 
+function RisingPanel({ onClose, children }: Pick<LayerProps, 'onClose' | 'children'>): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView pointerEvents="box-none" style={{ flex: 1 }}>
+      <BottomSheet
+        enablePanDownToClose
+        // Otherwise the sheet has spare ground below the screen, which a browser scrolls into sight on focus.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        onClose={onClose}
+        topInset={top + 16}
+        backgroundComponent={SheetGround}
+        handleComponent={SheetGrip}
+        // By default the library presents the whole sheet as one slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom }}>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
 /** Rises from the bottom at a phone's width, and is a centred dialog on a wide screen. */
 export function Sheet({ children, ...layer }: LayerProps): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
   const content = (
     <View className="pb-3">
@@ -36,26 +61,7 @@ export function Sheet({ children, ...layer }: LayerProps): ReactElement {
   if (wide) return <Dialog {...layer}>{content}</Dialog>;
   return (
     <Layer {...layer}>
-      <GestureHandlerRootView pointerEvents="box-none" style={{ flex: 1 }}>
-        <BottomSheet
-          enablePanDownToClose
-          // Otherwise the sheet has spare ground below the screen, which a browser scrolls into sight on focus.
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          onClose={layer.onClose}
-          topInset={top + 16}
-          backgroundComponent={SheetGround}
-          handleComponent={SheetGrip}
-          // By default the library presents the whole sheet as one slider.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: bottom }}>
-            {content}
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+      <RisingPanel onClose={layer.onClose}>{content}</RisingPanel>
     </Layer>
   );
 }

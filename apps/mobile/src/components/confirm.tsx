@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
+import { useAfterDismissal } from './useAfterDismissal';
 
 export interface Question {
   title: string;
@@ -32,9 +34,18 @@ export function confirm(question: Question): Promise<boolean> {
 
 export function ConfirmHost(): ReactElement | null {
   const question = useOpenQuestion();
+  const [answered, setAnswered] = useState<Question | null>(null);
+  const { afterDismissal, onDismiss } = useAfterDismissal();
   if (!question) return null;
+
+  // Whoever asked may go on to leave the screen, or to ask again.
+  function close(confirmed: boolean): void {
+    setAnswered(question);
+    afterDismissal(() => useOpenQuestion.getState() === question && answer(confirmed));
+  }
+
   return (
-    <Dialog visible title={question.title} onClose={cancelQuestion}>
+    <Dialog visible={answered !== question} title={question.title} onClose={() => close(false)} onDismiss={onDismiss}>
       <View role="alertdialog" aria-label={question.title} className="gap-2 p-5">
         <Text variant="title3" heading>
           {question.title}
@@ -46,13 +57,18 @@ export function ConfirmHost(): ReactElement | null {
         )}
         <View className="mt-3 flex-row flex-wrap gap-3">
           {question.cancelLabel !== null && (
-            <Button label={question.cancelLabel ?? 'Cancel'} variant="grey" className="grow" onPress={cancelQuestion} />
+            <Button
+              label={question.cancelLabel ?? 'Cancel'}
+              variant="grey"
+              className="grow"
+              onPress={() => close(false)}
+            />
           )}
           <Button
             label={question.confirmLabel}
             variant={question.destructive ? 'destructive' : 'filled'}
             className="grow"
-            onPress={() => answer(true)}
+            onPress={() => close(true)}
           />
         </View>
       </View>

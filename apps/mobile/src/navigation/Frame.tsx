@@ -24,6 +24,16 @@ function StatusBarGap(): ReactElement {
   return <View style={{ height: useSafeAreaInsets().top }} />;
 }
 
+/** Held sideways, a phone has its camera cutout or navigation bar at one end of the header. */
+function HeaderRow({ className, children }: ViewProps): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View style={{ paddingLeft: left, paddingRight: right }}>
+      <View className={className}>{children}</View>
+    </View>
+  );
+}
+
 function Main({ focused, ...view }: ViewProps & { focused: boolean }): ReactElement {
   const main = useRef<View>(null);
   useLayoutEffect(() => (focused && main.current ? holdFocus(main.current) : undefined), [focused]);
@@ -44,7 +54,7 @@ export function Frame({ header, focused = true, black = false, children }: Frame
           <StatusBarGap />
           {focused && black && <StatusBar style="light" />}
           {focused && <OfflineBanner />}
-          <View className={COLUMNS[shape.width]}>{header}</View>
+          <HeaderRow className={COLUMNS[shape.width]}>{header}</HeaderRow>
           <ErrorBoundary>
             <ReportShapeContext value={setShape}>{children}</ReportShapeContext>
           </ErrorBoundary>

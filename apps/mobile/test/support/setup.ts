@@ -29,6 +29,7 @@ core.requireNativeViewManager = (name: string) =>
 
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({ ExpoFetchModule: require('./native/fetch').fetchModule }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./native/modal'));
 jest.mock('react-native-blob-util', () => require('./native/blob-util').blobUtil);
 // A phone has no Buffer. Seeing one, this library would take Expo's TextDecoder for Node's complete one.
 jest.mock('@exodus/bytes/encoding.js', () => {

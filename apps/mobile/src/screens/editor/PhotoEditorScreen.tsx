@@ -1,7 +1,7 @@
 import { versionsOf } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,9 @@ import { useDraft } from './useDraft';
 export function PhotoEditorScreen({ navigation, route }: ScreenProps<'PhotoEditor'>): ReactElement {
   const { patientId, mediaId } = route.params;
   const { write } = useEngine();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  // Below the status bar and, at times, the offline banner.
+  const [top, setTop] = useState(0);
   const [draft, changeFrom] = useDraft();
 
   async function save(media: Media, { items, visibleDefault }: Marks): Promise<void> {
@@ -59,6 +61,7 @@ export function PhotoEditorScreen({ navigation, route }: ScreenProps<'PhotoEdito
       testID="editor"
       className="flex-1 bg-black"
       style={{ paddingBottom: bottom + 8, paddingLeft: left, paddingRight: right }}
+      onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
     >
       {/* Android's frame makes room for the keyboard already. */}
       <KeyboardAvoidingView

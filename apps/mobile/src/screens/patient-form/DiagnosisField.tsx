@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/form';
 import { ListRow } from '@/components/ListRow';
+import { useRoomBelow } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { PatientValues } from './patient-values';
 import { useDiagnosisSearch } from './useDiagnosisSearch';
@@ -29,6 +30,7 @@ export function DiagnosisField({ form }: { form: UseFormReturn<PatientValues> })
   const [code, title] = useWatch({ control, name: ['diagnosisCode', 'diagnosisTitle'] });
   const [typing, setTyping] = useState(false);
   const { state, entries } = useDiagnosisSearch(typing ? title : '');
+  const withMatches = useRoomBelow(entries.length > 0);
 
   function setDiagnosis(diagnosis: Partial<IcdEntry> & { title: string }): void {
     setValue('diagnosisCode', diagnosis.code ?? null, { shouldDirty: true });
@@ -38,7 +40,7 @@ export function DiagnosisField({ form }: { form: UseFormReturn<PatientValues> })
   }
 
   return (
-    <View>
+    <View ref={withMatches}>
       <FormTextField
         control={control}
         name="diagnosisTitle"

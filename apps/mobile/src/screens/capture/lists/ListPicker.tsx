@@ -3,12 +3,13 @@ import type { ViewList } from '@clinic-photos/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useAfterDismissal } from '@/components/useAfterDismissal';
 import { formatCount } from '@/format/numbers';
 import { useDirectory } from '@/hooks/useDirectory';
 import { cx } from '@/theme';
@@ -56,10 +57,17 @@ export function ListPicker({ list, onChoose }: ListPickerProps): ReactElement {
   const [open, setOpen] = useState(false);
   // The sheet steps aside for the editor, and comes back with the new list in it.
   const focused = useIsFocused();
+  const { afterDismissal, onDismiss } = useAfterDismissal();
 
   function choose(choice: ViewList | null): void {
     onChoose(choice);
     setOpen(false);
+  }
+
+  function makeList(): void {
+    // iOS could present neither the editor over the sheet, nor the sheet while the editor slides away.
+    if (Platform.OS === 'ios') setOpen(false);
+    afterDismissal(() => navigation.navigate('NewShotList'));
   }
 
   return (
@@ -74,19 +82,13 @@ export function ListPicker({ list, onChoose }: ListPickerProps): ReactElement {
         </Text>
         <Icon name="chevron-down" size={16} color="secondary" />
       </Touchable>
-      <Sheet visible={open && focused} title="Shot list" onClose={() => setOpen(false)}>
+      <Sheet visible={open && focused} title="Shot list" onClose={() => setOpen(false)} onDismiss={onDismiss}>
         <View className="flex-row flex-wrap px-3">
           {[null, ...clinicLists, ...BUILT_IN_SHOT_LISTS].map((choice) => (
             <ListCard key={choice?.id ?? 'free'} list={choice} chosen={choice?.id === list?.id} onChoose={choose} />
           ))}
         </View>
-        <Button
-          label="New list for the clinic"
-          icon="add"
-          variant="plain"
-          className="mx-4 mt-1"
-          onPress={() => navigation.navigate('NewShotList')}
-        />
+        <Button label="New list for the clinic" icon="add" variant="plain" className="mx-4 mt-1" onPress={makeList} />
       </Sheet>
     </>
   );
