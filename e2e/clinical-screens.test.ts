@@ -4,7 +4,7 @@ import { button, choose, field, fill, heading, shown } from './screens/controls'
 import { countPainted, mediaTiles, patientDetail, storedTiles } from './screens/patient-detail';
 import { patientForm } from './screens/patient-form';
 import { openPatient, patientList, patientRows } from './screens/patient-list';
-import { viewer } from './screens/viewer';
+import { shownPhoto, viewer } from './screens/viewer';
 import { accessibilityProblems, expect, generatedPhoto, PATIENT, seedChart, test } from './support';
 
 async function typeMrn(page: Page, mrn: string): Promise<void> {
@@ -96,14 +96,14 @@ test('a therapist can only look, and only what was shown is audited', async ({ c
   expect(await accessibilityProblems(page)).toEqual([]);
 
   await mediaTiles(page).first().click();
-  await viewer(page).getByRole('img', { name: /Chin/ }).waitFor();
+  await shownPhoto(page, /Chin/).waitFor();
   await button(viewer(page), 'Next').click();
-  await viewer(page).getByRole('img', { name: /Brow/ }).waitFor();
+  await shownPhoto(page, /Brow/).waitFor();
 
   // A photo that syncs in ahead of the one on show does not take its place.
   await clinic.doctor.api.addFile(episode, await generatedPhoto(9), { phase: 'pre' });
   await viewer(page).getByText('3 of 4').waitFor();
-  await expect.poll(async () => (await viewer(page).getByRole('img', { name: /Brow/ }).boundingBox())?.x).toBe(0);
+  await expect.poll(async () => (await shownPhoto(page, /Brow/).boundingBox())?.x).toBe(0);
   expect(await accessibilityProblems(page)).toEqual([]);
 
   const viewed = async () => {

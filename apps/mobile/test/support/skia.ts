@@ -4,7 +4,10 @@ import { createElement } from 'react';
 import { View } from 'react-native';
 
 const LIBRARY = '@shopify/react-native-skia/lib/commonjs/skia';
-const standIn = (testID: string) => (props: object) => createElement(View, { testID, ...props });
+const standIn = (testID: string) =>
+  function StandIn(props: object) {
+    return createElement(View, { testID, ...props });
+  };
 
 /** For `jest.mock`. Skia itself runs, on its WebAssembly build, once `startSkia` is done. Only its views are missing. */
 export const skiaModule = {

@@ -42,7 +42,10 @@ export async function* describeInPassing(
   body: AsyncIterable<Buffer>,
   onStarted: (description: Promise<Description>) => void,
 ): AsyncGenerator<Buffer> {
-  if (media.kind !== 'photo' || media.hasThumbnail || keptBytes + media.bytes > MAX_KEPT_BYTES) return yield* body;
+  if (media.kind !== 'photo' || media.hasThumbnail || keptBytes + media.bytes > MAX_KEPT_BYTES) {
+    yield* body;
+    return;
+  }
   keptBytes += media.bytes;
   let description: Promise<Description> | undefined;
   try {

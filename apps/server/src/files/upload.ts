@@ -76,7 +76,7 @@ async function receiveEnd(
   const bytes = media.bytes - start;
   let description: Promise<Description> | undefined;
   const checked = exactly(bytes, body, hash);
-  const plain = start === 0 ? describeInPassing(media, checked, (started) => (description = started)) : checked;
+  const plain = start === 0 ? describeInPassing(media, checked, (started) => void (description = started)) : checked;
   const part = { ...(await vault.put(file, plain, bytes, newObjectKey(attempt, 'end'))), start };
   if (hash.digest('hex') !== media.sha256) {
     await vault.discard([part]);

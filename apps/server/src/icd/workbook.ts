@@ -13,7 +13,7 @@ export async function readWorkbook(file: string): Promise<IcdEntry[]> {
   const [header = [], ...rows] = await readSheet(await readFile(file)).catch(() => {
     throw new OperatorError(`${file} is not an Excel workbook, or is damaged. ${EXPECTED}`);
   });
-  function column(name: string): (row: unknown[]) => string {
+  function column(name: string): (row: typeof header) => string {
     const at = header.indexOf(name);
     if (at < 0) throw new OperatorError(`${file} has no column "${name}". ${EXPECTED}`);
     return (row) => String(row[at] ?? '');

@@ -61,7 +61,7 @@ function keysOf({ db, clinicId }: Scope, patientIds: string[]): KeysQuery {
     .selectFrom(listed)
     .crossJoin('patientKeys')
     .where('clinicId', '=', clinicId)
-    .whereRef('patientId', '=', 'column1') as KeysQuery;
+    .whereRef('patientId', '=', 'column1');
 }
 
 export async function searchPatients(
