@@ -8,7 +8,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { checkExport } from '../src/evidence/check';
-import { zipOf } from '../src/evidence/zip';
+import { MAX_OPEN_EXPORTS, zipOf } from '../src/evidence/zip';
 import { listParts } from '../src/files/store';
 import { addChart, addMedia, drawPicture, newMedia, refusal, useWorld } from './fixtures';
 import { runCommand, useFolder } from './run-command';
@@ -219,4 +219,19 @@ test('files are read no faster than the ZIP is taken, and not at all once its re
   }
   await vi.waitUntil(() => isClosed);
   expect(made).toBeLessThanOrEqual(7);
+});
+
+test('only a few exports are made at once, and one that is given up frees its place', async () => {
+  const { api, server } = world;
+  const other = await addChart(api);
+  await addMedia(api, other, randomBytes(30_000_000), { kind: 'document' });
+  const order = () => ({ id: randomUUID(), patientId: other.patientId, annotations: true });
+  const headers = { authorization: `Bearer ${api.token}`, 'content-type': 'application/json' };
+  const start = () => fetch(`${server.url}/exports`, { method: 'POST', headers, body: JSON.stringify(order()) });
+  const [first, ...rest] = await Promise.all(Array.from({ length: MAX_OPEN_EXPORTS }, start));
+  expect((await start()).status).toBe(503);
+
+  await first.body.cancel();
+  const next = await vi.waitUntil(() => start().then((answer) => answer.ok && answer), { timeout: 30_000 });
+  await Promise.all([next, ...rest].map(({ body }) => body.cancel()));
 });

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import {
   ERROR_CODES,
   evidenceSummarySchema,
@@ -23,7 +24,7 @@ import { contentsOf } from './contents';
 import { listLockedExports, lockExport } from './locked-exports';
 import { readOriginal } from './originals';
 import { readRecord, summarise } from './record';
-import { zipOf } from './zip';
+import { MAX_OPEN_EXPORTS, zipOf } from './zip';
 
 const EXPORT: Access = { access: 'exportEvidence' };
 const [PEM, ZIP] = ['application/x-pem-file', 'application/zip'];
@@ -37,6 +38,7 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
   const signingKey = signingKeyOf(keys);
   const passphraseKey = deriveKey(keys.fileKeys, 'export passphrases');
   const previews = new Previews(vault, api.log);
+  let openExports = 0;
 
   api.get(
     '/signing-key',
@@ -70,6 +72,11 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
       schema: { summary: "A patient's record as a signed ZIP", body: newExportSchema, response: { 200: bytesOf(ZIP) } },
     },
     async ({ scope, caller, commit, body: { id, patientId, annotations } }, reply) => {
+      if (openExports >= MAX_OPEN_EXPORTS) {
+        throw new Refusal(503, 'busy', `The server is already making ${MAX_OPEN_EXPORTS} exports. Try again shortly`);
+      }
+      openExports++;
+      finished(reply.raw, () => openExports--);
       const locked = getsLockedExport(caller);
       const patient = await getPatient(scope, patientId);
       if (!locked) requireShown(patient);

@@ -1,13 +1,19 @@
 import { createHash, type Hash, type KeyObject, sign } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { ReadableStream as WebReadable } from 'node:stream/web';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { EXPORT_SEAL_BYTES } from '@clinic-photos/domain';
-import { ZipWriter } from '@zip.js/zip.js';
+import { configure, ZipWriter } from '@zip.js/zip.js';
 import { sealed } from './seal';
 
 export const HASH_LIST = 'SHA256SUMS';
 export const HASH_LIST_SIGNATURE = 'SHA256SUMS.sig';
 const PIECE_BYTES = 256 * 1024;
+/** Each holds tens of megabytes for as long as its reader takes. */
+export const MAX_OPEN_EXPORTS = 4;
+
+// The library writes two ZIPs at a time by default, so two slow readers would hold back every other export.
+configure({ maxWorkers: MAX_OPEN_EXPORTS });
 
 export type ZipContent = Buffer | { pieces: AsyncIterable<Buffer>; size: number };
 
@@ -30,7 +36,8 @@ async function* hashedPieces(content: ZipContent, hash: Hash): AsyncGenerator<Ui
 async function writeEntries(zip: ZipWriter<unknown>, entries: AsyncIterable<ZipEntry>, key: KeyObject): Promise<void> {
   async function add({ path, content }: ZipEntry): Promise<string> {
     const hash = createHash('sha256');
-    const readable = Readable.toWeb(Readable.from(hashedPieces(content, hash), { highWaterMark: 1 }));
+    // `Readable.toWeb` would end the process when the reader leaves in the middle of a file.
+    const readable = WebReadable.from(hashedPieces(content, hash));
     const source = { readable: readable as ReadableStream, size: 'pieces' in content ? content.size : content.length };
     await zip.add(path, source);
     return `${hash.digest('hex')}  ${path}\n`;
