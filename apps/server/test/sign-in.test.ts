@@ -2,7 +2,8 @@ import { accessClaimsSchema, DAY_MS, MINUTE_MS } from '@clinic-photos/domain';
 import { decodeJwt } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
 import { issueRecoveryCode } from '../src/auth/password-codes';
-import { refusal, useWorld } from './fixtures';
+import { enrolDevice, MAX_PENDING_PER_USER } from '../src/devices/service';
+import { addChart, newMedia, refusal, useWorld } from './fixtures';
 import { ApiClient, createTestClinic, newDevice, startTestServer, TEST_PASSWORD as password } from './support';
 
 let clockAhead = 0;
@@ -34,6 +35,34 @@ test('a new device waits for approval under the code that the admin sees', async
   expect(await world.clinic.approvePendingDevices()).toMatchObject([{ shortCode: pending.body.shortCode }]);
   const { accessToken } = (await post('/auth/login', login)).body;
   expect(accessClaimsSchema.parse(decodeJwt(accessToken))).toMatchObject({ role: 'doctor', deviceId: login.deviceId });
+});
+
+test('one account can leave only so many devices waiting', async () => {
+  const { api, email, device } = await world.clinic.addDoctor();
+  const { sub: userId, clinicId } = decodeJwt(api.token);
+  await world.server.services.writer.write({ clinicId, userId, deviceId: device.deviceId }, async (write) => {
+    for (let count = 1; count < MAX_PENDING_PER_USER; count++) await enrolDevice(write, newDevice());
+  });
+  const signInOn = (fields, as = email) => post('/auth/login', { email: as, password, ...fields });
+  expect(await signInOn(newDevice())).toMatchObject(refusal(403, 'device_pending'));
+  expect(await signInOn(newDevice())).toMatchObject(refusal(429, 'too_many_devices'));
+  expect(await signInOn(newDevice(), world.doctor.email)).toMatchObject(refusal(403, 'device_pending'));
+  expect((await signInOn(device)).status).toBe(200);
+  await world.clinic.approvePendingDevices();
+  expect(await signInOn(newDevice())).toMatchObject(refusal(403, 'device_pending'));
+});
+
+test('signing out ends the session, and leaves its unsent work a way into the chart', async () => {
+  const { api, refreshToken, uploadToken } = await world.clinic.addDoctor();
+  const chart = await addChart(api);
+  const successor = (await refresh(refreshToken)).body.refreshToken;
+  expect((await post('/auth/logout', { refreshToken })).status).toBe(200);
+
+  for (const token of [refreshToken, successor])
+    expect(await refresh(token)).toMatchObject(refusal(401, 'invalid_token'));
+  expect(await api.call('GET', '/patients')).toMatchObject(refusal(401, 'invalid_token'));
+  const { id } = await new ApiClient(world.server.url, uploadToken).post('/media', newMedia(chart, Buffer.of(1)));
+  expect(await world.doctor.api.get(`/media/${id}`)).toMatchObject({ patientId: chart.patientId });
 });
 
 test('an approved id is worth nothing without its secret', async () => {

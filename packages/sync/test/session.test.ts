@@ -36,6 +36,26 @@ test('a revoked device signs out, forgets the clinic and can enrol again', async
   expect(phone.patients).toHaveLength(1);
 });
 
+test.each([
+  ['signing out', (_ward, phone) => phone.engine.session.signOut()],
+  ['a change of user', (ward, phone) => ward.signIn(phone, 'therapist', 'therapist')],
+])('%s ends a copy that was taken of the session', async (_way, leave) => {
+  const ward = await openWard();
+  const phone = await ward.signedInDevice();
+  const copy = new Map(phone.disk.secrets);
+  let isAnswered = false;
+  phone.intercept = ({ line }, pass) =>
+    line === 'POST /auth/logout' ? pass().finally(() => (isAnswered = true)) : pass();
+  await leave(ward, phone);
+  await until(() => isAnswered);
+
+  await phone.engine.stop();
+  for (const [name, secret] of copy) phone.disk.secrets.set(name, secret);
+  await phone.start();
+  await until(() => phone.status.session.phase === 'signedOut');
+  expect(phone.status.session).toEqual({ phase: 'signedOut', reason: 'expired' });
+});
+
 test('unsent photos keep their author across a change of user', async () => {
   const ward = await openWard();
   const desk = await ward.signedInDevice('workstation');

@@ -1,5 +1,5 @@
 import { type BundleReason, ERROR_CODES, type Role, roleCan } from '@clinic-photos/domain';
-import type { Db, DeviceRow, Flag } from '../db/schema';
+import { type Db, type DeviceRow, type Flag, SIGNED_OUT } from '../db/schema';
 import { Refusal } from '../errors';
 import type { Services } from '../services';
 import type { StaffActor } from '../writes/write';
@@ -35,6 +35,7 @@ export function needsSignIn(): Refusal {
 interface Standing extends Pick<DeviceRow, 'status' | 'stolen'> {
   role: Role | null;
   active: Flag | null;
+  refreshHash: string | null;
   sessionExpiresAt: string | null;
 }
 
@@ -45,7 +46,7 @@ function standingOf(db: Db, credential: Credential): Promise<Standing> {
       join.onRef('users.clinicId', '=', 'devices.clinicId').on('users.id', '=', credential.userId),
     )
     .leftJoin('sessions', (join) => join.on('sessions.id', '=', credential.sessionId))
-    .select(['role', 'active', 'status', 'stolen', 'sessions.expiresAt as sessionExpiresAt'])
+    .select(['role', 'active', 'status', 'stolen', 'refreshHash', 'sessions.expiresAt as sessionExpiresAt'])
     .where('devices.clinicId', '=', credential.clinicId)
     .where('devices.id', '=', credential.deviceId)
     .executeTakeFirstOrThrow(invalidToken);
@@ -53,10 +54,10 @@ function standingOf(db: Db, credential: Credential): Promise<Standing> {
 
 /** The holder's role as it is now. Refuses unless their device, account and session are all in good standing. */
 export async function currentRole(db: Db, credential: Credential): Promise<Role> {
-  const { role, active, status, sessionExpiresAt } = await standingOf(db, credential);
+  const { role, active, status, refreshHash } = await standingOf(db, credential);
   if (status === 'revoked') throw deviceRevoked();
   if (active === 0) throw userDeactivated();
-  if (!role || status !== 'approved' || !sessionExpiresAt) throw invalidToken();
+  if (!role || status !== 'approved' || refreshHash === null || refreshHash === SIGNED_OUT) throw invalidToken();
   return role;
 }
 

@@ -10,6 +10,7 @@ import {
   signInResultSchema,
   tokensSchema,
 } from '@clinic-photos/domain';
+import { z } from 'zod';
 import { isoTime } from '../clock';
 import type { CodeRow } from '../db/schema';
 import { deviceStanding } from '../devices/store';
@@ -18,7 +19,7 @@ import type { Feature } from '../http/api';
 import { findCode, invalidCode } from './codes';
 import { Guesses, TooManyTries } from './guesses';
 import { acceptInvite, recoverAdmin } from './password-codes';
-import { refreshSession } from './sessions';
+import { refreshSession, signOut } from './sessions';
 import { setUpClinic } from './setup';
 import { checkCredentials, invalidCredentials, signIn } from './sign-in';
 
@@ -60,6 +61,15 @@ export const authRoutes: Feature = (api, services) => {
     '/auth/refresh',
     { config: PUBLIC, schema: { summary: 'Renew the tokens', body: refreshSchema, response: { 200: tokensSchema } } },
     ({ body }) => refreshSession(services, body.refreshToken),
+  );
+
+  api.post(
+    '/auth/logout',
+    { config: PUBLIC, schema: { summary: 'Sign out', body: refreshSchema, response: { 200: z.object({}) } } },
+    async ({ body }) => {
+      await signOut(db, body.refreshToken);
+      return {};
+    },
   );
 
   api.post(

@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS, roleCan, type SignInResult, type Tokens } from '@clinic-photos/domain';
+import type { SelectQueryBuilder } from 'kysely';
 import { isoTime } from '../clock';
 import { hashSecret, keyedHash } from '../crypto/keyring';
-import type { DeviceRow, Scope, UserRow } from '../db/schema';
+import { type Db, type DeviceRow, type Scope, SIGNED_OUT, type Tables, type UserRow } from '../db/schema';
 import { deviceKeyOf } from '../devices/device-key';
 import { updateDevice } from '../devices/store';
 import { getRecord } from '../records/store';
@@ -69,6 +70,21 @@ export async function endSessions({ db, clinicId }: Scope, userId: string): Prom
   await db.deleteFrom('sessions').where('clinicId', '=', clinicId).where('userId', '=', userId).execute();
 }
 
+function holderOf(db: Db, tokenHash: string): SelectQueryBuilder<Tables, 'sessions', object> {
+  return db
+    .selectFrom('sessions')
+    .where((row) => row.or([row('refreshHash', '=', tokenHash), row('successorHash', '=', tokenHash)]));
+}
+
+/** Ends a session's refresh and access tokens. An unknown token has ended already. */
+export async function signOut(db: Db, refreshToken: string): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ refreshHash: SIGNED_OUT, successorHash: null })
+    .where('id', 'in', holderOf(db, hashSecret(refreshToken)).select('id'))
+    .execute();
+}
+
 /**
  * A token always has the same successor, and holds until that successor is used. So a lost reply,
  * or ten refreshes at once, leave the device with a token that works.
@@ -78,9 +94,7 @@ export async function refreshSession(
   presented: string,
 ): Promise<Tokens> {
   const presentedHash = hashSecret(presented);
-  const holder = db
-    .selectFrom('sessions')
-    .where((row) => row.or([row('refreshHash', '=', presentedHash), row('successorHash', '=', presentedHash)]));
+  const holder = holderOf(db, presentedHash);
   const session = await holder.selectAll().executeTakeFirst();
   if (!session) throw invalidToken();
   const role = await currentRole(db, { ...session, sessionId: session.id, uploadOnly: false });
@@ -95,6 +109,7 @@ export async function refreshSession(
       expiresAt: isoTime(now() + IDLE_SESSION_LIFETIME_MS),
     })
     .where('id', 'in', holder.select('id'))
+    .where('refreshHash', '!=', SIGNED_OUT)
     .execute();
   return { accessToken: await tokens.signAccess(session, role, session.id), refreshToken };
 }

@@ -61,11 +61,14 @@ export interface DeviceRow {
   unsentCount: number;
 }
 
+export const SIGNED_OUT = '';
+
 export interface SessionRow {
   id: string;
   clinicId: string;
   userId: string;
   deviceId: string;
+  /** `SIGNED_OUT` once the user has signed out. The row stays, so that their unsent work still reaches its charts. */
   refreshHash: string;
   successorHash: string | null;
   expiresAt: string;

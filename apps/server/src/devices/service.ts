@@ -8,10 +8,22 @@ import type { StaffWrite } from '../writes/write';
 import { getDevice, selectDevices, toDevice, updateDevice } from './store';
 
 const SHORT_CODE_LENGTH = 6;
+export const MAX_PENDING_PER_USER = 100;
 
 async function unusedShortCode(scope: Scope): Promise<string> {
   const code = readableCode(SHORT_CODE_LENGTH);
   return (await selectDevices(scope).where('shortCode', '=', code).executeTakeFirst()) ? unusedShortCode(scope) : code;
+}
+
+/** A stolen password must not bury the admin's list, or fill the disk. */
+async function requireRoomForPending(write: StaffWrite): Promise<void> {
+  const pending = await selectDevices(write)
+    .where('status', '=', 'pending')
+    .where('userId', '=', write.actor.userId)
+    .execute();
+  if (pending.length < MAX_PENDING_PER_USER) return;
+  const message = `${MAX_PENDING_PER_USER} of your devices are waiting for approval. Ask an admin to approve or revoke them`;
+  throw new Refusal(429, 'too_many_devices', message);
 }
 
 /** The device that these fields prove. One that the clinic has not met becomes pending. */
@@ -27,6 +39,7 @@ export async function enrolDevice(write: StaffWrite, fields: DeviceFields): Prom
     if (known.status === 'revoked') throw deviceRevoked();
     return known;
   }
+  await requireRoomForPending(write);
   const device: DeviceRow = {
     clinicId: write.clinicId,
     id: fields.deviceId,

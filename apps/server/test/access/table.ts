@@ -62,6 +62,7 @@ export const ROWS: Record<string, Row> = {
   })),
   'POST /auth/login': open(({ doctor }) => ({ body: { email: doctor.email, password, ...doctor.device } })),
   'POST /auth/refresh': open(({ doctor }) => ({ body: { refreshToken: doctor.refreshToken } })),
+  'POST /auth/logout': open(() => ({ body: { refreshToken: 'ended already' } })),
   'POST /auth/accept-invite': open(async ({ admin }) => ({
     body: { code: (await admin.post('/users', newUser())).inviteCode, password },
   })),

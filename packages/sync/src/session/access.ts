@@ -45,6 +45,11 @@ export class Access {
     }
   };
 
+  /** Tells the server, if it can be reached. Signing out never waits for the network. */
+  signOut(): void {
+    this.connection.send({ path: '/auth/logout', body: { refreshToken: this.refreshToken } }).catch(() => undefined);
+  }
+
   private async sendWithOneRefresh(call: Call): Promise<Reply> {
     const isFresh = this.connection.serverNow() < this.expiresAt - REFRESH_AHEAD_MS;
     const token = (isFresh && this.accessToken) || (await this.refresh());

@@ -42,6 +42,7 @@ export class Sessions {
 
   begin(result: SignInResult, password: string): Promise<void> {
     return this.oneAtATime(async () => {
+      const replaced = this.live;
       await this.closeLive();
       const { id, email, displayName, role } = result.user;
       const user = { id, email, displayName, role, clinicId: result.clinic.id, clinicName: result.clinic.name };
@@ -53,6 +54,7 @@ export class Sessions {
         await credentials.keep({ ...holder, token: result.uploadToken });
       }
       await this.vault.create(saved, password);
+      replaced?.access.signOut();
       await this.open(saved, result.accessToken);
       this.show({ phase: 'active', user, passwordResetAt: result.passwordResetAt });
     });
@@ -82,8 +84,10 @@ export class Sessions {
     return this.oneAtATime(async () => {
       if (ending && ending !== this.live) return;
       try {
+        const { live } = this;
         await this.closeLive();
         await this.vault.clear();
+        if (reason === null) live?.access.signOut();
         if (reason === 'revoked' || reason === 'roleChanged') await this.wipe();
         // Last, so that a crash before it leaves a device that learns of its revocation again.
         if (reason === 'revoked') await this.identity.renew();
