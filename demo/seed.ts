@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DAY_MS,
-  type IcdEntry,
-  type Media,
-  MINUTE_MS,
-  type Patient,
-  type PatientDetails,
-} from '@clinic-photos/domain';
+import { DAY_MS, type IcdEntry, type Media, MINUTE_MS, type Patient, type PatientDetails } from '@clinic-photos/domain';
 import type { ApiClient } from '../scripts/clinic/api-client';
 import type { Course } from './courses';
 import { photograph } from './drawings/photograph';
