@@ -1,4 +1,5 @@
 import { type BundleReason, ERROR_CODES, type Role, roleCan } from '@clinic-photos/domain';
+import { prepared } from '../db/prepared';
 import { type Db, type DeviceRow, type Flag, SIGNED_OUT } from '../db/schema';
 import { Refusal } from '../errors';
 import type { Services } from '../services';
@@ -39,17 +40,22 @@ interface Standing extends Pick<DeviceRow, 'status' | 'stolen'> {
   sessionExpiresAt: string | null;
 }
 
-function standingOf(db: Db, credential: Credential): Promise<Standing> {
-  return db
+const selectStanding = prepared(({ db, clinicId }, holder: Pick<Credential, 'userId' | 'deviceId' | 'sessionId'>) =>
+  db
     .selectFrom('devices')
     .leftJoin('users', (join) =>
-      join.onRef('users.clinicId', '=', 'devices.clinicId').on('users.id', '=', credential.userId),
+      join.onRef('users.clinicId', '=', 'devices.clinicId').on('users.id', '=', holder.userId),
     )
-    .leftJoin('sessions', (join) => join.on('sessions.id', '=', credential.sessionId))
+    .leftJoin('sessions', (join) => join.on('sessions.id', '=', holder.sessionId))
     .select(['role', 'active', 'status', 'stolen', 'refreshHash', 'sessions.expiresAt as sessionExpiresAt'])
-    .where('devices.clinicId', '=', credential.clinicId)
-    .where('devices.id', '=', credential.deviceId)
-    .executeTakeFirstOrThrow(invalidToken);
+    .where('devices.clinicId', '=', clinicId)
+    .where('devices.id', '=', holder.deviceId),
+);
+
+async function standingOf(db: Db, { clinicId, userId, deviceId, sessionId }: Credential): Promise<Standing> {
+  const [standing] = await selectStanding({ db, clinicId }, { userId, deviceId, sessionId });
+  if (!standing) throw invalidToken();
+  return standing;
 }
 
 /** The holder's role as it is now. Refuses unless their device, account and session are all in good standing. */

@@ -1,18 +1,26 @@
+import { prepared } from '../db/prepared';
 import type { FilePart, FileRow, Scope, StoredObject } from '../db/schema';
 import { notFound } from '../errors';
 import { type Attempt, parseObjectKey } from './object-keys';
 
-export async function createFile({ db, clinicId }: Scope, mediaId: string, wrappedKey: Buffer): Promise<void> {
-  await db.insertInto('files').values({ clinicId, mediaId, wrappedKey, heldBytes: 0, revision: 0 }).execute();
+type OfMedia = Pick<FileRow, 'mediaId'>;
+
+const insertFile = prepared(({ db, clinicId }, file: Pick<FileRow, 'mediaId' | 'wrappedKey'>) =>
+  db.insertInto('files').values({ ...file, clinicId, heldBytes: 0, revision: 0 }),
+);
+
+export async function createFile(scope: Scope, mediaId: string, wrappedKey: Buffer): Promise<void> {
+  await insertFile(scope, { mediaId, wrappedKey });
 }
 
-export function getFile({ db, clinicId }: Scope, mediaId: string): Promise<FileRow> {
-  return db
-    .selectFrom('files')
-    .selectAll()
-    .where('clinicId', '=', clinicId)
-    .where('mediaId', '=', mediaId)
-    .executeTakeFirstOrThrow(() => notFound('media'));
+const selectFile = prepared(({ db, clinicId }, { mediaId }: OfMedia) =>
+  db.selectFrom('files').selectAll().where('clinicId', '=', clinicId).where('mediaId', '=', mediaId),
+);
+
+export async function getFile(scope: Scope, mediaId: string): Promise<FileRow> {
+  const [file] = await selectFile(scope, { mediaId });
+  if (!file) throw notFound('media');
+  return file;
 }
 
 export function listParts({ db, clinicId }: Scope, mediaId: string): Promise<FilePart[]> {
@@ -25,25 +33,25 @@ export function listParts({ db, clinicId }: Scope, mediaId: string): Promise<Fil
     .execute();
 }
 
-async function setHeldBytes({ db, clinicId }: Scope, mediaId: string, heldBytes: number): Promise<void> {
-  await db
+const setHeldBytes = prepared(({ db, clinicId }, { mediaId, heldBytes }: Pick<FileRow, 'mediaId' | 'heldBytes'>) =>
+  db
     .updateTable('files')
     .set((row) => ({ heldBytes, revision: row('revision', '+', 1) }))
     .where('clinicId', '=', clinicId)
-    .where('mediaId', '=', mediaId)
-    .execute();
-}
+    .where('mediaId', '=', mediaId),
+);
+
+const insertPart = prepared(({ db, clinicId }, part: OfMedia & FilePart) =>
+  db.insertInto('fileParts').values({ ...part, clinicId }),
+);
 
 export async function appendPart(scope: Scope, mediaId: string, part: FilePart): Promise<void> {
-  await scope.db
-    .insertInto('fileParts')
-    .values({ clinicId: scope.clinicId, mediaId, ...part })
-    .execute();
-  await setHeldBytes(scope, mediaId, part.start + part.bytes);
+  await insertPart(scope, { mediaId, ...part });
+  await setHeldBytes(scope, { mediaId, heldBytes: part.start + part.bytes });
 }
 
 export async function clearParts(scope: Scope, mediaId: string): Promise<void> {
-  await setHeldBytes(scope, mediaId, 0);
+  await setHeldBytes(scope, { mediaId, heldBytes: 0 });
   await scope.db
     .deleteFrom('fileParts')
     .where('clinicId', '=', scope.clinicId)
@@ -63,17 +71,20 @@ export async function findAttempt({ db, clinicId }: Scope, mediaId: string): Pro
   return first ? parseObjectKey(first.objectKey) : null;
 }
 
-export async function saveThumbnail({ db, clinicId }: Scope, mediaId: string, sealed: Buffer): Promise<void> {
-  await db.insertInto('thumbnails').values({ clinicId, mediaId, sealed }).execute();
+const insertThumbnail = prepared(({ db, clinicId }, thumbnail: OfMedia & { sealed: Buffer }) =>
+  db.insertInto('thumbnails').values({ ...thumbnail, clinicId }),
+);
+
+export async function saveThumbnail(scope: Scope, mediaId: string, sealed: Buffer): Promise<void> {
+  await insertThumbnail(scope, { mediaId, sealed });
 }
 
-export async function findThumbnail({ db, clinicId }: Scope, mediaId: string): Promise<Buffer | undefined> {
-  const row = await db
-    .selectFrom('thumbnails')
-    .select('sealed')
-    .where('clinicId', '=', clinicId)
-    .where('mediaId', '=', mediaId)
-    .executeTakeFirst();
+const selectThumbnail = prepared(({ db, clinicId }, { mediaId }: OfMedia) =>
+  db.selectFrom('thumbnails').select('sealed').where('clinicId', '=', clinicId).where('mediaId', '=', mediaId),
+);
+
+export async function findThumbnail(scope: Scope, mediaId: string): Promise<Buffer | undefined> {
+  const [row] = await selectThumbnail(scope, { mediaId });
   return row?.sealed;
 }
 

@@ -1,5 +1,6 @@
 import type { ChangeType, RecordOf } from '@clinic-photos/domain';
 import type { SelectQueryBuilder } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { RecordRow, Scope, Tables } from '../db/schema';
 import { idConflict, notFound } from '../errors';
 import { type Page, pageOf, type PageQuery } from '../http/paging';
@@ -20,20 +21,16 @@ export function selectRecords({ db, clinicId }: Scope): SelectQueryBuilder<Table
   return db.selectFrom('records').where('clinicId', '=', clinicId);
 }
 
-function findRow(scope: Scope, type: ChangeType, id: string): Promise<Pick<RecordRow, 'body' | 'origin'> | undefined> {
-  return selectRecords(scope)
-    .select(['body', 'origin'])
-    .where('type', '=', type)
-    .where('id', '=', id)
-    .executeTakeFirst();
-}
+const selectRow = prepared((scope, { type, id }: Pick<RecordRow, 'type' | 'id'>) =>
+  selectRecords(scope).select(['body', 'origin']).where('type', '=', type).where('id', '=', id),
+);
 
 export async function findRecord<Type extends ChangeType>(
   scope: Scope,
   type: Type,
   id: string,
 ): Promise<RecordOf<Type> | undefined> {
-  const row = await findRow(scope, type, id);
+  const [row] = await selectRow(scope, { type, id });
   return row && parseRecord<Type>(row);
 }
 
@@ -79,6 +76,20 @@ function chartIdOf(type: ChangeType, record: { id: string; patientId?: string })
   return type === 'patient' || type === 'bundle' ? record.id : (record.patientId ?? null);
 }
 
+const upsertRow = prepared(({ db, clinicId }, row: Omit<RecordRow, 'clinicId'>) =>
+  db
+    .insertInto('records')
+    .values({ ...row, clinicId })
+    .onConflict((conflict) =>
+      conflict.columns(['clinicId', 'type', 'id']).doUpdateSet((held) => ({
+        seq: held.ref('excluded.seq'),
+        chartId: held.ref('excluded.chartId'),
+        bodyLength: held.ref('excluded.bodyLength'),
+        body: held.ref('excluded.body'),
+      })),
+    ),
+);
+
 /** Stores the record under the clinic's next sequence number, which is what makes devices pull it. */
 export async function saveRecord<Type extends ChangeType>(
   write: Write,
@@ -86,33 +97,20 @@ export async function saveRecord<Type extends ChangeType>(
   draft: Draft<Type>,
   { origin = '', changedAt = write.at }: { origin?: string; changedAt?: string } = {},
 ): Promise<RecordOf<Type>> {
-  const { db, clinicId } = write;
-  const record = { ...draft, clinicId, seq: write.nextSeq(), changedAt };
+  const record = { ...draft, clinicId: write.clinicId, seq: write.nextSeq(), changedAt };
   await markHistory(write, record.seq);
   const body = JSON.stringify(record);
   const mediaId = 'mediaId' in record ? String(record.mediaId) : null;
-  await db
-    .insertInto('records')
-    .values({
-      clinicId,
-      type,
-      id: draft.id,
-      origin,
-      mediaId,
-      seq: record.seq,
-      chartId: chartIdOf(type, draft),
-      bodyLength: body.length,
-      body,
-    })
-    .onConflict((conflict) =>
-      conflict.columns(['clinicId', 'type', 'id']).doUpdateSet((row) => ({
-        seq: row.ref('excluded.seq'),
-        chartId: row.ref('excluded.chartId'),
-        bodyLength: row.ref('excluded.bodyLength'),
-        body: row.ref('excluded.body'),
-      })),
-    )
-    .execute();
+  await upsertRow(write, {
+    type,
+    id: draft.id,
+    origin,
+    mediaId,
+    seq: record.seq,
+    chartId: chartIdOf(type, draft),
+    bodyLength: body.length,
+    body,
+  });
   return record as unknown as RecordOf<Type>;
 }
 
@@ -132,7 +130,7 @@ export async function findRepeat<Type extends ChangeType>(
   id: string,
   origin: string,
 ): Promise<RecordOf<Type> | undefined> {
-  const existing = await findRow(scope, type, id);
+  const [existing] = await selectRow(scope, { type, id });
   if (existing && existing.origin !== origin && existing.origin !== ANY_ORIGIN) throw idConflict();
   return existing && parseRecord<Type>(existing);
 }

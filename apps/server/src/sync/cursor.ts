@@ -1,7 +1,8 @@
 import { ERROR_CODES } from '@clinic-photos/domain';
 import { keyedHash } from '../crypto/keyring';
+import { prepared } from '../db/prepared';
 import type { ClinicRow, Scope } from '../db/schema';
-import { invalidInput, Refusal } from '../errors';
+import { invalidInput, notFound, Refusal } from '../errors';
 import { isInHistory } from './history';
 
 /** Which records a role is sent. */
@@ -17,8 +18,14 @@ export interface Cursor {
 
 export type ClinicHistory = Pick<ClinicRow, 'epoch' | 'seq'>;
 
-export function clinicHistory({ db, clinicId }: Scope): Promise<ClinicHistory> {
-  return db.selectFrom('clinics').select(['epoch', 'seq']).where('id', '=', clinicId).executeTakeFirstOrThrow();
+const selectHistory = prepared(({ db, clinicId }) =>
+  db.selectFrom('clinics').select(['epoch', 'seq']).where('id', '=', clinicId),
+);
+
+export async function clinicHistory(scope: Scope): Promise<ClinicHistory> {
+  const [clinic] = await selectHistory(scope, {});
+  if (!clinic) throw notFound('clinic');
+  return clinic;
 }
 
 /** Signed, since a stale cursor is what entitles a device to resend lost records. */

@@ -1,4 +1,5 @@
 import { type Role, roleCan } from '@clinic-photos/domain';
+import { prepared } from '../db/prepared';
 import type { Scope } from '../db/schema';
 import { CHANGE_COLUMNS, type ChangeRow } from '../records/charts';
 import { selectRecords } from '../records/store';
@@ -25,23 +26,29 @@ async function positionOf(scope: Scope, clinic: ClinicHistory, cursor: Cursor | 
   return cursor.view === view ? cursor.position : 0;
 }
 
+interface Span {
+  after: number;
+  limit: number;
+}
+
+function changedAfter(scope: Scope, { after, limit }: Span): ReturnType<typeof selectRecords> {
+  return selectRecords(scope).where('seq', '>', after).orderBy('seq').limit(limit);
+}
+
+const selectLengths = prepared((scope, span: Span) => changedAfter(scope, span).select('bodyLength'));
+const selectChanges = prepared((scope, span: Span) => changedAfter(scope, span).select(CHANGE_COLUMNS));
+
 async function countThatFits(scope: Scope, after: number, limit: number): Promise<number> {
-  const rows = await selectRecords(scope)
-    .select('bodyLength')
-    .where('seq', '>', after)
-    .orderBy('seq')
-    .limit(limit)
-    .execute();
+  const rows = await selectLengths(scope, { after, limit });
   let length = 0;
   const firstOver = rows.findIndex((row) => (length += row.bodyLength) > MAX_PAGE_LENGTH);
   return firstOver < 0 ? limit : Math.max(firstOver, 1);
 }
 
 async function changedRows(scope: Scope, view: View, after: number, limit: number): Promise<ChangeRow[]> {
-  const records = selectRecords(scope).select(CHANGE_COLUMNS);
-  if (view === 'charts') return records.where('seq', '>', after).orderBy('seq').limit(limit).execute();
+  if (view === 'charts') return selectChanges(scope, { after, limit });
   // Staff are few, and found by their key; a search by sequence would walk every chart.
-  const staff = await records.where('type', '=', 'user').execute();
+  const staff = await selectRecords(scope).select(CHANGE_COLUMNS).where('type', '=', 'user').execute();
   return staff.filter((row) => row.seq > after).sort((first, second) => first.seq - second.seq);
 }
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AuditAction } from '@clinic-photos/domain';
 import { chainHash } from '../audit/chain';
-import type { ClinicRow, Db, Scope } from '../db/schema';
+import { prepared } from '../db/prepared';
+import type { AuditRow, ClinicRow, Db, Scope } from '../db/schema';
 
 /** Who is writing. The operator's commands have neither a user nor a device. */
 export interface Actor {
@@ -23,6 +24,8 @@ interface AuditDetails {
   id?: string;
   at?: string;
 }
+
+const insertEvent = prepared(({ db }, event: AuditRow) => db.insertInto('auditEvents').values(event));
 
 /** One atomic change to a clinic, made while it holds the clinic's row lock. Query only through its `db`. */
 export class Write<By extends Actor = Actor> implements Scope {
@@ -61,10 +64,7 @@ export class Write<By extends Actor = Actor> implements Scope {
       receivedAt: this.at,
     };
     this.head.auditHash = chainHash(this.auditKey, this.head.auditHash, event);
-    await this.db
-      .insertInto('auditEvents')
-      .values({ ...event, hash: this.head.auditHash })
-      .execute();
+    await insertEvent(this, { ...event, hash: this.head.auditHash });
   }
 
   /** Notes the change as applied, and says whether it already had been. */

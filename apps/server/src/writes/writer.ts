@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { type Clock, isoTime } from '../clock';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
+import { notFound } from '../errors';
 import type { ChangeFeed } from '../sync/change-feed';
 import { type Actor, type ClinicHead, Write } from './write';
 
@@ -21,18 +23,17 @@ interface Job {
 }
 
 // An update takes the row lock in every dialect, so sequence numbers follow the order of commits.
-function lockClinic(db: Db, clinicId: string): Promise<ClinicHead> {
-  return db
+const lockClinic = prepared(({ db, clinicId }) =>
+  db
     .updateTable('clinics')
     .set((row) => ({ seq: row.ref('seq') }))
     .where('id', '=', clinicId)
-    .returning(['seq', 'auditPosition', 'auditHash'])
-    .executeTakeFirstOrThrow();
-}
+    .returning(['seq', 'auditPosition', 'auditHash']),
+);
 
-async function saveHead(db: Db, clinicId: string, head: ClinicHead): Promise<void> {
-  await db.updateTable('clinics').set(head).where('id', '=', clinicId).execute();
-}
+const saveHead = prepared(({ db, clinicId }, { seq, auditPosition, auditHash }: ClinicHead) =>
+  db.updateTable('clinics').set({ seq, auditPosition, auditHash }).where('id', '=', clinicId),
+);
 
 /**
  * The one way to change a clinic. Writes that arrive together share a transaction, and so one
@@ -75,7 +76,7 @@ export class Writer {
         .values({ id: actor.clinicId, name, createdAt: write.at, epoch: randomUUID(), ...head })
         .execute();
       const result = await work(write);
-      await saveHead(db, actor.clinicId, head);
+      await saveHead(write, head);
       return result;
     });
   }
@@ -107,7 +108,9 @@ export class Writer {
 
   // Refusals wait for the commit too, since they may rest on an earlier write in the group.
   private async runGroup(db: Db, clinicId: string, group: Job[]): Promise<(() => void)[]> {
-    let head = await lockClinic(db, clinicId);
+    const [locked] = await lockClinic({ db, clinicId }, {});
+    if (!locked) throw notFound('clinic');
+    let head = locked;
     let wakesDevices = false;
     const reports: (() => void)[] = [];
     for (const job of group) {
@@ -127,7 +130,7 @@ export class Writer {
       }
       await sql`release savepoint job`.execute(db);
     }
-    await saveHead(db, clinicId, head);
+    await saveHead({ db, clinicId }, head);
     if (wakesDevices) reports.push(() => this.feed.announce(clinicId));
     return reports;
   }
