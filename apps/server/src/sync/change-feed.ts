@@ -26,6 +26,10 @@ export class ChangeFeed {
     return () => this.clinics.off(clinicId, listener);
   }
 
+  listenerCount(clinicId: string): number {
+    return this.clinics.listenerCount(clinicId);
+  }
+
   close(): void {
     this.closed = true;
     for (const clinicId of this.clinics.eventNames()) this.clinics.emit(clinicId);

@@ -1,8 +1,17 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Role } from '@clinic-photos/domain';
 import { type Caller, currentRole } from '../auth/caller';
 import type { Services } from '../services';
 import type { Cursor } from './cursor';
 import { type Pull, pull } from './pull';
+
+const UNCROWDED_CALLS = 25;
+const LONGEST_PAUSE_MS = 1000;
+
+/** Hundreds of devices that each came straight back for every change would leave no time to take uploads. */
+function crowdPauseMs(heldCalls: number): number {
+  return Math.min(2 * (heldCalls - UNCROWDED_CALLS), LONGEST_PAUSE_MS);
+}
 
 export interface SyncQuery {
   since: Cursor | null;
@@ -27,6 +36,8 @@ export async function holdForChanges(
   const unsubscribe = feed.subscribe(caller.clinicId, () => wake());
   onHangUp(end);
   try {
+    const pauseMs = Math.min(crowdPauseMs(feed.listenerCount(caller.clinicId)), wait * 1000);
+    if (pauseMs > 0) await pause(pauseMs);
     for (;;) {
       // Armed before the reads, so that a change made during them is not slept through.
       const woken = new Promise<void>((resolve) => (wake = resolve));
