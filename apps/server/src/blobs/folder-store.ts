@@ -7,7 +7,10 @@ import { systemCodeOf } from '../errors';
 import type { BlobStore } from './blob-store';
 import { flushFolder, makeFolder, nullIfMissing, replaceFile } from './durable';
 
-const IO_BYTES = 1024 * 1024;
+const READ_BYTES = 1024 * 1024;
+const WRITE_BYTES = 512 * 1024;
+const WRITES_AT_ONCE = 4;
+const NEW_FILE = constants.O_WRONLY | constants.O_CREAT | constants.O_EXCL | constants.O_DSYNC;
 const SHARD = /^[0-9a-f]{2}$/;
 const NOTES = 'notes';
 
@@ -15,11 +18,21 @@ function diskFull(): Error {
   return Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
 }
 
-async function writeAll(file: FileHandle, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
-  let written = 0;
-  for await (const run of runsOf(body, IO_BYTES)) written += (await file.writev(run)).bytesWritten;
+/** Earlier runs are flushed while later ones arrive, which leaves little to wait for after the last byte. */
+async function writeAndFlush(file: FileHandle, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
+  const writes: Promise<number>[] = [];
+  for await (const run of runsOf(body, WRITE_BYTES)) {
+    await writes.at(-WRITES_AT_ONCE);
+    const write = file.writev(run, writes.length * WRITE_BYTES).then(({ bytesWritten }) => bytesWritten);
+    // Its failure is thrown where it is awaited.
+    write.catch(() => undefined);
+    writes.push(write);
+  }
+  const written = (await Promise.all(writes)).reduce((sum, count) => sum + count, 0);
   // A filling disk cuts a write short without an error.
   if (written !== bytes) throw diskFull();
+  // Windows has no O_DSYNC, and on macOS it stops at the drive's cache.
+  await file.datasync();
 }
 
 export class FolderStore implements BlobStore {
@@ -35,10 +48,9 @@ export class FolderStore implements BlobStore {
   async put(key: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
     const path = this.pathOf(key);
     await this.ensureShard(dirname(path));
-    const file = await open(path, 'wx', 0o600);
+    const file = await open(path, NEW_FILE, 0o600);
     try {
-      await writeAll(file, body, bytes);
-      await Promise.all([file.datasync(), flushFolder(dirname(path))]);
+      await Promise.all([writeAndFlush(file, body, bytes), flushFolder(dirname(path))]);
     } catch (error) {
       await this.remove(key);
       throw error;
@@ -49,7 +61,7 @@ export class FolderStore implements BlobStore {
 
   async *read(key: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
     try {
-      yield* createReadStream(this.pathOf(key), { start, end: end - 1, highWaterMark: IO_BYTES });
+      yield* createReadStream(this.pathOf(key), { start, end: end - 1, highWaterMark: READ_BYTES });
     } catch (error) {
       throw systemCodeOf(error) === 'ENOENT' ? new DamagedDataError(`Stored object ${key} is missing`) : error;
     }
