@@ -5,12 +5,13 @@ import { Connection } from './net/connection';
 import { UploadCredentials } from './outbox/credentials';
 import { Outbox } from './outbox/outbox';
 import type { Ports } from './ports';
+import { ReadAheadStore } from './storage/read-ahead-store';
 import type { Directory, Status } from './types';
 import { EMPTY_DIRECTORY } from './view/directory-view';
 
 /** The parts of a device that exist whoever is signed in, and with nobody. */
 export interface DeviceState {
-  ports: Ports;
+  ports: Ports & { store: ReadAheadStore };
   stopped: AbortSignal;
   connection: Connection;
   outbox: Outbox;
@@ -25,7 +26,7 @@ export const NO_SYNC_STATUS = { lastSyncAt: null, firstSyncProgress: null, setAs
 export function createDeviceState(ports: Ports, stopped: AbortSignal): DeviceState {
   const connection = new Connection(ports, stopped);
   const copies = new LocalCopies(ports, () => connection.serverNow());
-  const store = roomMakingStore(ports.store, copies);
+  const store = new ReadAheadStore(roomMakingStore(ports.store, copies));
   return {
     ports: { ...ports, store },
     stopped,

@@ -95,9 +95,20 @@ export interface StorageState {
 }
 
 /** The clinic-wide records, with unsent changes applied. Empty unless a doctor or therapist is signed in. */
+/** A patient as the list sorts and searches them. */
+export interface Listing {
+  readonly id: string;
+  readonly searchKey: string;
+  /** The server's clock when their latest media arrived, or 0. */
+  readonly receivedAt: number;
+  readonly deleted: boolean;
+  /** May have to be parsed, so read it for the few who are shown. */
+  readonly patient: Patient;
+}
+
 export interface Directory {
   /** Sorted by `patientSearchKey`, without deleted and merged patients. */
-  patients: readonly Patient[];
+  patients: readonly Listing[];
   staff: ReadonlyMap<string, User>;
   shotLists: readonly ShotList[];
   /** Open bundles: the Needs filing list. */
@@ -202,7 +213,7 @@ export interface RecordWriter {
 export interface RecordReader {
   directory: Live<Directory>;
   /** By any parts of the name or MRN, in the directory's order. */
-  searchPatients(query: string): readonly Patient[];
+  searchPatients(query: string): readonly Listing[];
   /** An exact match, which may be a deleted patient. */
   findByMrn(mrn: string): Patient | null;
   /** During the first sync, brings the server's matches for a search into the directory. It never rejects. */

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { cp, rm } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { addChart, holdsStored, sha256, shoot, until, untilChart, wardWithChart } from './support';
+import { indexPatient } from '../../../apps/server/src/patients/store';
+import { saveRecord } from '../../../apps/server/src/records/store';
+import { addChart, holdsStored, PASSWORD, sha256, shoot, until, untilChart, wardWithChart } from './support';
 
 /** Copies the server's data folder, and returns a function that puts the copy back. */
 async function copyData({ server }) {
@@ -41,6 +44,42 @@ test('a server put back to an older copy regains its records and files, though i
   expect(sha256(await desk.engine.files.read(media[0], 'content'))).toBe(sha256(shot.content));
   await untilChart(desk, before.patientId, (chart) => chart.deletedMedia.length === 1);
   await until(() => phone.patients.length === 10);
+});
+
+test('a restarted workstation lists a large clinic from its roster, and gives it back to a server that lost it', async () => {
+  const { ward, phone, desk } = await wardWithChart({ embedded: true });
+  await phone.engine.stop();
+  const putBack = await copyData(ward);
+  await desk.goOffline();
+  const author = {
+    clinicId: desk.status.session.user.clinicId,
+    userId: desk.status.session.user.id,
+    deviceId: desk.status.deviceId,
+  };
+  await ward.server.services.writer.write(author, async (write) => {
+    for (let count = 0; count < 2100; count++) {
+      const patient = { ...desk.patients[0], id: randomUUID(), mrn: `R-${count}`, fullName: `Sample ${count}` };
+      await indexPatient(write, patient);
+      await saveRecord(write, 'patient', patient);
+    }
+  });
+  desk.goOnline();
+  await until(() => desk.disk.store.has('replica/roster/columns'));
+  await desk.engine.write.editPatient(desk.engine.records.findByMrn('r-7').id, { fullName: 'Aaron Renamed' });
+  await desk.untilRetired();
+  const listed = desk.patients;
+  expect(listed).toHaveLength(2101);
+
+  await desk.goOffline();
+  await desk.restart();
+  await desk.engine.session.unlock(PASSWORD);
+  expect(desk.patients).toEqual(listed);
+
+  await putBack();
+  desk.goOnline();
+  const reader = await ward.signedInDevice('phone', 'colleague');
+  await until(() => reader.patients.length === listed.length);
+  expect(reader.patients.map(({ fullName }) => fullName)).toEqual(listed.map(({ fullName }) => fullName));
 });
 
 test('a crash between resending a record and queueing its file loses nothing, though the record got its old number', async () => {

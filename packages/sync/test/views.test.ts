@@ -2,13 +2,16 @@ import { mrnKey, patientSearchKey } from '@clinic-photos/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DirectoryLog } from '../src/replica/directory-log';
-import { SealedStore } from '../src/storage/sealed-store';
+import { inListOrder, listingOf } from '../src/replica/listing';
+import { Roster } from '../src/replica/roster';
+import { DamagedDataError, SealedStore } from '../src/storage/sealed-store';
 import { PatientIndex } from '../src/view/patient-index';
 import { until, wardWithChart } from './support';
 import { MemoryDisk, nodeCrypto } from './support/memory-ports';
 
 const IDS = [...'abcdefgh'];
-const MRNS = ['A-1', 'a-1', 'B-2', '3'];
+const MRNS = ['A-1', 'a-1', 'A1', 'B-2', '3'];
+const patientsOf = (listings) => listings.map(({ patient }) => patient);
 const somePatient = fc.record({
   fullName: fc.constantFrom('Zoë Sample', 'Zoe Sample', 'Ann-Marie Example', 'Ann–Marie Example', '山田 花子'),
   mrn: fc.constantFrom(...MRNS),
@@ -18,8 +21,9 @@ const somePatient = fc.record({
 
 test('after any changes, the index agrees with sorting and searching everyone', () => {
   const someChanges = fc.array(fc.tuple(fc.constantFrom(...IDS), fc.option(somePatient)));
-  const property = fc.property(fc.array(someChanges), (rounds) => {
-    const [index, held] = [new PatientIndex(), new Map()];
+  const property = fc.property(fc.array(somePatient, { maxLength: 5 }), fc.array(someChanges), (stored, rounds) => {
+    const held = new Map(stored.map((patient, at) => [IDS[at], { id: IDS[at], ...patient }]));
+    const index = new PatientIndex(new Roster([...held.values()].map(listingOf).sort(inListOrder)));
     for (const round of rounds) {
       const changes = new Map(round.map(([id, patient]) => [id, patient && { id, ...patient }]));
       index.update(changes);
@@ -27,9 +31,11 @@ test('after any changes, the index agrees with sorting and searching everyone', 
       const known = [...held.values()].filter(Boolean);
       const order = (patient) => `${patientSearchKey(patient)}\0${patient.id}`;
       const listed = known.filter(({ deleted }) => !deleted).sort((a, b) => (order(a) < order(b) ? -1 : 1));
-      expect(index.listed).toEqual(listed);
-      expect(index.search('EXAMPLE annmarie')).toEqual(listed.filter(({ fullName }) => fullName.startsWith('Ann')));
-      for (const mrn of MRNS) {
+      expect(patientsOf(index.listed)).toEqual(listed);
+      expect(patientsOf(index.search('EXAMPLE annmarie'))).toEqual(
+        listed.filter(({ fullName }) => fullName.startsWith('Ann')),
+      );
+      for (const mrn of [...MRNS, MRNS[0]]) {
         const holders = known.filter((patient) => mrnKey(patient.mrn) === mrnKey(mrn));
         expect(holders.length > 0 ? holders : [null]).toContainEqual(index.findByMrn(mrn));
       }
@@ -38,24 +44,41 @@ test('after any changes, the index agrees with sorting and searching everyone', 
   fc.assert(property, { seed: 1 });
 });
 
-test('a long directory of mixed records loads as it was saved, also once it is compacted', async () => {
+test('a long directory of mixed records loads as it was saved, however often it is compacted', async () => {
   const disk = new MemoryDisk();
   const store = new SealedStore(disk.ports().store, await nodeCrypto.cipher(new Uint8Array(32)));
-  const log = await DirectoryLog.load(store);
-  for (let seq = 0; seq < 4000;) {
-    const changes = Array.from({ length: 125 }, () => ({
-      type: ++seq % 7 ? 'patient' : 'user',
-      record: { id: `${seq % 700}`, seq, note: seq % 2 ? null : [seq], ...(seq % 3 === 0 && { changedAt: 'then' }) },
-    }));
+  const saved = new Map();
+  let [log, seq, compactions] = [await DirectoryLog.load(store), 0, 0];
+  for (let round = 0; round < 60; round++) {
+    const changes = Array.from({ length: 125 }, () => {
+      const person = {
+        id: `${++seq % 700}`,
+        seq,
+        fullName: `Name ${(seq * 31) % 97}`,
+        mrn: '1',
+        deleted: seq % 9 === 0,
+      };
+      return { type: seq % 7 ? 'patient' : 'user', record: { ...person, ...(seq % 3 === 0 && { changedAt: 'then' }) } };
+    });
+    const lateAnswer = { type: 'patient', record: { id: '1', seq: 0, fullName: 'Outdated', mrn: '1' } };
     const batch = new Map();
-    log.stage(changes, batch)();
+    log.stage([...changes, lateAnswer], batch)();
     await store.commit(batch);
+    for (const { record } of changes) saved.set(record.id, record);
+    if (log.isCluttered) await log.compact(store).then(() => compactions++);
+
+    const loaded = await DirectoryLog.load(store);
+    const records = [...loaded.records.all('patient'), ...loaded.records.all('user')];
+    expect(Object.fromEntries(records.map((record) => [record.id, record]))).toEqual(Object.fromEntries(saved));
+    const { listings } = loaded.roster;
+    const columnsOf = ({ id, searchKey, receivedAt, deleted }) => [id, searchKey, receivedAt, deleted].join();
+    expect(listings.map(columnsOf)).toEqual(patientsOf(listings).map(listingOf).sort(inListOrder).map(columnsOf));
+    if (round % 25 === 24) log = loaded;
   }
-  const contents = ({ records }) => records.changes().sort((a, b) => a.record.seq - b.record.seq);
-  for (const segments of [16, 1]) {
-    expect(disk.store.size).toBe(segments);
-    expect(contents(await DirectoryLog.load(store))).toEqual(contents(log));
-  }
+  expect(compactions).toBe(3);
+
+  disk.store.delete([...disk.store.keys()].findLast((key) => key.includes('page')));
+  await expect(DirectoryLog.load(store)).rejects.toThrow(DamagedDataError);
 });
 
 test('screens share an open chart, and one that opens after a write starts from that write', async () => {

@@ -1,4 +1,4 @@
-import type { Patient } from '@clinic-photos/domain';
+import type { Listing } from '@clinic-photos/sync';
 import { useEffect, useMemo } from 'react';
 import { useEngine } from '@/engine';
 import { useDirectory } from './useDirectory';
@@ -6,7 +6,7 @@ import { useDirectory } from './useDirectory';
 const TYPING_PAUSE_MS = 200;
 
 /** The patients who match, kept up to date; everyone for a blank query. */
-export function usePatientSearch(query: string): readonly Patient[] {
+export function usePatientSearch(query: string): readonly Listing[] {
   const { records } = useEngine();
   const everyone = useDirectory((directory) => directory.patients);
   // During the first sync the server knows patients whom this device does not.

@@ -1,16 +1,16 @@
-import { patientSearchKey } from '@clinic-photos/domain';
 import type { Patient } from '@clinic-photos/domain';
+import { listingOf } from '@clinic-photos/sync';
 import { rowLayout, sectionByLetter, sectionFor } from '@/screens/patient-list/letter-sections';
 
 const NAMES = ['Zoë Test', '山田 花子', 'Émile Test', '3rd Twin', 'ed Test', '’t Hooft', 'Øystein Test', 'Анна Тест'];
 const list = sectionByLetter(
-  NAMES.map((fullName) => ({ fullName, mrn: '1' }) as Patient).sort((first, second) =>
-    patientSearchKey(first) < patientSearchKey(second) ? -1 : 1,
+  NAMES.map((fullName) => listingOf({ fullName, mrn: '1' } as Patient)).sort((first, second) =>
+    first.searchKey < second.searchKey ? -1 : 1,
   ),
 );
 
 test('names fall under their plain initial, and digits and other scripts come last', () => {
-  expect(list.rows.map((row) => (typeof row === 'string' ? row : row.fullName)).join('|')).toBe(
+  expect(list.rows.map((row) => (typeof row === 'string' ? row : row.patient.fullName)).join('|')).toBe(
     'E|ed Test|Émile Test|O|Øystein Test|T|’t Hooft|Z|Zoë Test|#|3rd Twin|Анна Тест|山田 花子',
   );
 });

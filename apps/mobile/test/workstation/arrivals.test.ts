@@ -1,4 +1,5 @@
 import type { Media, Patient } from '@clinic-photos/domain';
+import { listingOf } from '@clinic-photos/sync';
 import { latestPatients, latestVisit } from '@/screens/workstation/arrivals';
 
 const ids = (records: { id: string }[]) => records.map(({ id }) => id);
@@ -10,7 +11,7 @@ test('patients are listed by the server’s time of arrival, after those with wo
     { id: 'slow clock', lastMediaAt: '2001-01-01T00:00:00Z', lastReceivedAt: '2027-01-06T10:00:00.000Z' },
     { id: 'unsent', lastMediaAt: '2027-01-01T00:00:00Z', lastReceivedAt: null },
     { id: 'yesterday', lastMediaAt: '2027-01-05T10:00:00Z', lastReceivedAt: '2027-01-05T10:00:00.000Z' },
-  ] as Patient[];
+  ].map((times) => listingOf({ fullName: 'Sample', mrn: '1', ...times } as Patient));
   expect(ids(latestPatients(patients, new Set(['unsent']), 3))).toEqual(['unsent', 'slow clock', 'yesterday']);
   expect(ids(latestPatients(patients, new Set(), 9))).toEqual(['slow clock', 'yesterday', 'fast clock']);
 });

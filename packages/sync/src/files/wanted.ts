@@ -45,9 +45,14 @@ function timeOf(instant: string | null | undefined): number {
 
 /** The charts that may be due, of those given or of all. `now` is the server's time. */
 export async function chartsToCheck(replica: Replica, now: number, among?: ReadonlySet<string>): Promise<string[]> {
-  const { directory } = replica;
+  const { directory, roster } = replica;
   const booked = new Set(await replica.patientsWithProcedures(now - ACTIVE_MS, now + BEFORE_PROCEDURE_MS));
-  const ids = among ?? [...directory.own('patient'), ...directory.own('bundle')].map(({ id }) => id);
+  const candidates = (): { id: string }[] => [
+    ...roster.listings.filter(({ receivedAt }) => now - receivedAt < ACTIVE_MS),
+    ...directory.own('patient'),
+    ...directory.own('bundle'),
+  ];
+  const ids = among ?? new Set([...booked, ...candidates().map(({ id }) => id)]);
   const activeAt = (id: string): number => {
     const patient = directory.get('patient', id);
     if (!patient) return directory.get('bundle', id)?.status === 'open' ? now : 0;

@@ -1,11 +1,16 @@
 import type { Change } from '@clinic-photos/domain';
-import { orderedKey, type SealedStore } from '../storage/sealed-store';
+import { deletions, orderedKey, type SealedStore } from '../storage/sealed-store';
+import { inListOrder, listingOf } from './listing';
 import { type ChangeTable, packChanges, unpackChanges } from './packed-changes';
 import { RecordSet } from './record-set';
+import { Roster } from './roster';
 
 const SEGMENT_PREFIX = 'replica/directory/';
 const OPEN_SEGMENT_RECORDS = 200;
-const COMPACTED_SEGMENT_RECORDS = 2000;
+/** Reading a segment costs about as much as this many of its records. */
+const SEGMENT_COST = 10;
+/** The records that compacting may leave for the next start to read. */
+const MOST_CLUTTER = 2000;
 
 /** Changes as they came while the segment is open, and tables once it is full. */
 type Segment = readonly (Change | ChangeTable)[];
@@ -14,34 +19,49 @@ function segmentOf(changes: readonly Change[]): Segment {
   return changes.length < OPEN_SEGMENT_RECORDS ? changes : packChanges(changes);
 }
 
+function besidesPatients(changes: readonly Change[]): Change[] {
+  return changes.filter(({ type }) => type !== 'patient');
+}
+
 /**
- * The clinic-wide records, all in memory and kept as a log of segments: a change costs the same
- * in a clinic of any size, and loading takes a few large reads rather than one per patient.
+ * The clinic-wide records, kept as a log of segments over the roster: a change costs the same in a clinic of any size,
+ * and the log is folded into the roster before it grows slow to read.
  */
 export class DirectoryLog {
-  readonly records = new RecordSet();
+  /** Its own records are the log's. */
+  readonly records: RecordSet;
   private lastSegment = { number: 0, changes: [] as Change[] };
+  private clutter = 0;
+
+  constructor(readonly roster = new Roster()) {
+    this.records = new RecordSet(roster);
+  }
 
   static async load(store: SealedStore): Promise<DirectoryLog> {
-    const log = new DirectoryLog();
     const keys = await store.keys(SEGMENT_PREFIX);
-    let logged = 0;
-    for (const part of (await store.read<Segment>(keys)).flatMap((segment) => segment ?? [])) {
-      const changes = 'rows' in part ? unpackChanges(part) : [part];
-      for (const change of changes) log.records.putIfNewer(change);
-      logged += changes.length;
-    }
-    log.lastSegment.number = Number(keys.at(-1)?.slice(SEGMENT_PREFIX.length) ?? 0) + 1;
+    const [roster, segments] = await Promise.all([Roster.load(store), store.read<Segment>(keys)]);
+    const log = new DirectoryLog(roster);
+    const logged = segments
+      .flatMap((segment) => segment ?? [])
+      .flatMap((part) => ('rows' in part ? unpackChanges(part) : [part]));
+    // Nothing in the log is older than the roster, whose records would be parsed to compare them.
+    const latest = new RecordSet();
+    for (const change of logged) latest.putIfNewer(change);
+    const live = latest.changes();
+    for (const { type, record } of live) log.records.put(type, record);
 
-    const live = log.records.size;
-    const isSparse = keys.length > 100 + live / OPEN_SEGMENT_RECORDS;
-    // A full device can go on with the longer log.
-    if (isSparse || logged > 1.5 * live + 1000) await log.compact(store, keys).catch(() => undefined);
+    log.lastSegment.number = Number(keys.at(-1)?.slice(SEGMENT_PREFIX.length) ?? 0) + 1;
+    log.clutter = logged.length - besidesPatients(live).length + keys.length * SEGMENT_COST;
     return log;
   }
 
+  get isCluttered(): boolean {
+    return this.clutter > MOST_CLUTTER;
+  }
+
   /** Adds the segment to a batch. Call the result once that batch is committed. */
-  stage(changes: readonly Change[], batch: Map<string, unknown>): () => void {
+  stage(received: readonly Change[], batch: Map<string, unknown>): () => void {
+    const changes = received.filter((change) => this.records.isNewer(change));
     const { number, changes: held } = this.lastSegment;
     const segment =
       held.length < OPEN_SEGMENT_RECORDS
@@ -50,19 +70,24 @@ export class DirectoryLog {
     if (changes.length > 0) batch.set(orderedKey(SEGMENT_PREFIX, segment.number), segmentOf(segment.changes));
     return () => {
       this.lastSegment = segment;
+      this.clutter += changes.length;
       for (const change of changes) this.records.putIfNewer(change);
     };
   }
 
-  private async compact(store: SealedStore, oldKeys: readonly string[]): Promise<void> {
-    const live = this.records.changes();
-    const batch = new Map<string, unknown>(oldKeys.map((key) => [key, null]));
-    for (let start = 0; start < live.length; start += COMPACTED_SEGMENT_RECORDS) {
-      batch.set(
-        orderedKey(SEGMENT_PREFIX, this.lastSegment.number++),
-        segmentOf(live.slice(start, start + COMPACTED_SEGMENT_RECORDS)),
-      );
-    }
-    await store.commit(batch);
+  /** Rewrites what is stored, and leaves what is in memory as it is. Nothing may be staged meanwhile. */
+  async compact(store: SealedStore): Promise<void> {
+    // First, so that a full device does not try again at every change.
+    this.clutter = 0;
+    const changed = this.records.own('patient');
+    const changedIds = new Set(changed.map(({ id }) => id));
+    const listings = [...this.roster.listings.filter(({ id }) => !changedIds.has(id)), ...changed.map(listingOf)];
+    const number = this.lastSegment.number + 1;
+    await store.commitSealed([
+      ...deletions(await store.keys(SEGMENT_PREFIX)),
+      ...(await Roster.writesOf(store, listings.sort(inListOrder))),
+      await store.seal(orderedKey(SEGMENT_PREFIX, number), segmentOf(besidesPatients(this.records.changes()))),
+    ]);
+    this.lastSegment = { number: number + 1, changes: [] };
   }
 }

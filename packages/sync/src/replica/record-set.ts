@@ -1,15 +1,12 @@
 import type { Change, ChangeType, RecordOf } from '@clinic-photos/domain';
 
+export type RecordSource = Pick<RecordSet, 'get' | 'all'>;
+
 /** Records by type and id, optionally laid over another set that it never alters. */
 export class RecordSet {
   private readonly tables = new Map<ChangeType, Map<string, Change['record']>>();
 
-  constructor(private readonly base?: RecordSet) {}
-
-  /** Counts this set's own records. */
-  get size(): number {
-    return [...this.tables.values()].reduce((size, table) => size + table.size, 0);
-  }
+  constructor(private readonly base?: RecordSource) {}
 
   get<Type extends ChangeType>(type: Type, id: string): RecordOf<Type> | undefined {
     return (this.tables.get(type)?.get(id) as RecordOf<Type> | undefined) ?? this.base?.get(type, id);
@@ -31,12 +28,16 @@ export class RecordSet {
     this.tables.get(type)?.set(record.id, record);
   }
 
-  /** Answers arrive in any order, so a record replaces only an older one. */
-  putIfNewer({ type, record }: Change): void {
-    const held = this.get(type, record.id);
-    if (!held || held.seq <= record.seq) this.put(type, record);
+  isNewer({ type, record }: Change): boolean {
+    return (this.get(type, record.id)?.seq ?? 0) <= record.seq;
   }
 
+  /** Answers arrive in any order, so a record replaces only an older one. */
+  putIfNewer(change: Change): void {
+    if (this.isNewer(change)) this.put(change.type, change.record);
+  }
+
+  /** This set's own records. */
   changes(): Change[] {
     return [...this.tables].flatMap(([type, table]) =>
       [...table.values()].map((record) => ({ type, record }) as Change),

@@ -74,10 +74,11 @@ async function heldOnlyHere(replica: Replica, onServer: ReadonlySet<string>): Pr
   };
   // A merged patient or a filed bundle lives on as its alias.
   const { directory } = replica;
+  const patients = directory.all('patient').map((record): Change => ({ type: 'patient', record }));
   keepLost(
-    directory
-      .changes()
-      .filter(({ type, record }) => type === 'patientAlias' || !directory.get('patientAlias', record.id)),
+    [...patients, ...directory.changes()].filter(
+      ({ type, record }) => type === 'patientAlias' || !directory.get('patientAlias', record.id),
+    ),
   );
   const chartIds = await replica.chartIds();
   for (let start = 0; start < chartIds.length; start += CHARTS_AT_ONCE) {

@@ -5,6 +5,7 @@ import { DamagedDataError, type SealedStore } from '../storage/sealed-store';
 import { DirectoryLog } from './directory-log';
 import { patientsWithProcedures, stageProcedures } from './procedure-index';
 import { RecordSet } from './record-set';
+import type { Roster } from './roster';
 
 const REPLICA_FORMAT = 1;
 const REPLICA_PREFIX = 'replica/';
@@ -72,6 +73,11 @@ export class Replica {
 
   get directory(): RecordSet {
     return this.log.records;
+  }
+
+  /** The patients that `directory` does not hold as its own. */
+  get roster(): Roster {
+    return this.log.roster;
   }
 
   async chartIds(): Promise<string[]> {
@@ -148,6 +154,14 @@ export class Replica {
     this.bookmark = bookmark;
     this.setAside = setAside;
     this.changed.emit({ changes: clinicWide, chartIds });
+    if (bookmark.firstSyncDone && this.log.isCluttered) this.compactSoon();
+  }
+
+  private compactSoon(): void {
+    // A full device can go on with the longer log.
+    this.write(async () => {
+      if (this.log.isCluttered) await this.log.compact(this.store);
+    }).catch(() => undefined);
   }
 
   private async stageCharts(changes: readonly Change[], batch: Map<string, unknown>): Promise<Set<string>> {

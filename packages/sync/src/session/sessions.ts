@@ -2,6 +2,7 @@ import { roleCan, type SignInResult } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import type { DeviceState } from '../device-state';
 import { OUTBOX_PREFIX } from '../outbox/outbox';
+import { ROSTER_PREFIX } from '../replica/roster';
 import { Emitter } from '../signals';
 import { deletions } from '../storage/sealed-store';
 import type { SessionState, SignOutReason } from '../types';
@@ -36,6 +37,8 @@ export class Sessions {
     return this.oneAtATime(async () => {
       const saved = await this.vault.peek();
       if (saved?.secrets) await this.open({ user: saved.user, ...saved.secrets }, null);
+      // Still sealed, it comes off the disk while the password is typed.
+      else if (saved) await this.device.ports.store.readAhead(ROSTER_PREFIX);
       this.show(saved ? { phase: 'locked', user: saved.user } : { phase: 'signedOut', reason: null });
     });
   }

@@ -22,6 +22,10 @@ export async function openSealed(cipher: Cipher, sealed: Bytes, name: string): P
   }
 }
 
+function parserOf<Document>(json: Bytes | null | undefined): (() => Document) | null {
+  return json ? () => decodeJson(json) as Document : null;
+}
+
 /** JSON documents, each sealed under its own key name so that none can stand in for another. */
 export class SealedStore {
   constructor(
@@ -30,13 +34,16 @@ export class SealedStore {
   ) {}
 
   async read<Document>(keys: readonly string[]): Promise<(Document | null)[]> {
+    return (await this.readUnparsed<Document>(keys)).map((parse) => parse && parse());
+  }
+
+  /** Opens the documents, and leaves each to be parsed when it is needed. */
+  async readUnparsed<Document>(keys: readonly string[]): Promise<((() => Document) | null)[]> {
     const values = await this.store.getMany(keys);
-    return Promise.all(
-      keys.map(async (key, index) => {
-        const sealed = values[index];
-        return sealed ? (decodeJson(await openSealed(this.cipher, sealed, key)) as Document) : null;
-      }),
+    const opened = await Promise.all(
+      keys.map(async (key, at) => values[at] && openSealed(this.cipher, values[at], key)),
     );
+    return opened.map(parserOf<Document>);
   }
 
   keys(prefix: string): Promise<string[]> {
@@ -44,14 +51,16 @@ export class SealedStore {
   }
 
   /** A null document deletes its key. */
+  async seal(key: string, document: unknown): Promise<StoreWrite> {
+    return { key, value: document === null ? null : await this.cipher.seal(encodeJson(document), key) };
+  }
+
+  commitSealed(writes: readonly StoreWrite[]): Promise<void> {
+    return this.store.commit(writes);
+  }
+
   async commit(documents: ReadonlyMap<string, unknown>): Promise<void> {
-    const writes = await Promise.all(
-      [...documents].map(async ([key, document]) => ({
-        key,
-        value: document === null ? null : await this.cipher.seal(encodeJson(document), key),
-      })),
-    );
-    await this.store.commit(writes);
+    await this.commitSealed(await Promise.all([...documents].map(([key, document]) => this.seal(key, document))));
   }
 }
 

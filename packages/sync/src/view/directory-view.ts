@@ -15,6 +15,10 @@ function unlessSame<Item>(previous: readonly Item[], next: readonly Item[]): rea
     : next;
 }
 
+function patientsAndAliasesOf(records: RecordSet): { id: string }[] {
+  return [...records.own('patient'), ...records.own('patientAlias')];
+}
+
 /** The clinic-wide records with the outbox laid over them, refreshed for only the patients that changed. */
 export class DirectoryView {
   directory = EMPTY_DIRECTORY;
@@ -35,10 +39,11 @@ export class DirectoryView {
     applyUnsent(records, this.outbox.entries);
     this.records = records;
 
-    const overlaidIds = [...records.own('patient'), ...records.own('patientAlias')].map(({ id }) => id);
-    // The server's patients first, since the outbox is laid over them below.
-    if (!pulled) this.index = new PatientIndex(this.replica.directory.own('patient'));
-    const pulledIds = (pulled?.map(({ record }) => record) ?? records.all('patientAlias')).map(({ id }) => id);
+    const overlaidIds = patientsAndAliasesOf(records).map(({ id }) => id);
+    if (!pulled) this.index = new PatientIndex(this.replica.roster);
+    const pulledIds = (pulled?.map(({ record }) => record) ?? patientsAndAliasesOf(this.replica.directory)).map(
+      ({ id }) => id,
+    );
     this.index.update(
       new Map([...pulledIds, ...this.overlaidIds, ...overlaidIds].map((id) => [id, this.unmerged(id)])),
     );

@@ -31,7 +31,7 @@ export class TestDevice {
   }
 
   get patients() {
-    return this.engine.records.directory.getState().patients;
+    return this.engine.records.directory.getState().patients.map(({ patient }) => patient);
   }
 
   async start() {

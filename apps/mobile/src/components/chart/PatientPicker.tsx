@@ -1,4 +1,5 @@
 import type { Patient } from '@clinic-photos/domain';
+import { listingOf } from '@clinic-photos/sync';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -67,7 +68,9 @@ export function PatientPicker({
   const searching = query.trim() !== '';
   // An exact MRN comes first, however many longer ones contain it.
   const exact = searching ? records.findByMrn(query.trim()) : null;
-  const found = searching ? [...(exact ? [exact] : []), ...matches.filter(({ id }) => id !== exact?.id)] : suggestions;
+  const found = searching
+    ? [...(exact ? [listingOf(exact)] : []), ...matches.filter(({ id }) => id !== exact?.id)]
+    : suggestions.map(listingOf);
   const offered = found.filter(({ id, deleted }) => id !== excludedId && !deleted);
   const note = searching ? searchNote(offered.length) : offered.length > 0 && 'Choose a possible match, or search';
   return (
@@ -80,7 +83,7 @@ export function PatientPicker({
       )}
       {offered.length > 0 && (
         <Card className="mt-2">
-          {offered.slice(0, MOST_SHOWN).map((patient) => (
+          {offered.slice(0, MOST_SHOWN).map(({ patient }) => (
             <Touchable
               key={patient.id}
               testID="patient-choice"

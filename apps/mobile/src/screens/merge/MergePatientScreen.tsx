@@ -30,7 +30,10 @@ const mergeSchema = z.object({ intoId: z.string().min(1, 'Choose the patient to 
 function useLookalikes({ fullName, dob }: Patient): readonly Patient[] {
   const [namesakes, everyone] = [usePatientSearch(fullName), usePatientSearch('')];
   return useMemo(
-    () => [...new Set([...namesakes, ...everyone.filter((other) => other.dob === dob)])],
+    () =>
+      [...new Set([...namesakes, ...everyone.filter(({ patient }) => patient.dob === dob)])].map(
+        ({ patient }) => patient,
+      ),
     [namesakes, everyone, dob],
   );
 }

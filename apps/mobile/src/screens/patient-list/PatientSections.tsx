@@ -1,4 +1,4 @@
-import type { Patient } from '@clinic-photos/domain';
+import type { Listing } from '@clinic-photos/sync';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
@@ -10,12 +10,13 @@ import { LETTER_ROW_HEIGHT, PATIENT_ROW_HEIGHT, rowLayout, sectionByLetter, sect
 import type { ListRow } from './letter-sections';
 import { LetterRail } from './LetterRail';
 import { PatientRow } from './PatientRow';
+import { useRowKeys } from './useRowKeys';
 
 const RAIL_FROM_PATIENTS = 30;
 const AVATARS_FROM_WIDTH = 360;
 
 interface PatientSectionsProps {
-  patients: readonly Patient[];
+  patients: readonly Listing[];
   /** A new query scrolls back to the top. */
   query: string;
   selectedId: string | undefined;
@@ -34,6 +35,7 @@ export const PatientSections = memo(function PatientSections({
 }: PatientSectionsProps): ReactElement {
   const listView = useRef<FlatList<ListRow>>(null);
   const list = useMemo(() => sectionByLetter(patients), [patients]);
+  const keyOf = useRowKeys(query, list.rows);
   const { fontScale, width } = useWindowDimensions();
   const textScale = Math.max(1, fontScale);
   const narrow = width < AVATARS_FROM_WIDTH || (width >= WIDE_FROM && width < DESK_FROM);
@@ -63,7 +65,7 @@ export const PatientSections = memo(function PatientSections({
     }
     return (
       <PatientRow
-        patient={item}
+        patient={item.patient}
         height={PATIENT_ROW_HEIGHT * textScale}
         first={typeof list.rows[index - 1] === 'string'}
         last={typeof list.rows[index + 1] !== 'object'}
@@ -81,7 +83,7 @@ export const PatientSections = memo(function PatientSections({
         ref={listView}
         data={list.rows}
         renderItem={renderRow}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        keyExtractor={keyOf}
         getItemLayout={(_rows, index) => ({ ...rowLayout(list, index, textScale), index })}
         stickyHeaderIndices={list.sections.map((section) => section.row)}
         initialNumToRender={14}

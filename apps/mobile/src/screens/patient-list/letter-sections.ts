@@ -1,4 +1,4 @@
-import { foldText, type Patient } from '@clinic-photos/domain';
+import type { Listing } from '@clinic-photos/sync';
 
 export const PATIENT_ROW_HEIGHT = 68;
 export const LETTER_ROW_HEIGHT = 28;
@@ -13,29 +13,26 @@ export interface LetterSection {
 }
 
 /** A letter's heading, or a patient. */
-export type ListRow = string | Patient;
+export type ListRow = string | Listing;
 
 export interface SectionedList {
   rows: readonly ListRow[];
   sections: readonly LetterSection[];
 }
 
-function firstIndexFrom(patients: readonly Patient[], initial: string): number {
+function firstIndexFrom(patients: readonly Listing[], initial: string): number {
   let low = 0;
   let high = patients.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (foldText(patients[middle]?.fullName ?? '').trimStart() < initial) low = middle + 1;
+    if ((patients[middle]?.searchKey ?? '') < initial) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
-/**
- * Puts letter headings between patients who are in the directory's order, with "#" last. The
- * boundaries are found by bisection, since folding 50,000 names after each sync would be felt.
- */
-export function sectionByLetter(patients: readonly Patient[]): SectionedList {
+/** Puts letter headings between patients who are in the directory's order, with "#" last. */
+export function sectionByLetter(patients: readonly Listing[]): SectionedList {
   // "{" is the character after "z".
   const bounds = [...'abcdefghijklmnopqrstuvwxyz{'].map((initial) => firstIndexFrom(patients, initial));
   const groups: (readonly ListRow[])[] = [];

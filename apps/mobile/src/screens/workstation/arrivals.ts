@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@clinic-photos/domain';
 import type { Media, Patient } from '@clinic-photos/domain';
-import type { Status } from '@clinic-photos/sync';
+import type { Listing, Status } from '@clinic-photos/sync';
 
 /** Files that arrived this close to a patient's latest belong to the same visit. */
 const VISIT_MS = 6 * 60 * MINUTE_MS;
@@ -18,17 +18,16 @@ export function patientsWithUnsentFiles({ outbox }: Status): string[] {
 }
 
 /** The patients whose files arrived last, latest first. One pass, since it runs after every sync. */
-export function latestPatients(patients: readonly Patient[], unsent: ReadonlySet<string>, count: number): Patient[] {
-  const latest: { patient: Patient; at: string }[] = [];
-  for (const patient of patients) {
-    // The server writes UTC, which sorts as text, and before "~".
-    const at = unsent.size > 0 && unsent.has(patient.id) ? '~' : patient.lastReceivedAt;
-    if (!at || at <= (latest[count - 1]?.at ?? '')) continue;
+export function latestPatients(listings: readonly Listing[], unsent: ReadonlySet<string>, count: number): Patient[] {
+  const latest: { listing: Listing; at: number }[] = [];
+  for (const listing of listings) {
+    const at = unsent.size > 0 && unsent.has(listing.id) ? NOT_SENT : listing.receivedAt;
+    if (at <= (latest[count - 1]?.at ?? 0)) continue;
     const place = latest.findIndex((other) => other.at < at);
-    latest.splice(place < 0 ? latest.length : place, 0, { patient, at });
+    latest.splice(place < 0 ? latest.length : place, 0, { listing, at });
     latest.length = Math.min(latest.length, count);
   }
-  return latest.map(({ patient }) => patient);
+  return latest.map(({ listing }) => listing.patient);
 }
 
 /** The files of a chart's last visit, latest first. */
