@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AVATAR_GRADIENT } from '@/theme';
 import { Text } from './Text';
 
+/** One element, which React therefore never draws again. */
+const GROUND = <LinearGradient colors={AVATAR_GRADIENT} style={StyleSheet.absoluteFill} />;
+
 function initialsOf(name: string): string {
   const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   return letters
@@ -19,7 +22,7 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }): Re
       className="items-center justify-center overflow-hidden rounded-full"
       style={{ width: size, height: size }}
     >
-      <LinearGradient colors={AVATAR_GRADIENT} style={StyleSheet.absoluteFill} />
+      {GROUND}
       <Text
         color="on-fill"
         weight="semibold"

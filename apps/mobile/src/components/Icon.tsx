@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 import { useColors } from '@/theme';
 import type { ColorName } from '@/theme';
@@ -12,6 +13,6 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 22, color = 'label' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, color = 'label' }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

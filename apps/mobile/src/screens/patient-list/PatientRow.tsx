@@ -32,35 +32,34 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
       aria-current={selected}
       onPress={() => onOpen(patient.id)}
       className={cx(
-        'ml-4 pl-3',
+        'ml-4 flex-row items-center gap-3 pl-3',
         besideRail ? 'mr-7' : 'mr-4',
         selected ? 'bg-accent-tint' : 'bg-surface',
         first && 'rounded-t-card',
         last && 'rounded-b-card',
       )}
+      style={{ height }}
     >
-      <View className="flex-row items-center gap-3" style={{ height }}>
-        {!narrow && <Avatar name={patient.fullName} size={40} />}
-        <View className={cx('h-full flex-1 justify-center gap-0.5 pr-3', !last && 'border-b border-fill')}>
-          <View className="flex-row items-center gap-1">
-            <Text variant="callout" weight="semibold" numberOfLines={1} className="flex-1">
-              {patient.fullName}
-            </Text>
-            {lastMedia ? (
-              <View role="img" aria-label={`Last media ${lastMedia}`} className="flex-row items-center gap-1">
-                <Icon name="camera-outline" size={14} color="secondary" />
-                <Text variant="caption" color="secondary">
-                  {lastMedia}
-                </Text>
-              </View>
-            ) : (
+      {!narrow && <Avatar name={patient.fullName} size={40} />}
+      <View className={cx('h-full flex-1 justify-center gap-0.5 pr-3', !last && 'border-b border-fill')}>
+        <View className="flex-row items-center gap-1">
+          <Text variant="callout" weight="semibold" numberOfLines={1} className="flex-1">
+            {patient.fullName}
+          </Text>
+          {lastMedia ? (
+            <View role="img" aria-label={`Last media ${lastMedia}`} className="flex-row items-center gap-1">
+              <Icon name="camera-outline" size={14} color="secondary" />
               <Text variant="caption" color="secondary">
-                No media
+                {lastMedia}
               </Text>
-            )}
-          </View>
-          <Identifiers patient={patient} />
+            </View>
+          ) : (
+            <Text variant="caption" color="secondary">
+              No media
+            </Text>
+          )}
         </View>
+        <Identifiers patient={patient} />
       </View>
     </Touchable>
   );

@@ -89,7 +89,7 @@ export const PatientSections = memo(function PatientSections({
         initialNumToRender={14}
         maxToRenderPerBatch={20}
         // Each keystroke replaces the results, so few are drawn beyond the window.
-        windowSize={query ? 1.5 : 3}
+        windowSize={query ? 1.2 : 2}
         showsVerticalScrollIndicator={!hasRail}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
