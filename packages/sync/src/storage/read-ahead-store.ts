@@ -20,7 +20,7 @@ export class ReadAheadStore implements DurableStore {
 
   async getMany(keys: readonly string[]): Promise<(Bytes | null)[]> {
     if (!keys.some((key) => this.fetched.has(key))) return this.store.getMany(keys);
-    const values = await Promise.all(keys.map((key) => this.fetched.get(key) ?? null));
+    const values = await Promise.all(keys.map(async (key) => (await this.fetched.get(key)) ?? null));
     for (const key of keys) this.fetched.delete(key);
     return values.includes(null) ? this.store.getMany(keys) : values;
   }
