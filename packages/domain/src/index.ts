@@ -4,6 +4,7 @@ export * from './annotation-look';
 export * from './audit';
 export * from './auth';
 export * from './bundle';
+export * from './bytes';
 export * from './changes';
 export * from './comparison';
 export * from './comparison-picture';

@@ -16,13 +16,3 @@ export function toBase64(bytes: Bytes): string {
 export function fromBase64(text: string): Bytes {
   return toByteArray(text) as Bytes;
 }
-
-export function concatBytes(parts: readonly Bytes[]): Bytes {
-  const whole = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    whole.set(part, offset);
-    offset += part.length;
-  }
-  return whole;
-}

@@ -1,9 +1,10 @@
+import { concatBytes } from '../bytes';
 import { PHOTO_LONG_EDGE } from '../limits';
 import { colourConverter } from './colour';
 import type { DicomFrame, DicomWindow } from './display';
 import { ascii, cutShort, SYNTAX } from './elements';
 import type { DicomHeader } from './header';
-import { DEFLATED_SYNTAXES, joined } from './inflate';
+import { DEFLATED_SYNTAXES } from './inflate';
 import { frameBytesOf, type PixelLayout, pixelLayoutOf, readRows, signOffsetOf } from './samples';
 import { DicomError, type DicomSource } from './source';
 import { lookUp, tableIn } from './tables';
@@ -141,5 +142,5 @@ export async function readCompressedFrame({ pixels, walker, encoding, dataset }:
       throw new DicomError(`A compressed image over ${MAX_COMPRESSED_FRAME_MB} MB cannot be shown.`);
     fragments.push(await walker.read(valueAt, length));
   }
-  return joined(fragments);
+  return concatBytes(fragments);
 }

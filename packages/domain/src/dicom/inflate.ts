@@ -1,3 +1,4 @@
+import { concatBytes } from '../bytes';
 import { cutShort } from './elements';
 import type { DicomLibraries } from './libraries';
 import { DicomError, dicomInMemory, type DicomSource } from './source';
@@ -7,12 +8,6 @@ const MAX_INFLATED_MB = 64;
 // Deflate can grow a thousandfold, so a piece is small.
 const PIECE_BYTES = 8 * 1024;
 const READ_BYTES = 32 * PIECE_BYTES;
-
-export function joined(pieces: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));
-  pieces.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
-  return whole;
-}
 
 /** A deflated dataset cannot be read in ranges, so its beginning is inflated and held. That is where the first frame is. */
 export async function inflated({ Inflate }: DicomLibraries, file: DicomSource, from: number): Promise<DicomSource> {
@@ -29,11 +24,11 @@ export async function inflated({ Inflate }: DicomLibraries, file: DicomSource, f
     const read = await file.read(at, Math.min(READ_BYTES, file.size - at));
     for (let start = 0; start < read.length && progress.status === null; start += PIECE_BYTES) {
       inflater.push(read.subarray(start, start + PIECE_BYTES));
-      if (progress.bytes > MAX_INFLATED_MB * 1024 * 1024) return beginningOnly(joined(pieces));
+      if (progress.bytes > MAX_INFLATED_MB * 1024 * 1024) return beginningOnly(concatBytes(pieces));
     }
   }
   if (progress.status !== 0) throw cutShort();
-  return dicomInMemory(joined(pieces));
+  return dicomInMemory(concatBytes(pieces));
 }
 
 function beginningOnly(bytes: Uint8Array): DicomSource {

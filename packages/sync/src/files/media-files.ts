@@ -1,5 +1,5 @@
-import type { Media } from '@clinic-photos/domain';
-import { concatBytes, fromBase64 } from '../bytes';
+import { concatBytes, type Media } from '@clinic-photos/domain';
+import { fromBase64 } from '../bytes';
 import type { Outbox } from '../outbox/outbox';
 import type { Bytes, Crypto } from '../ports';
 import { type FilePart, originalName, partsOf } from '../storage/parts';
