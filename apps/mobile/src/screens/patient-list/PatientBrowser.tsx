@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { TextInput, TextInputKeyPressEvent } from 'react-native';
@@ -34,7 +34,7 @@ export function PatientBrowser({ onOpen, selectedId, inSight, children }: Patien
   const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [pointedId, setPointedId] = useState<string>();
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
   const patients = usePatientSearch(query);
   const atDesk = useWindowDimensions().width >= DESK_FROM && host.hearsKeyboard;
   useSearchFocus(field, inSight);
@@ -70,7 +70,8 @@ export function PatientBrowser({ onOpen, selectedId, inSight, children }: Patien
           placeholder="Name or MRN"
           value={typed}
           shortcut={atDesk ? '/' : undefined}
-          selectTextOnFocus
+          // A browser selects a moment after the focus, and would catch the first character of a quick MRN.
+          selectTextOnFocus={typed !== ''}
           onChangeText={search}
           onKeyPress={point}
           onBlur={() => setPointedId(undefined)}
