@@ -9,7 +9,7 @@ import { sealed } from './seal';
 export const HASH_LIST = 'SHA256SUMS';
 export const HASH_LIST_SIGNATURE = 'SHA256SUMS.sig';
 const PIECE_BYTES = 256 * 1024;
-/** Each holds tens of megabytes for as long as its reader takes. */
+/** Each holds a photo and its pictures in memory for as long as its reader takes. */
 export const MAX_OPEN_EXPORTS = 4;
 
 // The library writes two ZIPs at a time by default, so two slow readers would hold back every other export.
