@@ -83,11 +83,12 @@ export class DirectoryLog {
     const changedIds = new Set(changed.map(({ id }) => id));
     const listings = [...this.roster.listings.filter(({ id }) => !changedIds.has(id)), ...changed.map(listingOf)];
     const number = this.lastSegment.number + 1;
+    // Before the commit, so that later segments are right whether or not it lands.
+    this.lastSegment = { number: number + 1, changes: [] };
     await store.commitSealed([
       ...deletions(await store.keys(SEGMENT_PREFIX)),
       ...(await Roster.writesOf(store, listings.sort(inListOrder))),
       await store.seal(orderedKey(SEGMENT_PREFIX, number), segmentOf(besidesPatients(this.records.changes()))),
     ]);
-    this.lastSegment = { number: number + 1, changes: [] };
   }
 }
