@@ -38,7 +38,8 @@ async function checkShots(all, { shots, read }) {
 }
 
 async function checkReplica(all, { records }) {
-  const { patients, bundles } = records.directory.getState();
+  const { patients: listings, bundles } = records.directory.getState();
+  const patients = listings.map(({ patient }) => patient);
   const byId = (items) => Object.fromEntries(items.map((item) => [item.id, item]));
   expect(byId([...patients, ...bundles]), 'replicas agree').toEqual(byId([...all('patient'), ...all('bundle')]));
   const charted = all('annotation').filter(({ version }) => version > 0);
