@@ -22,6 +22,9 @@ export function startSending(device: DeviceState, identity: Identity, sessions: 
   const isHandOver = ({ envelope }: Entry): boolean => !identity.ownsKey(envelope.keyId);
   /** A revoked device's edit has no session to wait for, and goes to Needs filing as a note. */
   const needsAuthor = (entry: Entry): boolean => !isAddition(entry) && !isHandOver(entry);
+  /** A sign-in follows the approval at once. A retry between the two would put a photo in Needs filing. */
+  const awaitsSignIn = (entry: Entry): boolean =>
+    sessions.state.phase === 'pending' && entry.envelope.problem !== null && !isHandOver(entry);
 
   function authorsCourier({ envelope: { keyId, authorId, kind } }: Entry): Courier | null {
     const { live } = sessions;
@@ -35,7 +38,7 @@ export function startSending(device: DeviceState, identity: Identity, sessions: 
   function courierFor(entry: Entry): Courier | null {
     const { live } = sessions;
     if (entry.mismatched && live?.isResendingLostWork) return null;
-    const token = !needsAuthor(entry) && credentials.tokenFor(entry.envelope);
+    const token = !needsAuthor(entry) && !awaitsSignIn(entry) && credentials.tokenFor(entry.envelope);
     const key = live?.charts?.key.id === entry.envelope.keyId ? live.charts.key : null;
     return (
       authorsCourier(entry) ??
