@@ -2,7 +2,7 @@ import { MAX_JSON_BODY_BYTES } from '@clinic-photos/domain';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { keepHeadsSigned } from './audit/keep-signed';
+import { keepHeadsSigned } from './features/oversight/audit/keep-signed';
 import { FEATURES } from './features';
 import { guardRoutes } from './http/access';
 import { answerError } from './http/error-handler';

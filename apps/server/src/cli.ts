@@ -5,10 +5,10 @@ import { backupCommand, markRestoredCommand, restoreCommand } from './commands/b
 import { recoverAdminCommand } from './commands/recover-admin';
 import { serveCommand } from './commands/serve';
 import { verifyCommand } from './commands/verify';
-import { OperatorError, systemCodeOf } from './errors';
-import { icdCommand } from './icd/command';
-import { StorageUnavailable } from './storage-unavailable';
-import { VERSION } from './version';
+import { OperatorError, systemCodeOf } from './runtime/errors';
+import { icdCommand } from './commands/icd';
+import { StorageUnavailable } from './storage/unavailable';
+import { VERSION } from './runtime/version';
 
 const program = new Command('clinic-photos')
   .description('The Clinic Photo Records server')

@@ -1,11 +1,11 @@
-import { AuditHeads } from './audit/heads';
-import { Tokens } from './auth/tokens';
-import type { Clock } from './clock';
-import { Presence } from './devices/presence';
-import { FileVault } from './files/vault';
+import { AuditHeads } from './features/oversight/audit/heads';
+import { Tokens } from './features/accounts/auth/tokens';
+import type { Clock } from './runtime/clock';
+import { Presence } from './features/accounts/devices/presence';
+import { FileVault } from './features/files/vault';
 import type { Storage } from './storage';
-import { ChangeFeed } from './sync/change-feed';
-import { Writer } from './writes/writer';
+import { ChangeFeed } from './features/charts/sync/change-feed';
+import { Writer } from './storage/writes/writer';
 
 export interface ServiceSettings {
   now?: Clock;

@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { alignmentError, changedPhoto, loadScene, photoOf } from '../../../bench/alignment/changes';
 import { seededRandom } from '../../../demo/drawings/svg';
 import { hasSharedData, NO_SHARED_DATA, sharedFile } from '../../../e2e/support/pictures';
-import { WorkerLimitError, WorkerPool } from '../src/workers/pool';
+import { WorkerLimitError, WorkerPool } from '../src/runtime/workers/pool';
 import { addChart, addMedia, drawPicture, refusal, useWorld } from './fixtures';
 import { createTestClinic } from './support';
 

@@ -11,9 +11,9 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { backUp } from '../src/backup/back-up';
-import { restore } from '../src/backup/restore';
-import { ensureKeyFile } from '../src/crypto/key-file';
+import { backUp } from '../src/features/oversight/backup/back-up';
+import { restore } from '../src/features/oversight/backup/restore';
+import { ensureKeyFile } from '../src/storage/crypto/key-file';
 import { addChart, addMedia, createWorld, newMedia, putPart, refusal } from './fixtures';
 import { runCommand, useFolder } from './run-command';
 import { ApiClient } from './support';

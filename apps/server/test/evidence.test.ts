@@ -7,9 +7,9 @@ import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { checkExport } from '../src/evidence/check';
-import { MAX_OPEN_EXPORTS, zipOf } from '../src/evidence/zip';
-import { listParts } from '../src/files/store';
+import { checkExport } from '../src/features/oversight/evidence/check';
+import { MAX_OPEN_EXPORTS, zipOf } from '../src/features/oversight/evidence/zip';
+import { listParts } from '../src/features/files/store';
 import { addChart, addMedia, drawPicture, newMedia, refusal, useWorld } from './fixtures';
 import { runCommand, useFolder } from './run-command';
 

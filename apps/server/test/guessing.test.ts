@@ -8,7 +8,7 @@ import {
   PASSWORDS_FROM_ONE_ADDRESS,
   PASSWORDS_FROM_ONE_GROUP,
   PASSWORDS_FROM_ONE_SOURCE,
-} from '../src/auth/guesses';
+} from '../src/features/accounts/auth/guesses';
 import { createServices } from '../src/services';
 import { openStorage, type Storage } from '../src/storage';
 import { useWorld } from './fixtures';

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { hasSharedData, NO_SHARED_DATA, sharedFile } from '../../../e2e/support/pictures';
-import { loadEntries, STARTER_ENTRIES } from '../src/icd/store';
+import { loadEntries, STARTER_ENTRIES } from '../src/features/charts/icd/store';
 import { openStorage } from '../src/storage';
 import { refusal, useWorld } from './fixtures';
 import { runCommand, useFolder } from './run-command';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { seal } from '../src/crypto/seal';
+import { seal } from '../src/storage/crypto/seal';
 import { addChart, newMedia, newPatient, refusal, sha256, useWorld } from './fixtures';
 import { ApiClient } from './support';
 

@@ -1,8 +1,8 @@
 import { accessClaimsSchema, DAY_MS, MINUTE_MS } from '@clinic-photos/domain';
 import { decodeJwt } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
-import { issueRecoveryCode } from '../src/auth/password-codes';
-import { enrolDevice, MAX_PENDING_PER_USER } from '../src/devices/service';
+import { issueRecoveryCode } from '../src/features/accounts/auth/password-codes';
+import { enrolDevice, MAX_PENDING_PER_USER } from '../src/features/accounts/devices/service';
 import { addChart, newMedia, refusal, useWorld } from './fixtures';
 import { ApiClient, createTestClinic, newDevice, startTestServer, TEST_PASSWORD as password } from './support';
 

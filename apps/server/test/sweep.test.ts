@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { DAY_MS } from '@clinic-photos/domain';
 import { expect, test } from 'vitest';
-import { ABANDONED_MS, newAttempt, newObjectKey, RESUMABLE_MS } from '../src/files/object-keys';
-import { sweepAbandonedParts } from '../src/files/sweep';
+import { ABANDONED_MS, newAttempt, newObjectKey, RESUMABLE_MS } from '../src/features/files/object-keys';
+import { sweepAbandonedParts } from '../src/features/files/sweep';
 import { addChart, newMedia, putPart, useWorld } from './fixtures';
 
 const world = useWorld();

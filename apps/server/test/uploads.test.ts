@@ -7,7 +7,7 @@ import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
-import { CHUNK_BYTES } from '../src/crypto/chunks';
+import { CHUNK_BYTES } from '../src/storage/crypto/chunks';
 import { addChart, addMedia, drawPicture, newMedia, putPart, refusal, sha256, useWorld } from './fixtures';
 
 const world = useWorld();

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { AuditHeads, headNoteName } from '../src/audit/heads';
-import { verifyAuditLogs } from '../src/audit/verify';
+import { AuditHeads, headNoteName } from '../src/features/oversight/audit/heads';
+import { verifyAuditLogs } from '../src/features/oversight/audit/verify';
 import { addChart, addMedia, createWorld, drawPicture } from './fixtures';
 import { runCommand } from './run-command';
 

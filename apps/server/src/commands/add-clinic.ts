@@ -1,6 +1,6 @@
 import { Command } from 'commander';
-import { issueCode } from '../auth/codes';
-import { isoTime } from '../clock';
+import { issueCode } from '../features/accounts/auth/codes';
+import { isoTime } from '../runtime/clock';
 import { type StorageOptions, withExistingData, withStorageOptions } from './storage-options';
 
 export function addClinicCommand(): Command {

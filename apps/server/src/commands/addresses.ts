@@ -1,5 +1,5 @@
 import { BlockList, isIP, isIPv6 } from 'node:net';
-import { OperatorError } from '../errors';
+import { OperatorError } from '../runtime/errors';
 
 export const LOOPBACK = '127.0.0.0/8,::1';
 

@@ -1,11 +1,11 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
-import { backUp } from '../backup/back-up';
-import { type AdminRecovery, readmitAdmins, startNewEpoch } from '../backup/new-epoch';
-import { restore } from '../backup/restore';
-import { isoTime } from '../clock';
-import type { MediaKey } from '../db/schema';
-import { OperatorError } from '../errors';
+import { backUp } from '../features/oversight/backup/back-up';
+import { type AdminRecovery, readmitAdmins, startNewEpoch } from '../features/oversight/backup/new-epoch';
+import { restore } from '../features/oversight/backup/restore';
+import { isoTime } from '../runtime/clock';
+import type { MediaKey } from '../storage/db/schema';
+import { OperatorError } from '../runtime/errors';
 import { isInside } from '../storage';
 import { showProgress } from './show-progress';
 import { type StorageOptions, storageSettingsOf, withExistingData, withStorageOptions } from './storage-options';

@@ -1,6 +1,6 @@
 import { emailSchema } from '@clinic-photos/domain';
 import { Command, InvalidArgumentError } from 'commander';
-import { issueRecoveryCode } from '../auth/password-codes';
+import { issueRecoveryCode } from '../features/accounts/auth/password-codes';
 import { type StorageOptions, withExistingData, withStorageOptions } from './storage-options';
 
 function parseEmail(text: string): string {

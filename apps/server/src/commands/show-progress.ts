@@ -1,4 +1,4 @@
-import type { Progress } from '../backup/progress';
+import type { Progress } from '../features/oversight/backup/progress';
 
 /** Rewrites one line on a terminal, and adds a line now and then to a log. */
 export const showProgress: Progress = (stage, total) => {

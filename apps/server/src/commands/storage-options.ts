@@ -1,8 +1,8 @@
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { type Command, InvalidArgumentError, Option } from 'commander';
-import type { S3Settings } from '../blobs/s3-store';
-import { OperatorError } from '../errors';
+import type { S3Settings } from '../storage/blobs/s3-store';
+import { OperatorError } from '../runtime/errors';
 import { createServices, type Services } from '../services';
 import { hasData, openStorage, type StorageSettings } from '../storage';
 import { isLoopback } from './addresses';

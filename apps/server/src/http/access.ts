@@ -1,14 +1,14 @@
 import { ERROR_CODES, HEADERS, type Permission, roleCan } from '@clinic-photos/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { authenticate, type Caller, invalidToken, needsSignIn } from '../auth/caller';
-import type { Intake } from '../bundles/intake';
-import type { Scope } from '../db/schema';
-import { chargeQuota } from '../devices/quota';
-import { Refusal } from '../errors';
-import { getRecord } from '../records/store';
+import { authenticate, type Caller, invalidToken, needsSignIn } from '../features/accounts/auth/caller';
+import type { Intake } from '../features/charts/bundles/intake';
+import type { Scope } from '../storage/db/schema';
+import { chargeQuota } from '../features/accounts/devices/quota';
+import { Refusal } from '../runtime/errors';
+import { getRecord } from '../features/charts/records/store';
 import type { Services } from '../services';
-import { historyPoint } from '../sync/history';
-import type { Commit } from '../writes/write';
+import { historyPoint } from '../features/charts/sync/history';
+import type { Commit } from '../storage/writes/write';
 
 export interface Access {
   access?: Permission | 'public' | 'signedIn';

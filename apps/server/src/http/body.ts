@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { Refusal } from '../errors';
+import { Refusal } from '../runtime/errors';
 
 /** A request's body, piece by piece. The connection outlives a refusal, or the caller would never read it. */
 export async function* readUpTo(maxBytes: number, body: Readable, tooLong: () => Refusal): AsyncGenerator<Buffer> {

@@ -1,8 +1,8 @@
 import { ERROR_CODES } from '@clinic-photos/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DamagedDataError } from '../crypto/seal';
-import { Refusal, systemCodeOf } from '../errors';
-import { StorageRefusal } from '../storage-unavailable';
+import { DamagedDataError } from '../storage/crypto/seal';
+import { Refusal, systemCodeOf } from '../runtime/errors';
+import { StorageRefusal } from '../storage/unavailable';
 
 const STORAGE_FAILURE =
   /^(SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN|NOMEM)|E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE|NFILE|ACCES|NOENT|NOTDIR)$)/;

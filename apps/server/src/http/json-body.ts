@@ -1,6 +1,6 @@
 import { MIMEType } from 'node:util';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { invalidInput } from '../errors';
+import { invalidInput } from '../runtime/errors';
 
 /** Bytes of another character set are refused, since they would otherwise put a wrong name on a chart. */
 function textOf(body: Buffer, contentType: string): string {

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyRequest, FastifyServerOptions } from 'fastify';
-import { systemCodeOf } from '../errors';
-import { StorageUnavailable } from '../storage-unavailable';
+import { systemCodeOf } from '../runtime/errors';
+import { StorageUnavailable } from '../storage/unavailable';
 
 /** Drivers hang rows and requests on their errors, and a parser's message quotes its input; neither is logged. */
 function describeError(error: FastifyError): { type: string; code: string; message: string; stack: string } {

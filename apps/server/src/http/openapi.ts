@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { errorBodySchema } from '@clinic-photos/domain';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { VERSION } from '../version';
+import { VERSION } from '../runtime/version';
 import { type Access, PUBLIC } from './access';
 
 /** Describes every route from its schemas and its declared access. */

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from '../errors';
+import { Refusal } from '../runtime/errors';
 
 export type IsProxy = (address: string) => boolean;
 

@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
 import { HEADERS, MAX_JSON_BODY_BYTES } from '@clinic-photos/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Keyring } from '../crypto/keyring';
-import { decrypt, NONCE_BYTES, TAG_BYTES } from '../crypto/seal';
-import { deviceKeyOf } from '../devices/device-key';
-import { getDevice } from '../devices/store';
-import { invalidInput, Refusal } from '../errors';
+import type { Keyring } from '../storage/crypto/keyring';
+import { decrypt, NONCE_BYTES, TAG_BYTES } from '../storage/crypto/seal';
+import { deviceKeyOf } from '../features/accounts/devices/device-key';
+import { getDevice } from '../features/accounts/devices/store';
+import { invalidInput, Refusal } from '../runtime/errors';
 import { readUpTo } from './body';
 
 const MAX_SEALED_BYTES = NONCE_BYTES + MAX_JSON_BODY_BYTES + TAG_BYTES;

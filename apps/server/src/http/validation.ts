@@ -1,6 +1,6 @@
 import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
-import { invalidInput, notFound, type Refusal } from '../errors';
+import { invalidInput, notFound, type Refusal } from '../runtime/errors';
 
 // Zod's own messages do not name their field, as ours do.
 const GENERIC_MESSAGE = /^(Invalid|Too (big|small))/;

@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { notFound } from '../errors';
+import { notFound } from '../runtime/errors';
 import { PUBLIC } from './access';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { issueRecoveryCode } from '../../src/auth/password-codes';
+import { issueRecoveryCode } from '../../src/features/accounts/auth/password-codes';
 import { newMedia, newPatient } from '../fixtures';
 import { newDevice, TEST_PASSWORD as password } from '../support';
 import type { CallerName, Standing } from './callers';

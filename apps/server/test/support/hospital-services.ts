@@ -4,7 +4,7 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync 
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
-import { clientConfig, type S3Settings, S3Store } from '../../src/blobs/s3-store';
+import { clientConfig, type S3Settings, S3Store } from '../../src/storage/blobs/s3-store';
 import { Daemon, freePorts } from './daemon';
 import { type Hospital, runSql } from './test-storage';
 

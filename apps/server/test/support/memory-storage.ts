@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import type { BlobStore } from '../../src/blobs/blob-store';
-import { createKeyring, KEY_BYTES } from '../../src/crypto/keyring';
-import { DamagedDataError } from '../../src/crypto/seal';
-import { migrate } from '../../src/db/migrate';
-import { IN_MEMORY, openSqlite } from '../../src/db/sqlite';
+import type { BlobStore } from '../../src/storage/blobs/blob-store';
+import { createKeyring, KEY_BYTES } from '../../src/storage/crypto/keyring';
+import { DamagedDataError } from '../../src/storage/crypto/seal';
+import { migrate } from '../../src/storage/db/migrate';
+import { IN_MEMORY, openSqlite } from '../../src/storage/db/sqlite';
 import type { Storage } from '../../src/storage';
 
 function memoryBlobs(): BlobStore {

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { S3Settings } from '../../src/blobs/s3-store';
+import type { S3Settings } from '../../src/storage/blobs/s3-store';
 import { openStorage, type Storage, type StorageSettings } from '../../src/storage';
 import { openMemoryStorage } from './memory-storage';
 

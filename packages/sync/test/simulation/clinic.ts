@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@clinic-photos/domain';
 import { newDevice, TEST_PASSWORD } from '@clinic-photos/server/testing';
 import { expect } from 'vitest';
-import { issueCode } from '../../../../apps/server/src/auth/codes';
-import { listParts } from '../../../../apps/server/src/files/store';
+import { issueCode } from '../../../../apps/server/src/features/accounts/auth/codes';
+import { listParts } from '../../../../apps/server/src/features/files/store';
 import { SimulatedDevice } from './device';
 
 /** A new clinic with three doctors' phones, and what its history has promised so far. */

@@ -9,7 +9,7 @@ import { checkInvariants } from './invariants';
 import { SimulatedServer } from './server';
 import { FAULTS, World } from './world';
 
-vi.mock('../../../../apps/server/src/auth/passwords', () => ({
+vi.mock('../../../../apps/server/src/features/accounts/auth/passwords', () => ({
   hashPassword: async (password) => password,
   passwordMatches: async (hash, password) => hash === password,
 }));

@@ -1,0 +1,102 @@
+import {
+  acceptedInviteSchema,
+  deviceProofSchema,
+  deviceStandingSchema,
+  inviteAcceptanceSchema,
+  loginSchema,
+  recoverySchema,
+  refreshSchema,
+  setupSchema,
+  signInResultSchema,
+  tokensSchema,
+} from '@clinic-photos/domain';
+import { z } from 'zod';
+import { isoTime } from '../../../runtime/clock';
+import type { CodeRow } from '../../../storage/db/schema';
+import { deviceStanding } from '../devices/store';
+import { PUBLIC } from '../../../http/access';
+import type { Feature } from '../../../http/api';
+import { findCode, invalidCode } from './codes';
+import { Guesses, TooManyTries } from './guesses';
+import { acceptInvite, recoverAdmin } from './password-codes';
+import { refreshSession, signOut } from './sessions';
+import { setUpClinic } from './setup';
+import { checkCredentials, invalidCredentials, signIn } from './sign-in';
+
+export const authRoutes: Feature = (api, services) => {
+  const signedIn = { 200: signInResultSchema };
+  const { db, now } = services;
+  const guesses = new Guesses(db, now);
+
+  async function provenCode(
+    { ip, body }: { ip: string; body: { code: string } },
+    ...purposes: CodeRow['purpose'][]
+  ): Promise<CodeRow> {
+    const code = await guesses.code(ip, () => findCode(db, body.code, purposes, isoTime(now())));
+    if (!code) throw invalidCode();
+    return code;
+  }
+
+  api.addHook('onError', async (_request, reply, error) => {
+    if (error instanceof TooManyTries) reply.header('retry-after', error.waitSeconds);
+  });
+
+  api.post(
+    '/setup',
+    { config: PUBLIC, schema: { summary: 'Create a clinic with a setup code', body: setupSchema, response: signedIn } },
+    async (request) => setUpClinic(services, await provenCode(request, 'firstClinic', 'furtherClinic'), request.body),
+  );
+
+  api.post(
+    '/auth/login',
+    { config: PUBLIC, schema: { summary: 'Sign in', body: loginSchema, response: signedIn } },
+    async ({ body, ip }) => {
+      const account = await guesses.password(body, ip, () => checkCredentials(db, body));
+      if (!account) throw invalidCredentials();
+      return signIn(services, account, body);
+    },
+  );
+
+  api.post(
+    '/auth/refresh',
+    { config: PUBLIC, schema: { summary: 'Renew the tokens', body: refreshSchema, response: { 200: tokensSchema } } },
+    ({ body }) => refreshSession(services, body.refreshToken),
+  );
+
+  api.post(
+    '/auth/logout',
+    { config: PUBLIC, schema: { summary: 'Sign out', body: refreshSchema, response: { 200: z.object({}) } } },
+    async ({ body }) => {
+      await signOut(db, body.refreshToken);
+      return {};
+    },
+  );
+
+  api.post(
+    '/auth/accept-invite',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Set a password with an invite or reset code',
+        body: inviteAcceptanceSchema,
+        response: { 200: acceptedInviteSchema },
+      },
+    },
+    async (request) => acceptInvite(services, await provenCode(request, 'password'), request.body.password),
+  );
+
+  api.post(
+    '/auth/recover',
+    { config: PUBLIC, schema: { summary: 'Recover a locked-out admin', body: recoverySchema, response: signedIn } },
+    async (request) => recoverAdmin(services, await provenCode(request, 'recovery'), request.body),
+  );
+
+  api.post(
+    '/auth/device-status',
+    {
+      config: PUBLIC,
+      schema: { summary: "A device's own standing", body: deviceProofSchema, response: { 200: deviceStandingSchema } },
+    },
+    ({ body }) => deviceStanding(db, body),
+  );
+};

@@ -1,0 +1,99 @@
+import {
+  lostReceiptsSchema,
+  lostRecordsSchema,
+  MAX_JSON_BODY_BYTES,
+  MAX_SYNC_WAIT_SECONDS,
+  missingFilesSchema,
+  receiptsSchema,
+  type SyncPage,
+  syncPageSchema,
+  uploadTokenSchema,
+} from '@clinic-photos/domain';
+import { z } from 'zod';
+import { isoTime } from '../../../runtime/clock';
+import { EDIT_CHARTS, READ_CHARTS } from '../../../http/access';
+import type { Feature } from '../../../http/api';
+import { sendLargeJson } from '../../../http/large-json';
+import { changesJson } from '../records/charts';
+import { readCursor, writeCursor } from './cursor';
+import { isInHistory } from './history';
+import { holdForChanges } from './hold';
+import { MAX_PAGE_CHANGES } from './pull';
+import { recoverRecords } from './recovery';
+
+const syncQuerySchema = z.object({
+  since: z.string().max(200).optional(),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .overwrite((seconds) => Math.min(seconds, MAX_SYNC_WAIT_SECONDS))
+    .default(0),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_CHANGES).default(MAX_PAGE_CHANGES),
+  unsent: z.coerce.number().int().min(0).max(1_000_000).optional(),
+});
+
+export const syncRoutes: Feature = (api, services) => {
+  const key = services.keys.tokens;
+
+  api.get(
+    '/sync',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'Pull changes', querystring: syncQuerySchema, response: { 200: syncPageSchema } },
+    },
+    async ({ caller, query }, reply) => {
+      services.presence.synced(caller, query.unsent);
+      const since = query.since ? readCursor(key, caller.clinicId, query.since) : null;
+      const { rows, ...pulled } = await holdForChanges(services, caller, { ...query, since }, (listener) =>
+        reply.raw.once('close', listener),
+      );
+      const cursor = writeCursor(key, caller.clinicId, pulled.cursor);
+      const rest: Omit<SyncPage, 'changes'> = { ...pulled, cursor, serverTime: isoTime(services.now()) };
+      await sendLargeJson(reply, `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`);
+    },
+  );
+
+  api.post(
+    '/sync/upload-token',
+    {
+      config: EDIT_CHARTS,
+      schema: { summary: 'An upload token for a user who has become a doctor', response: { 200: uploadTokenSchema } },
+    },
+    async ({ caller }) => ({ uploadToken: await services.tokens.signUpload(caller, caller.role, caller.sessionId) }),
+  );
+
+  api.post(
+    '/sync/receipts',
+    {
+      config: READ_CHARTS,
+      schema: {
+        summary: 'Which acknowledged writes the server has since lost',
+        body: receiptsSchema,
+        response: { 200: lostReceiptsSchema },
+      },
+    },
+    async ({ scope, body }) => {
+      const lost: string[] = [];
+      for (const receipt of body.receipts) if (!(await isInHistory(scope, receipt))) lost.push(receipt);
+      return { lost };
+    },
+  );
+
+  api.post(
+    '/sync/recover',
+    {
+      config: READ_CHARTS,
+      // One record may be as large as the request that made it.
+      bodyLimit: 2 * MAX_JSON_BODY_BYTES,
+      schema: {
+        summary: 'Resend records that the server has lost',
+        body: lostRecordsSchema,
+        response: { 200: missingFilesSchema },
+      },
+    },
+    async ({ caller, commit, body }) => {
+      const cursor = readCursor(key, caller.clinicId, body.cursor);
+      return { missingFiles: await commit((write) => recoverRecords(write, services.vault, cursor, body.changes)) };
+    },
+  );
+};

@@ -1,0 +1,80 @@
+import { Readable } from 'node:stream';
+import { uploadProgressSchema } from '@clinic-photos/domain';
+import { z } from 'zod';
+import { notFound } from '../../runtime/errors';
+import { QUEUED_WRITE, READ_CHARTS } from '../../http/access';
+import { type Feature, idParamsSchema } from '../../http/api';
+import { CONTENT_TYPES, getStoredMedia, sendOriginal } from './download';
+import { Previews } from './previews';
+import { findThumbnail } from './store';
+import { acceptUpload } from './upload';
+
+const params = idParamsSchema;
+const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
+
+export function bytesOf(...types: string[]): { content: Record<string, { schema: z.ZodType }> } {
+  return { content: Object.fromEntries(types.map((type) => [type, { schema: binarySchema }])) };
+}
+
+export const fileRoutes: Feature = (api, { vault }) => {
+  const previews = new Previews(vault, api.log);
+  const jpeg = { 200: bytesOf(CONTENT_TYPES.photo) };
+  const original = bytesOf(...Object.values(CONTENT_TYPES));
+
+  // Whatever its declared type, a body here is a file, and is left to stream.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', (_request, body, done) => done(null, body));
+
+  api.put(
+    '/media/:id/content',
+    {
+      config: QUEUED_WRITE,
+      schema: {
+        summary: 'Send the whole file, or the part named by Content-Range',
+        params,
+        headers: z.looseObject({ 'content-range': z.string().optional() }),
+        consumes: ['application/octet-stream'],
+        body: binarySchema,
+        response: { 200: uploadProgressSchema },
+      },
+    },
+    ({ scope, commit, params, headers, body, raw }) =>
+      acceptUpload(scope, commit, vault, {
+        mediaId: params.id,
+        contentRange: headers['content-range'],
+        body: body instanceof Readable ? body : raw,
+      }),
+  );
+
+  api.get(
+    '/media/:id/content',
+    {
+      config: READ_CHARTS,
+      schema: { summary: 'The original bytes', params, response: { 200: original, 206: original } },
+    },
+    (request, reply) => sendOriginal(request, reply, vault, request.params.id),
+  );
+
+  api.get(
+    '/media/:id/thumbnail',
+    { config: READ_CHARTS, schema: { summary: 'A small JPEG', params, response: jpeg } },
+    async ({ scope, params }, reply) => {
+      const sealed = await findThumbnail(scope, params.id);
+      if (!sealed) throw notFound('thumbnail');
+      return reply
+        .type(CONTENT_TYPES.photo)
+        .send(vault.openThumbnail({ clinicId: scope.clinicId, mediaId: params.id }, sealed));
+    },
+  );
+
+  api.get(
+    '/media/:id/preview',
+    { config: READ_CHARTS, schema: { summary: 'A screen-size JPEG', params, response: jpeg } },
+    async ({ scope, params }, reply) => {
+      const media = await getStoredMedia(scope, params.id);
+      const preview = media.kind === 'photo' && (await previews.read(scope, media));
+      if (!preview) throw notFound('preview');
+      return reply.type(CONTENT_TYPES.photo).send(preview);
+    },
+  );
+};

@@ -1,0 +1,81 @@
+import { randomBytes } from 'node:crypto';
+import type { BlobStore } from '../../storage/blobs/blob-store';
+import { type ByteRange, decryptChunks, encryptChunks, sealedLength } from '../../storage/crypto/chunks';
+import { deriveKey, KEY_BYTES, type Keyring } from '../../storage/crypto/keyring';
+import { DamagedDataError, seal, unseal } from '../../storage/crypto/seal';
+import type { FilePart, FileRow, MediaKey, StoredObject } from '../../storage/db/schema';
+import { type Attempt, newAttempt, newObjectKey, parseObjectKey } from './object-keys';
+
+function nameOf({ clinicId, mediaId }: MediaKey): string {
+  return `${clinicId}/${mediaId}`;
+}
+
+/** Encrypts a file's objects on their way to the blob store, and decrypts them on the way back. */
+export class FileVault {
+  constructor(
+    private readonly blobs: BlobStore,
+    private readonly keys: Pick<Keyring, 'fileKeys' | 'thumbnails'>,
+  ) {}
+
+  newWrappedKey(media: MediaKey): Buffer {
+    return seal(this.keys.fileKeys, nameOf(media), randomBytes(KEY_BYTES));
+  }
+
+  sealThumbnail(media: MediaKey, jpeg: Buffer): Buffer {
+    return seal(this.keys.thumbnails, nameOf(media), jpeg);
+  }
+
+  openThumbnail(media: MediaKey, sealed: Buffer): Buffer {
+    return unseal(this.keys.thumbnails, nameOf(media), sealed);
+  }
+
+  /** Resolves once the object is durable. It is no part of the file until the database lists it. */
+  async put(
+    file: FileRow,
+    plain: AsyncIterable<Buffer> | Iterable<Buffer>,
+    bytes: number,
+    objectKey = newObjectKey(newAttempt(file), 'made'),
+  ): Promise<StoredObject> {
+    await this.blobs.put(objectKey, encryptChunks(this.objectCipherKey(file, objectKey), plain), sealedLength(bytes));
+    return { objectKey, bytes };
+  }
+
+  /** Reads a range across parts that are in order. */
+  async *read(file: FileRow, parts: FilePart[], range: ByteRange): AsyncGenerator<Buffer> {
+    let position = range.start;
+    for (const { objectKey, start, bytes } of parts) {
+      const end = Math.min(range.end, start + bytes);
+      if (start > position || end <= position) continue;
+      const within = { start: position - start, end: end - start };
+      yield* decryptChunks(this.objectCipherKey(file, objectKey), bytes, within, (sealed) =>
+        this.blobs.read(objectKey, sealed),
+      );
+      position = end;
+    }
+    if (position < range.end) throw new DamagedDataError('A part of a stored file is missing');
+  }
+
+  async readWhole(file: FileRow, parts: FilePart[], bytes: number): Promise<Buffer> {
+    const pieces: Buffer[] = [];
+    for await (const piece of this.read(file, parts, { start: 0, end: bytes })) pieces.push(piece);
+    return Buffer.concat(pieces);
+  }
+
+  /** For objects that no database has ever listed. One that cannot be removed only wastes space. */
+  async discard(objects: StoredObject[]): Promise<void> {
+    await Promise.allSettled(objects.map(({ objectKey }) => this.blobs.remove(objectKey)));
+  }
+
+  /** Removes the parts of an attempt that the database no longer lists, under the end-part rule of object-keys.ts. */
+  async discardAttempt({ prefix }: Attempt): Promise<void> {
+    const keys: string[] = [];
+    for await (const key of this.blobs.list(prefix)) keys.push(key);
+    if (keys.some((key) => parseObjectKey(key)?.role !== 'part')) return;
+    for (const key of keys) await this.blobs.remove(key);
+  }
+
+  // Two tries at one part may hold different bytes, so each object gets its own key from the file's.
+  private objectCipherKey(file: FileRow, objectKey: string): Buffer {
+    return deriveKey(unseal(this.keys.fileKeys, nameOf(file), file.wrappedKey), objectKey);
+  }
+}

@@ -1,0 +1,113 @@
+import { constants, createReadStream } from 'node:fs';
+import { access, type FileHandle, open, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { type ByteRange, runsOf } from '../crypto/chunks';
+import { DamagedDataError } from '../crypto/seal';
+import { systemCodeOf } from '../../runtime/errors';
+import type { BlobStore } from './blob-store';
+import { flushFolder, makeFolder, nullIfMissing, replaceFile } from './durable';
+
+const READ_BYTES = 1024 * 1024;
+const WRITE_BYTES = 512 * 1024;
+const WRITES_AT_ONCE = 4;
+const NEW_FILE = constants.O_WRONLY | constants.O_CREAT | constants.O_EXCL | constants.O_DSYNC;
+const SHARD = /^[0-9a-f]{2}$/;
+const NOTES = 'notes';
+
+function diskFull(): Error {
+  return Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
+}
+
+/** Earlier runs are flushed while later ones arrive, which leaves little to wait for after the last byte. */
+async function writeAndFlush(file: FileHandle, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
+  const writes: Promise<number>[] = [];
+  for await (const run of runsOf(body, WRITE_BYTES)) {
+    await writes.at(-WRITES_AT_ONCE);
+    const write = file.writev(run, writes.length * WRITE_BYTES).then(({ bytesWritten }) => bytesWritten);
+    // Its failure is thrown where it is awaited.
+    write.catch(() => undefined);
+    writes.push(write);
+  }
+  const written = (await Promise.all(writes)).reduce((sum, count) => sum + count, 0);
+  // A filling disk cuts a write short without an error.
+  if (written !== bytes) throw diskFull();
+  // Windows has no O_DSYNC, and on macOS it stops at the drive's cache.
+  await file.datasync();
+}
+
+export class FolderStore implements BlobStore {
+  private readonly shards = new Map<string, Promise<void>>();
+
+  private constructor(private readonly root: string) {}
+
+  static async open(root: string): Promise<FolderStore> {
+    await makeFolder(root);
+    return new FolderStore(root);
+  }
+
+  async put(key: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
+    const path = this.pathOf(key);
+    await this.ensureShard(dirname(path));
+    const file = await open(path, NEW_FILE, 0o600);
+    try {
+      await Promise.all([writeAndFlush(file, body, bytes), flushFolder(dirname(path))]);
+    } catch (error) {
+      await this.remove(key);
+      throw error;
+    } finally {
+      await file.close();
+    }
+  }
+
+  async *read(key: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
+    try {
+      yield* createReadStream(this.pathOf(key), { start, end: end - 1, highWaterMark: READ_BYTES });
+    } catch (error) {
+      throw systemCodeOf(error) === 'ENOENT' ? new DamagedDataError(`Stored object ${key} is missing`) : error;
+    }
+  }
+
+  remove(key: string): Promise<void> {
+    return rm(this.pathOf(key), { force: true });
+  }
+
+  async *list(prefix = ''): AsyncGenerator<string> {
+    const shards = (await readdir(this.root)).filter((name) => SHARD.test(name) && name.startsWith(prefix.slice(0, 2)));
+    for (const shard of shards.sort()) {
+      yield* (await readdir(join(this.root, shard))).filter((key) => key.startsWith(prefix)).sort();
+    }
+  }
+
+  async sizeOf(key: string): Promise<number | null> {
+    return (await nullIfMissing(stat(this.pathOf(key))))?.size ?? null;
+  }
+
+  async putNote(name: string, body: Buffer): Promise<void> {
+    await this.ensureShard(join(this.root, NOTES));
+    await replaceFile(join(this.root, NOTES, name), body);
+  }
+
+  getNote(name: string): Promise<Buffer | null> {
+    return nullIfMissing(readFile(join(this.root, NOTES, name)));
+  }
+
+  async check(): Promise<void> {
+    await access(this.root, constants.W_OK);
+    if ((await statfs(this.root)).bavail === 0) throw diskFull();
+  }
+
+  private pathOf(key: string): string {
+    return join(this.root, key.slice(0, 2), key);
+  }
+
+  private ensureShard(path: string): Promise<void> {
+    const made =
+      this.shards.get(path) ??
+      makeFolder(path).catch((error: unknown) => {
+        this.shards.delete(path);
+        throw error;
+      });
+    this.shards.set(path, made);
+    return made;
+  }
+}
