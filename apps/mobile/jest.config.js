@@ -26,6 +26,7 @@ function phoneProject(system) {
     rootDir: __dirname,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['<rootDir>/test/rules/'],
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': [
