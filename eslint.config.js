@@ -29,6 +29,27 @@ function importsOnly(workspaces, ...forbidden) {
   return { 'no-restricted-imports': ['error', { patterns: [others, ANOTHER_WORKSPACE_BY_PATH, ...forbidden] }] };
 }
 
+/** The server's groups. Each may import those before it, and none after it. */
+const SERVER_GROUPS = [
+  'runtime',
+  'storage',
+  'http',
+  'features/accounts',
+  'features/files',
+  'features/charts',
+  'features/oversight',
+  'commands',
+];
+const SERVER_RUNS_ONE_WAY = SERVER_GROUPS.map((group, rank) => {
+  const later = SERVER_GROUPS.slice(rank + 1).map((name) => name.replace('features/', ''));
+  const closed = group.startsWith('features/') ? later : [...later, 'features'];
+  const upwards = {
+    regex: `^(\\.\\./)+(features/)?(${closed.join('|')})/`,
+    message: `The server's imports run one way: ${SERVER_GROUPS.toReversed().join(' → ')}.`,
+  };
+  return { files: [`apps/server/src/${group}/**`], rules: importsOnly(['domain'], USER_INTERFACE, upwards) };
+}).slice(0, -1);
+
 const message = 'Hermes, the phone’s JavaScript engine, lacks this.';
 const MISSING_IN_HERMES = {
   'no-restricted-globals': [
@@ -96,6 +117,7 @@ export default defineConfig(
   { files: [SYNC], rules: importsOnly(['domain'], NODE, USER_INTERFACE) },
   { files: [APP], rules: importsOnly(['domain', 'sync'], NODE) },
   { files: ['apps/server/src/**'], rules: importsOnly(['domain'], USER_INTERFACE) },
+  SERVER_RUNS_ONE_WAY,
   { files: [DOMAIN, SYNC, APP], ignores: [WEB_TWINS, 'apps/mobile/src/platform/web/**'], rules: MISSING_IN_HERMES },
   {
     files: ['{apps,packages}/*/src/**/*.{web,native,ios,android}.{ts,tsx}'],

@@ -4,16 +4,17 @@ import Fastify, { type FastifyInstance, type FastifyRequest, type FastifyServerO
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { keepHeadsSigned } from './features/oversight/audit/keep-signed';
 import { FEATURES } from './features';
-import { guardRoutes } from './http/access';
+import { guardRoutes } from './features/accounts/access';
 import { answerError } from './http/error-handler';
 import { readJsonBodies } from './http/json-body';
+import { offerCompression } from './http/json-text';
 import { loggerOptions } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { admitOnlyProxy, type IsProxy, trustOneHop } from './http/proxy';
-import { openSealedBodies } from './http/sealed-body';
+import { openSealedBodies } from './features/accounts/devices/sealed-body';
 import { validateWithZod } from './http/validation';
 import { serveWebApp } from './http/web-app';
-import type { Services } from './services';
+import type { Services } from './features/services';
 
 export interface AppSettings {
   webRoot?: string;
@@ -90,6 +91,7 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   openSealedBodies(app, services.keys);
   closeGracefully(app, services);
   keepHeadsSigned(app, services.auditHeads);
+  await offerCompression(app);
   await publishOpenApi(app);
   for (const feature of FEATURES) {
     await app.register(async (scope) => feature(scope.withTypeProvider<ZodTypeProvider>(), services));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { auditEventSchema } from '@clinic-photos/domain';
 import { expect, test } from 'vitest';
-import { chainHash } from '../src/features/oversight/audit/chain';
+import { chainHash } from '../src/storage/writes/audit-chain';
 import { addChart, addMedia, useWorld } from './fixtures';
 
 const world = useWorld();

@@ -9,7 +9,7 @@ import {
   PASSWORDS_FROM_ONE_GROUP,
   PASSWORDS_FROM_ONE_SOURCE,
 } from '../src/features/accounts/auth/guesses';
-import { createServices } from '../src/services';
+import { createServices } from '../src/features/services';
 import { openStorage, type Storage } from '../src/storage';
 import { useWorld } from './fixtures';
 import { createTestClinic, newDevice, TEST_PASSWORD } from './support';

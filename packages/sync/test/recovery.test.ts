@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { cp, rm } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { indexPatient } from '../../../apps/server/src/features/charts/patients/store';
-import { saveRecord } from '../../../apps/server/src/features/charts/records/store';
+import { saveRecord } from '../../../apps/server/src/storage/records/store';
 import { addChart, holdsStored, PASSWORD, sha256, shoot, until, untilChart, wardWithChart } from './support';
 
 /** Copies the server's data folder, and returns a function that puts the copy back. */

@@ -13,7 +13,7 @@ import { type AppSettings, createApp } from '../app';
 import { issueFirstSetupCode } from '../features/accounts/auth/setup';
 import { OperatorError, systemCodeOf } from '../runtime/errors';
 import { sweepAbandonedParts } from '../features/files/sweep';
-import { createServices, type Services } from '../services';
+import { createServices, type Services } from '../features/services';
 import { openStorage, type StorageSettings } from '../storage';
 import { addressMatcher, isLoopback, LOOPBACK } from './addresses';
 import { pathSetting, setting, type StorageOptions, storageSettingsOf, withStorageOptions } from './storage-options';

@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import type { S3Settings } from '../storage/blobs/s3-store';
 import { OperatorError } from '../runtime/errors';
-import { createServices, type Services } from '../services';
+import { createServices, type Services } from '../features/services';
 import { hasData, openStorage, type StorageSettings } from '../storage';
 import { isLoopback } from './addresses';
 

@@ -10,7 +10,7 @@ import { findDamagedPages } from '../storage/db/sqlite';
 import { OperatorError } from '../runtime/errors';
 import { checkExport } from '../features/oversight/evidence/check';
 import { findDamagedFiles, findDamagedPreviews } from '../features/files/integrity';
-import type { Services } from '../services';
+import type { Services } from '../features/services';
 import { showProgress } from './show-progress';
 import { pathSetting, setting, type StorageOptions, withExistingData, withStorageOptions } from './storage-options';
 

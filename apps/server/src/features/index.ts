@@ -10,7 +10,7 @@ import { episodeRoutes } from './charts/episodes/routes';
 import { evidenceRoutes } from './oversight/evidence/routes';
 import { fileRoutes } from './files/routes';
 import { healthRoutes } from './oversight/health/routes';
-import type { Feature } from '../http/api';
+import type { Feature } from './api';
 import { icdRoutes } from './charts/icd/routes';
 import { mediaRoutes } from './charts/media/routes';
 import { patientRoutes } from './charts/patients/routes';

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { errorBodySchema } from '@clinic-photos/domain';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { VERSION } from '../runtime/version';
-import { type Access, PUBLIC } from './access';
+import { type Access, PUBLIC } from '../features/accounts/access';
 
 /** Describes every route from its schemas and its declared access. */
 export async function publishOpenApi(app: FastifyInstance): Promise<void> {

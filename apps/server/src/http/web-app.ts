@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { notFound } from '../runtime/errors';
-import { PUBLIC } from './access';
+import { PUBLIC } from '../features/accounts/access';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
 

@@ -11,7 +11,7 @@ import { appliedMigrations, migrate } from './db/migrate';
 import type { Db } from './db/schema';
 import { openSqlite } from './db/sqlite';
 import { OperatorError } from '../runtime/errors';
-import type { ChangeRelay } from '../features/charts/sync/change-feed';
+import type { ChangeRelay } from './writes/change-feed';
 
 /** `db.destroy()` closes all of it. */
 export interface Storage {

@@ -9,7 +9,7 @@ import { backUp } from '../../src/features/oversight/backup/back-up';
 import type { AdminRecovery } from '../../src/features/oversight/backup/new-epoch';
 import { restore } from '../../src/features/oversight/backup/restore';
 import { isoTime } from '../../src/runtime/clock';
-import { createServices, type Services, type ServiceSettings } from '../../src/services';
+import { createServices, type Services, type ServiceSettings } from '../../src/features/services';
 import { openStorage, type StorageSettings } from '../../src/storage';
 import { newStorageSettings, openTestStorage } from './test-storage';
 

@@ -1,5 +1,5 @@
 import { createApp } from '../../../../apps/server/src/app';
-import { createServices } from '../../../../apps/server/src/services';
+import { createServices } from '../../../../apps/server/src/features/services';
 
 const TOKEN_SECONDS = 24 * 60 * 60;
 

@@ -3,7 +3,7 @@ import type { Media, MediaKind } from '@clinic-photos/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Scope } from '../../storage/db/schema';
 import { notFound, Refusal } from '../../runtime/errors';
-import { getRecord } from '../charts/records/store';
+import { getRecord } from '../../storage/records/store';
 import { parseRange } from './ranges';
 import { getFile, listParts } from './store';
 import type { FileVault } from './vault';

@@ -3,7 +3,7 @@ import type { Media } from '@clinic-photos/domain';
 import { DamagedDataError } from '../../storage/crypto/seal';
 import type { Db, MediaKey, Scope } from '../../storage/db/schema';
 import { Refusal } from '../../runtime/errors';
-import { listRecords } from '../charts/records/store';
+import { listRecords } from '../../storage/records/store';
 import type { Storage } from '../../storage';
 import { findPreview, getFile, listParts } from './store';
 import { FileVault } from './vault';

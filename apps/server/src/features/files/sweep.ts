@@ -1,6 +1,6 @@
 import type { BlobStore } from '../../storage/blobs/blob-store';
-import { findRecord } from '../charts/records/store';
-import type { Services } from '../../services';
+import { findRecord } from '../../storage/records/store';
+import type { Services } from '../services';
 import type { Write } from '../../storage/writes/write';
 import { ABANDONED_MS, type Attempt, parseObjectKey } from './object-keys';
 import { clearParts, listParts } from './store';

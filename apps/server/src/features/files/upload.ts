@@ -6,7 +6,7 @@ import { DamagedDataError } from '../../storage/crypto/seal';
 import type { FilePart, FileRow, Scope, StoredObject } from '../../storage/db/schema';
 import { Refusal } from '../../runtime/errors';
 import { readUpTo } from '../../http/body';
-import { getRecord, saveRecord } from '../charts/records/store';
+import { getRecord, saveRecord } from '../../storage/records/store';
 import type { Commit, StaffWrite } from '../../storage/writes/write';
 import { type Attempt, newAttempt, newObjectKey, RESUMABLE_MS } from './object-keys';
 import { describeInPassing, describeOriginal, type Description } from './describe';

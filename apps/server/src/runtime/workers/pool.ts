@@ -1,8 +1,8 @@
 import { setFlagsFromString } from 'node:v8';
 import type { MessagePort } from 'node:worker_threads';
 import { Piscina } from 'piscina';
+import pLimit from 'p-limit';
 import { Refusal, systemCodeOf } from '../errors';
-import { Slots } from '../../features/files/slots';
 
 const FROM_SOURCE = import.meta.url.endsWith('.ts');
 const MAX_WASM_MB = 768;
@@ -27,7 +27,7 @@ export class WorkerLimitError extends Error {}
  * when idle, which gives its memory back.
  */
 export class WorkerPool<Task, Result> {
-  private readonly turns = new Slots(1);
+  private readonly turns = pLimit(1);
   private threads: Piscina<Task, Result> | null = null;
   private tasks = 0;
 
@@ -44,7 +44,7 @@ export class WorkerPool<Task, Result> {
       throw new Refusal(503, 'busy', 'The server is busy with other pictures. Try again shortly');
     this.tasks++;
     try {
-      return await this.turns.run(async () => this.runNow(await prepare(), ports));
+      return await this.turns(async () => this.runNow(await prepare(), ports));
     } finally {
       this.tasks--;
     }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
-import type { ChangeRelay } from '../../features/charts/sync/change-feed';
+import type { ChangeRelay } from '../writes/change-feed';
 
 const CHANNEL = 'clinic_photos_changes';
 const RECONNECT_MS = 500;

@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { invalidInput } from '../../runtime/errors';
 import { StorageUnavailable } from '../unavailable';
-import type { ChangeRelay } from '../../features/charts/sync/change-feed';
+import type { ChangeRelay } from '../writes/change-feed';
 import { PostgresRelay } from './postgres-relay';
 import type { Db, Tables } from './schema';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AuditAction } from '@clinic-photos/domain';
-import { chainHash } from '../../features/oversight/audit/chain';
+import { chainHash } from './audit-chain';
 import { prepared } from '../db/prepared';
 import type { AuditRow, ClinicRow, Db, Scope } from '../db/schema';
 

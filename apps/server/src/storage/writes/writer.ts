@@ -5,7 +5,7 @@ import { type Clock, isoTime } from '../../runtime/clock';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { notFound } from '../../runtime/errors';
-import type { ChangeFeed } from '../../features/charts/sync/change-feed';
+import type { ChangeFeed } from './change-feed';
 import { type Actor, type ClinicHead, Write } from './write';
 
 const MAX_GROUP_SIZE = 64;

@@ -2,7 +2,7 @@ import { type BundleReason, ERROR_CODES, type Role, roleCan } from '@clinic-phot
 import { prepared } from '../../../storage/db/prepared';
 import { type Db, type DeviceRow, type Flag, SIGNED_OUT } from '../../../storage/db/schema';
 import { Refusal } from '../../../runtime/errors';
-import type { Services } from '../../../services';
+import type { Services } from '../../services';
 import type { StaffActor } from '../../../storage/writes/write';
 
 export interface Credential extends StaffActor {

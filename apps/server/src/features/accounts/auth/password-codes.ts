@@ -2,7 +2,7 @@ import type { Recovery, SignInResult } from '@clinic-photos/domain';
 import type { CodeRow, UserRow } from '../../../storage/db/schema';
 import { approveDevice, enrolDevice } from '../devices/service';
 import { OperatorError } from '../../../runtime/errors';
-import type { Services } from '../../../services';
+import type { Services } from '../../services';
 import { findAccountByEmail, getAccount, saveAccount } from '../staff/store';
 import type { Write } from '../../../storage/writes/write';
 import { userDeactivated } from './caller';

@@ -6,8 +6,8 @@ import { hashSecret, keyedHash } from '../../../storage/crypto/keyring';
 import { type Db, type DeviceRow, type Scope, SIGNED_OUT, type Tables, type UserRow } from '../../../storage/db/schema';
 import { deviceKeyOf } from '../devices/device-key';
 import { updateDevice } from '../devices/store';
-import { getRecord } from '../../charts/records/store';
-import type { Services } from '../../../services';
+import { getRecord } from '../../../storage/records/store';
+import type { Services } from '../../services';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { currentRole, invalidToken } from './caller';
 

@@ -3,7 +3,7 @@ import type { Setup, SignInResult } from '@clinic-photos/domain';
 import { isoTime } from '../../../runtime/clock';
 import type { CodeRow, Db } from '../../../storage/db/schema';
 import { approveDevice, enrolDevice } from '../devices/service';
-import type { Services } from '../../../services';
+import type { Services } from '../../services';
 import { addAccount } from '../staff/service';
 import { getAccount } from '../staff/store';
 import { type IssuedCode, issueCode, spendCode } from './codes';

@@ -2,7 +2,7 @@ import { type Credentials, ERROR_CODES, type Login, type SignInResult } from '@c
 import type { Db, UserRow } from '../../../storage/db/schema';
 import { enrolDevice } from '../devices/service';
 import { Refusal } from '../../../runtime/errors';
-import type { Services } from '../../../services';
+import type { Services } from '../../services';
 import { findAccountByEmail, getAccount } from '../staff/store';
 import { userDeactivated } from './caller';
 import { passwordMatches } from './passwords';

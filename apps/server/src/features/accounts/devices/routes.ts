@@ -1,7 +1,7 @@
 import { deviceRevocationSchema, deviceSchema } from '@clinic-photos/domain';
-import type { Access } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
-import { pageQuerySchema, pageSchema } from '../../../http/paging';
+import type { Access } from '../access';
+import { type Feature, idParamsSchema } from '../../api';
+import { pageQuerySchema, pageSchema } from '../../../storage/db/paging';
 import { approveDevice, revokeDevice } from './service';
 import { listDevices } from './store';
 

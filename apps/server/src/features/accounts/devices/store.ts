@@ -3,7 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { hashSecret } from '../../../storage/crypto/keyring';
 import type { Db, DeviceRow, Scope, Tables } from '../../../storage/db/schema';
 import { notFound } from '../../../runtime/errors';
-import { type Page, pageOf, type PageQuery } from '../../../http/paging';
+import { type Page, pageOf, type PageQuery } from '../../../storage/db/paging';
 
 export function toDevice(row: DeviceRow): Device {
   const { id, clinicId, userId, kind, label, shortCode, status, lastSeenAt, lastSyncAt, unsentCount } = row;

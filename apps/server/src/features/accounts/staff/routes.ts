@@ -1,8 +1,8 @@
 import { invitedUserSchema, newUserSchema, userEditSchema, userSchema } from '@clinic-photos/domain';
-import type { Access } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
-import { pageQuerySchema, pageSchema } from '../../../http/paging';
-import { listRecords } from '../../charts/records/store';
+import type { Access } from '../access';
+import { type Feature, idParamsSchema } from '../../api';
+import { pageQuerySchema, pageSchema } from '../../../storage/db/paging';
+import { listRecords } from '../../../storage/records/store';
 import { editUser, inviteUser, resetPassword } from './service';
 
 const config: Access = { access: 'manageStaff' };

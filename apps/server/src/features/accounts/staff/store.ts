@@ -1,7 +1,7 @@
 import type { User } from '@clinic-photos/domain';
 import type { Db, Scope, UserRow } from '../../../storage/db/schema';
 import { notFound } from '../../../runtime/errors';
-import { saveRecord } from '../../charts/records/store';
+import { saveRecord } from '../../../storage/records/store';
 import type { Write } from '../../../storage/writes/write';
 
 /** An e-mail address names one account across all clinics, so signing in needs no clinic. */

@@ -1,7 +1,8 @@
 import { type Annotation, HELD_VERSION, type NewAnnotation } from '@clinic-photos/domain';
-import { chartForAddition, type Intake } from '../bundles/intake';
+import type { Intake } from '../../accounts/access';
+import { chartForAddition } from '../bundles/intake';
 import { authorship } from '../records/authorship';
-import { createOnce, getRecord } from '../records/store';
+import { createOnce, getRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { nextVersion } from './versions';
 

@@ -1,6 +1,6 @@
 import type { Media } from '@clinic-photos/domain';
 import type { Scope } from '../../../storage/db/schema';
-import { parseRecord, selectRecords } from '../records/store';
+import { parseRecord, selectRecords } from '../../../storage/records/store';
 
 export async function annotationVersions(scope: Scope, media: Media): Promise<number[]> {
   const rows = await selectRecords(scope)

@@ -2,9 +2,10 @@ import { episodeEditSchema, idSchema, patientEditSchema, refileSchema } from '@c
 import { z } from 'zod';
 import type { Scope } from '../../../storage/db/schema';
 import { resolveChartId } from '../records/charts';
-import { findRecord } from '../records/store';
+import { findRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
-import { chartForNewWork, type Intake, noteHeldWork } from './intake';
+import type { Intake } from '../../accounts/access';
+import { chartForNewWork, noteHeldWork } from './intake';
 
 const ACTIONS = {
   editPatient: 'Change the patient’s details',

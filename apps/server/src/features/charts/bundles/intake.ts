@@ -10,16 +10,16 @@ import { hashSecret } from '../../../storage/crypto/keyring';
 import { notFound } from '../../../runtime/errors';
 import { authorship } from '../records/authorship';
 import { chartExists, holdsEpisode, requireEpisodeIn, resolveChartId } from '../records/charts';
-import { createOnce, type Draft, findRecord, getRecord, saveRecord, selectRecords } from '../records/store';
+import {
+  createOnce,
+  type Draft,
+  findRecord,
+  getRecord,
+  saveRecord,
+  selectRecords,
+} from '../../../storage/records/store';
+import type { Intake } from '../../accounts/access';
 import type { StaffWrite } from '../../../storage/writes/write';
-
-/** How new work reached the server. */
-export interface Intake {
-  /** Why its sender may no longer write to charts; all that they send then goes to Needs filing. */
-  handOver: BundleReason | null;
-  /** It comes from a device's queue, perhaps with the only copy of a photo, so a mismatch must not refuse it. */
-  queued: boolean;
-}
 
 /** Every device keeps bundles in memory, so a long hand-over goes on in a further one. */
 const MAX_HELD_WORK = 200;

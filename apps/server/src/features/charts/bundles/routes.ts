@@ -1,7 +1,7 @@
 import { bundleFilingSchema, bundleSchema, chartDeletionSchema, newBundleSchema } from '@clinic-photos/domain';
 import { z } from 'zod';
-import { EDIT_CHARTS, NEW_WORK } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
+import { EDIT_CHARTS, NEW_WORK } from '../../accounts/access';
+import { type Feature, idParamsSchema } from '../../api';
 import { addReadRoutes } from '../records/read-routes';
 import { heldEditQuerySchema, heldEditSchema, holdEdit } from './held-edits';
 import { createBundle, deleteBundle, fileBundle } from './service';

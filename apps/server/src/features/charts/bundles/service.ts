@@ -4,9 +4,10 @@ import { idConflict, Refusal } from '../../../runtime/errors';
 import { deleteMedia } from '../media/service';
 import { chartExists, getPatient, requireShown, resolveChartId } from '../records/charts';
 import { joinCharts } from '../records/join';
-import { chartRecords, createOnce, getRecord, saveRecord } from '../records/store';
+import { chartRecords, createOnce, getRecord, saveRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
-import { draftBundle, type Intake } from './intake';
+import type { Intake } from '../../accounts/access';
+import { draftBundle } from './intake';
 
 /** Opens a chart for shots that are taken before the patient is known. */
 export function createBundle(write: StaffWrite, { handOver }: Intake, { id }: NewBundle): Promise<Bundle> {

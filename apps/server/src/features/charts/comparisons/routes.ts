@@ -1,6 +1,6 @@
 import { comparisonSchema, newComparisonSchema } from '@clinic-photos/domain';
-import { NEW_WORK } from '../../../http/access';
-import type { Feature } from '../../../http/api';
+import { NEW_WORK } from '../../accounts/access';
+import type { Feature } from '../../api';
 import { addReadRoutes } from '../records/read-routes';
 import { createComparison } from './service';
 

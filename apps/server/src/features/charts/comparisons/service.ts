@@ -1,10 +1,11 @@
 import { alignmentProblem, type Comparison, type Media, type NewComparison, pixelSizeOf } from '@clinic-photos/domain';
-import { chartForAddition, type Intake } from '../bundles/intake';
+import type { Intake } from '../../accounts/access';
+import { chartForAddition } from '../bundles/intake';
 import type { Scope } from '../../../storage/db/schema';
 import { Refusal, wrongPatient } from '../../../runtime/errors';
 import { authorship } from '../records/authorship';
 import { holdsEpisode, requireEpisodeIn, resolveChartId } from '../records/charts';
-import { createOnce, findRecord, getRecord } from '../records/store';
+import { createOnce, findRecord, getRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 
 async function waitsToJoin(scope: Scope, photo: Media, other: Media): Promise<boolean> {

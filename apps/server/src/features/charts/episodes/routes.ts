@@ -1,6 +1,6 @@
 import { episodeEditSchema, episodeSchema, newEpisodeSchema } from '@clinic-photos/domain';
-import { EDIT_CHARTS, NEW_WORK } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
+import { EDIT_CHARTS, NEW_WORK } from '../../accounts/access';
+import { type Feature, idParamsSchema } from '../../api';
 import { addReadRoutes } from '../records/read-routes';
 import { createEpisode, editEpisode } from './service';
 

@@ -1,7 +1,8 @@
 import type { Episode, EpisodeEdit, NewEpisode } from '@clinic-photos/domain';
-import { chartForNewWork, type Intake } from '../bundles/intake';
+import type { Intake } from '../../accounts/access';
+import { chartForNewWork } from '../bundles/intake';
 import { authorship } from '../records/authorship';
-import { createOnce, getRecord, saveRecord } from '../records/store';
+import { createOnce, getRecord, saveRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 
 export function createEpisode(write: StaffWrite, intake: Intake, details: NewEpisode): Promise<Episode> {

@@ -1,5 +1,5 @@
 import { icdQuerySchema, icdResultsSchema } from '@clinic-photos/domain';
-import type { Feature } from '../../../http/api';
+import type { Feature } from '../../api';
 import { IcdIndex } from './search';
 import { loadEntries, releaseDigest } from './store';
 

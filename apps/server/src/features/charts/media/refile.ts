@@ -3,7 +3,7 @@ import { closeIfEmptied, reopened } from '../bundles/intake';
 import { invalidInput } from '../../../runtime/errors';
 import { recountLastMedia } from '../patients/last-media';
 import { requireEpisodeIn, requireShown, resolveChartId } from '../records/charts';
-import { chartRecords, findRecord, getRecord, saveRecord } from '../records/store';
+import { chartRecords, findRecord, getRecord, saveRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 
 interface Departure {

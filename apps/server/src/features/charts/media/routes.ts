@@ -9,10 +9,10 @@ import {
   uploadTargetSchema,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
-import { EDIT_CHARTS, NEW_WORK, READ_CHARTS } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
+import { EDIT_CHARTS, NEW_WORK, READ_CHARTS } from '../../accounts/access';
+import { type Feature, idParamsSchema } from '../../api';
 import { addReadRoutes } from '../records/read-routes';
-import { getRecord } from '../records/store';
+import { getRecord } from '../../../storage/records/store';
 import { refileMedia } from './refile';
 import { createMedia, deleteMedia, resumeUpload } from './service';
 

@@ -5,13 +5,14 @@ import {
   type NewMedia,
   type UploadTarget,
 } from '@clinic-photos/domain';
-import { chartForNewFile, type Intake } from '../bundles/intake';
+import type { Intake } from '../../accounts/access';
+import { chartForNewFile } from '../bundles/intake';
 import { idConflict } from '../../../runtime/errors';
 import { isJpeg } from '../../files/pictures';
 import { createFile, getFile, saveThumbnail } from '../../files/store';
 import type { FileVault } from '../../files/vault';
 import { noteNewMedia, recountLastMedia } from '../patients/last-media';
-import { createOnce, type Draft, getRecord, saveRecord } from '../records/store';
+import { createOnce, type Draft, getRecord, saveRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 
 /** An old `capturedAt` proves nothing, since the photo may have waited offline. */

@@ -7,10 +7,11 @@ import {
   type NewPatient,
   type Patient,
 } from '@clinic-photos/domain';
-import { draftBundle, type Intake } from '../bundles/intake';
+import type { Intake } from '../../accounts/access';
+import { draftBundle } from '../bundles/intake';
 import { getPatient } from '../records/charts';
 import { joinCharts } from '../records/join';
-import { createOnce, type Draft, findRepeat } from '../records/store';
+import { createOnce, type Draft, findRepeat } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { findPatientIdByMrn, indexPatient } from './store';
 

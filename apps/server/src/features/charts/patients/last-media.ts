@@ -1,5 +1,5 @@
 import type { Media, Patient } from '@clinic-photos/domain';
-import { chartRecords, findRecord, saveRecord } from '../records/store';
+import { chartRecords, findRecord, saveRecord } from '../../../storage/records/store';
 import type { Write } from '../../../storage/writes/write';
 
 // Captures keep their own UTC offsets, so their text does not sort.

@@ -11,10 +11,10 @@ import {
   patientSchema,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
-import { EDIT_CHARTS, NEW_WORK, READ_CHARTS } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
-import { sendLargeJson } from '../../../http/large-json';
-import { pageQuerySchema, pageSchema } from '../../../http/paging';
+import { EDIT_CHARTS, NEW_WORK, READ_CHARTS } from '../../accounts/access';
+import { type Feature, idParamsSchema } from '../../api';
+import { sendJsonText } from '../../../http/json-text';
+import { pageQuerySchema, pageSchema } from '../../../storage/db/paging';
 import { changesJson, getPatient, readChart } from '../records/charts';
 import { createPatient } from './arrival';
 import { deletePatient, editPatient, mergePatient, restorePatient } from './service';
@@ -58,7 +58,7 @@ export const patientRoutes: Feature = (api) => {
       },
     },
     async ({ scope, params }, reply) => {
-      await sendLargeJson(reply, `{"changes":${changesJson(await readChart(scope, params.id))}}`);
+      await sendJsonText(reply, `{"changes":${changesJson(await readChart(scope, params.id))}}`);
     },
   );
 

@@ -14,7 +14,7 @@ import { Refusal } from '../../../runtime/errors';
 import { refileMedia } from '../media/refile';
 import { getPatient, requireShown } from '../records/charts';
 import { joinCharts } from '../records/join';
-import { findRecord, saveRecord } from '../records/store';
+import { findRecord, saveRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { indexPatient } from './store';
 

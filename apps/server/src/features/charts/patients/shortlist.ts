@@ -1,8 +1,8 @@
 import { patientSearchKey } from '@clinic-photos/domain';
 import type { Scope } from '../../../storage/db/schema';
-import { parseRecord, selectRecords } from '../records/store';
+import { parseRecord, selectRecords } from '../../../storage/records/store';
 import { clinicHistory } from '../sync/cursor';
-import { historyPoint, isInHistory } from '../sync/history';
+import { historyPoint, isInHistory } from '../../../storage/records/history';
 
 /** With more matches than this, a walk in the order of names fills its page soon enough. */
 const MAX_SHORTLIST = 1000;

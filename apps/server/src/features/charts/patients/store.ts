@@ -9,8 +9,8 @@ import {
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { flag, type Scope, type Tables } from '../../../storage/db/schema';
 import { Refusal } from '../../../runtime/errors';
-import { type Page, pageOf, type PageQuery } from '../../../http/paging';
-import { type Draft, parseRecord } from '../records/store';
+import { type Page, pageOf, type PageQuery } from '../../../storage/db/paging';
+import { type Draft, parseRecord } from '../../../storage/records/store';
 import type { Shortlists } from './shortlist';
 
 /** A deleted patient keeps their MRN. */

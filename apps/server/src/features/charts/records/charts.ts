@@ -1,7 +1,7 @@
 import type { Patient } from '@clinic-photos/domain';
 import type { RecordRow, Scope } from '../../../storage/db/schema';
 import { notFound, Refusal, wrongPatient } from '../../../runtime/errors';
-import { chartRecords, findRecord, getRecord, selectRecords } from './store';
+import { chartRecords, findRecord, getRecord, selectRecords } from '../../../storage/records/store';
 
 export type ChangeRow = Pick<RecordRow, 'type' | 'seq' | 'body'>;
 export const CHANGE_COLUMNS = ['type', 'seq', 'body'] as const;

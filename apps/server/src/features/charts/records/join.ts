@@ -4,7 +4,7 @@ import { nextVersion } from '../annotations/versions';
 import { recountLastMedia } from '../patients/last-media';
 import { releaseMrn } from '../patients/store';
 import type { Write } from '../../../storage/writes/write';
-import { ANY_ORIGIN, chartRecords, findRecord, getRecord, saveRecord } from './store';
+import { ANY_ORIGIN, chartRecords, findRecord, getRecord, saveRecord } from '../../../storage/records/store';
 
 /** Gives the chart the episodes that the bundle borrowed. One that stays another patient's is copied, under a new id. */
 async function settleBorrowedEpisodes(

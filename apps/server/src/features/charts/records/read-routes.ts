@@ -1,10 +1,10 @@
 import type { ChangeType } from '@clinic-photos/domain';
 import type { z } from 'zod';
-import { READ_CHARTS } from '../../../http/access';
-import { type Api, idParamsSchema } from '../../../http/api';
-import { chartPageQuerySchema, pageSchema } from '../../../http/paging';
+import { READ_CHARTS } from '../../accounts/access';
+import { type Api, idParamsSchema } from '../../api';
+import { chartPageQuerySchema, pageSchema } from '../../../storage/db/paging';
 import { resolveChartId } from './charts';
-import { findRecord, getRecord, listRecords } from './store';
+import { findRecord, getRecord, listRecords } from '../../../storage/records/store';
 
 /** Adds `GET path` and `GET path/:id` for one type of record. */
 export function addReadRoutes(api: Api, path: string, type: ChangeType, recordSchema: z.ZodType): void {

@@ -1,6 +1,6 @@
 import { shotListSchema, newShotListSchema } from '@clinic-photos/domain';
-import { QUEUED_WRITE } from '../../../http/access';
-import type { Feature } from '../../../http/api';
+import { QUEUED_WRITE } from '../../accounts/access';
+import type { Feature } from '../../api';
 import { addReadRoutes } from '../records/read-routes';
 import { createShotList } from './service';
 

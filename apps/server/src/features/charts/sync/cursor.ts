@@ -3,7 +3,7 @@ import { keyedHash } from '../../../storage/crypto/keyring';
 import { prepared } from '../../../storage/db/prepared';
 import type { ClinicRow, Scope } from '../../../storage/db/schema';
 import { invalidInput, notFound, Refusal } from '../../../runtime/errors';
-import { isInHistory } from './history';
+import { isInHistory } from '../../../storage/records/history';
 
 /** Which records a role is sent. */
 export type View = 'charts' | 'staff';

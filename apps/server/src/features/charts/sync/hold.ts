@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Role } from '@clinic-photos/domain';
 import { type Caller, currentRole } from '../../accounts/auth/caller';
-import type { Services } from '../../../services';
+import type { Services } from '../../services';
 import type { Cursor } from './cursor';
 import { type Pull, pull } from './pull';
 

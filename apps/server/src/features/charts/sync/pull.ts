@@ -2,9 +2,9 @@ import { type Role, roleCan } from '@clinic-photos/domain';
 import { prepared } from '../../../storage/db/prepared';
 import type { Scope } from '../../../storage/db/schema';
 import { CHANGE_COLUMNS, type ChangeRow } from '../records/charts';
-import { selectRecords } from '../records/store';
+import { selectRecords } from '../../../storage/records/store';
 import { type ClinicHistory, clinicHistory, type Cursor, isStale, staleCursor, type View } from './cursor';
-import { historyPoint } from './history';
+import { historyPoint } from '../../../storage/records/history';
 
 export const MAX_PAGE_CHANGES = 2000;
 

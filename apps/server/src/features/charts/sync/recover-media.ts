@@ -5,7 +5,7 @@ import { settleDeparture } from '../media/refile';
 import { openFile } from '../media/service';
 import { recountLastMedia } from '../patients/last-media';
 import { holdsEpisode, resolveChartId } from '../records/charts';
-import { findRecord } from '../records/store';
+import { findRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { isNewer, RECOVERY, saveRecovered } from './recovered';
 

@@ -1,6 +1,6 @@
 import type { ChangeType } from '@clinic-photos/domain';
-import type { Intake } from '../bundles/intake';
-import { ANY_ORIGIN, type Draft, saveRecord } from '../records/store';
+import type { Intake } from '../../accounts/access';
+import { ANY_ORIGIN, type Draft, saveRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 
 export const RECOVERY: Intake = { handOver: null, queued: true };

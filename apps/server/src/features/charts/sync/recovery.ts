@@ -19,7 +19,7 @@ import { divertPatient } from '../patients/arrival';
 import { findPatientIdByMrn, indexPatient } from '../patients/store';
 import { chartExists, holdsEpisode, resolveChartId } from '../records/charts';
 import { joinCharts } from '../records/join';
-import { ANY_ORIGIN, findRecord } from '../records/store';
+import { ANY_ORIGIN, findRecord } from '../../../storage/records/store';
 import { findAccountByEmail, saveAccount } from '../../accounts/staff/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { clinicHistory, type Cursor, isStale } from './cursor';

@@ -11,12 +11,12 @@ import {
 } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { isoTime } from '../../../runtime/clock';
-import { EDIT_CHARTS, READ_CHARTS } from '../../../http/access';
-import type { Feature } from '../../../http/api';
-import { sendLargeJson } from '../../../http/large-json';
+import { EDIT_CHARTS, READ_CHARTS } from '../../accounts/access';
+import type { Feature } from '../../api';
+import { sendJsonText } from '../../../http/json-text';
 import { changesJson } from '../records/charts';
 import { readCursor, writeCursor } from './cursor';
-import { isInHistory } from './history';
+import { isInHistory } from '../../../storage/records/history';
 import { holdForChanges } from './hold';
 import { MAX_PAGE_CHANGES } from './pull';
 import { recoverRecords } from './recovery';
@@ -49,7 +49,7 @@ export const syncRoutes: Feature = (api, services) => {
       );
       const cursor = writeCursor(key, caller.clinicId, pulled.cursor);
       const rest: Omit<SyncPage, 'changes'> = { ...pulled, cursor, serverTime: isoTime(services.now()) };
-      await sendLargeJson(reply, `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`);
+      await sendJsonText(reply, `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`);
     },
   );
 

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { Refusal, wrongPatient } from '../../../runtime/errors';
 import { getStoredMedia } from '../download';
 import { Previews } from '../previews';
-import { READ_CHARTS } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
+import { READ_CHARTS } from '../../accounts/access';
+import { type Feature, idParamsSchema } from '../../api';
 import { Aligner } from './aligner';
 
 export const alignmentRoutes: Feature = (api, { vault }) => {

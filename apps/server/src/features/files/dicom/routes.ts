@@ -2,8 +2,8 @@ import { notFound, Refusal } from '../../../runtime/errors';
 import { getStoredMedia } from '../download';
 import { bytesOf } from '../routes';
 import { getFile, listParts } from '../store';
-import { READ_CHARTS } from '../../../http/access';
-import { type Feature, idParamsSchema } from '../../../http/api';
+import { READ_CHARTS } from '../../accounts/access';
+import { type Feature, idParamsSchema } from '../../api';
 import { readStoredDicom } from './reader';
 
 const FRAME_TYPE = 'application/octet-stream';

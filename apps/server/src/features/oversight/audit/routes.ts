@@ -1,7 +1,7 @@
 import { auditEventSchema, deviceEventSchema } from '@clinic-photos/domain';
 import { z } from 'zod';
-import type { Feature } from '../../../http/api';
-import { pageSchema } from '../../../http/paging';
+import type { Feature } from '../../api';
+import { pageSchema } from '../../../storage/db/paging';
 import { auditQuerySchema, listAuditEvents, recordDeviceEvent } from './service';
 
 export const auditRoutes: Feature = (api) => {

@@ -1,8 +1,8 @@
 import { auditActionSchema, type AuditEvent, type DeviceEvent, idSchema, mrnSchema } from '@clinic-photos/domain';
 import { z } from 'zod';
 import type { Scope } from '../../../storage/db/schema';
-import { type Page, pageOf, pageQuerySchema } from '../../../http/paging';
-import { getRecord } from '../../charts/records/store';
+import { type Page, pageOf, pageQuerySchema } from '../../../storage/db/paging';
+import { getRecord } from '../../../storage/records/store';
 import { chartIdsOf, requireChart } from '../../charts/records/charts';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { findEvents, findLoggedPatientId } from './store';

@@ -1,6 +1,6 @@
 import type { AuditRow, Db } from '../../../storage/db/schema';
-import type { Services } from '../../../services';
-import { chainHash } from './chain';
+import type { Services } from '../../services';
+import { chainHash } from '../../../storage/writes/audit-chain';
 import type { ChainBreak } from './heads';
 
 const PAGE_EVENTS = 5000;

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import type { BlobStore } from '../../../storage/blobs/blob-store';
 import { DamagedDataError } from '../../../storage/crypto/seal';
-import { Slots } from '../../files/slots';
 import type { Progress } from './progress';
 
 const AT_ONCE = 8;
@@ -26,12 +26,12 @@ export async function copyObjects(from: BlobStore, to: BlobStore, progress: Prog
   const keys: string[] = [];
   for await (const key of from.list()) keys.push(key);
   const advance = progress('Copying files', keys.length);
-  const slots = new Slots(AT_ONCE);
+  const limit = pLimit(AT_ONCE);
   let copied = 0;
   for (let start = 0; start < keys.length; start += BATCH) {
     const copies = keys
       .slice(start, start + BATCH)
-      .map((key) => slots.run(() => copyObject(from, to, key)).finally(advance));
+      .map((key) => limit(() => copyObject(from, to, key)).finally(advance));
     copied += (await Promise.all(copies)).filter(Boolean).length;
   }
   return copied;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { IssuedCode } from '../../accounts/auth/codes';
 import { issueRecoveryCode } from '../../accounts/auth/password-codes';
 import type { Db } from '../../../storage/db/schema';
-import type { Services } from '../../../services';
+import type { Services } from '../../services';
 import { saveAccount } from '../../accounts/staff/store';
 import type { Write } from '../../../storage/writes/write';
 

@@ -7,7 +7,7 @@ import { appliedMigrations, migrate } from '../../../storage/db/migrate';
 import type { Db, MediaKey } from '../../../storage/db/schema';
 import { OperatorError } from '../../../runtime/errors';
 import { findDamagedFiles } from '../../files/integrity';
-import { createServices } from '../../../services';
+import { createServices } from '../../services';
 import { connectStorage, openStorage, type Storage, type StorageSettings } from '../../../storage';
 import { Archive, type Snapshot } from './archive';
 import { copyObjects } from './copy-objects';

@@ -13,7 +13,7 @@ import type {
 import { findEvents, type PlacedEvent } from '../audit/store';
 import type { Scope } from '../../../storage/db/schema';
 import { chartIdsOf, readChart } from '../../charts/records/charts';
-import { chartRecords, parseRecord, selectRecords } from '../../charts/records/store';
+import { chartRecords, parseRecord, selectRecords } from '../../../storage/records/store';
 
 export interface ExportOrder {
   id: string;

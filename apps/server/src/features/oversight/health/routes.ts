@@ -1,7 +1,7 @@
 import { type Health, healthSchema } from '@clinic-photos/domain';
 import { hasClinic } from '../../accounts/auth/setup';
-import { PUBLIC } from '../../../http/access';
-import type { Feature } from '../../../http/api';
+import { PUBLIC } from '../../accounts/access';
+import type { Feature } from '../../api';
 
 export const healthRoutes: Feature = (api, { db, blobs }) => {
   api.get(

@@ -1,5 +1,5 @@
-import { keyedHash } from '../../../storage/crypto/keyring';
-import type { AuditRow } from '../../../storage/db/schema';
+import { keyedHash } from '../crypto/keyring';
+import type { AuditRow } from '../db/schema';
 
 const CHAIN_VERSION = 1;
 

@@ -1,12 +1,12 @@
 import { Readable } from 'node:stream';
 import { HEADERS, MAX_JSON_BODY_BYTES } from '@clinic-photos/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Keyring } from '../storage/crypto/keyring';
-import { decrypt, NONCE_BYTES, TAG_BYTES } from '../storage/crypto/seal';
-import { deviceKeyOf } from '../features/accounts/devices/device-key';
-import { getDevice } from '../features/accounts/devices/store';
-import { invalidInput, Refusal } from '../runtime/errors';
-import { readUpTo } from './body';
+import type { Keyring } from '../../../storage/crypto/keyring';
+import { decrypt, NONCE_BYTES, TAG_BYTES } from '../../../storage/crypto/seal';
+import { deviceKeyOf } from './device-key';
+import { getDevice } from './store';
+import { invalidInput, Refusal } from '../../../runtime/errors';
+import { readUpTo } from '../../../http/body';
 
 const MAX_SEALED_BYTES = NONCE_BYTES + MAX_JSON_BODY_BYTES + TAG_BYTES;
 

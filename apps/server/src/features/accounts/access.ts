@@ -1,14 +1,21 @@
-import { ERROR_CODES, HEADERS, type Permission, roleCan } from '@clinic-photos/domain';
+import { type BundleReason, ERROR_CODES, HEADERS, type Permission, roleCan } from '@clinic-photos/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { authenticate, type Caller, invalidToken, needsSignIn } from '../features/accounts/auth/caller';
-import type { Intake } from '../features/charts/bundles/intake';
-import type { Scope } from '../storage/db/schema';
-import { chargeQuota } from '../features/accounts/devices/quota';
-import { Refusal } from '../runtime/errors';
-import { getRecord } from '../features/charts/records/store';
+import { authenticate, type Caller, invalidToken, needsSignIn } from './auth/caller';
+import type { Scope } from '../../storage/db/schema';
+import { chargeQuota } from './devices/quota';
+import { Refusal } from '../../runtime/errors';
+import { getRecord } from '../../storage/records/store';
 import type { Services } from '../services';
-import { historyPoint } from '../features/charts/sync/history';
-import type { Commit } from '../storage/writes/write';
+import { historyPoint } from '../../storage/records/history';
+import type { Commit } from '../../storage/writes/write';
+
+/** How new work reached the server. */
+export interface Intake {
+  /** Why its sender may no longer write to charts; all that they send then goes to Needs filing. */
+  handOver: BundleReason | null;
+  /** It comes from a device's queue, perhaps with the only copy of a photo, so a mismatch must not refuse it. */
+  queued: boolean;
+}
 
 export interface Access {
   access?: Permission | 'public' | 'signedIn';

@@ -1,11 +1,11 @@
-import { AuditHeads } from './features/oversight/audit/heads';
-import { Tokens } from './features/accounts/auth/tokens';
-import type { Clock } from './runtime/clock';
-import { Presence } from './features/accounts/devices/presence';
-import { FileVault } from './features/files/vault';
-import type { Storage } from './storage';
-import { ChangeFeed } from './features/charts/sync/change-feed';
-import { Writer } from './storage/writes/writer';
+import { AuditHeads } from './oversight/audit/heads';
+import { Tokens } from './accounts/auth/tokens';
+import type { Clock } from '../runtime/clock';
+import { Presence } from './accounts/devices/presence';
+import { FileVault } from './files/vault';
+import type { Storage } from '../storage';
+import { ChangeFeed } from '../storage/writes/change-feed';
+import { Writer } from '../storage/writes/writer';
 
 export interface ServiceSettings {
   now?: Clock;

@@ -1,11 +1,11 @@
 import type { ChangeType, RecordOf } from '@clinic-photos/domain';
 import type { SelectQueryBuilder } from 'kysely';
-import { prepared } from '../../../storage/db/prepared';
-import type { RecordRow, Scope, Tables } from '../../../storage/db/schema';
-import { idConflict, notFound } from '../../../runtime/errors';
-import { type Page, pageOf, type PageQuery } from '../../../http/paging';
-import { markHistory } from '../sync/history';
-import type { Write } from '../../../storage/writes/write';
+import { prepared } from '../db/prepared';
+import type { RecordRow, Scope, Tables } from '../db/schema';
+import { idConflict, notFound } from '../../runtime/errors';
+import { type Page, pageOf, type PageQuery } from '../db/paging';
+import { markHistory } from './history';
+import type { Write } from '../writes/write';
 
 /** A record before the server has stamped it. */
 export type Draft<Type extends ChangeType> = Omit<RecordOf<Type>, 'clinicId' | 'seq'> & { id: string };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { prepared } from '../../../storage/db/prepared';
-import type { Scope } from '../../../storage/db/schema';
+import { prepared } from '../db/prepared';
+import type { Scope } from '../db/schema';
 
 const insertMark = prepared(({ db, clinicId }, row: { seq: number; mark: string }) =>
   db.insertInto('history').values({ ...row, clinicId }),
