@@ -108,7 +108,13 @@ test('on a phone, a shot goes from the shutter to the viewer, and Take after rep
     fireEvent.changeText(screen.getByLabelText('Body site'), 'Heel');
     await press(/^Shot list/);
     await press(/^Wound/);
+    let takeFrame = () => {};
+    phone.exposure = new Promise<void>((resolve) => (takeFrame = resolve));
     await press('Take photo');
+    await screen.findByText('Hold still');
+    await press('Take photo');
+    expect(screen.getByText('Locating shot · 1 of 2')).toBeTruthy();
+    takeFrame();
     await screen.findByLabelText('Locating shot, saved');
     await screen.findByText('Close-up with ruler · 2 of 2');
     fireEvent.press(screen.getByRole('radio', { name: 'Post' }));

@@ -21,6 +21,8 @@ function newPhone() {
     cameraIsAllowed: true,
     /** The image file that the camera is pointed at. */
     scene: null as Uint8Array | null,
+    /** The camera takes its frame once this has settled. */
+    exposure: Promise.resolve() as Promise<unknown>,
     /** What the user chooses in the next picker; null to cancel. */
     chosenFiles: null as Record<string, Uint8Array> | null,
     /** The most bytes that one read of a file has brought into JavaScript. */

@@ -1,6 +1,5 @@
 import { PHOTO_LONG_EDGE } from '@clinic-photos/domain';
 import { CameraView, type PictureRef } from 'expo-camera';
-import pLimit from 'p-limit';
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CAMERA_DID_NOT_START, CAMERA_NOT_READY } from './problems';
@@ -39,19 +38,18 @@ export function Camera({
   const reportControls = useEffectEvent(onControls ?? (() => {}));
   useEffect(() => reportControls({ flash: true, torch: facing === 'back', zoom: true, flip: true }), [facing]);
 
-  useImperativeHandle(ref, () => {
-    // iOS refuses a shot while another is being taken.
-    const inTurn = pLimit(1);
-    return {
-      shoot: () =>
-        inTurn(async () => {
-          // A reference writes no file. With `exif` or `skipProcessing`, Android would not turn the picture upright.
-          const picture = await view.current?.takePictureAsync({ pictureRef: true, quality: 1 });
-          if (!picture) throw new Error(CAMERA_NOT_READY);
-          return { frame: picture };
-        }),
-    };
-  }, []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      async shoot() {
+        // A reference writes no file. With `exif` or `skipProcessing`, Android would not turn the picture upright.
+        const picture = await view.current?.takePictureAsync({ pictureRef: true, quality: 1 });
+        if (!picture) throw new Error(CAMERA_NOT_READY);
+        return { frame: picture };
+      },
+    }),
+    [],
+  );
 
   return (
     <CameraView

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { ShotOf, Size } from '../photo/types';
 
 export interface CameraHandleOf<Frame> {
-  /** Pass every shot to `preparePhoto`, which frees it. */
+  /** Resolves once the frame is taken, and only then may be called again. `preparePhoto` frees the shot. */
   shoot(): Promise<ShotOf<Frame>>;
 }
 

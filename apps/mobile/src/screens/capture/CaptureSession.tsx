@@ -54,6 +54,7 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
   const shooting = reviewKey === null;
   // Annotating can take minutes. A shot that is still saving may need the camera for its frame.
   const paused = !useIsFocused() && !shooting && shots.presses.every(({ state }) => state !== 'saving');
+  const whileExposing = shots.exposing ? 'none' : 'auto';
   const lowOnSpace = useStorage(({ low }) => low);
   const latest = subject.media.flatMap(({ id }) => slots.find(({ photo }) => photo?.id === id) ?? []).at(-1);
   const lens = useLens(before, latest?.photo ?? null);
@@ -61,9 +62,10 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
   function shoot(): void {
     Keyboard.dismiss();
     const labels = { ...labelsOf(choices, current, before), zoom: lens.can.zoom ? lens.zoom : null };
-    if (!shots.take({ choices, slot: current, labels })) return;
-    set.advance();
-    onShot?.({ episodeId: choices.episodeId ?? undefined, phase: choices.phase });
+    shots.take({ choices, slot: current, labels }, () => {
+      set.advance();
+      onShot?.({ episodeId: choices.episodeId ?? undefined, phase: choices.phase });
+    });
   }
 
   function returnToCamera(slot?: Slot): void {
@@ -84,13 +86,13 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
       {shooting && (
         <View className={cx(layout.controls, 'gap-1.5')}>
           <CaptureHeader patient={subject.patient} onDone={onDone} />
-          <View className="flex-row gap-2">
+          <View pointerEvents={whileExposing} className="flex-row gap-2">
             <EpisodePicker episodes={subject.episodes} episode={set.episode} onChoose={set.chooseEpisode} />
             <BodySiteField site={choices} media={subject.media} onChange={set.chooseSite} />
           </View>
         </View>
       )}
-      <View className={layout.preview} aria-hidden={!shooting}>
+      <View pointerEvents={whileExposing} className={layout.preview} aria-hidden={!shooting}>
         <Viewfinder
           camera={camera}
           lens={lens}
@@ -106,6 +108,7 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
           <View pointerEvents="box-none" className="absolute inset-x-0 top-0 items-end">
             {layout.promptFloats && prompt('w-full bg-black/75 px-4')}
             <View className={cx('mr-3 flex-row items-center gap-2', !layout.promptFloats && 'mt-1')}>
+              {shots.exposing && <Badge label="Hold still" tone="warning" icon="hand-left-outline" />}
               {lowOnSpace && <Badge label="Low on space" tone="warning" icon="alert-circle-outline" />}
               <PendingBadge />
             </View>
@@ -113,7 +116,10 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
         )}
       </View>
       {shooting ? (
-        <View className={cx(layout.controls, 'gap-1.5', layout.tallStrip && 'flex-1 gap-3')}>
+        <View
+          pointerEvents={whileExposing}
+          className={cx(layout.controls, 'gap-1.5', layout.tallStrip && 'flex-1 gap-3')}
+        >
           {!layout.promptFloats && prompt()}
           <View className={cx('gap-2', layout.tallStrip ? 'flex-1' : 'flex-row')}>
             <View className="flex-row">
@@ -132,7 +138,7 @@ export function CaptureSession({ subject, request, onShot, onDone }: CaptureSess
             latest={latest?.photo ?? undefined}
             onReview={() => setReviewKey(latest?.key ?? null)}
           >
-            <Shutter disabled={!cameraLive} busy={shots.busy} onPress={shoot} />
+            <Shutter disabled={!cameraLive} busy={shots.busy || shots.exposing} onPress={shoot} />
           </ShutterRow>
         </View>
       ) : (

@@ -38,21 +38,31 @@ export interface Shots {
   /** Rises with each shot. */
   count: number;
   busy: boolean;
-  /** False where no shot was taken, which the doctor has been told. */
-  take: (order: Order) => boolean;
+  /** From the press until the camera has the frame. Nothing that labels a shot may change meanwhile. */
+  exposing: boolean;
+  /** Calls `onTaken` once the camera has the frame, and tells the doctor if it has none. */
+  take: (order: Order, onTaken: () => void) => void;
 }
 
-/** Leaving takes the camera away, so it waits for the frames that the camera still owes. */
-function useLeaveAfterFrames(): (frame: Promise<RawShot>) => Promise<RawShot> {
+/** A phone can take seconds over a frame. Leaving takes the camera away, so it waits for that frame. */
+function useExposure(): { exposing: boolean; isOpen: () => boolean; follow: (frame: Promise<RawShot>) => void } {
   const navigation = useNavigation();
-  const [owed, setOwed] = useState(0);
-  const allDelivered = useRef<Promise<unknown>>(Promise.resolve());
-  usePreventRemove(owed > 0, ({ data }) => void allDelivered.current.then(() => navigation.dispatch(data.action)));
+  const [exposing, setExposing] = useState(false);
+  const owed = useRef<Promise<unknown> | null>(null);
+  usePreventRemove(exposing, ({ data }) => {
+    void Promise.resolve(owed.current).then(() => navigation.dispatch(data.action));
+  });
 
-  return (frame) => {
-    setOwed((count) => count + 1);
-    allDelivered.current = Promise.allSettled([allDelivered.current, frame]).then(() => setOwed((count) => count - 1));
-    return frame;
+  return {
+    exposing,
+    isOpen: () => owed.current !== null,
+    follow(frame) {
+      setExposing(true);
+      owed.current = Promise.allSettled([frame]).then(() => {
+        owed.current = null;
+        setExposing(false);
+      });
+    },
   };
 }
 
@@ -61,13 +71,14 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
   const busy = useStore(pipeline.load, (load) => !hasRoom(load));
   const [presses, setPresses] = useState<readonly Press[]>([]);
   const saves = useRef(new Map<number, Promise<string | null>>());
-  const stayFor = useLeaveAfterFrames();
+  const exposure = useExposure();
 
-  function take({ choices, slot, labels }: Order): boolean {
+  function take({ choices, slot, labels }: Order, onTaken: () => void): void {
+    if (exposure.isOpen()) return;
     const lens = camera.current;
     if (!lens || !hasRoom(pipeline.load.getState())) {
       toast('No photo was taken: earlier ones are still being saved. Press again.', 'error');
-      return false;
+      return;
     }
     const number = saves.current.size + 1;
     const capturedAt = localInstant(Date.now());
@@ -76,15 +87,6 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
     const filing = Promise.all([subject.chartId(), slot?.press && saves.current.get(slot.press.number)]).then(
       ([patientId, justSavedId]) => ({ ...labels, patientId, capturedAt, retakeOf: justSavedId ?? replacedId }),
     );
-    const saved = untilSaved(pipeline.take(() => stayFor(lens.shoot()), filing)).catch((error: unknown) => {
-      setPresses((all) => all.map((press) => (press.number === number ? { ...press, state: 'failed' } : press)));
-      // A toast reaches the doctor on whatever screen they have moved to.
-      toast(`The photo was not saved. ${errorMessage(error)}`, 'error');
-      return null;
-    });
-    saves.current.set(number, saved);
-
-    haptic('heavy');
     const press: Press = {
       number,
       state: 'saving',
@@ -93,8 +95,23 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
       retakeOf: replacedId,
       capturedAt,
     };
-    setPresses((all) => [...all.filter((other) => other.number !== slot?.press?.number), press]);
-    return true;
+    // Confirmed any sooner, the doctor would turn to the next view while the camera is still taking this one.
+    const shoot = async (): Promise<RawShot> => {
+      const frame = lens.shoot();
+      exposure.follow(frame);
+      const shot = await frame;
+      haptic('heavy');
+      setPresses((all) => [...all.filter((other) => other.number !== slot?.press?.number), press]);
+      onTaken();
+      return shot;
+    };
+    const saved = untilSaved(pipeline.take(shoot, filing)).catch((error: unknown) => {
+      setPresses((all) => all.map((other) => (other === press ? { ...press, state: 'failed' } : other)));
+      // A toast reaches the doctor on whatever screen they have moved to.
+      toast(`The photo was not saved. ${errorMessage(error)}`, 'error');
+      return null;
+    });
+    saves.current.set(number, saved);
   }
 
   // The chart holds only what is durable, so a press is done with once its instant shows there.
@@ -105,6 +122,7 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
     presses: presses.filter(({ capturedAt }) => !charted.has(capturedAt)),
     count: presses.at(-1)?.number ?? 0,
     busy,
+    exposing: exposure.exposing,
     take,
   };
 }

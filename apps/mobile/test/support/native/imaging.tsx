@@ -92,6 +92,7 @@ interface CameraViewProps {
 export function CameraNativeView({ ref, ...props }: CameraViewProps) {
   useImperativeHandle(ref, () => {
     async function takePicture({ pictureRef = false }) {
+      await phone.exposure;
       if (!pictureRef || !phone.scene) throw new Error('Image could not be captured');
       const upright = sharp(phone.scene).rotate();
       return new Bitmap(await pixelsOf(upright.flop(props.facing === 'front' && !!props.mirror)));
