@@ -1,3 +1,4 @@
+import { expect, test, vi } from 'vitest';
 import { ImageCache } from '@/hooks/image-cache';
 
 function cacheOf(budgetBytes: number) {
@@ -25,7 +26,7 @@ test('past its budget it releases the least recently used pictures, but none tha
 });
 
 test('two views of one picture share one read', async () => {
-  const read = jest.fn(async () => new Uint8Array(10));
+  const read = vi.fn(async () => new Uint8Array(10));
   const { show } = cacheOf(30);
   const views = await Promise.all([show('a', read), show('a', read)]);
 

@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { findShotList } from '@clinic-photos/domain';
 import type { Episode, Media } from '@clinic-photos/domain';
 import { openingChoices } from '@/screens/capture/plan/opening';

@@ -1,3 +1,4 @@
+import { expect, test, vi } from 'vitest';
 import type { Episode } from '@clinic-photos/domain';
 import type { Engine, NewFile } from '@clinic-photos/sync';
 import { MAX_DECODED_SHOTS, ShotPipeline } from '@/screens/capture/shot-pipeline';
@@ -26,7 +27,7 @@ function pipelineWithStore(disk: Promise<unknown> = Promise.resolve()) {
         episodes.push({ id: `episode of ${patientId}`, patientId, procedureDate });
         return `episode of ${patientId}`;
       },
-      reserveFile: () => ({ add: (file: NewFile) => disk.then(() => `media ${files.push(file)}`), cancel: jest.fn() }),
+      reserveFile: () => ({ add: (file: NewFile) => disk.then(() => `media ${files.push(file)}`), cancel: vi.fn() }),
     },
   };
   const pipeline = new ShotPipeline(engine as unknown as Engine, async (shot: number) => {
@@ -74,7 +75,7 @@ test('the camera is not asked for more decoded shots than fit in memory', async 
   const { pipeline } = pipelineWithStore();
   const slow = deferred();
   const shots = Array.from({ length: MAX_DECODED_SHOTS }, () => pipeline.take(slow.shoot, filing()));
-  const shoot = jest.fn(async () => 2);
+  const shoot = vi.fn(async () => 2);
 
   await expect(pipeline.take(shoot, filing())).rejects.toThrow('still being saved');
   expect(shoot).not.toHaveBeenCalled();

@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import type { Media, Patient } from '@clinic-photos/domain';
 import { listingOf } from '@clinic-photos/sync';
 import { latestPatients, latestVisit } from '@/screens/workstation/arrivals';

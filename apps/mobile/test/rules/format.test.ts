@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { formatAge, formatCaptureTime, formatDateSpan, formatUtcOffset } from '@/format/dates';
 
 test.each([

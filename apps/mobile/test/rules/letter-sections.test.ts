@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import type { Patient } from '@clinic-photos/domain';
 import { listingOf } from '@clinic-photos/sync';
 import { rowLayout, sectionByLetter, sectionFor } from '@/screens/patient-list/letter-sections';

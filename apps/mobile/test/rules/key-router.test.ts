@@ -1,8 +1,9 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { KeyRouter, SCANNER_GAP_MS } from '@/keyboard/key-router';
 import type { KeyPress } from '@/platform/keyboard';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
 
 function keyboard() {
   const heard: string[] = [];
@@ -13,7 +14,7 @@ function keyboard() {
   function type(keys: Iterable<string>, gapMs = 5, where: Partial<KeyPress> = {}) {
     for (const key of keys) {
       router.press({ key, at: Date.now(), focus: 'page', inDialog: false, consume() {}, ...where });
-      jest.advanceTimersByTime(gapMs);
+      vi.advanceTimersByTime(gapMs);
     }
   }
   return { heard, type };
@@ -22,14 +23,14 @@ function keyboard() {
 test.each(['Enter', 'Tab'])('a scan that ends with %s is one look-up, and none of its keys is a shortcut', (end) => {
   const { heard, type } = keyboard();
   type(['Shift', ...'C-1/1', end, 'Enter']);
-  jest.runAllTimers();
+  vi.runAllTimers();
   expect(heard).toEqual(['scan C-1/1']);
 });
 
 test('a scan that a remote desktop stalls is still read whole', () => {
   const { heard, type } = keyboard();
   type('QC-');
-  jest.advanceTimersByTime(600);
+  vi.advanceTimersByTime(600);
   type([...'157', 'Enter']);
   expect(heard).toEqual(['scan QC-157']);
 });

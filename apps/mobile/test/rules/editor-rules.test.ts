@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { annotationItemSchema, MAX_STROKE_POINTS } from '@clinic-photos/domain';
 import type { AnnotationItem } from '@clinic-photos/domain';
 import { draftFrom, isChanged, redone, sizeProblem, undone, withItems } from '@/screens/editor/draft';
