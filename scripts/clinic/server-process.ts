@@ -7,6 +7,7 @@ import { ROOT } from '../bootstrap/run.js';
 
 const ADDRESS = /http:\/\/(?:127\.0\.0\.1|localhost):(\d+)/;
 const SETUP_CODE = /^Setup code: (\S+)\r?\n/m;
+const PHONE_INSTRUCTIONS = /^On this computer: \S+\s+([^]+?)\r?\n\r?\n/m;
 // No setting of a real server on this machine may reach a throw-away one.
 const INHERITED_VARIABLES = /^(PATH|SYSTEMROOT|TE?MP|TMPDIR|TZ|LANG)$/i;
 
@@ -54,11 +55,18 @@ export class ServerProcess {
     return this.printed(SETUP_CODE, 0);
   }
 
+  /** The QR code and the fingerprint of a server that was started with `--lan`. */
+  async phoneInstructions(): Promise<string> {
+    return this.printed(PHONE_INSTRUCTIONS, 0);
+  }
+
   /** Starts a stopped server again, with the same address and data. */
   async start(): Promise<void> {
     const storage = ['--data', this.dataFolder, '--key-file', this.keyFile];
     const command = [this.cli, 'serve', ...storage, '--port', `${this.port}`, ...this.flags];
     const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED_VARIABLES.test(name)));
+    // The QR code of --lan is passed on to this process's terminal.
+    if (process.stdout.isTTY) env.FORCE_COLOR = '1';
     const child = spawn(process.execPath, command, { cwd: this.folder, env, stdio: ['ignore', 'pipe', 'pipe'] });
     this.child = child;
     child.once('close', () => (this.child = undefined));

@@ -8,17 +8,21 @@ import { guardRoutes } from './features/accounts/access';
 import { answerError } from './http/error-handler';
 import { readJsonBodies } from './http/json-body';
 import { offerCompression } from './http/json-text';
+import type { Lan } from './http/lan';
 import { loggerOptions } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { admitOnlyProxy, type IsProxy, trustOneHop } from './http/proxy';
 import { openSealedBodies } from './features/accounts/devices/sealed-body';
+import { type CertificateSource, followCertificate } from './http/tls';
 import { validateWithZod } from './http/validation';
 import { serveWebApp } from './http/web-app';
 import type { Services } from './features/services';
 
 export interface AppSettings {
   webRoot?: string;
-  tls?: { cert: Buffer; key: Buffer };
+  /** Given when this process speaks HTTPS itself. */
+  certificate?: CertificateSource;
+  lan?: Lan;
   /** Given when a reverse proxy is in front. */
   isProxy?: IsProxy;
   logLevel?: string;
@@ -73,8 +77,9 @@ function closeGracefully(app: FastifyInstance, { feed }: Services): void {
 
 /** The API and the web app, not yet listening. Closing it leaves the storage open. */
 export async function createApp(services: Services, settings: AppSettings = {}): Promise<FastifyInstance> {
-  const options = { ...fastifyOptions(settings), https: settings.tls };
+  const options = { ...fastifyOptions(settings), https: await settings.certificate?.() };
   const app = Fastify(options);
+  if (settings.certificate) followCertificate(app, settings.certificate);
   app.setValidatorCompiler(validateWithZod);
   // Response schemas type and document the answers; parsing each answer again would only cost time.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
@@ -84,9 +89,10 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    strictTransportSecurity: Boolean(settings.tls || settings.isProxy) && { includeSubDomains: false },
+    strictTransportSecurity: Boolean(settings.certificate || settings.isProxy) && { includeSubDomains: false },
   });
-  if (settings.isProxy && !settings.tls) admitOnlyProxy(app, settings.isProxy);
+  if (settings.isProxy && !settings.certificate) admitOnlyProxy(app, settings.isProxy);
+  settings.lan?.attach(app);
   guardRoutes(app, services);
   openSealedBodies(app, services.keys);
   closeGracefully(app, services);

@@ -5,7 +5,7 @@ import type { S3Settings } from '../storage/blobs/s3-store';
 import { OperatorError } from '../runtime/errors';
 import { createServices, type Services } from '../features/services';
 import { hasData, openStorage, type StorageSettings } from '../storage';
-import { isLoopback } from './addresses';
+import { isLoopback } from '../runtime/addresses';
 
 export interface StorageOptions extends Omit<StorageSettings, 's3'> {
   s3Url?: string;

@@ -6,7 +6,7 @@ import { PUBLIC } from '../features/accounts/access';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
 
-function wantsPage({ method, headers }: FastifyRequest): boolean {
+export function wantsPage({ method, headers }: FastifyRequest): boolean {
   return (method === 'GET' || method === 'HEAD') && Boolean(headers.accept?.includes('text/html'));
 }
 

@@ -8,7 +8,7 @@ export function deriveKey(parent: Buffer, ...purpose: string[]): Buffer {
 
 /** One key for each use, all derived from the master key. */
 export type Keyring = Record<
-  'database' | 'fileKeys' | 'thumbnails' | 'tokens' | 'refresh' | 'devices' | 'audit',
+  'database' | 'fileKeys' | 'thumbnails' | 'tokens' | 'refresh' | 'devices' | 'audit' | 'lan',
   Buffer
 >;
 
@@ -21,6 +21,7 @@ export function createKeyring(masterKey: Buffer): Keyring {
     refresh: deriveKey(masterKey, 'refresh tokens'),
     devices: deriveKey(masterKey, 'devices'),
     audit: deriveKey(masterKey, 'audit'),
+    lan: deriveKey(masterKey, 'local network'),
   };
 }
 

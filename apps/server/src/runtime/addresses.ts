@@ -1,5 +1,5 @@
 import { BlockList, isIP, isIPv6 } from 'node:net';
-import { OperatorError } from '../runtime/errors';
+import { OperatorError } from './errors';
 
 export const LOOPBACK = '127.0.0.0/8,::1';
 
@@ -21,6 +21,8 @@ export function addressMatcher(list: string): (address: string) => boolean {
   return (address) => ranges.check(address, familyOf(address));
 }
 
+const inLoopback = addressMatcher(LOOPBACK);
+
 export function isLoopback(host: string): boolean {
-  return host === 'localhost' || addressMatcher(LOOPBACK)(host.replace(/^\[(.*)\]$/, '$1'));
+  return host === 'localhost' || inLoopback(host.replace(/^\[(.*)\]$/, '$1'));
 }
