@@ -12,12 +12,24 @@ test('acceptance check 4: photos taken offline wait, then reach a second device'
   const [phone, workstation] = await Promise.all([openDevice({ size: 'phone', camera: scenes[0] }), openDevice()]);
   await openPatient(phone.page, PATIENT.fullName);
   await openPatient(workstation.page, PATIENT.fullName);
+  // The app encodes on the main thread when its workers are missing, so only this notices a broken build of them.
+  await expect.poll(() => phone.page.workers().length).toBe(2);
+  const encoderJobs = await Promise.all(
+    phone.page.workers().map((worker) =>
+      worker.evaluateHandle(() => {
+        const seen = { count: 0 };
+        self.addEventListener('message', () => seen.count++);
+        return seen;
+      }),
+    ),
+  );
 
   await phone.goOffline();
   await offlineBanner(phone.page).waitFor();
   await openCapture(phone.page, { phase: 'Pre' });
   await takeShots(phone, scenes);
   await pendingBadge(phone.page).getByText('3 pending', { exact: true }).waitFor();
+  for (const jobs of encoderJobs) expect(await jobs.evaluate(({ count }) => count)).toBeGreaterThan(0);
   expect(await offlineBanner(phone.page).count()).toBe(1);
   expect(await clinic.doctor.api.records('media')).toEqual([]);
 

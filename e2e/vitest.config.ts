@@ -1,5 +1,5 @@
-import { defineConfig } from 'vitest/config';
-import { RELEASE_ONLY } from '../vitest.config';
+import { defineConfig } from 'vitest.config.ts';
+import { RELEASE_ONLY } from '../vitest.config.ts';
 
 export default defineConfig({
   test: {

@@ -1,9 +1,18 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig } from 'vitest.config.ts';
+import { RELEASE_ONLY } from '../../../../vitest.config.ts';
 
-/** The server's tests and the sync simulation again, on PostgreSQL and S3, and the tests that need those. */
+const TOUCH_STORAGE = [
+  'apps/server/test/hospital/*.test.ts',
+  'apps/server/test/{audit,backup,records,sweep,sync,uploads,verify}.test.ts',
+  'packages/sync/test/formats/*.test.ts',
+];
+const WHOLE_SERVER = ['apps/server/test/**/*.test.ts', 'packages/sync/test/**/{simulation,restore,formats}*.test.ts'];
+
+/** Tests on PostgreSQL and S3: those that touch storage, or for a release all of the server's and the simulation. */
 export default defineConfig({
   test: {
-    include: ['apps/server/test/**/*.test.ts', 'packages/sync/test/**/{simulation,restore,formats}*.test.ts'],
+    include: process.env.RELEASE ? WHOLE_SERVER : TOUCH_STORAGE,
+    exclude: RELEASE_ONLY,
     globalSetup: 'apps/server/test/hospital/global-setup.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
