@@ -3,7 +3,6 @@ import type { FastifyInstance } from 'fastify';
 import { errorBodySchema } from '@clinic-photos/domain';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { VERSION } from '../runtime/version';
-import { type Access, PUBLIC } from '../features/accounts/access';
 
 /** Describes every route from its schemas and its declared access. */
 export async function publishOpenApi(app: FastifyInstance): Promise<void> {
@@ -14,7 +13,7 @@ export async function publishOpenApi(app: FastifyInstance): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
     transform: (input) => {
-      const { access, uploadToken = false }: Access = input.route.config ?? {};
+      const { access, uploadToken = false } = input.route.config ?? {};
       const schema = {
         ...input.schema,
         response: { ...(input.schema?.response as object | undefined), default: errorBodySchema },
@@ -25,5 +24,7 @@ export async function publishOpenApi(app: FastifyInstance): Promise<void> {
       return jsonSchemaTransform({ ...input, schema });
     },
   });
-  app.get('/openapi.json', { config: PUBLIC, schema: { summary: 'This document' } }, async () => app.swagger());
+  app.get('/openapi.json', { config: { access: 'public' }, schema: { summary: 'This document' } }, async () =>
+    app.swagger(),
+  );
 }

@@ -2,7 +2,6 @@ import { basename } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { notFound } from '../runtime/errors';
-import { PUBLIC } from '../features/accounts/access';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
 
@@ -20,16 +19,20 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
       cacheControl: false,
       dotfiles: 'ignore',
     });
-    app.get<{ Params: { '*': string } }>('/*', { config: PUBLIC, schema: { hide: true } }, (request, reply) => {
-      // Each encoding that is tried, for the file and then for the page, listens on the response.
-      reply.raw.setMaxListeners(30);
-      const path = request.params['*'] || 'index.html';
-      reply.header(
-        'cache-control',
-        HASHED_NAME.test(basename(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
-      return reply.header('vary', 'accept-encoding').sendFile(path);
-    });
+    app.get<{ Params: { '*': string } }>(
+      '/*',
+      { config: { access: 'public' }, schema: { hide: true } },
+      (request, reply) => {
+        // Each encoding that is tried, for the file and then for the page, listens on the response.
+        reply.raw.setMaxListeners(30);
+        const path = request.params['*'] || 'index.html';
+        reply.header(
+          'cache-control',
+          HASHED_NAME.test(basename(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+        return reply.header('vary', 'accept-encoding').sendFile(path);
+      },
+    );
   }
   app.setNotFoundHandler((request, reply) => {
     reply.header('cache-control', 'no-store');
