@@ -21,7 +21,7 @@ test('the course shows gaps, and the viewer zooms, steps and exports by mouse an
   await openPatient(page, PATIENT.fullName);
   const course = await openCourse(page);
   await course.getByTestId('visit').first().waitFor();
-  expect((await course.getByTestId('visit').allInnerTexts()).join()).toMatch(/3 days before[^]*6 weeks after[^]*Today/);
+  expect((await course.getByTestId('visit').allInnerTexts()).join()).toMatch(/3 days before[^]*Day 42[^]*Today/);
   expect(await accessibilityProblems(page)).toEqual([]);
 
   await course.getByTestId('media-tile').first().press('Enter');
@@ -50,7 +50,7 @@ test('the course shows gaps, and the viewer zooms, steps and exports by mouse an
     .toContainEqual(expect.objectContaining({ action: 'export', targetId: photos[2]?.id }));
 
   await page.keyboard.press('Escape');
-  await button(course, /^Not taken: .*6 weeks after$/).click();
+  await button(course, /^Not taken: .*Day 42$/).click();
   await shown(page, 'capture').waitFor();
   expect(page.url()).toContain(`afterOf=${photos[1]?.id}`);
 });

@@ -106,7 +106,7 @@ test('a post set shot offline on a second device has each view’s overlay, and 
     (await clinic.doctor.api.records('media')).filter(({ uploadState }) => uploadState === 'stored');
   await expect.poll(async () => (await stored()).length).toBe(11);
   const media: Media[] = await stored();
-  const pairs = chartPairs(media).map(({ before, after }) => [
+  const pairs = chartPairs({ media }).map(({ before, after }) => [
     before.phase,
     before.view,
     after.phase,

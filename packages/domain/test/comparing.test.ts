@@ -42,14 +42,14 @@ test('the best pair is the same view, pre against the latest, without retaken sh
     shot('front-late', 'followup', 20, front),
     shot('scan', 'followup', 25, { ...front, kind: 'dicom' }),
   ];
-  expect(chartPairs(media).map(ids)).toEqual(['front>front-late', 'profile>profile-post']);
-  expect(ids(bestPair(media))).toBe('front>front-late');
-  expect([0, 2, 4].map((at) => ids(pairWith(media[at], media)))).toEqual([
+  expect(chartPairs({ media }).map(ids)).toEqual(['front>front-late', 'profile>profile-post']);
+  expect(ids(bestPair({ media }))).toBe('front>front-late');
+  expect([0, 2, 4].map((at) => ids(pairWith(media[at], { media })))).toEqual([
     'blurred>front-late',
     'profile>profile-post',
     'front>front-post',
   ]);
-  expect(bestPair(media.slice(0, 1))).toBeNull();
+  expect(bestPair({ media: media.slice(0, 1) })).toBeNull();
 });
 
 test('a second treatment is compared with its own pre photo, and bare photos pair by phase', () => {
@@ -60,9 +60,9 @@ test('a second treatment is compared with its own pre photo, and bare photos pai
     shot('c', 'pre', 10, revision),
     shot('d', 'post', 15, revision),
   ];
-  expect(ids(bestPair(twice))).toBe('c>d');
-  expect(ids(bestPair(twice.slice(0, 3)))).toBe('a>b');
-  expect(ids(bestPair([shot('a', 'pre', 1), shot('b', 'intra', 2), shot('c', 'post', 3)]))).toBe('a>c');
+  expect(ids(bestPair({ media: twice }))).toBe('c>d');
+  expect(ids(bestPair({ media: twice.slice(0, 3) }))).toBe('a>b');
+  expect(ids(bestPair({ media: [shot('a', 'pre', 1), shot('b', 'intra', 2), shot('c', 'post', 3)] }))).toBe('a>c');
 });
 
 test('sides and sites keep photos apart, and a chain of after shots joins them, even in a loop', () => {
@@ -75,7 +75,7 @@ test('sides and sites keep photos apart, and a chain of after shots joins them, 
     shot('later', 'followup', 3, { afterOf: 'framed' }),
     shot('loop', 'post', 3, { afterOf: 'loop' }),
   ];
-  const keys = media.map((each) => viewKey(each, media));
+  const keys = media.map((each) => viewKey(each, { media }));
   expect(keys.map((key) => keys.indexOf(key))).toEqual([0, 1, 0, 3, 3, 3, 6]);
 });
 

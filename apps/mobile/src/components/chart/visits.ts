@@ -1,4 +1,4 @@
-import { calendarDateOf, PHASES } from '@clinic-photos/domain';
+import { calendarDateOf, groupBy, PHASES } from '@clinic-photos/domain';
 import type { Episode, Media, Phase } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 
@@ -10,18 +10,7 @@ export interface Visit {
   media: Media[];
 }
 
-export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-export function visitKey({ capturedAt, phase }: Media): string {
+function visitKey({ capturedAt, phase }: Media): string {
   return `${calendarDateOf(capturedAt)}/${phase}`;
 }
 

@@ -1,5 +1,5 @@
-import { currentShots } from '@clinic-photos/domain';
-import type { Media } from '@clinic-photos/domain';
+import { catalogueOf } from '@clinic-photos/domain';
+import type { ChartPhotos, Media } from '@clinic-photos/domain';
 
 const MARKS = {
   retaken: {
@@ -30,9 +30,8 @@ const MARKS = {
 
 export type Mark = (typeof MARKS)[keyof typeof MARKS];
 
-export function retakenIds(media: readonly Media[]): ReadonlySet<string> {
-  const current = new Set(currentShots(media));
-  return new Set(media.filter((item) => item.kind === 'photo' && !current.has(item)).map(({ id }) => id));
+export function retakenIds(chart: ChartPhotos): ReadonlySet<string> {
+  return new Set(catalogueOf(chart).shots.flatMap(({ photo, replaced }) => (replaced ? photo.id : [])));
 }
 
 /** What someone who relies on this file should know of its history. */

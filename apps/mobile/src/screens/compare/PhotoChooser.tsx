@@ -87,7 +87,7 @@ interface PhotoChooserProps {
 /** Every photo of the patient, after those that show what the other photo shows. */
 export function PhotoChooser({ chart, pair, role, onPair, onClose }: PhotoChooserProps): ReactElement {
   const other = pair[role === 'before' ? 'after' : 'before'];
-  const sameView = seriesOf(other, chart.media);
+  const sameView = seriesOf(other, chart);
   const listed = new Set(sameView.length > 1 ? sameView : []);
   const rest = chart.media.filter((media) => media.kind === 'photo' && !listed.has(media));
 

@@ -1,7 +1,7 @@
-import { calendarDateOf, viewName } from '@clinic-photos/domain';
+import { calendarDateOf, describeVisit, viewName } from '@clinic-photos/domain';
 import type { Media, Pair, ViewList } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
-import { formatInterval, formatVisit } from '@/format/visit';
+import { formatInterval } from '@/format/visit';
 
 export type Role = keyof Pair;
 
@@ -16,10 +16,10 @@ export function intervalOf({ before, after }: Pair): string {
   return from === to ? formatInterval(from, to) : `${formatInterval(from, to)} apart`;
 }
 
-/** Such as "6 weeks after", counted from the procedure of the photo's own episode. */
+/** Such as "Day 42", counted in the photo's own episode. */
 export function visitOf(media: Media, chart: Chart): string | null {
   const episode = chart.episodes.find(({ id }) => id === media.episodeId);
-  return episode ? formatVisit(calendarDateOf(media.capturedAt), episode.procedureDate) : null;
+  return episode ? describeVisit(episode, calendarDateOf(media.capturedAt), media.phase) : null;
 }
 
 /** What the photo shows, as far as its record says. */

@@ -27,7 +27,7 @@ export function openingOf({ beforeId, afterId, comparisonId }: RouteParams['Comp
   if (before && after && before !== after) return { pair: { before, after }, filed: null, notice: null };
 
   const given = after ?? before;
-  const pair = given ? pairWith(given, chart.media) : bestPair(chart.media);
+  const pair = given ? pairWith(given, chart) : bestPair(chart);
   if (pair) return { pair, filed: null, notice: null };
   return { pair, title: 'Nothing to compare yet', notice: 'Compare needs two photos of this patient.' };
 }

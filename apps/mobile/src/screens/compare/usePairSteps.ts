@@ -11,18 +11,17 @@ export interface Steps {
 
 /** The chart's views, and the later visits of the view that is shown. */
 export function usePairSteps(chart: Chart, { before, after }: Pair): { views: Steps; visits: Steps } {
-  const { media } = chart;
-  const pairs = useMemo(() => chartPairs(media), [media]);
+  const pairs = useMemo(() => chartPairs(chart), [chart]);
   return useMemo(() => {
-    const key = viewKey(after, media);
-    const later = seriesOf(after, media).filter(
+    const key = viewKey(after, chart);
+    const later = seriesOf(after, chart).filter(
       (photo) =>
         photo.id === after.id ||
         (photo.id !== before.id && Date.parse(photo.capturedAt) >= Date.parse(before.capturedAt)),
     );
     return {
-      views: { pairs, index: pairs.findIndex((pair) => viewKey(pair.after, media) === key) },
+      views: { pairs, index: pairs.findIndex((pair) => viewKey(pair.after, chart) === key) },
       visits: { pairs: later.map((photo) => ({ before, after: photo })), index: later.indexOf(after) },
     };
-  }, [pairs, media, before, after]);
+  }, [pairs, chart, before, after]);
 }

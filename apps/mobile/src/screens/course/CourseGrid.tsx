@@ -1,3 +1,4 @@
+import { describeVisit } from '@clinic-photos/domain';
 import type { Episode } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -5,12 +6,11 @@ import { Animated, FlatList, Platform, View } from 'react-native';
 import type { NativeScrollEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '@/components/Badge';
-import type { Course } from '@/components/chart/course';
+import type { Course } from '@clinic-photos/domain';
 import { PhaseBadge } from '@/components/media/PhaseBadge';
 import { Text } from '@/components/Text';
 import { useCan } from '@/engine';
 import { formatDate, today } from '@/format/dates';
-import { formatVisit } from '@/format/visit';
 import { CourseRow } from './CourseRow';
 import { cellWidthFor, columnsNear, columnsOf, GRID_INSET } from './grid';
 import type { Grid } from './grid';
@@ -22,7 +22,7 @@ function VisitHeadings({ grid }: { grid: Grid }): ReactElement {
         <View key={key} testID="visit" className="items-start px-0.5" style={{ width: grid.cellWidth }}>
           {phase ? <PhaseBadge phase={phase} /> : <Badge label="Today" icon="add" />}
           <Text variant="footnote" weight="semibold" className="pt-1.5">
-            {formatVisit(date, grid.episode.procedureDate)}
+            {describeVisit(grid.episode, date)}
           </Text>
           <Text variant="caption" color="secondary">
             {formatDate(date)}
@@ -69,7 +69,7 @@ export function CourseGrid({
       <View style={{ width: Math.max(width, columns.length * cellWidth + 2 * GRID_INSET) }}>
         <VisitHeadings grid={grid} />
         <FlatList
-          data={course.views}
+          data={course.rows}
           renderItem={({ item }) => <CourseRow view={item} grid={grid} />}
           initialNumToRender={5}
           windowSize={5}

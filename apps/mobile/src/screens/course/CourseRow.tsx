@@ -1,10 +1,11 @@
+import { describeVisit } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { Button } from '@/components/Button';
-import type { CourseView } from '@/components/chart/course';
+import type { CourseRow as CourseView } from '@clinic-photos/domain';
 import { Icon } from '@/components/Icon';
 import { MediaTile } from '@/components/media/MediaTile';
 import { Text } from '@/components/Text';
@@ -12,7 +13,6 @@ import { Touchable } from '@/components/Touchable';
 import { useCan } from '@/engine';
 import { today } from '@/format/dates';
 import { formatSubject } from '@/format/media';
-import { formatVisit } from '@/format/visit';
 import { useClinicLists } from '@/hooks/useDirectory';
 import { cx } from '@/theme';
 import type { Column, Grid } from './grid';
@@ -81,14 +81,7 @@ export function CourseRow({ view, grid }: { view: CourseView; grid: Grid }): Rea
     const shots = view.byVisit.get(column.key) ?? [];
     const [shot] = shots;
     if (!shot) {
-      return (
-        <Gap
-          first={first}
-          name={name}
-          column={column}
-          visitName={formatVisit(column.date, grid.episode.procedureDate)}
-        />
-      );
+      return <Gap first={first} name={name} column={column} visitName={describeVisit(grid.episode, column.date)} />;
     }
     const caption = shots.length > 1 ? `1 of ${shots.length}` : '';
     return <MediaTile media={shot} caption={caption} aspectRatio={cellShape(first)} onPress={open} />;

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ChartGate } from '@/components/chart/ChartGate';
-import { courseOf } from '@/components/chart/course';
+import { courseOf } from '@clinic-photos/domain';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -49,7 +49,7 @@ interface EpisodeCourseProps {
 }
 
 function EpisodeCourse({ chart, patient, episode, width }: EpisodeCourseProps): ReactElement {
-  const course = useMemo(() => courseOf(chart.media, episode.id), [chart.media, episode.id]);
+  const course = useMemo(() => courseOf(chart, episode.id), [chart, episode.id]);
   useViewLog({ targetType: 'patient', targetId: patient.id, patientId: patient.id });
   return (
     <>
@@ -61,7 +61,7 @@ function EpisodeCourse({ chart, patient, episode, width }: EpisodeCourseProps): 
           {`${inlineName(patient.fullName)} · Procedure date ${formatDate(episode.procedureDate)}`}
         </Text>
       </View>
-      {course.views.length > 0 ? (
+      {course.rows.length > 0 ? (
         <CourseGrid course={course} episode={episode} width={width} />
       ) : (
         <EmptyState

@@ -1,6 +1,6 @@
 import type { Episode, Phase } from '@clinic-photos/domain';
 import type { Animated } from 'react-native';
-import type { Visit } from '@/components/chart/visits';
+import type { CourseVisit as Visit } from '@clinic-photos/domain';
 
 /** A tile's own padding makes up the rest of the page's 16. */
 export const GRID_INSET = 14;

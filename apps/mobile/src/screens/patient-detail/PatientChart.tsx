@@ -31,7 +31,7 @@ export function PatientChart({ chart, patient, selection, room, onNameHidden }: 
   const scrolled = useSharedValue(0);
   const shape = useMemo(() => chartShape(room.width), [room.width]);
   const rows = useMemo(() => chartRows(chart, shape.columns), [chart, shape.columns]);
-  const retaken = useMemo(() => retakenIds(chart.media), [chart.media]);
+  const retaken = useMemo(() => retakenIds(chart), [chart]);
   const view = useMemo(
     () => ({ chart, patient, shape, retaken, selection, scrolled }),
     [chart, patient, shape, retaken, selection, scrolled],

@@ -1,13 +1,13 @@
+import { describeVisit } from '@clinic-photos/domain';
 import type { Episode } from '@clinic-photos/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Visit } from '@/components/chart/visits';
+import type { CourseVisit as Visit } from '@clinic-photos/domain';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatCount } from '@/format/numbers';
-import { formatVisit } from '@/format/visit';
 import { cx } from '@/theme';
 
 const DOTS = { pre: 'bg-outline', intra: 'bg-purple', post: 'bg-accent', followup: 'bg-capture' } as const;
@@ -58,7 +58,7 @@ export function Timeline({ episode, visits, width }: TimelineProps): ReactElemen
                   <View className={cx('h-0.5 flex-1', at < stops.length - 1 && 'bg-fill')} />
                 </View>
                 <Text variant="caption" color="secondary" className="text-center">
-                  {formatVisit(visit.date, episode.procedureDate)}
+                  {describeVisit(episode, visit.date)}
                 </Text>
               </View>
             ))}

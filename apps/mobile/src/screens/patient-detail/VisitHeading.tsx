@@ -1,3 +1,4 @@
+import { describeVisit } from '@clinic-photos/domain';
 import type { Episode } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { PhaseBadge } from '@/components/media/PhaseBadge';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
 import { PHASE_NAMES } from '@/format/media';
-import { formatVisit } from '@/format/visit';
 import type { Selection } from './useSelection';
 
 interface VisitHeadingProps {
@@ -23,7 +23,7 @@ export function VisitHeading({ episode, visit, selection: { ids, toggle } }: Vis
     <View className="min-h-[48px] flex-row items-center gap-2 bg-surface px-4 pt-1">
       <PhaseBadge phase={visit.phase} />
       <Text variant="subhead" weight="semibold" heading={3} className="flex-1">
-        {formatVisit(visit.date, episode.procedureDate)}
+        {describeVisit(episode, visit.date)}
       </Text>
       {ids ? (
         <Button

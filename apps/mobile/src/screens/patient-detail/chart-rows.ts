@@ -1,14 +1,14 @@
-import type { Comparison, Episode, Media, PatientChange } from '@clinic-photos/domain';
+import { courseOf, groupBy } from '@clinic-photos/domain';
+import type { Comparison, CourseVisit, Episode, Media, PatientChange } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
-import { coursePhotos } from '@/components/chart/course';
-import { episodeVisits, groupBy, visitsOf } from '@/components/chart/visits';
+import { episodeVisits } from '@/components/chart/visits';
 import type { Visit } from '@/components/chart/visits';
 
 export type ChartRow = { key: string } & (
   | { type: 'summary' }
   | { type: 'empty' }
   | { type: 'episode'; episode: Episode }
-  | { type: 'timeline'; episode: Episode; visits: readonly Visit[] }
+  | { type: 'timeline'; episode: Episode; visits: readonly CourseVisit[] }
   | { type: 'visit'; episode: Episode; visit: Visit }
   | { type: 'tiles'; media: readonly Media[] }
   | { type: 'comparisons' }
@@ -48,7 +48,7 @@ export function chartRows(chart: Chart, columns: number): ChartRow[] {
   const comparisons = groupBy(chart.comparisons, ({ episodeId }) => episodeId);
   for (const { episode, visits } of episodeVisits(chart)) {
     rows.push({ type: 'episode', key: episode.id, episode });
-    const course = visitsOf(coursePhotos(chart.media, episode.id));
+    const course = courseOf(chart, episode.id).visits;
     if (course.length > 0) rows.push({ type: 'timeline', key: `${episode.id}/timeline`, episode, visits: course });
     for (const visit of visits) rows.push(...visitRows(episode, visit, columns));
     const filed = comparisons.get(episode.id) ?? [];

@@ -1,4 +1,4 @@
-import { calendarDateOf } from '@clinic-photos/domain';
+import { calendarDateOf, describeVisit } from '@clinic-photos/domain';
 import type { Episode, Media } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,7 +9,6 @@ import { useUploadLook } from '@/components/media/upload-state';
 import { Text } from '@/components/Text';
 import { formatCaptureTime } from '@/format/dates';
 import { formatSubject } from '@/format/media';
-import { formatVisit } from '@/format/visit';
 import { useClinicLists } from '@/hooks/useDirectory';
 import { cx } from '@/theme';
 import type { Paging } from './paging';
@@ -30,7 +29,7 @@ interface MediaCaptionProps {
 export function MediaCaption({ shown: { media, episode, marks }, paging, className }: MediaCaptionProps): ReactElement {
   const { label, tone, icon } = useUploadLook(media);
   const subject = formatSubject(media, useClinicLists());
-  const visit = episode && formatVisit(calendarDateOf(media.capturedAt), episode.procedureDate);
+  const visit = episode && describeVisit(episode, calendarDateOf(media.capturedAt), media.phase);
   return (
     <View className={cx('gap-1', className)}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -36,7 +36,7 @@ interface ViewerProps {
 }
 
 export function Viewer({ chart, patient, mediaId, order, onShow, onClose }: ViewerProps): ReactElement {
-  const retaken = useMemo(() => retakenIds(chart.media), [chart.media]);
+  const retaken = useMemo(() => retakenIds(chart), [chart]);
   const media = chart.media.find(({ id }) => id === mediaId);
   // A photo that is retaken while on show leaves the course, but not the chart.
   const courseEpisodeId = order && !retaken.has(mediaId) ? media?.episodeId : undefined;

@@ -1,6 +1,6 @@
+import { courseOf } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
-import { courseOf } from '@/components/chart/course';
 import { mediaInChartOrder } from '@/components/chart/visits';
 
 export interface Paging {
@@ -12,7 +12,7 @@ export interface Paging {
 /** The whole chart, or one episode's course view by view. */
 export function pagesOf(chart: Chart, courseEpisodeId: string | undefined): Media[] {
   if (!courseEpisodeId) return mediaInChartOrder(chart);
-  return courseOf(chart.media, courseEpisodeId).views.flatMap(({ photos }) => photos);
+  return courseOf(chart, courseEpisodeId).rows.flatMap(({ photos }) => photos);
 }
 
 /** Does nothing past either end. */

@@ -17,7 +17,7 @@ export function useViewerActions(chart: Chart, media: Media, onExport: () => voi
   const canExport = useCan('exportPictures');
   const { id, patientId, episodeId } = media;
   const photo = media.kind === 'photo';
-  const hasPartner = useMemo(() => photo && pairWith(media, chart.media) !== null, [photo, media, chart.media]);
+  const hasPartner = useMemo(() => photo && pairWith(media, chart) !== null, [photo, media, chart]);
   const failedHere = useStatus(({ outbox }) => outbox.some((item) => item.id === id && item.state === 'failed'));
 
   return offered([

@@ -1,3 +1,4 @@
+import { describeVisit } from '@clinic-photos/domain';
 import type { Episode } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDate, today } from '@/format/dates';
-import { formatVisit } from '@/format/visit';
 
 interface EpisodePickerProps {
   episodes: readonly Episode[];
@@ -20,7 +20,7 @@ interface EpisodePickerProps {
 const titleOf = (episode: Episode | null): string => episode?.title ?? 'New episode';
 const dateOf = (episode: Episode | null): string => (episode ? formatDate(episode.procedureDate) : 'Today');
 const todayIn = (episode: Episode | null): string =>
-  episode && episode.procedureDate !== today() ? `Today is ${formatVisit(today(), episode.procedureDate)}` : 'Today';
+  episode && episode.procedureDate !== today() ? describeVisit(episode, today()) : 'Today';
 
 export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProps): ReactElement {
   const [open, setOpen] = useState(false);

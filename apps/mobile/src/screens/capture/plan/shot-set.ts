@@ -1,4 +1,4 @@
-import { calendarDateOf, currentShots, isOptionalView, PHASES, sideOfView } from '@clinic-photos/domain';
+import { calendarDateOf, catalogueOf, isOptionalView, PHASES, sideOfView } from '@clinic-photos/domain';
 import type { Media, Phase, ShotView, Side, ViewList } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 
@@ -42,7 +42,7 @@ export interface Slot {
 }
 
 export function currentPhotosOf(media: readonly Media[], episodeId: string | null): Media[] {
-  return currentShots(media).filter((photo) => photo.kind === 'photo' && photo.episodeId === episodeId);
+  return catalogueOf({ media }).current.flatMap(({ photo }) => (photo.episodeId === episodeId ? photo : []));
 }
 
 const plainSite = (bodySite: string | null): string => (bodySite ?? '').trim().replace(/\s+/g, ' ').toLowerCase();
