@@ -14,6 +14,7 @@ import { publishOpenApi } from './http/openapi';
 import { admitOnlyProxy, type IsProxy, trustOneHop } from './http/proxy';
 import { openSealedBodies } from './features/accounts/devices/sealed-body';
 import { type CertificateSource, followCertificate } from './http/tls';
+import { dropStalledBodies } from './http/stalls';
 import { validateWithZod } from './http/validation';
 import { serveWebApp } from './http/web-app';
 import type { Services } from './features/services';
@@ -84,6 +85,7 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   // Response schemas type and document the answers; parsing each answer again would only cost time.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(answerError);
+  dropStalledBodies(app);
   readJsonBodies(app);
   app.addHook('preValidation', async (request) => dropBlankParameters(request));
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));

@@ -3,10 +3,12 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { pathSetting, storageSettingsOf } from '../src/commands/storage-options';
+import { createServices } from '../src/features/services';
 import { openStorage } from '../src/storage';
-import { addChart, addMedia, sha256 } from './fixtures';
+import { getRecord, saveRecord } from '../src/storage/records/store';
+import { addChart, addMedia, createWorld, sha256 } from './fixtures';
 import { runCommand, useFolder } from './run-command';
 import { ApiClient, createTestClinic } from './support';
 import { newStorageSettings } from './support/test-storage';
@@ -37,7 +39,8 @@ test('what was called stored survives a kill, and the log holds no patient data'
   expect(other.admin.clinic.id).not.toBe(clinic.admin.clinic.id);
   expect((await run('recover-admin', other.admin.email).ended).output).toMatch(/^Recovery code: /);
 
-  expect(await run('serve', '--port', new URL(url).port).ended).toMatchObject(oneLine('in use'));
+  const taken = storage.databaseUrl ? 'Port .* in use' : 'in use by another server';
+  expect(await run('serve', '--port', new URL(url).port).ended).toMatchObject(oneLine(taken));
 
   second.child.kill('SIGTERM');
   const { status, output } = await second.ended;
@@ -60,12 +63,29 @@ test('an empty path is refused, and not taken for the current folder', () => {
   expect(() => pathSetting('--data <dir>', '').parseArg('', '')).toThrow('cannot be empty');
 });
 
-test('a database beyond this machine needs a choice about TLS', () => {
-  const options = { ...storage, s3Region: '', databaseUrl: 'postgres://clinic@db.clinic.example/photos' };
-  expect(() => storageSettingsOf(options)).toThrow('unencrypted');
-  expect(
-    storageSettingsOf({ ...options, databaseUrl: `${options.databaseUrl}?sslmode=verify-full` }).databaseUrl,
-  ).toContain('verify-full');
+test('a database beyond this machine needs an sslmode that encrypts', () => {
+  const settingsFor = (query: string) =>
+    storageSettingsOf({ ...storage, s3Region: '', databaseUrl: `postgres://clinic@db.clinic.example/photos${query}` });
+  for (const query of ['', '?sslmode=', '?sslmode=disable', '?sslmode=require&sslmode=disable', '?host='])
+    expect(() => settingsFor(query), query).toThrow('unencrypted');
+  for (const query of ['?sslmode=verify-full', '?host=/run/postgresql'])
+    expect(settingsFor(query).databaseUrl).toContain(query);
+});
+
+test('a held /sync call hears what another process writes', async () => {
+  const { server, api, doctor } = await createWorld();
+  const beside = createServices(await openStorage(server.storage));
+  onTestFinished(() => beside.db.destroy().then(server.stop));
+  const { patientId } = await addChart(api);
+  const held = api.get(`/sync?wait=55&since=${(await api.get('/sync')).cursor}`);
+  await vi.waitUntil(() => server.services.feed.listenerCount(doctor.clinic.id) > 0, 30_000);
+  const answered = vi.fn();
+  void held.then(answered);
+  await beside.writer.write({ clinicId: doctor.clinic.id, userId: null, deviceId: null }, async (write) =>
+    saveRecord(write, 'patient', await getRecord(write, 'patient', patientId)),
+  );
+  await vi.waitUntil(() => answered.mock.calls.length > 0, 10_000);
+  expect((await held).changes[0].record.id).toBe(patientId);
 });
 
 test('behind a proxy, only the proxy is served, and only its own word on the caller counts', async () => {

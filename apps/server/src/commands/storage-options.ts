@@ -14,6 +14,9 @@ export interface StorageOptions extends Omit<StorageSettings, 's3'> {
   s3SecretAccessKey?: string;
 }
 
+/** With these, the driver refuses a server that has no TLS. */
+const ENCRYPTED_MODES = ['verify-full', 'verify-ca', 'require', 'prefer', 'no-verify'];
+
 function userFolder(xdgVariable: string, fallback: string): string {
   return join(process.env[xdgVariable] || join(homedir(), fallback), 'clinic-photos');
 }
@@ -57,10 +60,12 @@ function checkDatabaseUrl(text: string): void {
       '--database-url must read postgres://user:password@host/database, with any special character in the password percent-encoded.',
     );
   }
-  const host = url.searchParams.get('host') ?? (decodeURIComponent(url.hostname) || process.env.PGHOST || 'localhost');
-  if (!host.startsWith('/') && !isLoopback(host) && !url.searchParams.has('sslmode')) {
+  // Where a parameter is repeated, the driver takes the last.
+  const { host: hostParameter, sslmode } = Object.fromEntries(url.searchParams);
+  const host = hostParameter || decodeURIComponent(url.hostname) || process.env.PGHOST || 'localhost';
+  if (!host.startsWith('/') && !isLoopback(host) && !ENCRYPTED_MODES.includes(sslmode ?? '')) {
     throw new OperatorError(
-      `Patient data would travel to ${host} unencrypted. End --database-url with ?sslmode=verify-full.`,
+      `With this sslmode, data could travel to ${host} unencrypted. End --database-url with ?sslmode=verify-full.`,
     );
   }
 }

@@ -8,8 +8,10 @@ import { ensureKeyFile, readKeyFile } from './crypto/key-file';
 import { createKeyring, type Keyring } from './crypto/keyring';
 import { checkInstallation } from './db/installation';
 import { appliedMigrations, migrate } from './db/migrate';
+import type { PostgresOptions } from './db/postgres';
 import type { Db } from './db/schema';
 import { openSqlite } from './db/sqlite';
+import { tryLock } from './lock';
 import { OperatorError } from '../runtime/errors';
 import type { ChangeRelay } from './writes/change-feed';
 
@@ -18,8 +20,10 @@ export interface Storage {
   db: Db;
   blobs: BlobStore;
   keys: Keyring;
-  /** Present where several processes share the database. */
+  /** Present where other processes can write to the database. */
   relay?: ChangeRelay;
+  /** The data folder, where the database is SQLite's. */
+  folder?: string;
 }
 
 export interface StorageSettings {
@@ -37,8 +41,8 @@ export function isInside(folder: string, path: string): boolean {
 }
 
 // The PostgreSQL and S3 libraries load only where they are used, which keeps the start quick.
-async function connectToPostgres(url: string): Promise<Pick<Storage, 'db' | 'relay'>> {
-  return (await import('./db/postgres')).openPostgres(url);
+async function connectToPostgres(url: string, options?: PostgresOptions): Promise<Pick<Storage, 'db' | 'relay'>> {
+  return (await import('./db/postgres')).openPostgres(url, options);
 }
 
 async function openBlobs({ data, s3 }: StorageSettings): Promise<BlobStore> {
@@ -51,14 +55,19 @@ export async function hasData({ data, databaseUrl }: StorageSettings): Promise<b
   return (await appliedMigrations(db).finally(() => db.destroy())).length > 0;
 }
 
-/** Opens the stores as they are, with whatever schema they have. */
+/** A connection of its own, on which a long read holds up no request. */
+export function openEmbeddedDatabase(folder: string, keys: Keyring): Pick<Storage, 'db' | 'relay'> {
+  return openSqlite(join(folder, DATABASE_FILE), keys.database);
+}
+
+/** Opens the stores as they are, with whatever schema they have, and with no deadline on a statement. */
 export async function connectStorage(settings: StorageSettings): Promise<Storage> {
   const { data, keyFile, databaseUrl } = settings;
   const keys = createKeyring(await readKeyFile(keyFile));
   const blobs = await openBlobs(settings);
-  if (databaseUrl) return { keys, blobs, ...(await connectToPostgres(databaseUrl)) };
+  if (databaseUrl) return { keys, blobs, ...(await connectToPostgres(databaseUrl, { deadlineMs: 0 })) };
   await makeFolder(data);
-  return { keys, blobs, db: openSqlite(join(data, DATABASE_FILE), keys.database) };
+  return { keys, blobs, folder: data, ...openEmbeddedDatabase(data, keys) };
 }
 
 /** Opens the storage and brings it up to this release, making it and its key on the first start. */
@@ -71,9 +80,22 @@ export async function openStorage(settings: StorageSettings): Promise<Storage> {
   try {
     await migrate(storage.db);
     await checkInstallation(storage.db, storage.blobs, storage.keys);
-    return storage;
   } catch (error) {
     await storage.db.destroy();
     throw error;
   }
+  if (!settings.databaseUrl) return storage;
+  await storage.db.destroy();
+  return { ...storage, ...(await connectToPostgres(settings.databaseUrl)) };
+}
+
+/** Lets one server at a time use an SQLite folder, and gives the function that frees it. Other commands need no claim. */
+export async function claimForServer({ data, databaseUrl }: StorageSettings): Promise<() => void> {
+  if (databaseUrl) return () => undefined;
+  await makeFolder(data);
+  const release = tryLock(join(data, 'server.lock'));
+  if (release) return release;
+  throw new OperatorError(
+    `${data} is in use by another server. Stop that one first. Several servers need PostgreSQL and S3.`,
+  );
 }

@@ -10,8 +10,10 @@ import type { Storage } from '../../src/storage';
 function memoryBlobs(): BlobStore {
   const objects = new Map<string, Buffer>();
   const notes = new Map<string, Buffer>();
+  const put: BlobStore['put'] = async (key, body) => void objects.set(key, await buffer(body));
   return {
-    put: async (key, body) => void objects.set(key, await buffer(body)),
+    put,
+    replace: put,
     async *read(key, { start, end }) {
       const object = objects.get(key);
       if (!object) throw new DamagedDataError(`Stored object ${key} is missing`);
@@ -30,7 +32,7 @@ function memoryBlobs(): BlobStore {
 
 export async function openMemoryStorage(): Promise<Storage> {
   const keys = createKeyring(randomBytes(KEY_BYTES));
-  const db = openSqlite(IN_MEMORY, keys.database);
+  const { db } = openSqlite(IN_MEMORY, keys.database);
   await migrate(db);
   return { db, keys, blobs: memoryBlobs() };
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { systemCodeOf } from '../../runtime/errors';
+
+const ROOM_FOR_A_PHOTO = 4 * 1024 * 1024;
 
 /** A new file survives a power cut only once its folder is flushed too. */
 export async function flushFolder(path: string): Promise<void> {
@@ -30,6 +32,20 @@ export async function replaceFile(path: string, body: Buffer): Promise<void> {
     throw error;
   }
   await flushFolder(dirname(path));
+}
+
+export function diskFull(): Error {
+  return Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
+}
+
+export async function freeBytesIn(folder: string): Promise<number> {
+  const { bavail, bsize } = await statfs(folder);
+  return bavail * bsize;
+}
+
+/** A disk counts as full once it has no room for one more photo, or for `bytes` where that is more. */
+export async function requireRoom(folder: string, bytes = 0): Promise<void> {
+  if ((await freeBytesIn(folder)) < Math.max(bytes, ROOM_FOR_A_PHOTO)) throw diskFull();
 }
 
 export function nullIfMissing<Result>(reading: Promise<Result>): Promise<Result | null> {

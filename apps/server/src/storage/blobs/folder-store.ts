@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
-import { access, type FileHandle, open, readdir, readFile, rm, stat, statfs } from 'node:fs/promises';
+import { type FileHandle, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { type ByteRange, runsOf } from '../crypto/chunks';
 import { DamagedDataError } from '../crypto/seal';
 import { systemCodeOf } from '../../runtime/errors';
-import type { BlobStore } from './blob-store';
-import { flushFolder, makeFolder, nullIfMissing, replaceFile } from './durable';
+import { type BlobStore, WriteProbe } from './blob-store';
+import { diskFull, flushFolder, freeBytesIn, makeFolder, nullIfMissing, replaceFile, requireRoom } from './durable';
 
 const READ_BYTES = 1024 * 1024;
 const WRITE_BYTES = 512 * 1024;
@@ -13,10 +14,7 @@ const WRITES_AT_ONCE = 4;
 const NEW_FILE = constants.O_WRONLY | constants.O_CREAT | constants.O_EXCL | constants.O_DSYNC;
 const SHARD = /^[0-9a-f]{2}$/;
 const NOTES = 'notes';
-
-function diskFull(): Error {
-  return Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
-}
+const DRAFTS = 'drafts';
 
 /** Earlier runs are flushed while later ones arrive, which leaves little to wait for after the last byte. */
 async function writeAndFlush(file: FileHandle, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
@@ -37,6 +35,9 @@ async function writeAndFlush(file: FileHandle, body: AsyncIterable<Buffer>, byte
 
 export class FolderStore implements BlobStore {
   private readonly shards = new Map<string, Promise<void>>();
+  private readonly probe = new WriteProbe(this);
+  /** The size of the last object, if it did not fit. Removing it frees some room, but the disk is full all the same. */
+  private refusedBytes = 0;
 
   private constructor(private readonly root: string) {}
 
@@ -48,15 +49,31 @@ export class FolderStore implements BlobStore {
   async put(key: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
     const path = this.pathOf(key);
     await this.ensureShard(dirname(path));
-    const file = await open(path, NEW_FILE, 0o600);
+    await this.writeNew(path, body, bytes);
+  }
+
+  /** `accept` is given the draft's bytes as the disk returns them, and rejects to keep the draft from its name. */
+  async replace(
+    key: string,
+    body: AsyncIterable<Buffer>,
+    bytes: number,
+    accept?: (written: AsyncIterable<Buffer>) => Promise<void>,
+  ): Promise<void> {
+    const [path, draft] = [this.pathOf(key), join(this.root, DRAFTS, randomUUID())];
+    await Promise.all([makeFolder(dirname(path)), makeFolder(dirname(draft))]);
+    await this.writeNew(draft, body, bytes);
     try {
-      await Promise.all([writeAndFlush(file, body, bytes), flushFolder(dirname(path))]);
-    } catch (error) {
-      await this.remove(key);
-      throw error;
+      await accept?.(createReadStream(draft, { highWaterMark: READ_BYTES }));
+      await rename(draft, path);
     } finally {
-      await file.close();
+      await rm(draft, { force: true });
     }
+    await flushFolder(dirname(path));
+  }
+
+  /** Removes what interrupted calls of `replace` left. None may be under way. */
+  clearDrafts(): Promise<void> {
+    return rm(join(this.root, DRAFTS), { recursive: true, force: true });
   }
 
   async *read(key: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
@@ -92,8 +109,28 @@ export class FolderStore implements BlobStore {
   }
 
   async check(): Promise<void> {
-    await access(this.root, constants.W_OK);
-    if ((await statfs(this.root)).bavail === 0) throw diskFull();
+    await requireRoom(this.root, this.refusedBytes);
+    await this.probe.run();
+  }
+
+  freeBytes(): Promise<number> {
+    return freeBytesIn(this.root);
+  }
+
+  private async writeNew(path: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
+    let file: FileHandle | undefined;
+    try {
+      file = await open(path, NEW_FILE, 0o600);
+      await Promise.all([writeAndFlush(file, body, bytes), flushFolder(dirname(path))]);
+      this.refusedBytes = 0;
+    } catch (error) {
+      if (systemCodeOf(error) === 'ENOSPC') this.refusedBytes = bytes;
+      this.probe.doubt();
+      if (file) await rm(path, { force: true });
+      throw error;
+    } finally {
+      await file?.close();
+    }
   }
 
   private pathOf(key: string): string {

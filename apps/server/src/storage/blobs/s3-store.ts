@@ -1,10 +1,11 @@
-import { Readable } from 'node:stream';
+import { createHash } from 'node:crypto';
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { paginateListObjectsV2, S3, type S3ClientConfig } from '@aws-sdk/client-s3';
-import type { ByteRange } from '../crypto/chunks';
+import { type ByteRange, runsOf } from '../crypto/chunks';
 import { DamagedDataError } from '../crypto/seal';
 import { StorageUnavailable } from '../unavailable';
-import type { BlobStore } from './blob-store';
+import { type BlobStore, WriteProbe } from './blob-store';
 
 export interface S3Settings {
   endpoint: string;
@@ -16,9 +17,10 @@ export interface S3Settings {
   secretAccessKey: string;
 }
 
-/** Up to this size a body is held in memory, so that it is signed whole and can be sent twice. */
-const BUFFERED_BYTES = 4 * 1024 * 1024;
-const CHECK_TIMEOUT_MS = 4000;
+/** The most that one request sends, and the least that S3 takes as a part. It is held in memory for its checksum. */
+const SENT_BYTES = 5 * 1024 * 1024;
+/** Fetched whole, since the socket's timeout would count a slow reader's pauses too. */
+const FETCHED_BYTES = 2 * 1024 * 1024;
 
 // The notice is about later versions of the SDK than the pinned one, and would break the log's one line per event.
 process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
@@ -41,7 +43,7 @@ export function clientConfig({ endpoint, region, accessKeyId, secretAccessKey }:
     maxAttempts: 2,
     // Failures are thrown, and logged by the server in its own format.
     logger: { debug: ignore, info: ignore, warn: ignore, error: ignore },
-    // Objects carry their own authentication tags, and not every store knows the SDK's checksums.
+    // Not every store knows the SDK's checksums, so writes carry the MD5 that all do.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: {
@@ -65,25 +67,43 @@ function nullIfNamed(name: string): (error: unknown) => null {
   return (error) => (isNamed(error, name) ? null : fail(error));
 }
 
+/** The store then refuses a body that was changed on the way. */
+function checked(Body: Buffer): { Body: Buffer; ContentMD5: string } {
+  return { Body, ContentMD5: createHash('md5').update(Body).digest('base64') };
+}
+
 export class S3Store implements BlobStore {
   private readonly s3: S3;
+  private readonly probe = new WriteProbe(this);
 
   constructor(private readonly settings: S3Settings) {
     this.s3 = new S3(clientConfig(settings));
   }
 
   async put(key: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
-    if (bytes > BUFFERED_BYTES) return this.putStream(key, body, bytes);
-    await this.s3.putObject({ ...this.object(key), Body: await buffer(body) }).catch(fail);
+    try {
+      if (bytes > SENT_BYTES) await this.putInParts(key, body);
+      else await this.s3.putObject({ ...this.object(key), ...checked(await buffer(body)) }).catch(fail);
+    } catch (error) {
+      this.probe.doubt();
+      throw error;
+    }
+  }
+
+  replace(key: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
+    return this.put(key, body, bytes);
   }
 
   async *read(key: string, { start, end }: ByteRange): AsyncGenerator<Buffer> {
-    try {
-      const { Body } = await this.s3.getObject({ ...this.object(key), Range: `bytes=${start}-${end - 1}` });
-      yield* Body as Readable;
-    } catch (error) {
-      const isDamage = isNamed(error, 'NoSuchKey') || isNamed(error, 'InvalidRange');
-      throw isDamage ? new DamagedDataError(`Stored object ${key} is missing or cut short`) : fail(error);
+    for (let from = start; from < end; from += FETCHED_BYTES) {
+      const Range = `bytes=${from}-${Math.min(from + FETCHED_BYTES, end) - 1}`;
+      try {
+        const { Body } = await this.s3.getObject({ ...this.object(key), Range });
+        yield* (await (Body as Readable).toArray()) as Buffer[];
+      } catch (error) {
+        const isDamage = isNamed(error, 'NoSuchKey') || isNamed(error, 'InvalidRange');
+        throw isDamage ? new DamagedDataError(`Stored object ${key} is missing or cut short`) : fail(error);
+      }
     }
   }
 
@@ -106,7 +126,7 @@ export class S3Store implements BlobStore {
   }
 
   async putNote(name: string, body: Buffer): Promise<void> {
-    await this.s3.putObject({ ...this.object(name, 'notes'), Body: body }).catch(fail);
+    await this.s3.putObject({ ...this.object(name, 'notes'), ...checked(body) }).catch(fail);
   }
 
   getNote(name: string): Promise<Buffer | null> {
@@ -117,23 +137,26 @@ export class S3Store implements BlobStore {
   }
 
   async check(): Promise<void> {
-    const abortSignal = AbortSignal.timeout(CHECK_TIMEOUT_MS);
-    await this.s3.headBucket({ Bucket: this.settings.bucket }, { abortSignal }).catch(fail);
+    await this.s3.headBucket({ Bucket: this.settings.bucket }).catch(fail);
+    await this.probe.run();
   }
 
-  private async putStream(key: string, body: AsyncIterable<Buffer>, bytes: number): Promise<void> {
-    const request = new AbortController();
-    const Body = Readable.from(body, { objectMode: false }).on('error', (error) => request.abort(error));
+  private async putInParts(key: string, body: AsyncIterable<Buffer>): Promise<void> {
+    const { UploadId } = await this.s3.createMultipartUpload(this.object(key)).catch(fail);
+    const upload = { ...this.object(key), UploadId };
     try {
-      await this.s3.putObject({ ...this.object(key), Body, ContentLength: bytes }, { abortSignal: request.signal });
-      request.signal.throwIfAborted();
+      const Parts = [];
+      for await (const run of runsOf(body, SENT_BYTES)) {
+        const PartNumber: number = Parts.length + 1;
+        const { ETag } = await this.s3
+          .uploadPart({ ...upload, PartNumber, ...checked(Buffer.concat(run)) })
+          .catch(fail);
+        Parts.push({ PartNumber, ETag });
+      }
+      await this.s3.completeMultipartUpload({ ...upload, MultipartUpload: { Parts } }).catch(fail);
     } catch (error) {
-      if (!request.signal.aborted) fail(error);
-      // The body may have failed only after its last byte.
-      await this.remove(key).catch(() => undefined);
-      throw request.signal.reason;
-    } finally {
-      Body.destroy();
+      await this.s3.abortMultipartUpload(upload).catch(ignore);
+      throw error;
     }
   }
 

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import pg from 'pg';
+import type pg from 'pg';
 import type { ChangeRelay } from '../writes/change-feed';
+import { PostgresClient } from './postgres-client';
 
 const CHANNEL = 'clinic_photos_changes';
 const RECONNECT_MS = 500;
-const CATCH_UP_MS = 5000;
+const CATCH_UP_MS = 1000;
+const ANSWER_MS = 5000;
 
 /** Passes "this clinic has changed" between server processes, with LISTEN and NOTIFY on a connection of its own. */
 export class PostgresRelay implements ChangeRelay {
@@ -52,7 +54,7 @@ export class PostgresRelay implements ChangeRelay {
 
   private async stayConnected(onChange: (clinicId: string) => void): Promise<void> {
     const lost = new AbortController();
-    const client = new pg.Client({ ...this.config, query_timeout: CATCH_UP_MS });
+    const client = new PostgresClient({ ...this.config, query_timeout: ANSWER_MS });
     client.on('error', () => lost.abort());
     client.on('notification', ({ payload = '' }) => {
       const [sender, clinicId] = payload.split(' ');
@@ -70,7 +72,7 @@ export class PostgresRelay implements ChangeRelay {
     }
   }
 
-  /** Finds changes whose notice was lost with a connection or a process. The audit position covers revocations. */
+  /** Finds changes whose notice was lost, or never sent by a brief command. The audit position covers revocations. */
   private async catchUp(client: pg.Client, onChange: (clinicId: string) => void, signal: AbortSignal): Promise<void> {
     const seen = new Map<string, number>();
     for (;;) {

@@ -2,10 +2,12 @@ import Database from 'better-sqlite3-multiple-ciphers';
 import { type DialectAdapter, Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError, systemCodeOf } from '../../runtime/errors';
+import type { ChangeRelay } from '../writes/change-feed';
 import type { Db, Tables } from './schema';
 
 export const IN_MEMORY = ':memory:';
 const PAGE_CACHE_KIB = 64 * 1024;
+const WATCH_EVERY_MS = 250;
 
 // SQLite can roll back schema changes, though Kysely assumes not; a crash must not leave half a migration.
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -44,14 +46,36 @@ function connect(path: string, key: Buffer): Database.Database {
   }
 }
 
-export function openSqlite(path: string, key: Buffer): Db {
+/** Hears what an operator's command writes beside the server: `data_version` moves with other connections' commits. */
+function watchOtherWriters(connection: Database.Database): ChangeRelay {
+  return {
+    publish: () => undefined,
+    listen(onChange) {
+      let seen: unknown;
+      const timer = setInterval(() => {
+        if (!connection.open) return clearInterval(timer);
+        try {
+          const version = connection.pragma('data_version', { simple: true });
+          if (version === seen) return;
+          for (const id of connection.prepare<[], string>('select id from clinics').pluck().all()) onChange(id);
+          seen = version;
+        } catch {
+          // Requests report a failing database, and the next look catches up.
+        }
+      }, WATCH_EVERY_MS).unref();
+    },
+  };
+}
+
+export function openSqlite(path: string, key: Buffer): { db: Db; relay: ChangeRelay } {
   const connection = connect(path, key);
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod: (text) => connection.prepare(text),
   });
   const database = { prepare: (text: string) => statements.memo(text), close: () => void connection.close() };
-  return new Kysely<Tables>({ dialect: new AtomicMigrationDialect({ database }) });
+  const db = new Kysely<Tables>({ dialect: new AtomicMigrationDialect({ database }) });
+  return { db, relay: watchOtherWriters(connection) };
 }
 
 /** Reads every page in use, each of which carries its own authentication code. */

@@ -41,6 +41,8 @@ const saveHead = prepared(({ db, clinicId }, { seq, auditPosition, auditHash }: 
  */
 export class Writer {
   private readonly queues = new Map<string, Job[]>();
+  /** When each clinic's present transaction began. */
+  private readonly underway = new Map<string, number>();
 
   constructor(
     private readonly db: Db,
@@ -81,6 +83,11 @@ export class Writer {
     });
   }
 
+  /** How long the slowest transaction under way has taken so far. */
+  longestWaitMs(): number {
+    return performance.now() - Math.min(performance.now(), ...this.underway.values());
+  }
+
   private begin<By extends Actor>(db: Db, actor: By, head: ClinicHead): Write<By> {
     return new Write(db, actor, isoTime(this.now()), head, this.auditKey);
   }
@@ -96,6 +103,7 @@ export class Writer {
     while (queue.length > 0) {
       await nextTurn();
       const group = queue.splice(0, MAX_GROUP_SIZE);
+      this.underway.set(clinicId, performance.now());
       try {
         const reports = await this.db.transaction().execute((db) => this.runGroup(db, clinicId, group));
         for (const report of reports) report();
@@ -104,6 +112,7 @@ export class Writer {
       }
     }
     this.queues.delete(clinicId);
+    this.underway.delete(clinicId);
   }
 
   // Refusals wait for the commit too, since they may rest on an earlier write in the group.

@@ -14,6 +14,7 @@ import type { Caller } from '../../accounts/auth/caller';
 import { deriveKey } from '../../../storage/crypto/keyring';
 import { publicPemOf, signingKeyOf } from '../../../storage/crypto/signing';
 import { invalidInput, Refusal } from '../../../runtime/errors';
+import { endWhenUnread } from '../../../http/stalls';
 import { Previews } from '../../files/previews';
 import { bytesOf } from '../../files/routes';
 import { type Access, PUBLIC } from '../../accounts/access';
@@ -95,7 +96,7 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
       return reply
         .type(ZIP)
         .header('content-disposition', `attachment; filename="${exportFileName(id)}"`)
-        .send(zipOf(contents, signingKey, passphrase));
+        .send(endWhenUnread(zipOf(contents, signingKey, passphrase)));
     },
   );
 
