@@ -66,7 +66,11 @@ test('an attempt that the sweep could soon take starts again instead of finishin
   const [key = ''] = await upload.objects();
   const objectKey = key.replace(/\.\d+-(\w+)\.(?=\w+\.part)/, `.${Date.now() - RESUMABLE_MS - DAY_MS}-$1.`);
   await world.server.services.db.updateTable('fileParts').set({ objectKey }).where('objectKey', '=', key).execute();
-  expect(await upload.finish()).toEqual({ offset: 0, uploadState: 'uploading' });
+  expect(await upload.finish()).toEqual({
+    offset: 0,
+    uploadState: 'uploading',
+    heldAhead: [{ start: 1000, end: 2000 }],
+  });
 });
 
 test.each([

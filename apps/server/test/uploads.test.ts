@@ -7,6 +7,8 @@ import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
+import { parseObjectKey } from '../src/features/files/object-keys';
+import { listParts } from '../src/features/files/store';
 import { CHUNK_BYTES } from '../src/storage/crypto/chunks';
 import { addChart, addMedia, drawPicture, newMedia, putPart, refusal, sha256, useWorld } from './fixtures';
 
@@ -62,16 +64,62 @@ test('parts of any size are stored, and any range reads back', async () => {
   await fc.assert(property, { seed: 1, numRuns: 20 });
 });
 
-test('an upload resumes after a restart, and a misplaced part is ignored', async () => {
+test('an upload resumes after a restart, and the server says which later parts it holds', async () => {
   const upload = await begin(randomBytes(2_000_000));
   expect((await upload.put(0, 700_000)).body).toEqual({ offset: 700_000, uploadState: 'uploading' });
   expect((await world.api.call('GET', upload.url)).status).toBe(404);
   await world.server.restart();
   expect((await upload.standing()).offset).toBe(700_000);
   expect((await upload.put(0, 700_000)).body.offset).toBe(700_000);
-  expect((await upload.put(800_000, 2_000_000)).body.offset).toBe(700_000);
+  expect((await upload.put(800_000, 2_000_000)).body).toEqual({
+    offset: 700_000,
+    uploadState: 'uploading',
+    heldAhead: [{ start: 800_000, end: 2_000_000 }],
+  });
   expect((await upload.put(700_000, 2_000_000)).body).toEqual({ offset: 2_000_000, uploadState: 'stored' });
   await upload.expectIntact();
+});
+
+test('parts that come in any order, at once, twice or overlapping are stored once and leave nothing over', async () => {
+  const content = randomBytes(1000);
+  const place = fc.integer({ min: 1, max: content.length - 1 });
+  const inOrder = (places: number[]) => [...places].sort((a, b) => a - b);
+  const parts = fc
+    .tuple(fc.uniqueArray(place, { maxLength: 5 }), fc.array(fc.uniqueArray(place, { minLength: 2, maxLength: 2 })))
+    .map(([cuts, extras]) => {
+      const edges = [0, ...inOrder(cuts), content.length];
+      return [...edges.slice(1).map((end, index) => [edges[index]!, end]), ...extras.slice(0, 3).map(inOrder)];
+    })
+    .chain((all) => fc.shuffledSubarray(all, { minLength: all.length }));
+  const property = fc.asyncProperty(parts, fc.boolean(), async (ranges, atOnce) => {
+    const upload = await begin(content, { kind: 'document' });
+    const answers = [];
+    for (const [start, end] of ranges) {
+      answers.push(upload.put(start!, end!));
+      if (!atOnce) await answers.at(-1);
+    }
+    expect((await Promise.all(answers)).map(({ status }) => status)).toEqual(ranges.map(() => 200));
+    await upload.expectIntact();
+    const listed = await listParts(
+      { db: world.server.services.db, clinicId: world.doctor.user.clinicId },
+      upload.details.id,
+    );
+    expect(listed.reduce((sum, { bytes }) => sum + bytes, 0)).toBe(content.length);
+    const objects = (await objectKeys()).filter((key) => key.startsWith(upload.details.id));
+    expect(objects.sort()).toEqual(listed.map(({ objectKey }) => objectKey).sort());
+    // One attempt with one end part, which is what keeps the sweep away from a stored file.
+    expect(new Set(objects.map((key) => parseObjectKey(key)?.prefix)).size).toBe(1);
+    expect(objects.filter((key) => parseObjectKey(key)?.role === 'end')).toHaveLength(1);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+test('a wrong part that came early fails the file when its last gap is filled', async () => {
+  const upload = await begin(randomBytes(1000));
+  await upload.put(600, 1000, randomBytes(1000));
+  await upload.put(0, 300);
+  expect(await upload.put(300, 600)).toMatchObject(refusal(422, 'hash_mismatch'));
+  expect((await upload.put(0, 600)).body).toEqual({ offset: 600, uploadState: 'uploading' });
 });
 
 test('wrong, short and long bytes are never stored, and the upload can start again', async () => {

@@ -45,7 +45,7 @@ export const EDIT_CHARTS: Access = { access: 'writeCharts' };
 export const QUEUED_WRITE: Access = { access: 'writeCharts', uploadToken: true };
 export const NEW_WORK: Access = { ...QUEUED_WRITE, takesHandOver: true };
 
-const RECEIPT_FIELDS = ['id', 'uploadUrl', 'offset', 'uploadState'];
+const RECEIPT_FIELDS = ['id', 'uploadUrl', 'offset', 'uploadState', 'heldAhead'];
 
 function forbidden(message: string): Refusal {
   return new Refusal(403, ERROR_CODES.forbidden, message);

@@ -11,6 +11,9 @@ import { acceptUpload } from './upload';
 
 const params = idParamsSchema;
 const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
+const progressSchema = uploadProgressSchema.extend({
+  heldAhead: z.array(z.object({ start: z.number(), end: z.number() })).optional(),
+});
 
 export function bytesOf(...types: string[]): { content: Record<string, { schema: z.ZodType }> } {
   return { content: Object.fromEntries(types.map((type) => [type, { schema: binarySchema }])) };
@@ -35,7 +38,7 @@ export const fileRoutes: Feature = (api, { vault }) => {
         headers: z.looseObject({ 'content-range': z.string().optional() }),
         consumes: ['application/octet-stream'],
         body: binarySchema,
-        response: { 200: uploadProgressSchema },
+        response: { 200: progressSchema },
       },
     },
     ({ scope, commit, params, headers, body, raw }) =>

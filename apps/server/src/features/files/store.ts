@@ -23,12 +23,14 @@ export async function getFile(scope: Scope, mediaId: string): Promise<FileRow> {
   return file;
 }
 
-export function listParts({ db, clinicId }: Scope, mediaId: string): Promise<FilePart[]> {
+/** In order, leaving out those that start before `from`. */
+export function listParts({ db, clinicId }: Scope, mediaId: string, from = 0): Promise<FilePart[]> {
   return db
     .selectFrom('fileParts')
     .select(['start', 'bytes', 'objectKey'])
     .where('clinicId', '=', clinicId)
     .where('mediaId', '=', mediaId)
+    .where('start', '>=', from)
     .orderBy('start')
     .execute();
 }
@@ -45,9 +47,10 @@ const insertPart = prepared(({ db, clinicId }, part: OfMedia & FilePart) =>
   db.insertInto('fileParts').values({ ...part, clinicId }),
 );
 
-export async function appendPart(scope: Scope, mediaId: string, part: FilePart): Promise<void> {
+/** `heldBytes` is the length that the file then holds from its start. */
+export async function addPart(scope: Scope, mediaId: string, part: FilePart, heldBytes: number): Promise<void> {
   await insertPart(scope, { mediaId, ...part });
-  await setHeldBytes(scope, { mediaId, heldBytes: part.start + part.bytes });
+  await setHeldBytes(scope, { mediaId, heldBytes });
 }
 
 export async function clearParts(scope: Scope, mediaId: string): Promise<void> {
@@ -66,7 +69,7 @@ export async function findAttempt({ db, clinicId }: Scope, mediaId: string): Pro
     .select('objectKey')
     .where('clinicId', '=', clinicId)
     .where('mediaId', '=', mediaId)
-    .where('start', '=', 0)
+    .limit(1)
     .executeTakeFirst();
   return first ? parseObjectKey(first.objectKey) : null;
 }
