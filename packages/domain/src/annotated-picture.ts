@@ -1,5 +1,6 @@
 import type { AnnotationItem } from './annotation';
 import { drawAnnotation, exportedPinSize, pointNumbers } from './annotation-look';
+import { type Oriented, shownItems, shownSize } from './course/orientation';
 import { type Drawing, setLines, wrapText } from './drawing';
 import { PREVIEW_LONG_EDGE } from './limits';
 import type { PixelSize } from './similarity';
@@ -10,7 +11,9 @@ const MIN_WIDTH_IN_EMS = 30;
 
 export interface AnnotatedPhoto {
   mediaId: string;
+  /** The original's, as are the marks' places. */
   size: PixelSize;
+  orientation?: Oriented;
   items: readonly AnnotationItem[];
   /** Goes under the photo, such as the version with its author and time. */
   caption: string;
@@ -27,13 +30,20 @@ export function notesOf(items: readonly AnnotationItem[]): string[] {
 }
 
 /** A copy of one photo with its marks on it, and the caption and the notes below. */
-export function drawAnnotatedPhoto({ mediaId, size, items, caption }: AnnotatedPhoto): Drawing {
+export function drawAnnotatedPhoto({
+  mediaId,
+  orientation = {},
+  items,
+  caption,
+  ...original
+}: AnnotatedPhoto): Drawing {
+  const size = shownSize(original.size, orientation);
   // A small photo is enlarged, so that the words stay legible.
   const scale = Math.max(1, PREVIEW_LONG_EDGE / Math.max(size.width, size.height));
   const frame = { x: 0, y: 0, width: Math.round(size.width * scale), height: Math.round(size.height * scale) };
   const placement = { a: scale, b: 0, x: 0, y: 0 };
   const pinSize = exportedPinSize(frame);
-  const overlay = drawAnnotation(items, { size, placement, frame, pinSize });
+  const overlay = drawAnnotation(shownItems(items, orientation), { size, placement, frame, pinSize });
 
   const em = pinSize * 0.45;
   const width = Math.ceil(Math.max(frame.width, MIN_WIDTH_IN_EMS * em));
@@ -49,7 +59,7 @@ export function drawAnnotatedPhoto({ mediaId, size, items, caption }: AnnotatedP
     height,
     marks: [
       { kind: 'box', x: 0, y: 0, width, height, color: '#FFFFFF' },
-      { kind: 'photo', mediaId, size, placement, clip: frame, overlay },
+      { kind: 'photo', mediaId, size, orientation, placement, clip: frame, overlay },
       ...head.marks,
       ...notes.marks,
     ],

@@ -1,16 +1,25 @@
+import { type Oriented, orientingTransform, shownSize, type Transform } from './course/orientation';
 import type { PixelSize, Point, Similarity } from './similarity';
 
 export interface Box extends Point, PixelSize {}
 
-/** `placement` takes the photo's pixels, of which it has `size`, to the drawing's. */
+/** `placement` takes the shown photo's pixels, of which it has `size`, to the drawing's. */
 export interface PhotoMark {
   kind: 'photo';
   mediaId: string;
   size: PixelSize;
+  /** The painter turns the original by this first. */
+  orientation?: Oriented;
   placement: Similarity;
   clip: Box;
   /** Drawn over the photo, in the drawing's pixels, and cut off with it. */
   overlay?: InkMark[];
+}
+
+/** The size at which to paint the original, and the transform from there to the shown photo. */
+export function originalOf({ size, orientation = {} }: PhotoMark): { original: PixelSize; turn: Transform } {
+  const original = shownSize(size, orientation);
+  return { original, turn: orientingTransform(original, orientation) };
 }
 
 /** One line, which starts or is centred at `x` and has its baseline at `y`. */
@@ -134,7 +143,9 @@ function markAsSvg(mark: Mark, index: number, addressOf: (mediaId: string) => st
     }
     case 'photo': {
       const { a, b, x, y } = mark.placement;
-      const place = `${boxAttributes({ x: 0, y: 0, ...mark.size })} transform="matrix(${[a, b, -b, a, x, y].join(' ')})"`;
+      const { original, turn } = originalOf(mark);
+      const transform = `matrix(${[a, b, -b, a, x, y].join(' ')}) matrix(${turn.join(' ')})`;
+      const place = `${boxAttributes({ x: 0, y: 0, ...original })} transform="${transform}"`;
       const clip = `<clipPath id="clip${index}"><rect ${boxAttributes(mark.clip)}/></clipPath>`;
       const image = `<image ${place} href="${escapeXml(addressOf(mark.mediaId))}"/>`;
       const overlay = (mark.overlay ?? []).map((ink) => markAsSvg(ink, index, addressOf)).join('');

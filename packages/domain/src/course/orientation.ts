@@ -92,8 +92,11 @@ export function storedAlignment(shown: Matrix, after: Oriented, before: Oriented
   return compose(storing(before), compose(shown, showing(after)));
 }
 
-/** From the original's pixels to the shown picture's, in the order that SVG and a canvas take: a, b, c, d, e, f. */
-export function orientingTransform(original: PixelSize, photo: Oriented): Matrix {
+/** In the order that SVG and a canvas take. */
+export type Transform = [a: number, b: number, c: number, d: number, e: number, f: number];
+
+/** From the original's pixels to the shown picture's. */
+export function orientingTransform(original: PixelSize, photo: Oriented): Transform {
   const [a, b, c, d, e, f] = showing(photo);
   const { width, height } = shownSize(original, photo);
   return [a, d, b, e, c * width, f * height];

@@ -1,5 +1,5 @@
-import { drawAnnotation } from '@clinic-photos/domain';
-import type { AnnotationItem, PixelSize, Similarity } from '@clinic-photos/domain';
+import { drawAnnotation, shownItems } from '@clinic-photos/domain';
+import type { AnnotationItem, Oriented, PixelSize, Similarity } from '@clinic-photos/domain';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,6 +19,8 @@ export interface ShownMarks {
 
 interface AnnotationOverlayProps extends ShownMarks {
   box: PixelSize;
+  /** The photo's record, so that the marks turn with it. */
+  orientation?: Oriented;
   /** Where the photo lies in the box, if it does not just fill it. */
   photo?: { size: PixelSize; placement: Similarity };
 }
@@ -26,15 +28,25 @@ interface AnnotationOverlayProps extends ShownMarks {
 const FILLING = { a: 1, b: 0, x: 0, y: 0 };
 
 /** Lies over a photo in a ZoomView. Strokes grow with the photo, while pins and labels keep their size. */
-export function AnnotationOverlay({ items, highlighted, box, photo }: AnnotationOverlayProps): ReactElement | null {
+export function AnnotationOverlay({
+  items,
+  highlighted,
+  box,
+  photo,
+  orientation,
+}: AnnotationOverlayProps): ReactElement | null {
   const magnification = useMagnification();
   const { width, height } = box;
   const sketch = useMemo(() => {
     const frame = { x: 0, y: 0, width, height };
     const lying = photo ?? { size: frame, placement: FILLING };
     const pinSize = pinSizeIn(frame) / magnification;
-    return { width, height, marks: drawAnnotation(items, { ...lying, frame, pinSize, highlighted }) };
-  }, [items, highlighted, width, height, photo, magnification]);
+    return {
+      width,
+      height,
+      marks: drawAnnotation(shownItems(items, orientation ?? {}), { ...lying, frame, pinSize, highlighted }),
+    };
+  }, [items, highlighted, width, height, photo, orientation, magnification]);
 
   if (items.length === 0) return null;
   return (

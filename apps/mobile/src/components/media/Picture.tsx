@@ -1,21 +1,40 @@
+import { isAsTaken, isSideways, shownSize } from '@clinic-photos/domain';
+import type { Oriented } from '@clinic-photos/domain';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 interface PictureProps {
   uri: string;
   fit: 'cover' | 'contain';
+  /** The photo's record, which says how a doctor has turned or flipped it. */
+  orientation?: Oriented;
   /** Leave it out where the control around the picture is already named. */
   label?: string;
   /** Keeps every pixel for zooming in; a phone otherwise decodes only as many as the view has. */
   zoomable?: boolean;
-  /** Tells the picture's width over its height, once it is decoded. */
+  /** Tells the original's width over its height, once it is decoded. */
   onShape?: (aspectRatio: number) => void;
 }
 
-/** Fills its parent with a decrypted picture, which no cache of expo-image may keep past a lock. */
-export function Picture({ uri, fit, label = '', zoomable = false, onShape }: PictureProps): ReactElement {
+/** A picture on its side needs a frame whose width is the parent's height. */
+function Turned({ orientation, children }: { orientation: Oriented; children: ReactElement }): ReactElement {
+  const [room, onLayout] = useLayoutSize();
+  const transform = [{ rotate: `${orientation.rotation ?? 0}deg` }, { scaleX: orientation.flipped ? -1 : 1 }];
+  const frame = isSideways(orientation)
+    ? room && shownSize(room, orientation)
+    : ({ width: '100%', height: '100%' } as const);
   return (
+    <View className="absolute inset-0 items-center justify-center" onLayout={onLayout}>
+      {frame && <View style={[frame, { transform }]}>{children}</View>}
+    </View>
+  );
+}
+
+/** Fills its parent with a decrypted picture, which no cache of expo-image may keep past a lock. */
+export function Picture({ uri, fit, orientation, label = '', zoomable = false, onShape }: PictureProps): ReactElement {
+  const image = (
     <Image
       source={{ uri }}
       contentFit={fit}
@@ -28,4 +47,5 @@ export function Picture({ uri, fit, label = '', zoomable = false, onShape }: Pic
       style={StyleSheet.absoluteFill}
     />
   );
+  return !orientation || isAsTaken(orientation) ? image : <Turned orientation={orientation}>{image}</Turned>;
 }

@@ -12,7 +12,7 @@ export function Thumbnail({ media }: { media: Media }): ReactElement {
   const { uri, loading } = useMediaImage(media);
   return (
     <View className="absolute inset-0 items-center justify-center bg-fill">
-      {uri ? <Picture uri={uri} fit="cover" /> : null}
+      {uri ? <Picture uri={uri} fit="cover" orientation={media} /> : null}
       {!uri && !loading && <Icon name={KIND_ICONS[media.kind]} size={26} color="secondary" />}
     </View>
   );

@@ -1,3 +1,4 @@
+import { shownShape } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -24,6 +25,7 @@ export interface PhotoProps {
 }
 
 interface ZoomablePhotoProps extends PhotoProps, Pick<ZoomViewProps, 'onTap' | 'doubleTap' | 'dragging'> {
+  /** Tells the original's width over its height. Taps and drags are in fractions of the shown photo. */
   onShape?: (aspectRatio: number) => void;
   /** What lies over the photo, in its box. */
   children: (box: Size) => ReactNode;
@@ -63,15 +65,15 @@ export function ZoomablePhoto({
     onShape?.(aspectRatio);
   }
 
-  const statedShape = media.width && media.height ? media.width / media.height : null;
+  const shape = shownShape(decodedShape ? { ...media, width: decodedShape, height: 1 } : media);
   // A doctor must not take a soft picture for all that the photo holds.
   const reduced = current && rendition !== 'content' && (!loading || zoom.zoomed);
   return (
     <>
-      <ZoomView zoom={zoom} frame={size} aspectRatio={decodedShape ?? statedShape} {...gestures}>
+      <ZoomView zoom={zoom} frame={size} aspectRatio={shape} {...gestures}>
         {(box) => (
           <>
-            <Picture uri={uri} fit="contain" zoomable={current} label={label} onShape={decoded} />
+            <Picture uri={uri} fit="contain" orientation={media} zoomable={current} label={label} onShape={decoded} />
             {children(box)}
           </>
         )}

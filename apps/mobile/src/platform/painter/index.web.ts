@@ -1,4 +1,4 @@
-import { DRAWING_FONTS, placePhoto } from '@clinic-photos/domain';
+import { DRAWING_FONTS, originalOf, placePhoto } from '@clinic-photos/domain';
 import type { InkMark, PhotoMark } from '@clinic-photos/domain';
 import type { Bytes } from '@clinic-photos/sync';
 import { PHOTO_QUALITY } from '../photo/sizing';
@@ -23,18 +23,21 @@ function paintInk(context: OffscreenCanvasRenderingContext2D, mark: InkMark): vo
   }
 }
 
-async function paintPhoto(
-  context: OffscreenCanvasRenderingContext2D,
-  { size, placement: { a, b, x, y }, clip, overlay = [] }: PhotoMark,
-  jpeg: Bytes,
-): Promise<void> {
+async function paintPhoto(context: OffscreenCanvasRenderingContext2D, photo: PhotoMark, jpeg: Bytes): Promise<void> {
   const bitmap = await createImageBitmap(new Blob([jpeg]));
-  const fitted = placePhoto(bitmap, size, null);
+  const {
+    placement: { a, b, x, y },
+    clip,
+    overlay = [],
+  } = photo;
+  const { original, turn } = originalOf(photo);
+  const fitted = placePhoto(bitmap, original, null);
   context.save();
   context.beginPath();
   context.rect(clip.x, clip.y, clip.width, clip.height);
   context.clip();
   context.transform(a, b, -b, a, x, y);
+  context.transform(...turn);
   context.drawImage(bitmap, fitted.x, fitted.y, bitmap.width * fitted.a, bitmap.height * fitted.a);
   context.resetTransform();
   for (const mark of overlay) paintInk(context, mark);

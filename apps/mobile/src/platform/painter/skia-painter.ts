@@ -1,4 +1,4 @@
-import { placePhoto } from '@clinic-photos/domain';
+import { originalOf, placePhoto } from '@clinic-photos/domain';
 import type { PhotoMark } from '@clinic-photos/domain';
 import type { Bytes } from '@clinic-photos/sync';
 import { ClipOp, FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
@@ -7,18 +7,21 @@ import { PHOTO_QUALITY } from '../photo/sizing';
 import { paintInk } from './skia-ink';
 import type { PaintDrawing } from './types';
 
-function paintPhoto(
-  canvas: SkCanvas,
-  { size, placement: { a, b, x, y }, clip, overlay = [] }: PhotoMark,
-  jpeg: Bytes,
-): void {
+function paintPhoto(canvas: SkCanvas, photo: PhotoMark, jpeg: Bytes): void {
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg));
   if (!image) throw new Error('A photo could not be read as a picture');
-  const fitted = placePhoto({ width: image.width(), height: image.height() }, size, null);
+  const {
+    placement: { a, b, x, y },
+    clip,
+    overlay = [],
+  } = photo;
+  const { original, turn } = originalOf(photo);
+  const fitted = placePhoto({ width: image.width(), height: image.height() }, original, null);
   canvas.save();
   canvas.clipRect(Skia.XYWHRect(clip.x, clip.y, clip.width, clip.height), ClipOp.Intersect, false);
   canvas.save();
   canvas.concat(Skia.Matrix([a, -b, x, b, a, y, 0, 0, 1]));
+  canvas.concat(Skia.Matrix([turn[0], turn[2], turn[4], turn[1], turn[3], turn[5], 0, 0, 1]));
   canvas.translate(fitted.x, fitted.y);
   canvas.scale(fitted.a, fitted.a);
   canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);

@@ -32,7 +32,7 @@ interface AlignmentControlProps {
 }
 
 export function AlignmentControl({ alignment, pair, onLandmarks, children }: AlignmentControlProps): ReactElement {
-  const { matrix, state, possible } = alignment;
+  const { shown: matrix, state, possible } = alignment;
   const explanation = matrix
     ? `For display only: ${describeAlignment(matrix, sizeOf(pair.after), sizeOf(pair.before))}.`
     : state !== 'on' && EXPLANATIONS[state];

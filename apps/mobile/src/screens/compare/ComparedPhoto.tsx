@@ -59,9 +59,19 @@ export function ComparedPhoto({ photo, box, alignment = null }: ComparedPhotoPro
   return (
     <View className={cx('absolute inset-0 items-center justify-center overflow-hidden', !uri && 'bg-surface')}>
       <View testID={`${role}-photo`} className="absolute left-0 top-0" style={{ width, height, transform }}>
-        {!!uri && <Picture uri={uri} fit="contain" zoomable label={`${ROLE_NAMES[role]}: ${describeMedia(media)}`} />}
+        {!!uri && (
+          <Picture
+            uri={uri}
+            fit="contain"
+            orientation={media}
+            zoomable
+            label={`${ROLE_NAMES[role]}: ${describeMedia(media)}`}
+          />
+        )}
       </View>
-      {!!uri && typeof items === 'object' && <AnnotationOverlay items={items} box={box} photo={{ size, placement }} />}
+      {!!uri && typeof items === 'object' && (
+        <AnnotationOverlay items={items} box={box} orientation={media} photo={{ size, placement }} />
+      )}
       {!uri && !loading && (
         <Text variant="footnote" color="secondary" className="p-4 text-center">
           {`The ${role} photo is not on this device yet`}

@@ -173,7 +173,7 @@ export function Comparer({
             <Warning key={message} message={message} />
           ))}
           <View testID="compare-room" className="flex-1" onLayout={onLayout}>
-            {room && <Stage room={room} photos={photos} alignment={alignment.matrix} zoom={zoom} slider={slider} />}
+            {room && <Stage room={room} photos={photos} alignment={alignment.shown} zoom={zoom} slider={slider} />}
           </View>
           {mode === 'opacity' && <OpacitySlider slider={slider} />}
         </View>

@@ -1,4 +1,12 @@
-import { alignmentProblem, distance, fitSimilarity, pixelSizeOf, toMatrix } from '@clinic-photos/domain';
+import {
+  alignmentProblem,
+  distance,
+  fitSimilarity,
+  pixelSizeOf,
+  shownSize,
+  storedAlignment,
+  toMatrix,
+} from '@clinic-photos/domain';
 import type { Matrix, Media, Pair, PixelSize, Point } from '@clinic-photos/domain';
 import type { Role } from './captions';
 
@@ -9,7 +17,8 @@ const USUAL_SIZE: PixelSize = { width: 1600, height: 1200 };
 /** Of a photo's long edge. Closer landmarks turn a slip of the finger into a large error. */
 const MIN_LANDMARK_GAP = 0.05;
 
-export const sizeOf = (media: Media): PixelSize => pixelSizeOf(media) ?? USUAL_SIZE;
+/** As it is shown. */
+export const sizeOf = (media: Media): PixelSize => shownSize(pixelSizeOf(media) ?? USUAL_SIZE, media);
 export const ratioOf = (media: Media): number => sizeOf(media).width / sizeOf(media).height;
 
 export interface PaneLayout extends Record<Role, PixelSize> {
@@ -56,5 +65,5 @@ export function alignByLandmarks(landmarks: Landmarks, pair: Pair): { matrix: Ma
     return { matrix: null, problem: 'Choose two landmarks that are further apart' };
   const matrix = toMatrix(fit, after, before);
   const problem = alignmentProblem(matrix, after, before);
-  return { matrix: problem ? null : matrix, problem };
+  return { matrix: problem ? null : storedAlignment(matrix, pair.after, pair.before), problem };
 }

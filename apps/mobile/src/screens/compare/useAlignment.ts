@@ -1,4 +1,4 @@
-import { alignmentSchema, pixelSizeOf } from '@clinic-photos/domain';
+import { alignmentSchema, pixelSizeOf, shownAlignment } from '@clinic-photos/domain';
 import type { Comparison, Matrix, Pair } from '@clinic-photos/domain';
 import { OfflineError } from '@clinic-photos/sync';
 import { useQuery } from '@tanstack/react-query';
@@ -9,8 +9,10 @@ import { pairKey } from './captions';
 export type AlignmentState = 'on' | 'off' | 'searching' | 'noMatch' | 'offline' | 'uploading' | 'failed';
 
 export interface Alignment {
-  /** What to draw through: null unless the state is `on`. */
+  /** Between the originals, as it is filed: null unless the state is `on`. */
   matrix: Matrix | null;
+  /** The same between the photos as they are turned, which is what to draw through. */
+  shown: Matrix | null;
   state: AlignmentState;
   /** False while a photo's size is not known, without which nothing can be aligned. */
   possible: boolean;
@@ -48,10 +50,13 @@ export function useAlignment(pair: Pair, filed: Comparison | null): Alignment {
     staleTime: Infinity,
   });
 
+  const matrix = choice.own ?? found.data ?? null;
+  const shown = shownAlignment(matrix, after, before);
+
   function stateOf(): AlignmentState {
     if (!choice.on) return 'off';
-    if (possible && (choice.own ?? found.data)) return 'on';
-    if (found.data === null || (stored && !possible)) return 'noMatch';
+    if (possible && shown) return 'on';
+    if (matrix || found.data === null || (stored && !possible)) return 'noMatch';
     if (!stored) return online ? 'uploading' : 'offline';
     if (found.isFetching || !found.error) return 'searching';
     return found.error instanceof OfflineError || !online ? 'offline' : 'failed';
@@ -59,7 +64,8 @@ export function useAlignment(pair: Pair, filed: Comparison | null): Alignment {
 
   const state = stateOf();
   return {
-    matrix: state === 'on' ? (choice.own ?? found.data ?? null) : null,
+    matrix: state === 'on' ? matrix : null,
+    shown: state === 'on' ? shown : null,
     state,
     possible,
     isOwn: choice.own !== null,

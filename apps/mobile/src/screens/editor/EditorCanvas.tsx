@@ -1,3 +1,4 @@
+import { shownSize, toStored } from '@clinic-photos/domain';
 import type { AnnotationItem, Media, PixelSize, Point } from '@clinic-photos/domain';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -32,7 +33,8 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
   const zoom = useZoom();
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const [unfinished, setUnfinished] = useState<Unfinished | null>(null);
-  const box = aspectRatio ? fitInside(room, aspectRatio) : room;
+  // Marks are kept in the original's fractions, so they are worked on as if the photo had not been turned.
+  const box = aspectRatio ? fitInside(shownSize(room, media), aspectRatio) : room;
 
   function sizeOnScreen(): PixelSize {
     const { scale } = zoom.pose.get();
@@ -44,7 +46,8 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
     return shown ? markAt(items, at, { shown: sizeOnScreen(), reach, strokes: tool === 'stroke' }) : null;
   }
 
-  function tap(at: Point): void {
+  function tap(onScreen: Point): void {
+    const at = toStored(onScreen, media);
     const index = find(at, 'tap');
     if (index !== null || tool === 'stroke' || !isOnPicture(at)) editing.select(index);
     else editing.add({ type: tool, ...storedSpot(at), color });
@@ -55,7 +58,7 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
     const { index } = start;
     return {
       move(to) {
-        item = next(item, to);
+        item = next(item, toStored(to, media));
         setUnfinished({ index, item });
       },
       end(completed) {
@@ -67,7 +70,8 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
     };
   }
 
-  function startDrag(from: Point): Drag | null {
+  function startDrag(onScreen: Point): Drag | null {
+    const from = toStored(onScreen, media);
     if (tool === 'stroke') {
       if (!isOnPicture(from)) return null;
       const { x, y } = storedSpot(from);
@@ -112,7 +116,7 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
       >
         {(photoBox) => (
           <>
-            {shown && <AnnotationOverlay items={drawn} highlighted={selected} box={photoBox} />}
+            {shown && <AnnotationOverlay items={drawn} highlighted={selected} box={photoBox} orientation={media} />}
             {aim.at && <Crosshair at={aim.at} />}
           </>
         )}

@@ -1,3 +1,4 @@
+import { shownShape } from '@clinic-photos/domain';
 import type { Annotation, Media } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -17,7 +18,8 @@ const FRAME_SHAPE = 4 / 3;
 export function MarkedPhoto({ media, annotation }: { media: Media; annotation: Annotation | undefined }): ReactElement {
   const { uri } = useMediaImage(media, 'preview');
   const [frame, onLayout] = useLayoutSize();
-  const [shape, setShape] = useState<number | null>(null);
+  const [decodedShape, setShape] = useState<number | null>(null);
+  const shape = shownShape({ ...media, width: decodedShape, height: 1 });
   const [highlighted, setHighlighted] = useState<number | null>(null);
   useViewLog({ targetType: 'media', targetId: media.id, patientId: media.patientId }, uri !== null);
   const width = frame && shape && Math.min(frame.width, frame.height * shape);
@@ -29,10 +31,12 @@ export function MarkedPhoto({ media, annotation }: { media: Media; annotation: A
         style={{ aspectRatio: FRAME_SHAPE }}
         onLayout={onLayout}
       >
-        {uri ? <Picture uri={uri} fit="contain" label={describeMedia(media)} onShape={setShape} /> : null}
+        {uri ? (
+          <Picture uri={uri} fit="contain" orientation={media} label={describeMedia(media)} onShape={setShape} />
+        ) : null}
         {annotation && box && (
           <View style={box}>
-            <AnnotationOverlay items={annotation.items} highlighted={highlighted} box={box} />
+            <AnnotationOverlay items={annotation.items} highlighted={highlighted} box={box} orientation={media} />
           </View>
         )}
       </View>

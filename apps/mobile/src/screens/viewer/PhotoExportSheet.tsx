@@ -1,3 +1,4 @@
+import { isAsTaken } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -27,7 +28,7 @@ export function PhotoExportSheet({ media, overlay, onClose }: PhotoExportSheetPr
       <ExportHint>
         {marks
           ? `A copy with the marks of version ${marks.annotation.version}, their author and their notes.`
-          : 'The original file, exactly as it is stored.'}
+          : `The original file, exactly as it is stored${isAsTaken(media) ? '' : ', and so not turned or flipped'}.`}
       </ExportHint>
     </ExportSheet>
   );

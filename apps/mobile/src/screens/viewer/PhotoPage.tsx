@@ -15,7 +15,12 @@ export function PhotoPage(page: PageProps): ReactElement {
     <ZoomablePhoto {...page}>
       {(box) =>
         overlay?.shown && (
-          <AnnotationOverlay items={overlay.annotation.items} highlighted={overlay.highlighted} box={box} />
+          <AnnotationOverlay
+            items={overlay.annotation.items}
+            highlighted={overlay.highlighted}
+            box={box}
+            orientation={page.media}
+          />
         )
       }
     </ZoomablePhoto>

@@ -15,7 +15,7 @@ function annotatedCopy(media: Media, original: Bytes, { annotation, byline }: Ex
   const size = pixelSizeOf(media);
   if (!size) throw new Error('The photo’s size is not known, so its marks cannot be placed.');
   const caption = `Annotated copy · Version ${annotation.version} · ${byline}`;
-  const drawing = drawAnnotatedPhoto({ mediaId: media.id, size, items: annotation.items, caption });
+  const drawing = drawAnnotatedPhoto({ mediaId: media.id, size, orientation: media, items: annotation.items, caption });
   return paintDrawing(drawing, () => Promise.resolve(original));
 }
 

@@ -1,3 +1,4 @@
+import { shownShape } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,9 +9,10 @@ import { useMediaImage } from '@/hooks/useMediaImage';
 import { useViewLog } from '@/hooks/useViewLog';
 import type { CameraFrame } from '@/platform/camera';
 
-function turnAdvice({ width, height }: Media, frame: CameraFrame): string | null {
-  if (!width || !height || (width - height) * (frame.width - frame.height) >= 0) return null;
-  return `Turn the camera ${width > height ? 'on its side' : 'upright'} to match`;
+function turnAdvice(photo: Media, frame: CameraFrame): string | null {
+  const shape = shownShape(photo);
+  if (!shape || (shape - 1) * (frame.width - frame.height) >= 0) return null;
+  return `Turn the camera ${shape > 1 ? 'on its side' : 'upright'} to match`;
 }
 
 /** The whole earlier photo, centred on the preview and never stretched. */
@@ -34,7 +36,7 @@ export function BeforeOverlay({
           className="absolute inset-0"
           style={{ opacity, transform: [{ scaleX: frame.previewIsMirrored ? -1 : 1 }] }}
         >
-          <Picture uri={uri} fit="contain" label={`Overlay: ${describeMedia(photo)}`} />
+          <Picture uri={uri} fit="contain" orientation={photo} label={`Overlay: ${describeMedia(photo)}`} />
         </View>
       )}
       {!!note && (
