@@ -15,7 +15,7 @@ export function importRow(page: Page, name: string): Locator {
     .filter({ has: page.getByText(name, { exact: true }) });
 }
 
-async function chooseFiles(page: Page, files: Files): Promise<void> {
+export async function chooseFiles(page: Page, files: Files): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(importScreen(page), 'Choose files').click(),

@@ -1,4 +1,4 @@
-import type { ClinicSetup, Credentials } from '@clinic-photos/domain';
+import { type ClinicSetup, type Credentials, LOCK_AFTER_MS } from '@clinic-photos/domain';
 import type { Locator, Page } from 'playwright-core';
 import { button, fill, heading, shown } from './controls';
 
@@ -36,6 +36,15 @@ export async function acceptInvite(page: Page, code: string, password: string): 
 export async function pendingCode(page: Page): Promise<string> {
   await heading(page, 'Device pending approval').waitFor();
   return shown(page, 'device-short-code').innerText();
+}
+
+/** Moves the page's clock on, and waits for the idle lock. */
+export async function stayAway(page: Page): Promise<void> {
+  await page.evaluate((idleMs) => {
+    const { now } = Date;
+    Date.now = () => now() + idleMs;
+  }, LOCK_AFTER_MS);
+  await heading(page, 'Locked').waitFor();
 }
 
 export async function unlock(page: Page, password: string): Promise<void> {

@@ -22,6 +22,7 @@ const DROP_DRAFT = {
   message: 'Signing out discards what was typed in it.',
   confirmLabel: 'Discard',
   destructive: true,
+  showsWhenLocked: true,
 };
 
 /** Asks first while work exists only on this device. */
@@ -35,6 +36,7 @@ export async function signOut(engine: Engine): Promise<void> {
       title: `${unsentCount === 1 ? '1 item has' : `${unsentCount} items have`} not been sent yet`,
       message: 'Unsent work stays on this device, encrypted, and is sent when the app can reach the server.',
       confirmLabel: 'Sign out',
+      showsWhenLocked: true,
     }));
   if (confirmed) await engine.session.signOut().catch((error: unknown) => toast(errorMessage(error), 'error'));
 }

@@ -1,8 +1,12 @@
+import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useScheme } from '@/theme';
 import { SchemeArea } from './DarkArea';
+
+/** True under a screen that the lock hides. Its layers close meanwhile, so keep their state in whoever draws them. */
+export const BehindLockContext = createContext(false);
 
 export interface LayerProps {
   visible: boolean;
@@ -14,7 +18,10 @@ export interface LayerProps {
 }
 
 /** Covers the app and holds the keyboard's focus. Esc, Android's Back and a tap outside close it. */
-export function Layer({ visible, title, onClose, onDismiss, children }: LayerProps): ReactElement {
+export function Layer({ visible, title, onClose, onDismiss, children }: LayerProps): ReactElement | null {
+  const scheme = useScheme();
+  // Not `visible`, with which iOS would keep the content until its dismissal has ended.
+  if (useContext(BehindLockContext)) return null;
   return (
     <Modal
       transparent
@@ -29,7 +36,7 @@ export function Layer({ visible, title, onClose, onDismiss, children }: LayerPro
     >
       {/* The screen beneath may be a card that stops short of the status bar. */}
       <SafeAreaProvider>
-        <SchemeArea scheme={useScheme()} className="flex-1">
+        <SchemeArea scheme={scheme} className="flex-1">
           <View
             className="absolute inset-0 bg-black/50"
             onStartShouldSetResponder={() => true}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
+import { useLocked } from '@/engine/lock';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
@@ -14,6 +15,8 @@ export interface Question {
   /** Null where there is nothing to refuse. */
   cancelLabel?: string | null;
   destructive?: boolean;
+  /** For the lock screen's own questions, which name no patient. Any other waits for the unlock. */
+  showsWhenLocked?: boolean;
 }
 
 const useOpenQuestion = create<(Question & { resolve: (confirmed: boolean) => void }) | null>(() => null);
@@ -36,7 +39,8 @@ export function ConfirmHost(): ReactElement | null {
   const question = useOpenQuestion();
   const [answered, setAnswered] = useState<Question | null>(null);
   const { afterDismissal, onDismiss } = useAfterDismissal();
-  if (!question) return null;
+  const locked = useLocked();
+  if (!question || (locked && !question.showsWhenLocked)) return null;
 
   // Whoever asked may go on to leave the screen, or to ask again.
   function close(confirmed: boolean): void {

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useStatus } from '@/engine';
+import { sessionLock } from '@/engine/lock';
 import { cx } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,7 +23,21 @@ type ToastKind = keyof typeof SHOWN_FOR_MS;
 
 const useToast = create<{ message: string; kind: ToastKind; until: number } | null>(() => null);
 
+let heldBack: [message: string, kind: ToastKind] | null = null;
+
+sessionLock.subscribe((state) => {
+  const held = heldBack;
+  heldBack = null;
+  if (state === 'locked') clearToast();
+  if (state === 'open' && held) toast(...held);
+});
+
+/** What work behind the lock has to say may name a patient, so it waits for the unlock. */
 export function toast(message: string, kind: ToastKind = 'success'): void {
+  if (sessionLock.getState() === 'locked') {
+    if (kind === 'error' || heldBack?.[1] !== 'error') heldBack = [message, kind];
+    return;
+  }
   useToast.setState({ message, kind, until: Date.now() + SHOWN_FOR_MS[kind] }, true);
   AccessibilityInfo.announceForAccessibility(message);
 }

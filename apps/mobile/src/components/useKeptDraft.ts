@@ -4,7 +4,7 @@ import type { FieldPath, FieldPathValue, FieldValues, UseFormReturn } from 'reac
 import { keepDraft, useResume } from '@/engine/resume';
 import { isUnlocked } from '@/engine/runtime';
 
-/** Brings back what was typed before a lock or a change of tab. Untouched fields show the record as it is now. */
+/** Brings back what was typed before a change of tab. Untouched fields show the record as it is now. */
 export function useKeptDraft<Values extends FieldValues, Output>(form: UseFormReturn<Values, unknown, Output>): void {
   const { key } = useRoute();
   useEffect(() => {

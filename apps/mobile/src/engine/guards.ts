@@ -3,6 +3,7 @@ import type { Engine } from '@clinic-photos/sync';
 import { warnBeforeClosing } from '@/platform/page';
 import { sweepPlainFiles } from '@/platform/photo';
 import { watchAbsence } from '@/platform/presence';
+import { sessionLock } from './lock';
 import { hasDrafts, resumeFor, useResume } from './resume';
 import { allSaved } from './unsaved-work';
 
@@ -45,7 +46,10 @@ export function guardSession({ status, session }: Engine): () => void {
 
   function review(): void {
     const state = status.getState().session;
-    resumeFor('user' in state ? state.user.id : null);
+    const userId = 'user' in state ? state.user.id : null;
+    if (userId === null || userId !== useResume.getState().userId) sessionLock.setState('ended');
+    resumeFor(userId);
+    if (userId !== null) sessionLock.setState(state.phase === 'active' ? 'open' : 'locked');
     lock.review();
     closing.review();
   }

@@ -11,7 +11,7 @@ export interface Resume {
 
 const NOTHING: Resume = { userId: null, drafts: {} };
 
-/** What a user comes back to after the lock, or in the tab that takes over. It is only ever in memory. */
+/** What a user comes back to in the tab that takes over. It is only ever in memory. */
 export const useResume = create<Resume>(() => NOTHING);
 
 export function resumeFor(userId: string | null): void {

@@ -2,6 +2,7 @@ import type { Media } from '@clinic-photos/domain';
 import type { Engine, Rendition } from '@clinic-photos/sync';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useEngine, useStatus } from '@/engine';
+import { useLocked } from '@/engine/lock';
 import { createImageSource } from '@/platform/image-source';
 import { ImageCache } from './image-cache';
 import { perEngine } from './per-engine';
@@ -67,6 +68,9 @@ export function useMediaImage(media: Media, upTo: Rendition = 'thumbnail'): Medi
   const engine = useEngine();
   const online = useStatus((status) => status.online);
   const [shown, setShown] = useState({ mediaId: media.id, upTo, image: NOTHING_YET });
+  // The lock drops every decrypted picture, and the unlock reads them again.
+  const locked = useLocked();
+  if (locked && shown.image !== NOTHING_YET) setShown({ ...shown, image: NOTHING_YET });
 
   const load = useEffectEvent((signal: AbortSignal) =>
     sharpen(engine, media, upTo, signal, (image) => setShown({ mediaId: media.id, upTo, image })),
@@ -77,7 +81,7 @@ export function useMediaImage(media: Media, upTo: Rendition = 'thumbnail'): Medi
     const controller = new AbortController();
     void load(controller.signal);
     return () => controller.abort();
-  }, [media.id, media.seq, media.uploadState, upTo, online]);
+  }, [media.id, media.seq, media.uploadState, upTo, online, locked]);
 
   if (shown.mediaId !== media.id) return NOTHING_YET;
   return shown.upTo === upTo ? shown.image : { ...shown.image, loading: true };

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { errorMessage } from '@/components/error-message';
 import { toast } from '@/components/toast';
 import { useEngine } from '@/engine';
+import { useLocked } from '@/engine/lock';
 
 type ViewTarget = Pick<DeviceEvent, 'targetType' | 'targetId' | 'patientId'>;
 
@@ -11,14 +12,15 @@ type ViewTarget = Pick<DeviceEvent, 'targetType' | 'targetId' | 'patientId'>;
 export function useViewLog({ targetType, targetId, patientId }: ViewTarget, shown = true): void {
   const { write } = useEngine();
   const focused = useIsFocused();
+  const locked = useLocked();
   const loggedId = useRef<string | null>(null);
 
   useEffect(() => {
-    if (!shown) loggedId.current = null;
-    if (!shown || !focused || loggedId.current === targetId) return;
+    if (!shown || locked) loggedId.current = null;
+    if (!shown || locked || !focused || loggedId.current === targetId) return;
     loggedId.current = targetId;
     write.logEvent({ action: 'view', targetType, targetId, patientId }).catch((error: unknown) => {
       toast(`This view could not be logged. ${errorMessage(error)}`, 'error');
     });
-  }, [write, shown, focused, targetType, targetId, patientId]);
+  }, [write, shown, locked, focused, targetType, targetId, patientId]);
 }

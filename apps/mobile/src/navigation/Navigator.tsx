@@ -14,9 +14,11 @@ import { useMemo } from 'react';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { APP_NAME } from '@/components/StandalonePage';
+import { useLocked } from '@/engine/lock';
 import { PALETTES, useScheme } from '@/theme';
 import { Frame } from './Frame';
 import { Header } from './Header';
+import { BehindLock, LOCK_IS_IN_FRONT_SCREEN, LockCover } from './lock';
 import type { ParamList, RouteName } from './routes';
 import { Shell } from './Shell';
 import { useSideListWidth } from './side-list';
@@ -32,6 +34,8 @@ const THEMES = {
 // A screen's title can be a patient's name, which must stay out of the browser's history.
 const FIXED_TITLE = { formatter: (): string => APP_NAME };
 const NO_STOCK_HEADER = { header: (): null => null };
+// A swipe on the lock would close the screen behind it.
+const WHILE_LOCKED = { ...NO_STOCK_HEADER, gestureEnabled: false };
 
 /** The root comes first. */
 function routesOpenTo(role: Role | null): RouteName[] {
@@ -55,13 +59,18 @@ function RouteFrame({
 }): ReactElement {
   const bare = options.headerShown === false;
   const sideList = useSideListWidth();
+  const focused = useIsFocused();
+  const locked = useLocked();
   // A tablet presents a modal over the list.
   const besideList = !bare && (Platform.OS === 'web' || options.presentation !== 'modal');
   return (
     <View className="flex-1" style={{ paddingLeft: besideList ? sideList : 0 }}>
-      <Frame focused={useIsFocused()} black={bare} header={!bare && <Header options={options} />}>
-        {children}
-      </Frame>
+      <BehindLock>
+        <Frame focused={focused && !locked} black={bare} header={!bare && <Header options={options} />}>
+          {children}
+        </Frame>
+      </BehindLock>
+      {LOCK_IS_IN_FRONT_SCREEN && focused && <LockCover />}
     </View>
   );
 }
@@ -76,6 +85,7 @@ interface NavigatorProps {
 /** Holds only the screens that the role may open, so no address leads to another. */
 export function Navigator({ role, initialState, onStateChange }: NavigatorProps): ReactElement {
   const names = useMemo(() => routesOpenTo(role), [role]);
+  const locked = useLocked();
   const container = useNavigationContainerRef();
   const linking = useMemo(() => linkingFor(names), [names]);
   return (
@@ -89,7 +99,7 @@ export function Navigator({ role, initialState, onStateChange }: NavigatorProps)
       onReady={() => onStateChange?.(container.getRootState())}
     >
       <Stack.Navigator
-        screenOptions={NO_STOCK_HEADER}
+        screenOptions={locked ? WHILE_LOCKED : NO_STOCK_HEADER}
         layout={({ state, descriptors, children }) => {
           if (role === null) return <>{children}</>;
           const front = state.routes[state.index];

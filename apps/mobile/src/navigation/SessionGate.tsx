@@ -1,15 +1,28 @@
+import type { SessionUser } from '@clinic-photos/sync';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { OpeningPage } from '@/components/StandalonePage';
 import { useStatus } from '@/engine';
 import { keepPlace, useResume } from '@/engine/resume';
 import { SessionScope } from '@/engine/SessionScope';
 import { PendingScreen } from '@/screens/session/PendingScreen';
-import { UnlockScreen } from '@/screens/session/UnlockScreen';
 import { usePasswordResetNotice } from '@/screens/session/usePasswordResetNotice';
 import { Frame } from './Frame';
+import { LOCK_IS_IN_FRONT_SCREEN, LockCover } from './lock';
 import { Navigator } from './Navigator';
 
-/** Locking unmounts every screen, so that nothing of a patient stays drawn. The place and typed text are kept in memory. */
+/** One user's screens. They are first drawn once unlocked, and from then on only hidden by a lock. */
+function SignedIn({ user, locked }: { user: SessionUser; locked: boolean }): ReactElement {
+  const [opened, setOpened] = useState(!locked);
+  if (!locked && !opened) setOpened(true);
+  return (
+    <SessionScope user={user}>
+      {opened && <Navigator role={user.role} initialState={useResume.getState().place} onStateChange={keepPlace} />}
+      {!(opened && LOCK_IS_IN_FRONT_SCREEN) && <LockCover />}
+    </SessionScope>
+  );
+}
+
 export function SessionGate(): ReactElement {
   const session = useStatus((status) => status.session);
   usePasswordResetNotice(session);
@@ -30,16 +43,9 @@ export function SessionGate(): ReactElement {
         </Frame>
       );
     case 'locked':
-      return (
-        <Frame>
-          <UnlockScreen user={session.user} />
-        </Frame>
-      );
-    case 'active':
-      return (
-        <SessionScope key={`${session.user.id} ${session.user.role}`} user={session.user}>
-          <Navigator role={session.user.role} initialState={useResume.getState().place} onStateChange={keepPlace} />
-        </SessionScope>
-      );
+    case 'active': {
+      const { user, phase } = session;
+      return <SignedIn key={`${user.id} ${user.role}`} user={user} locked={phase === 'locked'} />;
+    }
   }
 }

@@ -3,8 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { setFullScreen } from '@/components/full-screen';
+import { useLocked } from '@/engine/lock';
 import { Keyboard } from '@/keyboard/Keyboard';
 import { SideList } from '@/screens/workstation/SideList';
+import { BehindLock } from './lock';
 import { patientOf } from './open-chart';
 import { useSideListWidth } from './side-list';
 
@@ -19,9 +21,11 @@ interface ShellProps {
 export function Shell({ front, covered, children }: ShellProps): ReactElement {
   const width = useSideListWidth();
   const patientId = patientOf(front);
+  const locked = useLocked();
+  const listHidden = covered || locked;
   useEffect(() => {
-    if (patientId === undefined) setFullScreen(false);
-  }, [patientId]);
+    if (patientId === undefined || locked) setFullScreen(false);
+  }, [patientId, locked]);
   useEffect(() => () => setFullScreen(false), []);
 
   return (
@@ -29,15 +33,17 @@ export function Shell({ front, covered, children }: ShellProps): ReactElement {
       {width > 0 && (
         <View
           className="absolute inset-y-0 left-0 z-10 border-r border-divider bg-page"
-          style={{ width, display: covered ? 'none' : 'flex' }}
+          style={{ width, display: listHidden ? 'none' : 'flex' }}
         >
-          <ErrorBoundary>
-            <SideList selectedId={patientId} inSight={!covered} atHome={front?.name === 'PatientList'} />
-          </ErrorBoundary>
+          <BehindLock>
+            <ErrorBoundary>
+              <SideList selectedId={patientId} inSight={!listHidden} atHome={front?.name === 'PatientList'} />
+            </ErrorBoundary>
+          </BehindLock>
         </View>
       )}
       {children}
-      <Keyboard covered={covered} />
+      {!locked && <Keyboard covered={covered} />}
     </View>
   );
 }

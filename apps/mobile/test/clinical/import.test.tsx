@@ -12,7 +12,7 @@ import { sweepPlainFiles } from '@/platform/photo';
 import { Batch, foreignPatientId, isReady } from '@/screens/import/batch';
 import { dicomFile } from '../../../../packages/domain/test/dicom-files';
 import { uprightJpeg } from '../platform/photo-contract';
-import { filesAtRest, phone } from '../support/phone';
+import { filesAtRest, leaveFile, phone } from '../support/phone';
 import { cornersPicture, describePicture, noisePicture } from '../support/pictures';
 import { blankPng, samplePdf, takenLateInTokyo } from '../support/sample-files';
 
@@ -115,16 +115,18 @@ test('each bad file says what is wrong with it, and stops no other', async () =>
   expect(filesAtRest()).toEqual([]);
 });
 
-test('files that are never imported leave no copy: too many, left behind, or after a crash', async () => {
+test('files that are never imported leave no copy: too many, or left behind; the lock’s sweep spares chosen ones', async () => {
   const letter = samplePdf('Letter');
   const many = Array.from({ length: MAX_IMPORT_FILES + 1 }, (_, index) => [`${index}.pdf`, letter]);
   await expect(batchOf(Object.fromEntries(many))).rejects.toThrow('Up to 500 files');
   (await batchOf({ letter })).dropWaiting();
   expect(filesAtRest()).toEqual([]);
 
-  await batchOf({ letter });
-  expect(filesAtRest()).toHaveLength(1);
+  const waiting = await batchOf({ letter });
+  leaveFile('cache/DocumentPicker/from-a-crash', letter);
   sweepPlainFiles();
+  expect(filesAtRest()).toHaveLength(1);
+  waiting.dropWaiting();
   expect(filesAtRest()).toEqual([]);
 
   phone.chosenFiles = null;

@@ -2,6 +2,7 @@ import { PHOTO_LONG_EDGE } from '@clinic-photos/domain';
 import { CameraView, type PictureRef } from 'expo-camera';
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useLocked } from '@/engine/lock';
 import { CAMERA_DID_NOT_START, CAMERA_NOT_READY } from './problems';
 import type { CameraHandleOf, CameraProps } from './types';
 
@@ -24,9 +25,11 @@ export function Camera({
   onControls,
   onProblem,
   style,
-}: CameraProps<PictureRef>): ReactElement {
+}: CameraProps<PictureRef>): ReactElement | null {
   const view = useRef<CameraView>(null);
   const [started, setStarted] = useState(false);
+  const locked = useLocked();
+  if (locked && started) setStarted(false);
   const window = useWindowDimensions();
   const frame = window.width > window.height ? LANDSCAPE : PORTRAIT;
 
@@ -51,6 +54,7 @@ export function Camera({
     [],
   );
 
+  if (locked) return null;
   return (
     <CameraView
       ref={view}

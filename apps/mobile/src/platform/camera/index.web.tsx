@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useLocked } from '@/engine/lock';
 import type { Size } from '../photo/types';
 import type { CameraHandleOf, CameraProps } from './types';
 import { adjustWebcam, grabFrame, playWebcam, webcamControls, type WebcamFrame } from '../web/webcam';
@@ -23,6 +24,7 @@ export function Camera({
   style,
 }: CameraProps<WebcamFrame>): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
+  const locked = useLocked();
   const [frameSize, setFrameSize] = useState<Size>();
 
   const reportFrame = useEffectEvent((size: Size) => {
@@ -35,9 +37,9 @@ export function Camera({
   useEffect(() => {
     const playback = new AbortController();
     const events = { onFrameSize: reportFrame, onProblem: reportProblem };
-    if (video.current) void playWebcam(video.current, facing, events, playback.signal);
+    if (video.current && !locked) void playWebcam(video.current, facing, events, playback.signal);
     return () => playback.abort();
-  }, [facing]);
+  }, [facing, locked]);
 
   useEffect(() => {
     // A camera that refuses a zoom or the torch still takes photos.

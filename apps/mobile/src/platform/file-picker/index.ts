@@ -5,7 +5,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { preparePhoto } from '../photo';
+import { holdPlainFile, preparePhoto } from '../photo';
 import { reportingFullStorage } from '../storage-full';
 import type { PickedFile, PickFiles, UseFileDrop } from './types';
 
@@ -13,6 +13,7 @@ export type { PickedFile } from './types';
 
 function fromCopy(uri: string, name: string): PickedFile {
   const copy = new File(uri);
+  const letGo = holdPlainFile(copy.name);
   return {
     name,
     size: copy.size,
@@ -29,6 +30,7 @@ function fromCopy(uri: string, name: string): PickedFile {
     sha256: () => BlobUtil.fs.hash(decodeURIComponent(uri.replace('file://', '')), 'sha256'),
     toPhoto: () => preparePhoto({ picked: { uri } }),
     release() {
+      letGo();
       if (copy.exists) copy.delete();
     },
   };

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type * as HashWasm from 'hash-wasm';
+import { useLocked } from '@/engine/lock';
 import { preparePhoto } from '../photo/index.web';
 import { decodeHeic } from '../web/heic';
 import { importVendor } from '../web/vendor';
@@ -47,9 +48,10 @@ export const pickFromGallery: PickFiles | null = null;
 export const useFileDrop: UseFileDrop = (enabled, onDrop) => {
   // Entering a child comes before leaving its parent, so the drag is over the window while this is above zero.
   const [depth, setDepth] = useState(0);
+  const locked = useLocked();
   const report = useEffectEvent(onDrop);
   useEffect(() => {
-    if (!enabled) return undefined;
+    if (!enabled || locked) return undefined;
     const subscription = new AbortController();
     function on(name: 'dragenter' | 'dragover' | 'dragleave' | 'drop', act?: (dragged: DataTransfer) => void): void {
       const listener = (event: DragEvent): void => {
@@ -71,6 +73,6 @@ export const useFileDrop: UseFileDrop = (enabled, onDrop) => {
       subscription.abort();
       setDepth(0);
     };
-  }, [enabled]);
+  }, [enabled, locked]);
   return depth > 0;
 };

@@ -2,6 +2,7 @@ import { DRAWING_FONTS, originalOf, placePhoto } from '@clinic-photos/domain';
 import type { InkMark, PhotoMark } from '@clinic-photos/domain';
 import type { Bytes } from '@clinic-photos/sync';
 import { PHOTO_QUALITY } from '../photo/sizing';
+import { requireTrueEncoder } from '../web/canvas-encoder';
 import type { PaintDrawing } from './types';
 
 function paintInk(context: OffscreenCanvasRenderingContext2D, mark: InkMark): void {
@@ -54,6 +55,7 @@ export const paintDrawing: PaintDrawing = async ({ width, height, marks }, readP
     if (mark.kind === 'photo') await paintPhoto(context, mark, await readPhoto(mark.mediaId));
     else paintInk(context, mark);
   }
+  await requireTrueEncoder();
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
   return new Uint8Array(await blob.arrayBuffer());
 };

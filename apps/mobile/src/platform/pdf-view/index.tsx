@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import Pdf from 'react-native-pdf';
+import { useLocked } from '@/engine/lock';
 import { reportingFullStorage } from '../storage-full';
 import { DAMAGED_PDF } from './types';
 import type { PdfViewProps } from './types';
@@ -12,14 +13,12 @@ const MAX_PINCH = 5;
 // Both systems report it in these words only.
 const NEEDS_PASSWORD = /Password required/;
 
-export function PdfView({
-  bytes,
-  password,
-  zoom,
-  onPage,
-  onNeedsPassword,
-  onError,
-}: PdfViewProps): ReactElement | null {
+/** Its plain file must not lie on a locked phone. */
+export function PdfView(props: PdfViewProps): ReactElement | null {
+  return useLocked() ? null : <PlainPdf {...props} />;
+}
+
+function PlainPdf({ bytes, password, zoom, onPage, onNeedsPassword, onError }: PdfViewProps): ReactElement | null {
   const [source, setSource] = useState<{ uri: string } | null>(null);
   const reportError = useEffectEvent(onError);
 

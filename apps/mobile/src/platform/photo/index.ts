@@ -71,12 +71,20 @@ export const preparePhoto: PreparePhoto<PictureRef> = async (shot) => {
   }
 };
 
+const heldNames = new Set<string>();
+
+/** Spares a chosen or exported file from the lock's sweep, until the returned function is called. */
+export function holdPlainFile(name: string): () => void {
+  heldNames.add(name);
+  return () => void heldNames.delete(name);
+}
+
 export const sweepPlainFiles: SweepPlainFiles = () => {
   // A lock must not take the file from under a shot that is being saved.
   sweepIsDue = photosInProgress > 0;
   if (sweepIsDue) return;
   for (const name of LIBRARY_FOLDERS) {
     const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
+    for (const entry of folder.exists ? folder.list() : []) if (!heldNames.has(entry.name)) entry.delete();
   }
 };

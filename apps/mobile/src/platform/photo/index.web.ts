@@ -24,7 +24,7 @@ function encodeInWorker(worker: Worker, job: EncodingJob): Promise<PreparedPhoto
     port1.onmessage = ({ data }: MessageEvent<EncodingReply>): void => {
       port1.close();
       if ('photo' in data) resolve(data.photo);
-      else reject(new Error(data.problem));
+      else reject(new Error(data.problem, { cause: data.cause }));
     };
     worker.postMessage(job, job.source instanceof Blob ? [port2] : [port2, job.source]);
   });

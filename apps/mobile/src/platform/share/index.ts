@@ -2,6 +2,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { MINUTE_MS } from '@clinic-photos/domain';
+import { untilUnlocked } from '@/engine/lock';
+import { holdPlainFile } from '../photo';
 import { reportingFullStorage } from '../storage-full';
 import type { SaveFile, SaveStreamedFile } from './types';
 
@@ -11,9 +13,10 @@ export type { OutgoingFile } from './types';
 const ANDROID_READING_TIME_MS = MINUTE_MS;
 
 async function shareBriefly(name: string, mimeType: string, fill: (file: File) => void | Promise<void>): Promise<void> {
-  // The sweep at launch and at lock empties this folder, should the app be ended in mid-share.
+  // The sweep at launch empties this folder, should the app be ended in mid-share.
   const folder = new Directory(Paths.cache, 'outgoing');
   const file = new File(folder, name);
+  const letGo = holdPlainFile(name);
   const remove = (): void => {
     if (file.exists) file.delete();
   };
@@ -22,10 +25,13 @@ async function shareBriefly(name: string, mimeType: string, fill: (file: File) =
       folder.create({ idempotent: true });
       return fill(file);
     });
+    await untilUnlocked();
     await shareAsync(file.uri, { mimeType });
   } catch (error) {
     remove();
     throw error;
+  } finally {
+    letGo();
   }
   if (Platform.OS === 'android') setTimeout(remove, ANDROID_READING_TIME_MS);
   else remove();

@@ -1,11 +1,13 @@
 import type { Bytes } from '@clinic-photos/sync';
+import { untilUnlocked } from '@/engine/lock';
 import type { SaveFile, SaveStreamedFile } from './types';
 
 export type { OutgoingFile } from './types';
 
 const BATCH_BYTES = 8 * 1024 * 1024;
 
-function download(name: string, mimeType: string, parts: BlobPart[]): void {
+async function download(name: string, mimeType: string, parts: BlobPart[]): Promise<void> {
+  await untilUnlocked();
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   link.download = name;
@@ -14,7 +16,7 @@ function download(name: string, mimeType: string, parts: BlobPart[]): void {
   URL.revokeObjectURL(link.href);
 }
 
-export const saveFile: SaveFile = async ({ name, mimeType, bytes }) => download(name, mimeType, [bytes]);
+export const saveFile: SaveFile = ({ name, mimeType, bytes }) => download(name, mimeType, [bytes]);
 
 export const saveStreamedFile: SaveStreamedFile = async ({ name, mimeType, produce }) => {
   // A blob leaves the page's memory, and the browser moves large ones to disk.
@@ -34,5 +36,5 @@ export const saveStreamedFile: SaveStreamedFile = async ({ name, mimeType, produ
       cause,
     });
   });
-  download(name, mimeType, [...blobs, ...batch]);
+  await download(name, mimeType, [...blobs, ...batch]);
 };

@@ -39,7 +39,7 @@ export function ExportForm({ summary, afterwards }: ExportFormProps): ReactEleme
   const [annotations, setAnnotations] = useState<keyof typeof ANNOTATION_HINTS>('on');
   const [percent, setPercent] = useState(0);
   const running = useRef<AbortController>(null);
-  // Leaving, locking or signing out ends the export, so that it is never handed to the next person.
+  // Leaving or signing out ends the export, so that it is never handed to the next person.
   useEffect(() => () => running.current?.abort(), []);
 
   const saving = useMutation({

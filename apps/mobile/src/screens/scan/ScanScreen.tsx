@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { useEngine } from '@/engine';
+import { useLocked } from '@/engine/lock';
 import { useOpenChart } from '@/navigation/open-chart';
 import type { ScreenProps } from '@/navigation/routes';
 import { haptic } from '@/platform/haptics';
@@ -20,6 +21,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
   const engine = useEngine();
   const openChart = useOpenChart();
   const focused = useIsFocused();
+  const locked = useLocked();
   const [miss, setMiss] = useState<Miss | null>(null);
 
   async function lookUp(payload: string): Promise<void> {
@@ -38,7 +40,9 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
   return (
     <Screen scroll width="form">
       <View testID="scan" className="gap-5 px-5 py-4">
-        {focused && <CodeCamera formats={WRISTBAND_FORMATS} onRead={lookUp} fallback="You can type the MRN below." />}
+        {focused && !locked && (
+          <CodeCamera formats={WRISTBAND_FORMATS} onRead={lookUp} fallback="You can type the MRN below." />
+        )}
         {miss && <NoMatch miss={miss} onCreate={createPatient} />}
         <ManualEntry onEntry={lookUp} onEdit={() => setMiss(null)} />
       </View>

@@ -76,6 +76,13 @@ class FileSystemFile extends Entry {
 }
 
 class FileSystemDirectory extends Entry {
+  listAsRecords() {
+    return fs.readdirSync(pathOf(this.uri), { withFileTypes: true }).map((entry) => ({
+      isDirectory: entry.isDirectory(),
+      uri: uriOf(path.join(pathOf(this.uri), entry.name)),
+    }));
+  }
+
   create({ idempotent = false, intermediates = false } = {}) {
     if (!(idempotent && this.exists)) fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
   }
