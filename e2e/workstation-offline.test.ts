@@ -94,13 +94,15 @@ async function startProxy(target) {
   const newEntry = entry.replace(/[^/]+$/, (name) => `next-${name.replace('.js', '0.js')}`);
   const newPage = page.replace(entry, newEntry);
   const hash = (content) => createHash('sha256').update(content).digest('base64');
-  const newWorker = worker.replace(entry, newEntry).replace(hash(page), hash(newPage)).replace('"version":"', '$&next');
+  const newWorker = worker.replace(entry, newEntry).replace(hash(page), hash(newPage)).replace('"version":"', '$&next')
+    // Now and then Chromium leaves a new worker waiting. This one always waits.
+    .replace('await self.skipWaiting();', '');
   const proxy = http.createServer((request, response) => {
     const { url, method, headers } = request;
     const answer = (type, body) => response.setHeader('content-type', type).end(body);
     if (state.refusesWrites && method === 'POST' && !url.startsWith('/auth')) return response.writeHead(503).end();
     if (state.upgraded && url === '/service-worker.js') return answer('text/javascript', newWorker);
-    if (state.upgraded && /^\/(app\/|index\.html)/.test(url)) return answer('text/html', newPage);
+    if (state.upgraded && /^\/($|app\/|index\.html)/.test(url)) return answer('text/html', newPage);
     const onward = http.request(target + (url === newEntry ? entry : url), { method, headers }, (reply) =>
       reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
     );

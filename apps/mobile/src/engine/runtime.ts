@@ -13,6 +13,7 @@ import { keepAppOnceSynced } from './app-version';
 import { guardSession } from './guards';
 import { resumeFor, useResume } from './resume';
 import type { Resume } from './resume';
+import { watchStorageRisk } from './storage-risk';
 import { allSaved } from './unsaved-work';
 
 type Runtime =
@@ -41,6 +42,7 @@ async function startEngine(): Promise<void> {
   await engine.start();
   stopGuarding = guardSession(engine);
   keepAppOnceSynced(engine);
+  watchStorageRisk(engine);
   keepAwakeWhileUploading(engine);
   enter({ phase: 'running', engine, unlocksWithPassword: ports.keyGuard.kind === 'password' });
 }

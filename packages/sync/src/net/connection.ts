@@ -2,7 +2,7 @@ import { type Health, healthSchema } from '@clinic-photos/domain';
 import { InputError, OfflineError } from '../errors';
 import type { Ports } from '../ports';
 import { Emitter, pause } from '../signals';
-import { serverOrigin } from './server-address';
+import { serverOrigin, whyUnreachable } from './server-address';
 import { type Call, readJson, type Reply, sendTo } from './transport';
 
 const SERVER_URL_SECRET = 'server-url';
@@ -28,8 +28,8 @@ export class Connection {
 
   async useServer(address: string): Promise<Health> {
     const serverUrl = serverOrigin(address);
-    const health = await this.healthOf(serverUrl).catch(() => {
-      throw new InputError('No Clinic Photo Records server answers at this address', 'serverUrl');
+    const health = await this.healthOf(serverUrl).catch((error: unknown) => {
+      throw new InputError(whyUnreachable(serverUrl, error), 'serverUrl');
     });
     await this.ports.secrets.set(SERVER_URL_SECRET, serverUrl);
     this.serverUrl = serverUrl;

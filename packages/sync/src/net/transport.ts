@@ -74,9 +74,9 @@ export async function sendTo(serverUrl: string, ports: Pick<Ports, 'fetch' | 'cl
       call.onPiece?.(next.value);
     }
     bytes = pieces ? new Uint8Array() : new Uint8Array(await response.arrayBuffer());
-  } catch {
+  } catch (cause) {
     abort();
-    throw new OfflineError();
+    throw new OfflineError(undefined, { cause });
   } finally {
     cancelTimeout();
     call.signal?.removeEventListener('abort', abort);

@@ -12,7 +12,7 @@ export const openPorts: OpenPorts = async () => {
   await holdLock({ onEvicted: async () => (await opening).close() });
   const { close, ...storage } = await opening;
   // Not awaited, as Firefox puts the question to the user.
-  void navigator.storage.persist();
+  void navigator.storage?.persist?.();
   return {
     ...storage,
     crypto: browserCrypto,

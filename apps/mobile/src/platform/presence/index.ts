@@ -1,23 +1,10 @@
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
-import type { HideFromSwitcher, WatchAbsence } from './types';
+import type { HideFromSwitcher } from './types';
 
 const FULL_BLUR = 1;
 
-// No timer runs in the background, so the time is judged on return. `inactive` is only a system prompt.
-export const watchAbsence: WatchAbsence = (limitMs, onAway) => {
-  // A session can begin in the background, as when the device is approved just after the user has left.
-  let leftAt = AppState.currentState === 'background' ? Date.now() : null;
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') leftAt ??= Date.now();
-    if (state !== 'active' || leftAt === null) return;
-    const away = Date.now() - leftAt;
-    leftAt = null;
-    // Setting the clock back must not get round the lock.
-    if (away >= limitMs || away < 0) onAway();
-  });
-  return () => subscription.remove();
-};
+export { watchBackground as watchAbsence } from './background';
 
 let refusals = 0;
 

@@ -1,10 +1,12 @@
+import { describeBrowser } from '../web/device';
+import { watchBackground } from './background';
 import type { HideFromSwitcher, WatchAbsence } from './types';
 
 const CHECK_EVERY_MS = 1000;
 const SIGNS_OF_LIFE = ['pointerdown', 'pointermove', 'keydown', 'wheel', 'input', 'drop'];
 
 // By the wall clock, since timers stand still while a computer sleeps.
-export const watchAbsence: WatchAbsence = (limitMs, onAway) => {
+const watchIdleness: WatchAbsence = (limitMs, onAway) => {
   let seenAt = Date.now();
   function check(): void {
     if (Math.abs(Date.now() - seenAt) >= limitMs) onAway();
@@ -24,6 +26,9 @@ export const watchAbsence: WatchAbsence = (limitMs, onAway) => {
     subscription.abort();
   };
 };
+
+// A tablet's browser is often a ward's shared screen, so it locks as a desk does.
+export const watchAbsence = describeBrowser(navigator).kind === 'phone' ? watchBackground : watchIdleness;
 
 // A page has no say in how its window is previewed.
 export const hideFromSwitcher: HideFromSwitcher = () => Promise.resolve();

@@ -13,9 +13,11 @@ import { Notice } from '@/components/Notice';
 import { APP_NAME } from '@/components/StandalonePage';
 import { useEngine, useStatus } from '@/engine';
 import type { ScreenProps } from '@/navigation/routes';
+import { useInstallation } from '@/platform/offline-app';
 import { UnsentNotice } from '@/screens/uploads/UnsentNotice';
 import { AppMark } from './AppMark';
 import { readyToSignIn, useDraft } from './draft';
+import { InstallScreen } from './InstallScreen';
 import { ServerAddressField } from './ServerAddressField';
 import { SessionLayout } from './SessionLayout';
 
@@ -36,7 +38,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     queryFn: () => engine.session.health(),
     enabled: serverUrl !== null,
   });
-  const { setupCode, inviteCode } = useDraft();
+  const { setupCode, inviteCode, staysInBrowser } = useDraft();
+  const canInstall = useInstallation(({ step }) => step !== 'none');
+  const holdsWork = useStatus(({ unsentCount }) => unsentCount > 0);
   const leadsTo = setupCode !== null || health.data?.needsSetup ? 'Setup' : inviteCode !== null && 'AcceptInvite';
   useEffect(() => {
     if (leadsTo) navigation.navigate(leadsTo);
@@ -46,6 +50,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const submit = useSubmit(form, async (credentials) => {
     if (await readyToSignIn(engine)) await engine.session.signIn(credentials);
   });
+
+  // Work that is already in this tab must be sent from it.
+  if (canInstall && !staysInBrowser && !holdsWork && !reason)
+    return <InstallScreen onSkip={() => useDraft.setState({ staysInBrowser: true })} />;
 
   return (
     <SessionLayout emblem={<AppMark />} title={APP_NAME} message="Use the account that your clinic gave you.">

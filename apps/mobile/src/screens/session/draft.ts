@@ -11,6 +11,7 @@ interface Draft {
   serverProblem?: string;
   setupCode: string | null;
   inviteCode: string | null;
+  staysInBrowser?: boolean;
 }
 
 /** What the signed-out screens hand to each other. Route params would put it in the page's address. */
