@@ -94,7 +94,10 @@ async function startProxy(target) {
   const newEntry = entry.replace(/[^/]+$/, (name) => `next-${name.replace('.js', '0.js')}`);
   const newPage = page.replace(entry, newEntry);
   const hash = (content) => createHash('sha256').update(content).digest('base64');
-  const newWorker = worker.replace(entry, newEntry).replace(hash(page), hash(newPage)).replace('"version":"', '$&next')
+  const newWorker = worker
+    .replace(entry, newEntry)
+    .replace(hash(page), hash(newPage))
+    .replace('"version":"', '$&next')
     // Now and then Chromium leaves a new worker waiting. This one always waits.
     .replace('await self.skipWaiting();', '');
   const proxy = http.createServer((request, response) => {

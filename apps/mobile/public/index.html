@@ -12,14 +12,30 @@
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
-      #not-started { max-width: 30rem; margin: auto; padding: 2rem; font: 17px/1.4 system-ui, sans-serif; animation: unseen 8s; }
-      @keyframes unseen { from, to { visibility: hidden; } }
+      #not-started {
+        max-width: 30rem;
+        margin: auto;
+        padding: 2rem;
+        font:
+          17px/1.4 system-ui,
+          sans-serif;
+        animation: unseen 8s;
+      }
+      @keyframes unseen {
+        from,
+        to {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>Clinic Photo Records needs JavaScript.</noscript>
     <div id="root">
-      <p id="not-started">Clinic Photo Records has not started yet. If this stays, tell whoever runs the server: the app needs a host name of its own, and does not work under a path of another site.</p>
+      <p id="not-started">
+        Clinic Photo Records has not started yet. If this stays, tell whoever runs the server: the app needs a host name
+        of its own, and does not work under a path of another site.
+      </p>
     </div>
   </body>
 </html>

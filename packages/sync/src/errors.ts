@@ -20,7 +20,10 @@ export class ApiError extends Error {
 /** No answer came from our server: a dead network, a timeout, a proxy's page or a Wi-Fi login page.
  * It has a `cause` where nothing answered at all. */
 export class OfflineError extends Error {
-  constructor(message = 'The clinic’s server cannot be reached. Check the connection and try again.', options?: ErrorOptions) {
+  constructor(
+    message = 'The clinic’s server cannot be reached. Check the connection and try again.',
+    options?: ErrorOptions,
+  ) {
     super(message, options);
     this.name = 'OfflineError';
   }

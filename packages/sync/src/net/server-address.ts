@@ -24,7 +24,8 @@ const ALLOW_LOCAL_NETWORK = 'In Settings, allow this app to use the local networ
  */
 export function whyUnreachable(origin: string, error: unknown): string {
   const cause = error instanceof OfflineError ? error.cause : undefined;
-  if (!cause) return 'Something answers at this address, but no working Clinic Photo Records server. Check the address, and whether the Wi-Fi wants a sign-in.';
+  if (!cause)
+    return 'Something answers at this address, but no working Clinic Photo Records server. Check the address, and whether the Wi-Fi wants a sign-in.';
   const said = (words: RegExp): boolean => words.test(String(cause));
   const isLocal = LOCAL_ADDRESS.test(origin);
 
@@ -38,7 +39,8 @@ export function whyUnreachable(origin: string, error: unknown): string {
   if (said(/SSLPeerUnverifiedException/)) {
     return 'The server’s certificate is for another name. Enter the address exactly as your admin gave it.';
   }
-  if (said(/parse TLS packet|WRONG_VERSION_NUMBER/)) return 'The server at this address does not use HTTPS. Check the address.';
+  if (said(/parse TLS packet|WRONG_VERSION_NUMBER/))
+    return 'The server at this address does not use HTTPS. Check the address.';
   if (said(/certificate|SSLHandshakeException|\b(SSL|TLS) error/)) {
     const ownPage = origin.replace('https', 'http');
     return `This device does not trust the server’s certificate. ${isLocal ? `Open ${ownPage}/phone in the browser, or ask your admin for it.` : 'Ask your admin for it.'} Check the device’s date too.`;

@@ -15,4 +15,3 @@ export const watchBackground: WatchAbsence = (limitMs, onAway) => {
   });
   return () => subscription.remove();
 };
-

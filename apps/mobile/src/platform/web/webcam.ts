@@ -127,7 +127,10 @@ function stillSettings(video: HTMLVideoElement, abilities: PhotoCapabilities, fl
   const light = flash === 'on' ? 'flash' : flash;
   const fillLightMode = lights.includes(light) ? light : undefined;
   if (scale <= 1 && (!fillLightMode || flash === 'off')) return null;
-  return { fillLightMode, ...(scale > 0 && { imageWidth: Math.round(long * scale), imageHeight: Math.round(short * scale) }) };
+  return {
+    fillLightMode,
+    ...(scale > 0 && { imageWidth: Math.round(long * scale), imageHeight: Math.round(short * scale) }),
+  };
 }
 
 /** A still at the camera's full size and with its flash, or else the preview's frame. */
