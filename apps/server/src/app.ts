@@ -12,7 +12,6 @@ import type { Lan } from './http/lan';
 import { loggerOptions } from './http/logging';
 import { publishOpenApi } from './http/openapi';
 import { admitOnlyProxy, type IsProxy, trustOneHop } from './http/proxy';
-import { openSealedBodies } from './features/accounts/devices/sealed-body';
 import { type CertificateSource, followCertificate } from './http/tls';
 import { dropStalledBodies } from './http/stalls';
 import { validateWithZod } from './http/validation';
@@ -96,7 +95,6 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   if (settings.isProxy && !settings.certificate) admitOnlyProxy(app, settings.isProxy);
   settings.lan?.attach(app);
   guardRoutes(app, services);
-  openSealedBodies(app, services.keys);
   closeGracefully(app, services);
   keepHeadsSigned(app, services.auditHeads);
   await offerCompression(app);

@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { MAX_FILE_BYTES } from '@clinic-photos/domain';
+import { createHash, randomUUID } from 'node:crypto';
+import { MAX_FILE_BYTES, proveAuthor } from '@clinic-photos/domain';
+import { decodeJwt } from 'jose';
 import { expect, test } from 'vitest';
 import { addChart, addMedia, newMedia, newPatient, refusal, useWorld } from './fixtures';
 import { ApiClient } from './support';
@@ -30,6 +31,60 @@ test('after a password reset, an upload token reaches only Needs filing', async 
   expect(await api.get(`/annotations/${marks.id}`)).toMatchObject({ patientId: chart.patientId, version: 1 });
   const again = await api.call('POST', `/bundles/${bundle.id}/file`, { patientId: chart.patientId });
   expect(again).toMatchObject(refusal(409, 'already_filed'));
+});
+
+test("a signing client's upload token files and edits only what its author signed, until its session is ended", async () => {
+  const { api, anonymous, clinic } = world;
+  const chart = await addChart(api);
+  const photo = await addMedia(api, chart);
+  const { email, password, device } = await clinic.addDoctor();
+  const session = await anonymous.post('/auth/login', { email, password, ...device, signsWork: true });
+  const proofOf = (method, path, body) => ({
+    'author-proof': proveAuthor(
+      Buffer.from(session.authorKey, 'base64'),
+      method,
+      path,
+      createHash('sha256').update(JSON.stringify(body)).digest('hex'),
+    ),
+  });
+  const sender = new ApiClient(api.url, session.uploadToken);
+  const marks = () => ({ id: randomUUID(), mediaId: photo.id, items: [], visibleDefault: true });
+  const [signed, unsigned, forged] = [marks(), marks(), marks()];
+
+  await sender.post('/annotations', unsigned);
+  await anonymous.post('/auth/logout', { refreshToken: session.refreshToken });
+  await sender.ok('POST', '/annotations', signed, proofOf('POST', '/annotations', signed));
+  await sender.ok('POST', '/annotations', forged, proofOf('POST', '/annotations', signed));
+  expect((await api.get(`/annotations?mediaId=${photo.id}`)).items).toMatchObject([{ id: signed.id }]);
+
+  const deletion = { reason: 'Wrong patient' };
+  const path = `/media/${photo.id}/delete`;
+  const otherPath = `/media/${(await addMedia(api, chart)).id}/delete`;
+  const proof = proofOf('POST', path, deletion);
+  expect(await sender.call('POST', otherPath, deletion, proof)).toMatchObject(refusal(403, 'needs_sign_in'));
+  expect(await sender.call('GET', '/icd/search?q=acne', undefined, proof)).toMatchObject(refusal(403, 'forbidden'));
+  expect(await sender.ok('POST', path, deletion, proof)).not.toHaveProperty('patientId');
+  expect(await api.get(`/media/${photo.id}`)).toMatchObject({ deleted: true });
+
+  await anonymous.post('/auth/end-session', { sessionId: decodeJwt(session.uploadToken).sid });
+  await world.admin.post(`/users/${session.user.id}/reset-password`);
+  expect(await sender.call('POST', '/annotations', marks())).toMatchObject(refusal(401, 'invalid_token'));
+});
+
+test("a revoked device logs only what its user's role could have done while signed in", async () => {
+  const { patientId } = await addChart(world.api);
+  const therapist = await world.clinic.addTherapist();
+  await world.admin.post(`/devices/${therapist.device.deviceId}/revoke`, {});
+  const sender = new ApiClient(world.api.url, therapist.uploadToken);
+  const log = async (action, at) => {
+    const event = { id: randomUUID(), action, targetType: 'patient', targetId: patientId, patientId, at };
+    return (await sender.call('POST', '/audit-events', event)).status;
+  };
+  const [longAgo, now] = ['2001-01-01T00:00:00Z', new Date().toISOString()];
+  expect([await log('export', longAgo), await log('export', now), await log('view', longAgo)]).toEqual([403, 403, 403]);
+  expect(await log('view', now)).toBe(200);
+  const { items } = await world.admin.get(`/audit-events?patientId=${patientId}&userId=${therapist.user.id}`);
+  expect(items).toMatchObject([{ action: 'view', at: now }]);
 });
 
 test('an upload token has a daily quota', async () => {

@@ -52,7 +52,7 @@ test('one account can leave only so many devices waiting', async () => {
   expect(await signInOn(newDevice())).toMatchObject(refusal(403, 'device_pending'));
 });
 
-test('signing out ends the session, and leaves its unsent work a way into the chart', async () => {
+test('signing out ends the session, and its unsigned work then waits in Needs filing', async () => {
   const { api, refreshToken, uploadToken } = await world.clinic.addDoctor();
   const chart = await addChart(api);
   const successor = (await refresh(refreshToken)).body.refreshToken;
@@ -62,7 +62,19 @@ test('signing out ends the session, and leaves its unsent work a way into the ch
     expect(await refresh(token)).toMatchObject(refusal(401, 'invalid_token'));
   expect(await api.call('GET', '/patients')).toMatchObject(refusal(401, 'invalid_token'));
   const { id } = await new ApiClient(world.server.url, uploadToken).post('/media', newMedia(chart, Buffer.of(1)));
-  expect(await world.doctor.api.get(`/media/${id}`)).toMatchObject({ patientId: chart.patientId });
+  const { patientId } = await world.doctor.api.get(`/media/${id}`);
+  const bundle = { reason: 'ended_session', suggestedPatientId: chart.patientId };
+  expect(await world.doctor.api.get(`/bundles/${patientId}`)).toMatchObject(bundle);
+});
+
+test('a reactivated account needs a new sign-in', async () => {
+  const doctor = await world.clinic.addDoctor();
+  await world.admin.patch(`/users/${doctor.user.id}`, { active: false });
+  expect(await refresh(doctor.refreshToken)).toMatchObject(refusal(401, 'user_deactivated'));
+  await world.admin.patch(`/users/${doctor.user.id}`, { active: true });
+  expect(await doctor.api.call('GET', '/patients')).toMatchObject(refusal(401, 'invalid_token'));
+  expect(await refresh(doctor.refreshToken)).toMatchObject(refusal(401, 'invalid_token'));
+  await (await world.clinic.signIn(doctor, doctor.device)).api.get('/patients');
 });
 
 test('an approved id is worth nothing without its secret', async () => {

@@ -1,6 +1,9 @@
+import { hmac } from '@noble/hashes/hmac';
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
 import { z } from 'zod';
-import { deviceFieldsSchema } from './device';
-import { lineSchema } from './fields';
+import { deviceFieldsSchema, deviceProofSchema, deviceStandingSchema } from './device';
+import { idSchema, lineSchema } from './fields';
 import { roleSchema } from './roles';
 import { displayNameSchema, emailSchema, userSchema } from './staff';
 
@@ -31,7 +34,10 @@ export const credentialsSchema = z.object({
   password: passwordSchema.min(1, 'Enter your password'),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
-export const loginSchema = credentialsSchema.extend(deviceFieldsSchema.shape);
+
+/** A client that signs its queued work says so, and its upload token then files nothing that is not signed. */
+export const signingSchema = z.object({ signsWork: z.boolean().optional() });
+export const loginSchema = credentialsSchema.extend({ ...deviceFieldsSchema.shape, ...signingSchema.shape });
 export type Login = z.infer<typeof loginSchema>;
 
 export const clinicSetupSchema = z.object({
@@ -55,6 +61,25 @@ export type Recovery = z.infer<typeof recoverySchema>;
 
 export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(500) });
 
+export const sessionEndSchema = z.object({ sessionId: idSchema });
+
+/** With `userId`, the answer also says how that user's session on the device stands. */
+export const standingQuestionSchema = deviceProofSchema.extend({ userId: idSchema.optional() });
+export const ownStandingSchema = deviceStandingSchema.extend({
+  session: z
+    .union([
+      z.object({ state: z.literal('live'), role: roleSchema }),
+      z.object({ state: z.enum(['deactivated', 'expired']) }),
+    ])
+    .optional(),
+});
+export type OwnStanding = z.infer<typeof ownStandingSchema>;
+
+/** Shows that a write was made by someone who held a session's `authorKey`, whoever delivers it. */
+export function proveAuthor(authorKey: Uint8Array, method: string, path: string, bodySha256: string): string {
+  return bytesToHex(hmac(sha256, authorKey, `${method} ${path} ${bodySha256}`));
+}
+
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
@@ -65,6 +90,8 @@ export const signInResultSchema = tokensSchema.extend({
   deviceKey: z.string().nullable(),
   /** Sends this user's unsent work from this device after their session ends, and reads nothing. */
   uploadToken: z.string().nullable(),
+  /** Signs the work that the upload token is to deliver, in base64. Given to a client that `signsWork`. */
+  authorKey: z.string().optional(),
   /** When an admin reset this user's password, if they have not been told yet. */
   passwordResetAt: z.string().nullable(),
 });

@@ -64,7 +64,7 @@ export const MAX_RECEIPTS = 1000;
 export const receiptsSchema = z.object({ receipts: z.array(z.string().max(60)).max(MAX_RECEIPTS) });
 export const lostReceiptsSchema = z.object({ lost: z.array(z.string()) });
 
-export const uploadTokenSchema = z.object({ uploadToken: z.string() });
+export const uploadTokenSchema = z.object({ uploadToken: z.string(), authorKey: z.string().optional() });
 
 export const HEADERS = {
   /** On the answer to a write: a sync that has reached this position includes the write. */
@@ -75,6 +75,8 @@ export const HEADERS = {
   queuedWork: 'queued-work',
   /** On a queued file whose refile cannot follow yet: `patientId/episodeId`, for which it then waits in Needs filing. */
   refiledTo: 'refiled-to',
+  /** On a write under an upload token: what `proveAuthor` gave when it was made. */
+  authorProof: 'author-proof',
   /** On a request: the device's clock, in milliseconds since 1970. */
   deviceTime: 'device-time',
   /** On a request whose body is still encrypted with the device key: the name that it was sealed under. */

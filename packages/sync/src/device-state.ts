@@ -26,13 +26,14 @@ export const NO_SYNC_STATUS = { lastSyncAt: null, firstSyncProgress: null, setAs
 export function createDeviceState(ports: Ports, stopped: AbortSignal): DeviceState {
   const connection = new Connection(ports, stopped);
   const copies = new LocalCopies(ports, () => connection.serverNow());
-  const store = new ReadAheadStore(roomMakingStore(ports.store, copies));
+  const store = new ReadAheadStore(roomMakingStore(ports.store, copies, () => outbox.releaseDeliveredFile()));
+  const outbox: Outbox = new Outbox(store);
   return {
     ports: { ...ports, store },
     stopped,
     connection,
-    outbox: new Outbox(store),
-    credentials: new UploadCredentials(store),
+    outbox,
+    credentials: new UploadCredentials(store, connection),
     copies,
     directory: createStore(() => EMPTY_DIRECTORY),
     status: createStore<Status>(() => ({

@@ -1,18 +1,21 @@
 import { createDeviceState } from './device-state';
 import { InputError } from './errors';
-import { readJson, type Reply } from './net/transport';
+import { readJson, type Reply, withQueryInBody } from './net/transport';
 import type { OpenCharts } from './open-charts';
-import { type Sending, startSending } from './outbox/sending';
+import { Couriers } from './outbox/couriers';
+import { canDiscard } from './outbox/entry';
+import { Retirement } from './outbox/retirement';
+import { Sender } from './outbox/sender';
 import { createWriter } from './outbox/writer';
 import type { Ports } from './ports';
-import { fetchPatientsAhead } from './replica/look-up';
 import { Identity } from './session/identity';
 import type { LiveSession } from './session/live-session';
 import { Sessions } from './session/sessions';
-import { createSignIn, type SignIn } from './session/sign-in';
-import { watchStanding } from './session/standing-watch';
+import { createSignIn } from './session/sign-in';
+import { StandingWatch } from './session/standing-watch';
 import type { Engine, RecordReader, ServerCall } from './types';
 import { buildChart } from './view/chart';
+import { publishOutbox } from './view/outbox-status';
 
 /** One device: its session, replica, outbox and files. Nothing is shared between two engines. */
 export function createEngine(ports: Ports): Engine {
@@ -21,8 +24,11 @@ export function createEngine(ports: Ports): Engine {
   const { connection, outbox, status } = device;
   const identity = new Identity(ports);
   const sessions = new Sessions(device, identity);
-  const signIn: SignIn = createSignIn(connection, identity, sessions);
-  const sending: Sending = startSending(device, identity, sessions);
+  const standing = new StandingWatch(device, identity, sessions);
+  const signIn = createSignIn(connection, identity, sessions, standing);
+  publishOutbox(device, sessions.changed);
+  const sender = new Sender(device, sessions, new Couriers(device, identity, sessions));
+  const retirement = new Retirement(device, identity, sessions);
 
   function requireSession(): LiveSession {
     if (!sessions.live) throw new InputError('You are signed out. Sign in again.');
@@ -36,9 +42,7 @@ export function createEngine(ports: Ports): Engine {
   }
 
   async function fetchAhead(filter: 'q' | 'mrn', text: string): Promise<void> {
-    const { live } = sessions;
-    if (live?.charts && connection.online)
-      await fetchPatientsAhead(live.charts.replica, live.access.send, ports.clock, filter, text);
+    await sessions.live?.charts?.fetchPatientsAhead(filter, text);
   }
 
   const records: RecordReader = {
@@ -52,7 +56,7 @@ export function createEngine(ports: Ports): Engine {
     watchChart: (...watcher) => sessions.live?.charts?.watchChart(...watcher) ?? (() => undefined),
   };
 
-  const callServer = async (call: ServerCall): Promise<Reply> => requireSession().access.send(call);
+  const callServer = async (call: ServerCall): Promise<Reply> => requireSession().tokens.send(call);
   const publishConnection = (): void => status.setState({ online: connection.online, serverUrl: connection.serverUrl });
   connection.changed.on(publishConnection);
 
@@ -75,23 +79,28 @@ export function createEngine(ports: Ports): Engine {
       readDerived: async (media, path) => requireCharts().files.readDerived(media, path),
     },
     server: {
-      json: async (call, schema) => readJson(await callServer(call), schema),
+      json: async (call, schema) => readJson(await callServer(withQueryInBody(call)), schema),
       bytes: async (call) => (await callServer(call)).bytes,
     },
-    retry: (itemId) => sending.retry(itemId),
-    discard: (itemId) => sending.discard(itemId),
+    retry: (itemId) => sender.retry(({ envelope }) => !itemId || envelope.id === itemId),
+    async discard(itemId) {
+      const chosen = outbox.entries.filter(({ envelope }) => envelope.id === itemId);
+      if (!chosen.every(canDiscard)) throw new InputError('Only a change that cannot be sent can be discarded');
+      await outbox.remove(chosen);
+    },
     wake: () => void connection.probe(),
     async start() {
       await Promise.all([identity.load(), connection.load(), outbox.load(), device.credentials.load()]);
       publishConnection();
       void device.copies.tend(stopping.signal);
       await sessions.restore();
-      void watchStanding(device, identity, sessions, () => signIn.finishPending());
+      void standing.run(() => signIn.finishPending());
     },
     async stop() {
       stopping.abort();
       await sessions.stop();
-      await sending.finish();
+      await sender.finish();
+      await retirement.idle();
       await device.copies.idle();
     },
   };

@@ -3,14 +3,18 @@ import type { DeviceState } from './device-state';
 import { FetchAhead } from './files/fetch-ahead';
 import { MediaFiles } from './files/media-files';
 import { SlowLane } from './files/slow-lane';
-import { readJson, type Send } from './net/transport';
+import { readJson, type Send, withQueryInBody } from './net/transport';
 import { Replica } from './replica/replica';
+import { atMost } from './signals';
 import { type DeviceKey, SealedStore } from './storage/sealed-store';
 import type { Chart } from './types';
 import { buildChart } from './view/chart';
 import { ChartWatch } from './view/chart-watch';
 import { DirectoryView, EMPTY_DIRECTORY } from './view/directory-view';
 
+const BRIEF_WAIT_MS = 1500;
+const MATCHES_AT_ONCE = 50;
+const matchesSchema = z.object({ items: z.array(z.unknown()) });
 const chartAnswerSchema = z.object({ changes: z.array(z.unknown()) });
 
 /** The clinic's data on this device, readable for as long as its key is in memory. */
@@ -47,7 +51,7 @@ export class OpenCharts {
   }
 
   static async open(device: DeviceState, send: Send, key: DeviceKey): Promise<OpenCharts> {
-    const replica = await Replica.open(new SealedStore(device.ports.store, key.cipher));
+    const replica = await Replica.open(new SealedStore(device.ports.store, key.cipher), device.copies.followDeletions);
     await device.outbox.reveal(key);
     return new OpenCharts(device, send, key, replica);
   }
@@ -68,6 +72,16 @@ export class OpenCharts {
       this.watches.delete(patientId);
       watch.stop();
     };
+  }
+
+  /** Until the first sync has ended, brings matching patients ahead of it. Nobody waits long for that, and a failure is let go. */
+  async fetchPatientsAhead(filter: 'q' | 'mrn', text: string): Promise<void> {
+    if (this.replica.bookmark.firstSyncDone || !this.device.connection.online || !text.trim()) return;
+    const path = `/patients?limit=${MATCHES_AT_ONCE}&${filter}=${encodeURIComponent(text)}`;
+    const fetched = this.send(withQueryInBody({ path })).then((reply) =>
+      this.replica.apply(readJson(reply, matchesSchema).items.map((record) => ({ type: 'patient', record }))),
+    );
+    await atMost(this.device.ports.clock, BRIEF_WAIT_MS, fetched);
   }
 
   async close(): Promise<void> {

@@ -28,3 +28,11 @@ export function pause(clock: Clock, delayMs: number, signal: AbortSignal, interr
     }
   });
 }
+
+/** Resolves when the work has ended, well or not, or after the delay. The work itself goes on. */
+export function atMost(clock: Clock, delayMs: number, work: Promise<unknown>): Promise<void> {
+  const ended = new AbortController();
+  const end = (): void => ended.abort();
+  work.then(end, end);
+  return pause(clock, delayMs, ended.signal);
+}

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { serverOrigin } from '../src/net/server-address';
 import { addChart, holdsStored, openWard, PASSWORD, shoot, until, untilChart } from './support';
 
@@ -14,6 +14,55 @@ test('a workstation opens offline with the password, and with nothing else', asy
   expect(desk.patients).toEqual([]);
   await desk.engine.session.unlock(PASSWORD);
   expect(desk.patients).toHaveLength(1);
+});
+
+const ENDINGS = [
+  ['deactivated', 'deactivated', (ward, id) => ward.asAdmin('PATCH', `/users/${id}`, { active: false })],
+  ['given a reset code', 'expired', (ward, id) => ward.asAdmin('POST', `/users/${id}/reset-password`, {})],
+  ['made an admin', 'roleChanged', (ward, id) => ward.asAdmin('PATCH', `/users/${id}`, { role: 'admin' })],
+] as const;
+
+test.each(ENDINGS)('a locked workstation whose user is %s opens no chart', async (_what, reason, end) => {
+  const ward = await openWard({ inMemory: true });
+  const desks = [await ward.signedInDevice('workstation'), await ward.signedInDevice('workstation')];
+  await addChart(desks[0]);
+  await until(() => desks.every(({ patients }) => patients.length === 1));
+  for (const desk of desks) await desk.restart();
+  const [unlocked, waiting] = desks;
+  const drawn = [];
+  unlocked.engine.records.directory.subscribe(({ patients }) => drawn.push(...patients));
+  await end(ward, ward.staff.get('doctor').id);
+
+  await unlocked.engine.session.unlock(PASSWORD).catch(() => undefined);
+  expect([unlocked.status.session, drawn]).toEqual([{ phase: 'signedOut', reason }, []]);
+  await vi.waitUntil(() => waiting.status.session.phase === 'signedOut', { timeout: 8000 });
+  await waiting.goOffline();
+  await expect(waiting.engine.session.unlock(PASSWORD)).rejects.toThrow('The session has ended');
+});
+
+test('no address that the engine asks for names a patient or a diagnosis', async () => {
+  const ward = await openWard({ inMemory: true });
+  const phone = await ward.signedInDevice();
+  await addChart(phone);
+  await phone.untilSent();
+  const fresh = await ward.newDevice();
+  const addresses: string[] = [];
+  fresh.intercept = ({ line, url }, pass) => {
+    addresses.push(decodeURIComponent(url));
+    return line === 'GET /sync' ? Promise.reject(new Error('Slow link')) : pass();
+  };
+  await fresh.engine.session.signIn({ email: 'doctor@clinic.example', password: PASSWORD });
+  await ward.asAdmin('POST', `/devices/${fresh.status.deviceId}/approve`, {});
+  await until(() => fresh.status.session.phase === 'active');
+
+  await fresh.engine.records.fetchMatches('Zoë');
+  await until(() => fresh.patients.length === 1);
+  await fresh.engine.records.lookUpMrn('QC-158');
+  const read = (path) => fresh.engine.server.json({ path }, { parse: (answer) => answer });
+  expect(await read('/evidence?mrn=QC-157')).toMatchObject({ mrn: 'QC-157' });
+  expect((await read('/icd/search?q=acne')).items).not.toEqual([]);
+  await expect(read('/audit-events?mrn=QC-157')).rejects.toMatchObject({ status: 403, code: 'forbidden' });
+  expect(addresses.filter((address) => /Zoë|QC-|acne/.test(address))).toEqual([]);
 });
 
 test('a revoked device signs out, forgets the clinic and can enrol again', async () => {

@@ -12,6 +12,7 @@ import { fileRoutes } from './files/routes';
 import { healthRoutes } from './oversight/health/routes';
 import type { Feature } from './api';
 import { icdRoutes } from './charts/icd/routes';
+import { lookupRoutes } from './accounts/lookup';
 import { mediaRoutes } from './charts/media/routes';
 import { patientRoutes } from './charts/patients/routes';
 import { shotListRoutes } from './charts/shot-lists/routes';
@@ -32,6 +33,7 @@ export const FEATURES: Feature[] = [
   fileRoutes,
   healthRoutes,
   icdRoutes,
+  lookupRoutes,
   mediaRoutes,
   patientRoutes,
   shotListRoutes,

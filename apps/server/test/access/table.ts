@@ -63,6 +63,7 @@ export const ROWS: Record<string, Row> = {
   'POST /auth/login': open(({ doctor }) => ({ body: { email: doctor.email, password, ...doctor.device } })),
   'POST /auth/refresh': open(({ doctor }) => ({ body: { refreshToken: doctor.refreshToken } })),
   'POST /auth/logout': open(() => ({ body: { refreshToken: 'ended already' } })),
+  'POST /auth/end-session': open(() => ({ body: { sessionId: randomUUID() } })),
   'POST /auth/accept-invite': open(async ({ admin }) => ({
     body: { code: (await admin.post('/users', newUser())).inviteCode, password },
   })),
@@ -89,6 +90,7 @@ export const ROWS: Record<string, Row> = {
 
   'GET /patients': own(READERS, ({ mrn }) => ({ query: { mrn } })),
   'POST /patients': own(SENDERS, () => ({ body: newPatient() })),
+  'POST /lookup': own(READERS, ({ mrn }) => ({ body: { path: `/patients?mrn=${mrn}` } })),
   'GET /patients/{id}': ours(READERS, ({ patientId }) => ({ id: patientId })),
   'GET /patients/{id}/chart': ours(READERS, ({ patientId }) => ({ id: patientId })),
   'PATCH /patients/{id}': ours(DOCTOR, ({ patientId }) => ({ id: patientId, body: { sex: 'X' } })),

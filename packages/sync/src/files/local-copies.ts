@@ -1,4 +1,4 @@
-import { LOCAL_COPY_LIFETIME_MS, MINUTE_MS } from '@clinic-photos/domain';
+import { LOCAL_COPY_LIFETIME_MS, type Media, MINUTE_MS } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { decodeJson, encodeJson } from '../bytes';
@@ -18,6 +18,7 @@ const CLOCK_KEY = 'copy-clock/1';
 type SealedPart = (part: FilePart) => Promise<Bytes>;
 
 const isOriginal = ({ name }: CopyInfo): boolean => name.endsWith(originalName(''));
+const mediaIdOf = (name: string): string => name.slice(0, name.indexOf('.'));
 
 /** Sealed copies of what the server has stored, their expiry and the space that they take. Losing one loses nothing. */
 export class LocalCopies {
@@ -30,6 +31,8 @@ export class LocalCopies {
   private readonly oneAtATime = pLimit(1);
   private readonly arriving = new Set<string>();
   private readonly viewed = new Set<string>();
+  /** So that a download that was on its way is not kept. */
+  private readonly deletedIds = new Set<string>();
   private loading: Promise<void> | null = null;
   private wiped = false;
 
@@ -65,7 +68,7 @@ export class LocalCopies {
 
   /** Keeps a file as its parts come, without holding up other copies. If `sealedPart` rejects, nothing of it stays. */
   async receive(name: string, bytes: number, sealedPart: SealedPart): Promise<void> {
-    if (this.wiped || this.arriving.has(name)) return;
+    if (this.wiped || this.arriving.has(name) || this.deletedIds.has(mediaIdOf(name))) return;
     const parts = partsOf(name, bytes);
     const copy: CopyInfo = { name, bytes, lastUsedAt: this.stamp(), whole: parts.length === 1 };
     this.arriving.add(name);
@@ -73,7 +76,8 @@ export class LocalCopies {
       // The index goes first, so that no copy can outlive its 30 days unlisted.
       await this.index.save([copy]);
       for (const part of parts) await this.ports.cache.write(part.name, await sealedPart(part));
-      if (!copy.whole) await this.index.save([{ ...copy, whole: true }]);
+      if (this.deletedIds.has(mediaIdOf(name))) await this.index.remove([copy]);
+      else if (!copy.whole) await this.index.save([{ ...copy, whole: true }]);
     } catch (error) {
       await this.index.remove([copy]);
       if (error instanceof StorageFullError) void this.makeRoom();
@@ -107,6 +111,15 @@ export class LocalCopies {
       return this.index.save(stale.map((copy) => ({ ...copy, lastUsedAt: now + HOUR_MS })));
     });
   }
+
+  /** Drops every copy of the files that have been deleted. */
+  readonly followDeletions = async (pulled: readonly Media[]): Promise<void> => {
+    for (const { id, deleted } of pulled) this.deletedIds[deleted ? 'add' : 'delete'](id);
+    if (!pulled.some(({ deleted }) => deleted)) return;
+    await this.inTurn(() =>
+      this.index.remove(this.index.all().filter(({ name }) => this.deletedIds.has(mediaIdOf(name)))),
+    );
+  };
 
   /** For a copy that could not be read. */
   discard(name: string): Promise<void> {

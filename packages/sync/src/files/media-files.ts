@@ -140,7 +140,7 @@ export class MediaFiles implements FileReader {
     const fetchAndKeep = async (): Promise<Bytes> => {
       const bytes = await downloadWhole(this.parts.lane.overtake, media, path);
       requireSound(await isSound(bytes));
-      void this.keep(name, bytes);
+      if (!media.deleted) void this.keep(name, bytes);
       return bytes;
     };
     const download = this.downloads.get(name) ?? fetchAndKeep().finally(() => this.downloads.delete(name));

@@ -3,13 +3,18 @@ import type { LocalCopies } from './local-copies';
 
 const NOTABLE_WRITE_BYTES = 64 * 1024;
 
-/** The device's store, for which stored copies give up their space: a new shot matters more than any of them. */
-export function roomMakingStore(store: DurableStore, copies: LocalCopies): DurableStore {
+/** The device's store, for which copies and then files that the server has just taken give up their space to a new shot or a pull. */
+export function roomMakingStore(
+  store: DurableStore,
+  copies: LocalCopies,
+  releaseDeliveredFile = (): Promise<boolean> => Promise.resolve(false),
+): DurableStore {
   async function commit(writes: readonly StoreWrite[]): Promise<void> {
     try {
       await store.commit(writes);
     } catch (error) {
-      if (error instanceof StorageFullError && (await copies.makeRoom())) return commit(writes);
+      if (error instanceof StorageFullError && ((await copies.makeRoom()) || (await releaseDeliveredFile())))
+        return commit(writes);
       throw error;
     }
     if (writes.some(({ value }) => value && value.length > NOTABLE_WRITE_BYTES)) void copies.checkSpace();

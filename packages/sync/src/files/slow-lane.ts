@@ -1,7 +1,6 @@
 import type { DeviceState } from '../device-state';
 import { OfflineError } from '../errors';
 import type { Call, Reply, Send } from '../net/transport';
-import { isUnsent } from '../outbox/entry';
 import { Emitter, pause } from '../signals';
 
 const LULL_MS = 200;
@@ -46,8 +45,7 @@ export class SlowLane {
   private isTaken(): boolean {
     const { entries } = this.device.outbox;
     return (
-      this.callsAwaited > 0 ||
-      entries.some((entry) => entry.inFlight && entry.envelope.fileBytes !== null && isUnsent(entry))
+      this.callsAwaited > 0 || entries.some(({ state, envelope }) => state === 'sending' && envelope.fileBytes !== null)
     );
   }
 

@@ -42,6 +42,12 @@ export function readJson<Result>(reply: Reply, schema: Parser<Result>): Result {
   }
 }
 
+/** The same read with its query in the body, since a proxy logs addresses and a query may name a patient. */
+export function withQueryInBody<Asked extends Call>(call: Asked): Asked {
+  const isSearch = (call.method ?? 'GET') === 'GET' && call.body === undefined && call.path.includes('?');
+  return isSearch ? { ...call, method: 'POST', path: '/lookup', body: { path: call.path } } : call;
+}
+
 function isPage({ headers }: HttpResponse): boolean {
   return headers.get('content-type')?.startsWith('text/html') ?? false;
 }

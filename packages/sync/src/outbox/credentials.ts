@@ -1,44 +1,115 @@
-import { decodeJson, encodeJson } from '../bytes';
+import { jwtDecode } from 'jwt-decode';
+import { decodeJson, encodeJson, fromBase64, toBase64 } from '../bytes';
+import { ApiError } from '../errors';
+import type { Connection } from '../net/connection';
 import type { DurableStore } from '../ports';
-import { deletions } from '../storage/sealed-store';
-import type { Envelope } from './entry';
+import { Emitter } from '../signals';
+import { deletions, type DeviceKey, openSealed } from '../storage/sealed-store';
+import { type Entry, type Envelope, isUnsent } from './entry';
 import { OUTBOX_PREFIX } from './outbox';
 
 const CREDENTIAL_PREFIX = `${OUTBOX_PREFIX}credential/`;
+const SEALED_AS = 'upload-token';
 
-type Holder = Pick<Envelope, 'keyId' | 'authorId'>;
-type Credential = Holder & { token: string };
+/** Release 0.1.0 named no session: it kept one token for each author. */
+export type Holder = Pick<Envelope, 'keyId' | 'authorId' | 'sessionId'>;
 
-function credentialKey({ keyId, authorId }: Holder): string {
-  return `${CREDENTIAL_PREFIX}${keyId}.${authorId}`;
+interface Credential extends Required<Holder> {
+  storeKey: string;
+  /** Readable without the device's key, and so erased once there is nothing left for it to send. */
+  token: string | null;
+  /** For delivered work that a restored server turns out to have lost. */
+  sealedToken?: string;
+  /** The server has been told that the session and its token are over. */
+  ended?: boolean;
 }
 
-/** Upload-only tokens, one per author, under which unsent work goes up after its author's session has ended. */
+export function sessionIdOf(token: string): string {
+  return jwtDecode<{ sid: string }>(token).sid;
+}
+
+function storeKeyOf({ keyId, authorId, sessionId }: Holder): string {
+  return `${CREDENTIAL_PREFIX}${keyId}.${authorId}${sessionId ? `.${sessionId}` : ''}`;
+}
+
+/** Upload tokens, one for each session, under which its unsent work goes up while it is locked or after it has ended. */
 export class UploadCredentials {
+  /** A token can be used that could not before. */
+  readonly gained = new Emitter();
   private readonly held = new Map<string, Credential>();
 
-  constructor(private readonly store: DurableStore) {}
+  constructor(
+    private readonly store: DurableStore,
+    private readonly connection: Connection,
+  ) {}
 
   async load(): Promise<void> {
     for (const bytes of await this.store.getMany(await this.store.keys(CREDENTIAL_PREFIX))) {
-      const credential = bytes && (decodeJson(bytes) as Credential);
-      if (credential) this.held.set(credentialKey(credential), credential);
+      if (!bytes) continue;
+      const stored = decodeJson(bytes) as Partial<Credential> & Holder & { token: string };
+      const { storeKey = storeKeyOf(stored), sessionId = sessionIdOf(stored.token) } = stored;
+      this.held.set(storeKey, { ...stored, storeKey, sessionId });
     }
   }
 
-  tokenFor(holder: Holder): string | undefined {
-    return this.held.get(credentialKey(holder))?.token;
+  tokenFor(holder: Holder): string | null {
+    return this.find(holder)?.token ?? null;
   }
 
-  async keep(credential: Credential): Promise<void> {
-    await this.store.commit([{ key: credentialKey(credential), value: encodeJson(credential) }]);
-    this.held.set(credentialKey(credential), credential);
+  async keep(token: string, key: DeviceKey): Promise<void> {
+    const holder = { keyId: key.id, authorId: key.userId, sessionId: sessionIdOf(token) };
+    const sealedToken = toBase64(await key.cipher.seal(encodeJson(token), SEALED_AS));
+    await this.save({ ...holder, storeKey: this.find(holder)?.storeKey ?? storeKeyOf(holder), token, sealedToken });
   }
 
-  async dropWhere(isSpent: (holder: Holder) => boolean): Promise<void> {
-    const keys = [...this.held.values()].filter(isSpent).map(credentialKey);
-    if (keys.length === 0) return;
-    await this.store.commit(deletions(keys));
-    for (const key of keys) this.held.delete(key);
+  /** Ends, here and on the server, the token of each past session that has nothing left to send. */
+  async endSpent(current: Holder | null, entries: readonly Entry[], key: DeviceKey | null): Promise<void> {
+    const inUse = current && this.find(current);
+    const spent: { credential: Credential; isEmpty: boolean }[] = [];
+    for (const credential of [...this.held.values()].filter((held) => held !== inUse)) {
+      const carried = entries.filter(({ envelope }) => this.find(envelope) === credential);
+      const isEmpty = carried.length === 0;
+      if (carried.some(isUnsent)) await this.revive(credential, key);
+      else if (isEmpty || credential.sealedToken) {
+        const erased = { ...credential, token: null };
+        if (credential.token) await this.save(erased);
+        spent.push({ credential: erased, isEmpty });
+      }
+    }
+    if (!this.connection.online) return;
+    for (const { credential, isEmpty } of spent) {
+      if (!credential.ended) await this.endOnServer(credential);
+      if (isEmpty) await this.drop(credential);
+      else if (!credential.ended) await this.save({ ...credential, ended: true });
+    }
+  }
+
+  private find(holder: Holder): Credential | undefined {
+    if (!holder.sessionId) return this.held.get(storeKeyOf(holder));
+    return [...this.held.values()].find(({ sessionId }) => sessionId === holder.sessionId);
+  }
+
+  private async revive(credential: Credential, key: DeviceKey | null): Promise<void> {
+    const { token, sealedToken, keyId } = credential;
+    if (token || !sealedToken || key?.id !== keyId) return;
+    const opened = decodeJson(await openSealed(key.cipher, fromBase64(sealedToken), SEALED_AS)) as string;
+    await this.save({ ...credential, token: opened, ended: false });
+    this.gained.emit();
+  }
+
+  private async endOnServer({ sessionId }: Credential): Promise<void> {
+    await this.connection.send({ path: '/auth/end-session', body: { sessionId } }).catch((error: unknown) => {
+      if (!(error instanceof ApiError) || error.status >= 500) throw error;
+    });
+  }
+
+  private async save(credential: Credential): Promise<void> {
+    await this.store.commit([{ key: credential.storeKey, value: encodeJson(credential) }]);
+    this.held.set(credential.storeKey, credential);
+  }
+
+  private async drop({ storeKey }: Credential): Promise<void> {
+    await this.store.commit(deletions([storeKey]));
+    this.held.delete(storeKey);
   }
 }

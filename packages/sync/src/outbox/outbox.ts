@@ -5,16 +5,26 @@ import { Emitter } from '../signals';
 import { type FilePart, originalName, partsOf } from '../storage/parts';
 import { DamagedDataError, deletions, type DeviceKey, openSealed, orderedKey } from '../storage/sealed-store';
 import type { FileSource } from '../types';
-import { type Entry, type Envelope, OUTBOX_FORMAT, UNSENT } from './entry';
-import type { Operation } from './operations';
+import { awaitsRetry, type Entry, type Envelope, isStuck, isUnsent, NOT_STARTED, type Progress } from './entry';
+import { type Operation, routeOf } from './operations';
 
 /** Unsent work is not cache: a wipe spares every key with this prefix. */
 export const OUTBOX_PREFIX = 'outbox/';
 const ENVELOPE_PREFIX = `${OUTBOX_PREFIX}item/`;
 const PAYLOAD_PREFIX = `${OUTBOX_PREFIX}payload/`;
+const OUTBOX_FORMAT = 1;
 const PARTS_PER_COMMIT = 8;
 
-export type NewEnvelope = Omit<Envelope, 'format' | 'order' | 'fileBytes' | keyof typeof UNSENT>;
+export type NewEnvelope = Omit<Envelope, 'order' | 'fileBytes' | 'sessionId' | 'proof'>;
+
+/** An item as it is stored, with what must outlive a restart of its progress. */
+interface StoredItem extends Envelope, Pick<Progress, 'recordSent' | 'tries' | 'problem'> {
+  format: typeof OUTBOX_FORMAT;
+  failed: boolean;
+  refused: boolean;
+  doneAtPosition: number | null;
+  receipt: string | null;
+}
 
 export interface OutboxChange {
   entry: Entry;
@@ -30,29 +40,71 @@ export function fileParts({ id, fileBytes }: Pick<Envelope, 'id' | 'fileBytes'>)
   return partsOf(originalName(id), fileBytes ?? 0);
 }
 
+function fileKeys(envelope: Pick<Envelope, 'id' | 'fileBytes'>): string[] {
+  return fileParts(envelope).map(({ name }) => PAYLOAD_PREFIX + name);
+}
+
 function payloadKeys(envelope: Envelope): string[] {
-  return [bodyName(envelope), ...fileParts(envelope).map((part) => part.name)].map((name) => PAYLOAD_PREFIX + name);
+  return [PAYLOAD_PREFIX + bodyName(envelope), ...fileKeys(envelope)];
 }
 
-function envelopeWrite(envelope: Envelope): StoreWrite {
-  return { key: orderedKey(ENVELOPE_PREFIX, envelope.order), value: encodeJson(envelope) };
+function itemKey({ order }: Envelope): string {
+  return orderedKey(ENVELOPE_PREFIX, order);
 }
 
-function newEntry(envelope: Envelope, operation: Operation | null): Entry {
-  return {
-    envelope,
-    operation,
-    offset: null,
-    furthestOffset: 0,
-    inFlight: false,
-    resting: false,
-    parked: false,
-    mismatched: false,
+function itemWrite(entry: Entry): StoreWrite {
+  const { envelope, state, recordSent, tries, problem, receipt } = entry;
+  const stored: StoredItem = {
+    ...envelope,
+    format: OUTBOX_FORMAT,
+    recordSent,
+    tries,
+    problem,
+    failed: awaitsRetry(entry),
+    refused: state === 'refused',
+    doneAtPosition: receipt?.position ?? null,
+    receipt: receipt?.point ?? null,
   };
+  return { key: itemKey(envelope), value: encodeJson(stored) };
+}
+
+function entryOf(stored: StoredItem): Entry {
+  const {
+    format: _,
+    failed,
+    refused,
+    doneAtPosition,
+    receipt: point,
+    recordSent,
+    tries,
+    problem,
+    ...envelope
+  } = stored;
+  const receipt = doneAtPosition === null ? null : { position: doneAtPosition, point };
+  const state = receipt ? 'delivered' : refused ? 'refused' : failed ? 'failed' : 'ready';
+  return { ...NOT_STARTED, envelope, operation: null, state, recordSent, tries, problem, receipt };
 }
 
 function withoutThumbnail(operation: Operation): Operation {
   return operation.kind === 'createMedia' ? { ...operation, body: { ...operation.body, thumbnail: null } } : operation;
+}
+
+async function sealedWrite({ cipher }: DeviceKey, name: string, plain: Bytes): Promise<StoreWrite> {
+  return { key: PAYLOAD_PREFIX + name, value: await cipher.seal(plain, name) };
+}
+
+async function sealAndSign(
+  envelope: NewEnvelope,
+  operation: Operation,
+  key: DeviceKey,
+): Promise<{ write: StoreWrite; signature: Pick<Envelope, 'sessionId' | 'proof'> }> {
+  const { signer } = key;
+  const body = encodeJson(operation.body);
+  const [write, proof] = await Promise.all([
+    sealedWrite(key, bodyName(envelope), body),
+    signer?.sign(routeOf(envelope.kind, envelope), body),
+  ]);
+  return { write, signature: { sessionId: signer?.sessionId, proof } };
 }
 
 /** The durable, ordered list of what this device has done and the replica does not yet show. */
@@ -61,6 +113,7 @@ export class Outbox {
   readonly changed = new Emitter<OutboxChange>();
   readonly addsEnded = new Emitter();
   private readonly expectedAdds = new Set<object>();
+  private readonly released = new WeakSet<Entry>();
   private nextOrder = 1;
   private revealedKeyId: string | null = null;
   private readonly oneAtATime = pLimit(1);
@@ -68,9 +121,8 @@ export class Outbox {
   constructor(private readonly store: DurableStore) {}
 
   async load(): Promise<void> {
-    const keys = await this.store.keys(ENVELOPE_PREFIX);
-    const stored = await this.store.getMany(keys);
-    this.entries = stored.flatMap((bytes) => (bytes ? [newEntry(decodeJson(bytes) as Envelope, null)] : []));
+    const stored = await this.store.getMany(await this.store.keys(ENVELOPE_PREFIX));
+    this.entries = stored.flatMap((bytes) => (bytes ? [entryOf(decodeJson(bytes) as StoredItem)] : []));
     this.nextOrder = (this.entries.at(-1)?.envelope.order ?? 0) + 1;
 
     // A crash in the middle of a large import leaves parts that no item names.
@@ -129,13 +181,8 @@ export class Outbox {
     key: DeviceKey,
     file?: Pick<FileSource, 'size' | 'read'>,
   ): Promise<void> {
-    const fileBytes = file?.size ?? null;
-    const parts = fileParts({ id: fields.id, fileBytes });
-    const seal = async (name: string, plain: Bytes): Promise<StoreWrite> => ({
-      key: PAYLOAD_PREFIX + name,
-      value: await key.cipher.seal(plain, name),
-    });
-
+    const sized = { ...fields, fileBytes: file?.size ?? null };
+    const parts = fileParts(sized);
     const release = this.expectAdd();
     try {
       let writes: StoreWrite[] = [];
@@ -146,14 +193,12 @@ export class Outbox {
         }
         const plain = await file?.read(start, end - start);
         if (plain?.length !== end - start) throw new Error('The file changed while it was being read');
-        writes.push(await seal(name, plain));
+        writes.push(await sealedWrite(key, name, plain));
       }
-      writes.push(await seal(bodyName(fields), encodeJson(operation.body)));
-      await this.append({ ...fields, fileBytes }, withoutThumbnail(operation), writes);
+      const { write, signature } = await sealAndSign(fields, operation, key);
+      await this.append({ ...sized, ...signature }, operation, [...writes, write]);
     } catch (error) {
-      if (parts.length > PARTS_PER_COMMIT) {
-        await this.store.commit(deletions(parts.map(({ name }) => PAYLOAD_PREFIX + name))).catch(() => undefined);
-      }
+      if (parts.length > PARTS_PER_COMMIT) await this.store.commit(deletions(fileKeys(sized))).catch(() => undefined);
       throw error;
     } finally {
       release();
@@ -161,36 +206,62 @@ export class Outbox {
   }
 
   /**
-   * Records how sending went. A full disk must not stop the uploads that would free it, so a failed
+   * Replaces the body of an item, and says whether it could: not while it is on its way, once the server has answered for
+   * it, or for anyone but its author. The server may still hold the earlier body, if the answer to that was lost.
+   */
+  async amend(entry: Entry, operation: Operation, key: DeviceKey): Promise<boolean> {
+    const { state, recordSent, envelope } = entry;
+    if (recordSent || state === 'sending' || state === 'amending' || envelope.authorId !== key.userId) return false;
+    this.move(entry, { state: 'amending' });
+    try {
+      const { write, signature } = await sealAndSign(envelope, operation, key);
+      const amended = { ...NOT_STARTED, envelope: { ...envelope, ...signature }, operation: null };
+      await this.commitFor(entry, () => [write, itemWrite(amended)]);
+      Object.assign(entry, amended, { operation: this.ifRevealed(envelope, operation) });
+      return true;
+    } finally {
+      if (entry.state === 'amending') Object.assign(entry, { state: state === 'resting' ? 'ready' : state });
+      this.changed.emit({ entry, progressOnly: false });
+    }
+  }
+
+  /** For progress that a restart may forget. */
+  move(entry: Entry, changes: Partial<Progress>): void {
+    const [wasStuck, wasUnsent] = [isStuck(entry), isUnsent(entry)];
+    Object.assign(entry, changes);
+    this.changed.emit({ entry, progressOnly: wasStuck === isStuck(entry) && wasUnsent === isUnsent(entry) });
+  }
+
+  /**
+   * For progress that is stored. A full disk must not stop the uploads that would free it, so a failed
    * write is let go: after a restart the item is sent again, and the server applies it once.
    */
-  async update(entry: Entry, changes: Partial<Envelope>): Promise<void> {
-    entry.envelope = { ...entry.envelope, ...changes };
-    this.changed.emit({ entry, progressOnly: false });
-    await this.commitFor(entry, () => [envelopeWrite(entry.envelope)]).catch(() => undefined);
+  async update(entry: Entry, changes: Partial<Progress>): Promise<void> {
+    this.move(entry, changes);
+    await this.commitFor(entry, () => [itemWrite(entry)]).catch(() => undefined);
   }
 
   /** For an item of which the server has lost what it had taken. */
   startOver(entry: Entry): Promise<void> {
-    entry.offset = null;
-    entry.furthestOffset = 0;
-    return this.update(entry, UNSENT);
+    return this.update(entry, NOT_STARTED);
   }
 
-  setParked(entry: Entry, parked: boolean): void {
-    if (entry.parked === parked) return;
-    entry.parked = parked;
-    this.changed.emit({ entry, progressOnly: false });
-  }
-
-  noteProgress(entry: Entry): void {
-    this.changed.emit({ entry, progressOnly: true });
+  /**
+   * Gives up the file of the oldest delivered item, and says whether there was one. A full device cannot save the pull
+   * that would retire it. This does not wait its turn, since the write that needs the room may be the outbox's own.
+   */
+  async releaseDeliveredFile(): Promise<boolean> {
+    const entry = this.entries.find((held) => !isUnsent(held) && held.envelope.fileBytes && !this.released.has(held));
+    if (!entry) return false;
+    this.released.add(entry);
+    await this.store.commit(deletions(fileKeys(entry.envelope)));
+    return true;
   }
 
   async remove(removed: readonly Entry[]): Promise<void> {
     if (removed.length === 0) return;
     await this.oneAtATime(async () => {
-      const keys = removed.flatMap(({ envelope }) => [envelopeWrite(envelope).key, ...payloadKeys(envelope)]);
+      const keys = removed.flatMap(({ envelope }) => [itemKey(envelope), ...payloadKeys(envelope)]);
       await this.store.commit(deletions(keys));
       const gone = new Set(removed);
       this.entries = this.entries.filter((entry) => !gone.has(entry));
@@ -198,19 +269,19 @@ export class Outbox {
     for (const entry of removed) this.changed.emit({ entry, progressOnly: false });
   }
 
+  private ifRevealed({ keyId }: Envelope, operation: Operation): Operation | null {
+    return keyId === this.revealedKeyId ? withoutThumbnail(operation) : null;
+  }
+
   private commitFor(entry: Entry, writes: () => StoreWrite[]): Promise<void> {
     return this.oneAtATime(() => (this.entries.includes(entry) ? this.store.commit(writes()) : undefined));
   }
 
-  private append(
-    fields: NewEnvelope & Pick<Envelope, 'fileBytes'>,
-    operation: Operation,
-    writes: StoreWrite[],
-  ): Promise<void> {
+  private append(fields: Omit<Envelope, 'order'>, operation: Operation, writes: StoreWrite[]): Promise<void> {
     return this.oneAtATime(async () => {
-      const envelope: Envelope = { ...fields, ...UNSENT, format: OUTBOX_FORMAT, order: this.nextOrder++ };
-      await this.store.commit([...writes, envelopeWrite(envelope)]);
-      const entry = newEntry(envelope, envelope.keyId === this.revealedKeyId ? operation : null);
+      const entry: Entry = { ...NOT_STARTED, envelope: { ...fields, order: this.nextOrder++ }, operation: null };
+      await this.store.commit([...writes, itemWrite(entry)]);
+      entry.operation = this.ifRevealed(entry.envelope, operation);
       this.entries = [...this.entries, entry];
       this.changed.emit({ entry, progressOnly: false });
     });

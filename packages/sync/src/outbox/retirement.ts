@@ -1,96 +1,105 @@
 import { lostReceiptsSchema, MAX_RECEIPTS } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import { fromBase64 } from '../bytes';
-import type { LocalCopies } from '../files/local-copies';
+import type { DeviceState } from '../device-state';
 import { readJson, type Send } from '../net/transport';
+import type { OpenCharts } from '../open-charts';
 import type { Identity } from '../session/identity';
+import type { Sessions } from '../session/sessions';
+import { pause } from '../signals';
 import { originalName } from '../storage/parts';
-import type { DeviceKey } from '../storage/sealed-store';
-import type { UploadCredentials } from './credentials';
 import { type Entry, isBeyondHandOver, isUnsent } from './entry';
-import type { Outbox } from './outbox';
 
-interface OpenReplica {
-  key: DeviceKey;
-  /** How far it has pulled. */
-  position: number;
-  send: Send;
-}
+const RETRY_MS = 10_000;
 
-export interface RetirementParts {
-  outbox: Outbox;
-  credentials: UploadCredentials;
-  copies: LocalCopies;
-  identity: Identity;
-  /** Null while no charts are open. */
-  openReplica(): OpenReplica | null;
-}
-
-/** Takes delivered items out of the outbox once the replica shows them, keeping their files as local copies. */
+/** Takes delivered items out of the outbox once the replica shows them, keeps their files as copies, and ends spent tokens. */
 export class Retirement {
   private readonly oneAtATime = pLimit(1);
   private hasPulled = false;
+  private awaitsRetry = false;
 
-  constructor(private readonly parts: RetirementParts) {}
-
-  /** What fails here stays listed as delivered, and is tried again after the next pull. */
-  readonly run = (): Promise<void> =>
-    this.oneAtATime(() => (this.oneAtATime.pendingCount > 0 ? undefined : this.retire())).catch(() => undefined);
-
-  notePull(): void {
-    this.hasPulled = true;
+  constructor(
+    private readonly device: DeviceState,
+    private readonly identity: Identity,
+    private readonly sessions: Sessions,
+  ) {
+    const { outbox, connection } = device;
+    outbox.changed.on(({ progressOnly }) => progressOnly || this.run());
+    sessions.pulled.on(() => (this.hasPulled = true));
+    for (const news of [sessions.pulled, sessions.changed, outbox.addsEnded, connection.changed]) news.on(this.run);
   }
 
   idle(): Promise<void> {
     return this.oneAtATime(() => undefined);
   }
 
+  private readonly run = (): void => {
+    const { stopped, ports } = this.device;
+    if (stopped.aborted || this.sessions.state.phase === 'starting' || this.oneAtATime.pendingCount > 0) return;
+    this.oneAtATime(() => this.retire()).catch(async () => {
+      if (this.awaitsRetry) return;
+      this.awaitsRetry = true;
+      await pause(ports.clock, RETRY_MS, stopped);
+      this.awaitsRetry = false;
+      this.run();
+    });
+  };
+
   private async retire(): Promise<void> {
-    const { outbox, credentials, identity } = this.parts;
-    const replica = this.parts.openReplica();
+    const { outbox, credentials, connection } = this.device;
+    const { live } = this.sessions;
+    const charts = live?.charts;
     await outbox.remove(
       outbox.entries.filter((entry) => {
+        if (isUnsent(entry)) return isBeyondHandOver(entry) && !this.identity.ownsKey(entry.envelope.keyId);
+        // No replica here will ever show these.
         const { keyId, kind } = entry.envelope;
-        if (!identity.ownsKey(keyId)) return !isUnsent(entry) || isBeyondHandOver(entry);
-        return !isUnsent(entry) && (kind === 'logEvent' || (replica !== null && keyId !== replica.key.id));
+        return kind === 'logEvent' || !this.identity.ownsKey(keyId) || (charts && keyId !== charts.key.id);
       }),
     );
-
-    // A revoked device's credentials go as soon as its hand-over has ended.
-    if (outbox.addsUnderWay === 0) {
-      const keysInUse = new Set(outbox.entries.map(({ envelope }) => envelope.keyId));
-      await credentials.dropWhere(({ keyId }) => !identity.ownsKey(keyId) && !keysInUse.has(keyId));
+    try {
+      if (charts && connection.online) await this.retireShown(charts, live.tokens.send);
+    } finally {
+      if (outbox.addsUnderWay === 0)
+        await credentials.endSpent(this.sessions.holder, outbox.entries, charts?.key ?? null);
     }
-    if (replica) await this.retireShown(replica);
   }
 
   /** The server may have been put back to an older copy since it answered, so each receipt is checked first. */
-  private async retireShown({ key, position, send }: OpenReplica): Promise<void> {
-    const { outbox } = this.parts;
-    const isShown = ({ envelope }: Entry): boolean => (envelope.doneAtPosition ?? Infinity) <= position;
-    const delivered = outbox.entries.filter((entry) => !isUnsent(entry) && entry.envelope.keyId === key.id);
+  private async retireShown(charts: OpenCharts, send: Send): Promise<void> {
+    const { outbox } = this.device;
+    const { position } = charts.replica.bookmark;
+    const isShown = ({ receipt }: Entry): boolean => (receipt?.position ?? Infinity) <= position;
+    const pointOf = ({ receipt }: Entry): string => receipt?.point ?? '';
+    const delivered = outbox.entries.filter((entry) => !isUnsent(entry) && entry.envelope.keyId === charts.key.id);
     const due = this.hasPulled ? delivered : delivered.filter(isShown);
     this.hasPulled = false;
 
     for (let start = 0; start < due.length; start += MAX_RECEIPTS) {
       const batch = due.slice(start, start + MAX_RECEIPTS);
-      const receipts = batch.map(({ envelope }) => envelope.receipt ?? '');
-      const { lost } = readJson(await send({ path: '/sync/receipts', body: { receipts } }), lostReceiptsSchema);
-      for (const entry of batch) if (lost.includes(entry.envelope.receipt ?? '')) await outbox.startOver(entry);
-      const finished = batch.filter(isShown);
-      for (const entry of finished) await this.keepCopies(entry, key);
+      const reply = await send({ path: '/sync/receipts', body: { receipts: batch.map(pointOf) } });
+      const lostPoints = new Set(readJson(reply, lostReceiptsSchema).lost);
+      const lost = batch.filter((entry) => lostPoints.has(pointOf(entry)));
+      const finished = batch.filter((entry) => isShown(entry) && !lostPoints.has(pointOf(entry)));
+      await Promise.all(lost.map((entry) => outbox.startOver(entry)));
+      await this.keepCopies(finished, charts);
       await outbox.remove(finished);
     }
   }
 
-  private async keepCopies(entry: Entry, key: DeviceKey): Promise<void> {
-    const { outbox, copies } = this.parts;
-    const { id, fileBytes } = entry.envelope;
-    if (fileBytes === null || this.parts.openReplica()?.key !== key) return;
-    await copies.keep(originalName(id), fileBytes, ({ name }) => outbox.readSealed(name));
-    const operation = await outbox.readOperation(entry, key).catch(() => null);
-    if (operation?.kind !== 'createMedia' || !operation.body.thumbnail) return;
-    const thumbnail = fromBase64(operation.body.thumbnail);
-    await copies.keep(`${id}.thumbnail`, thumbnail.length, ({ name }) => key.cipher.seal(thumbnail, name));
+  private async keepCopies(entries: readonly Entry[], charts: OpenCharts): Promise<void> {
+    const { outbox, copies } = this.device;
+    const { key, replica } = charts;
+    const files = entries.filter(({ envelope }) => envelope.fileBytes !== null);
+    const deletedIds = await replica.deletedMediaIds(files.flatMap(({ envelope }) => envelope.chartIds));
+    for (const entry of files) {
+      const { id, fileBytes } = entry.envelope;
+      if (deletedIds.has(id) || this.sessions.live?.charts !== charts) continue;
+      await copies.keep(originalName(id), fileBytes ?? 0, ({ name }) => outbox.readSealed(name));
+      const operation = await outbox.readOperation(entry, key).catch(() => null);
+      if (operation?.kind !== 'createMedia' || !operation.body.thumbnail) continue;
+      const thumbnail = fromBase64(operation.body.thumbnail);
+      await copies.keep(`${id}.thumbnail`, thumbnail.length, ({ name }) => key.cipher.seal(thumbnail, name));
+    }
   }
 }

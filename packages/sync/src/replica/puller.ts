@@ -36,6 +36,10 @@ export interface PullerParts {
   onPulled(pulled: Pulled): void;
 }
 
+function isStaleCursor(error: unknown): boolean {
+  return error instanceof ApiError && error.code === ERROR_CODES.staleCursor;
+}
+
 /** Follows the server's change feed until the signal aborts. */
 export async function pullChanges(parts: PullerParts, signal: AbortSignal): Promise<void> {
   const { connection, clock, replica } = parts;
@@ -76,8 +80,26 @@ export async function pullChanges(parts: PullerParts, signal: AbortSignal): Prom
     parts.onPulled(page);
   }
 
+  /** A page is saved only once the usual pull has shown that the server was not put back before it gave that page. */
+  async function refillPage(refilled: Replica, cursor: string | null): Promise<void> {
+    const path = cursor ? `/sync?since=${encodeURIComponent(cursor)}` : '/sync';
+    const reply = await parts.send({ path, timeoutMs: TRANSFER_TIMEOUT_MS, signal }).catch((error: unknown) => {
+      if (!isStaleCursor(error)) throw error;
+    });
+    caughtUp = false;
+    await pullPage();
+    if (signal.aborted || !refilled.bookmark.refill) return;
+    const page = reply ? readJson(reply, rawPageSchema) : { changes: [], cursor: null, hasMore: true };
+    await refilled.apply(page.changes, { refill: page.hasMore ? { cursor: page.cursor } : null });
+  }
+
+  function pullNext(): Promise<void> {
+    const refill = caughtUp && replica?.bookmark.refill;
+    return refill ? refillPage(replica, refill.cursor) : pullPage();
+  }
+
   async function startOverIfStale(error: unknown): Promise<void> {
-    if (!(error instanceof ApiError) || error.code !== ERROR_CODES.staleCursor) throw error;
+    if (!isStaleCursor(error)) throw error;
     caughtUp = false;
     cursorWithoutReplica = null;
     await parts.resendLostWork();
@@ -87,7 +109,7 @@ export async function pullChanges(parts: PullerParts, signal: AbortSignal): Prom
   while (!signal.aborted) {
     await connection.untilOnline(signal);
     try {
-      await pullPage().catch(startOverIfStale);
+      await pullNext().catch(startOverIfStale);
       failures = 0;
     } catch (error) {
       caughtUp = false;

@@ -1,4 +1,4 @@
-import { type Change, changeSchema } from '@clinic-photos/domain';
+import { type Change, changeSchema, type Media } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import { Emitter } from '../signals';
 import { DamagedDataError, type SealedStore } from '../storage/sealed-store';
@@ -19,9 +19,11 @@ export interface Bookmark {
   position: number;
   firstSyncDone: boolean;
   lastSyncAt: number | null;
+  /** Release 0.1.0 dropped the fields that it did not know, so what it pulled is pulled once more, as far as this cursor yet. */
+  refill: { cursor: string | null } | null;
 }
 
-const NEW_BOOKMARK: Bookmark = { cursor: null, position: 0, firstSyncDone: false, lastSyncAt: null };
+const NEW_BOOKMARK: Bookmark = { cursor: null, position: 0, firstSyncDone: false, lastSyncAt: null, refill: null };
 
 export interface ReplicaChange {
   /** Null when everything may have changed. */
@@ -47,6 +49,20 @@ function chartsHolding(change: Change): string[] {
   }
 }
 
+type RawChange = { type?: unknown; record?: { id?: unknown } } | null;
+
+/** Null where this version cannot read it. Fields that it does not know stay, for a version that does. */
+function readChange(raw: unknown): Change | null {
+  const { data } = changeSchema.safeParse(raw);
+  return data ? ({ type: data.type, record: { ...data.record, ...(raw as Change).record } } as Change) : null;
+}
+
+/** A later change of a record takes the place of one that was set aside. */
+function identityOf(raw: unknown): string {
+  const { type, record } = (raw as RawChange) ?? {};
+  return JSON.stringify([type, record?.id ?? raw]);
+}
+
 /** What the server has told this device. Charts stay on disk, one document each, until they are opened. */
 export class Replica {
   bookmark = NEW_BOOKMARK;
@@ -57,10 +73,13 @@ export class Replica {
   private readonly oneAtATime = pLimit(1);
   private closed = false;
 
-  private constructor(private readonly store: SealedStore) {}
+  private constructor(
+    private readonly store: SealedStore,
+    private readonly beforeSavingMedia: (media: readonly Media[]) => Promise<void>,
+  ) {}
 
-  static async open(store: SealedStore): Promise<Replica> {
-    const replica = new Replica(store);
+  static async open(store: SealedStore, beforeSavingMedia: Replica['beforeSavingMedia']): Promise<Replica> {
+    const replica = new Replica(store, beforeSavingMedia);
     try {
       await replica.load();
     } catch (error) {
@@ -88,13 +107,20 @@ export class Replica {
     return (await this.store.read<Change[]>(patientIds.map(chartKey))).flatMap((chart) => chart ?? []);
   }
 
+  /** A chart that is damaged has none. */
+  async deletedMediaIds(chartIds: readonly string[]): Promise<Set<string>> {
+    const ids = new Set(chartIds.map((id) => this.directory.resolvePatientId(id)));
+    const changes = await this.readCharts([...ids]).catch(() => []);
+    return new Set(changes.flatMap(({ type, record }) => (type === 'media' && record.deleted ? [record.id] : [])));
+  }
+
   async patientsWithProcedures(from: number, to: number): Promise<string[]> {
     return (await patientsWithProcedures(this.store, from, to)).map((id) => this.directory.resolvePatientId(id));
   }
 
   /** Saves changes as the server sent them, with the bookmark that covers them if there is one. */
-  apply(received: readonly unknown[], bookmark?: Bookmark): Promise<void> {
-    return this.write(() => this.save(received, this.setAside, bookmark ?? this.bookmark));
+  apply(received: readonly unknown[], reached: Partial<Bookmark> = {}): Promise<void> {
+    return this.write(() => this.save(received, { ...this.bookmark, ...reached }));
   }
 
   reset(): Promise<void> {
@@ -118,32 +144,31 @@ export class Replica {
   }
 
   private async load(): Promise<void> {
-    const [saved] = await this.store.read<{ format: number; bookmark: Bookmark }>([BOOKMARK_KEY]);
+    const [saved] = await this.store.read<{ format: number; bookmark: Partial<Bookmark> }>([BOOKMARK_KEY]);
     if (saved?.format !== REPLICA_FORMAT) return this.reset();
-    this.bookmark = saved.bookmark;
+    this.bookmark = { ...NEW_BOOKMARK, refill: { cursor: null }, ...saved.bookmark };
     this.log = await DirectoryLog.load(this.store);
     const [setAside] = await this.store.read<unknown[]>([SET_ASIDE_KEY]);
     this.setAside = setAside ?? [];
-    if (this.setAside.some((raw) => changeSchema.safeParse(raw).success)) {
-      await this.save(this.setAside, [], this.bookmark);
-    }
+    if (this.setAside.some(readChange)) await this.save(this.setAside, this.bookmark);
   }
 
-  private async save(
-    received: readonly unknown[],
-    earlierAside: readonly unknown[],
-    bookmark: Bookmark,
-  ): Promise<void> {
+  private async save(received: readonly unknown[], bookmark: Bookmark): Promise<void> {
     const changes: Change[] = [];
-    const setAside = [...earlierAside];
+    const aside = new Map(this.setAside.map((raw) => [identityOf(raw), raw]));
     for (const raw of received) {
-      const parsed = changeSchema.safeParse(raw);
-      if (parsed.success) changes.push(parsed.data);
-      else setAside.push(raw);
+      const change = readChange(raw);
+      if (change) changes.push(change);
+      if (!change) aside.set(identityOf(raw), raw);
+      else if (aside.size > 0) aside.delete(identityOf(raw));
     }
+    const setAside = [...aside.values()];
+    // Before the commit, so that a crash cannot leave the copy of a file that is known to be deleted.
+    await this.beforeSavingMedia(changes.flatMap(({ type, record }) => (type === 'media' ? [record] : [])));
 
     const batch = new Map<string, unknown>([[BOOKMARK_KEY, { format: REPLICA_FORMAT, bookmark }]]);
-    if (setAside.length !== this.setAside.length) batch.set(SET_ASIDE_KEY, setAside);
+    if (changes.length < received.length || setAside.length !== this.setAside.length)
+      batch.set(SET_ASIDE_KEY, setAside);
     const chartIds = await this.stageCharts(changes, batch);
     await stageProcedures(this.store, changes, batch);
     const clinicWide = changes.filter((change) => chartsHolding(change).length === 0);

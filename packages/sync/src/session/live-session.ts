@@ -1,14 +1,17 @@
-import { MINUTE_MS, type Role, roleCan, uploadTokenSchema } from '@clinic-photos/domain';
+import { MINUTE_MS, proveAuthor, type Role, roleCan, uploadTokenSchema } from '@clinic-photos/domain';
 import { fromBase64 } from '../bytes';
 import { type DeviceState, NO_SYNC_STATUS } from '../device-state';
 import { readJson, type Send } from '../net/transport';
 import { OpenCharts } from '../open-charts';
+import { sessionIdOf } from '../outbox/credentials';
 import { queueLostFile } from '../outbox/lost-file';
 import { pullChanges, type Pulled } from '../replica/puller';
 import { resendLostRecords } from '../replica/recovery';
+import type { Crypto } from '../ports';
+import type { DeviceKey, Signer } from '../storage/sealed-store';
 import type { SessionUser, SignOutReason } from '../types';
-import { Access } from './access';
-import type { SavedSession } from './vault';
+import { SessionTokens } from './session-tokens';
+import type { SavedSession } from './saved-session';
 
 const EXPIRY_INTERVAL_MS = 60 * MINUTE_MS;
 
@@ -20,9 +23,25 @@ export interface LiveSessionListener {
   onRecovered(): void;
 }
 
+function signerOf(crypto: Crypto, { sessionId, authorKey }: SavedSession): Signer | null {
+  if (!sessionId || !authorKey) return null;
+  const key = fromBase64(authorKey);
+  return {
+    sessionId,
+    sign: async ({ method, path }, body) => proveAuthor(key, method, path, await crypto.sha256(body)),
+  };
+}
+
+/** Null for an admin. */
+export async function deviceKeyOf(crypto: Crypto, id: string, saved: SavedSession): Promise<DeviceKey | null> {
+  if (!saved.deviceKey) return null;
+  const cipher = await crypto.cipher(fromBase64(saved.deviceKey));
+  return { id, cipher, userId: saved.user.id, signer: signerOf(crypto, saved) };
+}
+
 /** A signed-in user whose secrets are in memory. It syncs until it is closed, locked or not. */
 export class LiveSession {
-  readonly access: Access;
+  readonly tokens: SessionTokens;
   /** Null for an admin. */
   charts: OpenCharts | null = null;
   isResendingLostWork = false;
@@ -35,7 +54,7 @@ export class LiveSession {
     accessToken: string | null,
     private readonly listener: LiveSessionListener,
   ) {
-    this.access = new Access(device.connection, saved.refreshToken, accessToken, {
+    this.tokens = new SessionTokens(device.connection, saved.refreshToken, accessToken, {
       onRefreshed: (refreshToken, role) =>
         this.update({ refreshToken }, this.isPromotion(role) ? this.user.role : role),
       onEnded: (reason) => listener.onEnded(this, reason),
@@ -48,9 +67,9 @@ export class LiveSession {
 
   async open(keyId: string, deviceId: string): Promise<void> {
     const { ports, connection, status } = this.device;
-    if (this.saved.deviceKey) {
-      const key = { id: keyId, cipher: await ports.crypto.cipher(fromBase64(this.saved.deviceKey)) };
-      this.charts = await OpenCharts.open(this.device, this.access.send, key);
+    const key = await deviceKeyOf(ports.crypto, keyId, this.saved);
+    if (key) {
+      this.charts = await OpenCharts.open(this.device, this.tokens.send, key);
       const { replica } = this.charts;
       const { lastSyncAt, firstSyncDone } = replica.bookmark;
       status.setState({
@@ -63,7 +82,7 @@ export class LiveSession {
       {
         connection,
         clock: ports.clock,
-        send: this.access.send,
+        send: this.tokens.send,
         replica: this.charts?.replica ?? null,
         role: this.user.role,
         resendLostWork: () => this.resendLostWork(deviceId),
@@ -83,7 +102,7 @@ export class LiveSession {
   private async resendLostWork(deviceId: string): Promise<void> {
     if (!this.charts) return;
     const author = { user: this.user, deviceId, key: this.charts.key };
-    const send: Send = (call) => this.access.send({ ...call, signal: this.closing.signal });
+    const send: Send = (call) => this.tokens.send({ ...call, signal: this.closing.signal });
     this.isResendingLostWork = true;
     try {
       await resendLostRecords(this.charts.replica, send, async (media) => {
@@ -106,6 +125,10 @@ export class LiveSession {
     });
     // The next pull tells the role again, should saving it fail.
     if (role !== this.user.role) this.takeRole(role).catch(() => undefined);
+    // Work that is still unsigned needs the old token.
+    else if (roleCan(role, 'writeCharts') && !this.saved.authorKey && status.getState().unsentCount === 0) {
+      this.renewUploadToken().catch(() => undefined);
+    }
     if (connection.serverNow() - this.lastExpiryAt > EXPIRY_INTERVAL_MS) {
       this.lastExpiryAt = connection.serverNow();
       void copies.expire();
@@ -119,15 +142,21 @@ export class LiveSession {
 
   /** A therapist's upload token sends no photo, so a new doctor gets another before they can take one. */
   private async takeRole(role: Role): Promise<void> {
-    if (this.charts && this.isPromotion(role)) {
-      const holder = { keyId: this.charts.key.id, authorId: this.user.id };
-      const reply = await this.access.send({ path: '/sync/upload-token', body: {}, signal: this.closing.signal });
-      await this.device.credentials.keep({ ...holder, token: readJson(reply, uploadTokenSchema).uploadToken });
-    }
+    if (this.isPromotion(role)) await this.renewUploadToken();
     await this.update({}, role);
   }
 
-  private async update(secrets: { refreshToken?: string }, role: Role): Promise<void> {
+  private async renewUploadToken(): Promise<void> {
+    const { credentials, ports } = this.device;
+    const call = { path: '/sync/upload-token', body: { signsWork: true }, signal: this.closing.signal };
+    const { uploadToken, authorKey } = readJson(await this.tokens.send(call), uploadTokenSchema);
+    if (!this.charts || this.closing.signal.aborted) return;
+    await this.update({ authorKey, sessionId: sessionIdOf(uploadToken) }, this.user.role);
+    this.charts.key.signer = signerOf(ports.crypto, this.saved);
+    await credentials.keep(uploadToken, this.charts.key);
+  }
+
+  private async update(secrets: Partial<SavedSession>, role: Role): Promise<void> {
     // The device key is released only at sign-in, and an admin must not keep it.
     if (roleCan(role, 'readCharts') !== roleCan(this.user.role, 'readCharts')) {
       return this.listener.onEnded(this, 'roleChanged');

@@ -1,31 +1,34 @@
-import { roleCan, type SignInResult } from '@clinic-photos/domain';
+import type { SignInResult } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import type { DeviceState } from '../device-state';
+import { type Holder, sessionIdOf } from '../outbox/credentials';
 import { OUTBOX_PREFIX } from '../outbox/outbox';
 import { ROSTER_PREFIX } from '../replica/roster';
 import { Emitter } from '../signals';
 import { deletions } from '../storage/sealed-store';
 import type { SessionState, SignOutReason } from '../types';
 import type { Identity } from './identity';
-import { LiveSession } from './live-session';
-import { type SavedSession, SessionVault } from './vault';
+import { deviceKeyOf, LiveSession } from './live-session';
+import { type SavedSession, SavedSessions } from './saved-session';
 
 /** Who is signed in on this device. Every change of that runs alone, so none can interleave with a wipe. */
 export class Sessions {
   live: LiveSession | null = null;
+  /** Whose upload token is in use: the signed-in user's, locked or not. */
+  holder: Holder | null = null;
   /** A session began or ended. */
   readonly changed = new Emitter();
   readonly pulled = new Emitter();
   /** The server has been given back the records that it had lost. */
   readonly recovered = new Emitter();
-  private readonly vault: SessionVault;
+  private readonly saved: SavedSessions;
   private readonly oneAtATime = pLimit(1);
 
   constructor(
     private readonly device: DeviceState,
     private readonly identity: Identity,
   ) {
-    this.vault = new SessionVault(device.ports);
+    this.saved = new SavedSessions(device.ports);
   }
 
   get state(): SessionState {
@@ -35,8 +38,9 @@ export class Sessions {
   /** A phone syncs behind its lock screen; a workstation cannot until it has the password. */
   restore(): Promise<void> {
     return this.oneAtATime(async () => {
-      const saved = await this.vault.peek();
-      if (saved?.secrets) await this.open({ user: saved.user, ...saved.secrets }, null);
+      const saved = await this.saved.peek();
+      if (saved) this.hold(saved);
+      if (saved?.secrets) await this.open({ user: saved.user, sessionId: saved.sessionId, ...saved.secrets }, null);
       // Still sealed, it comes off the disk while the password is typed.
       else if (saved) await this.device.ports.store.readAhead(ROSTER_PREFIX);
       this.show(saved ? { phase: 'locked', user: saved.user } : { phase: 'signedOut', reason: null });
@@ -44,23 +48,24 @@ export class Sessions {
   }
 
   begin(result: SignInResult, password: string): Promise<void> {
+    const { credentials, outbox, ports } = this.device;
+    const { id, email, displayName, role } = result.user;
+    const user = { id, email, displayName, role, clinicId: result.clinic.id, clinicName: result.clinic.name };
+    const { refreshToken, deviceKey, authorKey, uploadToken } = result;
+    const saved = { user, sessionId: sessionIdOf(result.accessToken), refreshToken, deviceKey, authorKey };
+    // Until the session is saved, its token would pass for that of one that has ended.
+    const release = outbox.expectAdd();
     return this.oneAtATime(async () => {
       const replaced = this.live;
       await this.closeLive();
-      const { id, email, displayName, role } = result.user;
-      const user = { id, email, displayName, role, clinicId: result.clinic.id, clinicName: result.clinic.name };
-      const saved = { user, refreshToken: result.refreshToken, deviceKey: result.deviceKey };
-      const { credentials } = this.device;
-      const holder = { keyId: this.identity.keyIdFor(user.clinicId), authorId: id };
-      // A former doctor's photos still need the token that they were taken under.
-      if (result.uploadToken && (roleCan(role, 'writeCharts') || !credentials.tokenFor(holder))) {
-        await credentials.keep({ ...holder, token: result.uploadToken });
-      }
-      await this.vault.create(saved, password);
-      replaced?.access.signOut();
+      const key = await deviceKeyOf(ports.crypto, this.identity.keyIdFor(user.clinicId), saved);
+      if (uploadToken && key) await credentials.keep(uploadToken, key);
+      await this.saved.create(saved, password);
+      this.hold(saved);
+      replaced?.tokens.signOut();
       await this.open(saved, result.accessToken);
       this.show({ phase: 'active', user, passwordResetAt: result.passwordResetAt });
-    });
+    }).finally(release);
   }
 
   lock(): void {
@@ -68,9 +73,9 @@ export class Sessions {
     if (state.phase === 'active') this.show({ phase: 'locked', user: state.user });
   }
 
-  /** The system's prompt may stay open for long, so a revocation does not wait behind it. */
-  async unlock(password: string): Promise<void> {
-    const saved = await this.vault.unlock(password);
+  /** The system's prompt may stay open for long, so a revocation does not wait behind it. Nothing opens before `checked`. */
+  async unlock(password: string, checked: Promise<void>): Promise<void> {
+    const saved = await this.saved.unlock(password).finally(() => checked);
     await this.oneAtATime(async () => {
       if (this.state.phase !== 'locked' || this.state.user.id !== saved.user.id) return;
       if (!this.live) await this.open(saved, null);
@@ -82,15 +87,16 @@ export class Sessions {
     this.show({ phase: 'pending', shortCode });
   }
 
-  /** With `ending`, only that session is ended: a late refusal must not sign out the next user. */
-  end(reason: SignOutReason | null, ending?: LiveSession): Promise<void> {
+  /** `stillApplies` is asked when its turn has come: a late refusal must not sign out the next user. */
+  end(reason: SignOutReason | null, stillApplies = (): boolean => true): Promise<void> {
     return this.oneAtATime(async () => {
-      if (ending && ending !== this.live) return;
+      if (!stillApplies()) return;
       try {
         const { live } = this;
         await this.closeLive();
-        await this.vault.clear();
-        if (reason === null) live?.access.signOut();
+        await this.saved.clear();
+        this.holder = null;
+        if (reason === null) live?.tokens.signOut();
         if (reason === 'revoked' || reason === 'roleChanged') await this.wipe();
         // Last, so that a crash before it leaves a device that learns of its revocation again.
         if (reason === 'revoked') await this.identity.renew();
@@ -108,7 +114,7 @@ export class Sessions {
     const live = new LiveSession(this.device, saved, accessToken, {
       onChanged: (session) => this.oneAtATime(() => this.save(session)),
       // A wipe that fails is done again when the device next asks for its standing.
-      onEnded: (session, reason) => void this.end(reason, session).catch(() => undefined),
+      onEnded: (session, reason) => void this.end(reason, () => session === this.live).catch(() => undefined),
       onPulled: () => this.pulled.emit(),
       onRecovered: () => this.recovered.emit(),
     });
@@ -120,7 +126,12 @@ export class Sessions {
     if (session !== this.live) return;
     const { state } = this;
     if ('user' in state && state.user.role !== session.user.role) this.show({ ...state, user: session.user });
-    await this.vault.save(session.saved);
+    await this.saved.save(session.saved);
+    this.hold(session.saved);
+  }
+
+  private hold({ user, sessionId }: Pick<SavedSession, 'user' | 'sessionId'>): void {
+    this.holder = { keyId: this.identity.keyIdFor(user.clinicId), authorId: user.id, sessionId };
   }
 
   private async closeLive(): Promise<void> {

@@ -13,6 +13,7 @@ import { readJson } from '../net/transport';
 import type { SessionApi } from '../types';
 import type { Identity } from './identity';
 import type { Sessions } from './sessions';
+import type { StandingWatch } from './standing-watch';
 
 export interface SignIn {
   api: SessionApi;
@@ -25,11 +26,16 @@ function hasCode(error: unknown, code: string): error is ApiError {
 }
 
 /** The ways into a session. */
-export function createSignIn(connection: Connection, identity: Identity, sessions: Sessions): SignIn {
+export function createSignIn(
+  connection: Connection,
+  identity: Identity,
+  sessions: Sessions,
+  standing: StandingWatch,
+): SignIn {
   /** Only in memory, and only while the device waits for approval. */
   let waiting: Credentials | null = null;
 
-  async function enter(path: string, fields: { password: string }): Promise<void> {
+  async function enter(path: string, fields: { password: string; signsWork?: boolean }): Promise<void> {
     const reply = await connection.send({ path, body: { ...fields, ...identity.fields } });
     const result = readJson(reply, signInResultSchema);
     waiting = null;
@@ -40,7 +46,7 @@ export function createSignIn(connection: Connection, identity: Identity, session
   async function signIn(typed: Credentials): Promise<void> {
     const credentials = parseInput(credentialsSchema, typed);
     try {
-      await enter('/auth/login', credentials);
+      await enter('/auth/login', { ...credentials, signsWork: true });
     } catch (error) {
       if (hasCode(error, ERROR_CODES.deviceRevoked)) await sessions.end('revoked');
       if (!hasCode(error, ERROR_CODES.devicePending)) throw error;
@@ -73,7 +79,7 @@ export function createSignIn(connection: Connection, identity: Identity, session
       },
       recoverAdmin: async (typed) => enter('/auth/recover', parseInput(inviteAcceptanceSchema, typed)),
       lock: () => sessions.lock(),
-      unlock: (password = '') => sessions.unlock(password),
+      unlock: (password = '') => sessions.unlock(password, standing.askBriefly()),
       signOut() {
         waiting = null;
         return sessions.end(null);

@@ -1,10 +1,20 @@
 import { decodeJson, encodeJson } from '../bytes';
 import type { Bytes, Cipher, DurableStore, StoreWrite } from '../ports';
 
-/** The key of a device's local data. `id` names the clinic and device that the server derived it for. */
+/** Proves that a write was made in one session. Its key is on the device only for as long as that session is. */
+export interface Signer {
+  sessionId: string;
+  sign(route: { method: string; path: string }, body: Bytes): Promise<string>;
+}
+
+/** The key of a device's local data, in the hands of a signed-in user. */
 export interface DeviceKey {
+  /** Names the clinic and device that the server derived it for. */
   id: string;
   cipher: Cipher;
+  userId: string;
+  /** Null in a session that release 0.1.0 began, until it has reached the server. */
+  signer: Signer | null;
 }
 
 export class DamagedDataError extends Error {

@@ -1,6 +1,8 @@
-import { canDiscard, type Entry, isUnsent, uploadStateOf } from '../outbox/entry';
+import type { DeviceState } from '../device-state';
+import type { Emitter } from '../signals';
+import { canDiscard, type Entry, isStuck, isUnsent, uploadStateOf } from '../outbox/entry';
 import { OPERATIONS } from '../outbox/operations';
-import type { OutboxItem, Status } from '../types';
+import type { OutboxItem } from '../types';
 import { unsentMedia } from './unsent-media';
 
 function toItem(entry: Entry): OutboxItem {
@@ -14,19 +16,35 @@ function toItem(entry: Entry): OutboxItem {
     state: uploadStateOf(entry),
     sentBytes: entry.offset ?? 0,
     totalBytes: envelope.fileBytes ?? 0,
-    tries: envelope.tries,
-    problem: entry.parked ? 'This waits until its author signs in again' : envelope.problem,
+    tries: entry.tries,
+    problem: entry.state === 'awaitingAuthor' ? 'This waits until its author signs in again' : entry.problem,
     canDiscard: canDiscard(entry),
   };
 }
 
-export function outboxStatus(entries: readonly Entry[]): Pick<Status, 'outbox' | 'pendingFiles' | 'unsentCount'> {
-  const unsent = entries.filter(isUnsent);
-  return {
-    outbox: unsent
-      .filter(({ envelope, parked }) => envelope.fileBytes !== null || envelope.failed || parked)
-      .map(toItem),
-    pendingFiles: unsent.filter(({ envelope }) => envelope.fileBytes !== null).length,
-    unsentCount: unsent.filter(({ envelope }) => envelope.kind !== 'logEvent').length,
-  };
+/** Keeps the status's account of the outbox current. Only the item that changed is described again. */
+export function publishOutbox({ outbox, status }: DeviceState, sessionChanged: Emitter): void {
+  let described = new WeakMap<Entry, OutboxItem>();
+  function publish(): void {
+    const items: OutboxItem[] = [];
+    let [pendingFiles, unsentCount] = [0, 0];
+    for (const entry of outbox.entries) {
+      if (!isUnsent(entry)) continue;
+      const isFile = entry.envelope.fileBytes !== null;
+      if (isFile) pendingFiles++;
+      if (entry.envelope.kind !== 'logEvent') unsentCount++;
+      if (!isFile && !isStuck(entry)) continue;
+      if (!described.has(entry)) described.set(entry, toItem(entry));
+      items.push(described.get(entry) as OutboxItem);
+    }
+    status.setState({ outbox: items, pendingFiles, unsentCount });
+  }
+  outbox.changed.on(({ entry }) => {
+    described.delete(entry);
+    publish();
+  });
+  sessionChanged.on(() => {
+    described = new WeakMap();
+    publish();
+  });
 }

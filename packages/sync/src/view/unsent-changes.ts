@@ -1,5 +1,5 @@
 import type { ChangeType, Media, RecordOf, Refile } from '@clinic-photos/domain';
-import type { Entry } from '../outbox/entry';
+import { type Entry, isStuck } from '../outbox/entry';
 import type { RecordSet } from '../replica/record-set';
 import { unsentMedia } from './unsent-media';
 
@@ -7,8 +7,7 @@ import { unsentMedia } from './unsent-media';
 export function applyUnsent(records: RecordSet, entries: readonly Entry[]): void {
   for (const entry of entries) {
     // A refused or parked edit must not pass for the truth; a refused create still shows, since it exists nowhere else.
-    const { failed, creates } = entry.envelope;
-    if (creates || !(failed || entry.parked)) applyEntry(records, entry);
+    if (entry.envelope.creates || !isStuck(entry)) applyEntry(records, entry);
   }
 }
 

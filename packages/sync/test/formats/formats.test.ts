@@ -2,7 +2,7 @@ import { cpSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { ApiClient, newDevice, startTestServer } from '@clinic-photos/server/testing';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { holdsStored, PASSWORD, SAMPLE_PATIENT, sha256, TestDevice, untilChart } from '../support';
+import { holdsStored, PASSWORD, SAMPLE_PATIENT, sha256, TestDevice, until, untilChart } from '../support';
 import { DEVICE_KINDS, FIXTURES, loadDisk, readJson } from './fixture';
 
 describe.each(readdirSync(FIXTURES).filter((name) => /^\d/.test(name)))('what release %s stored', (release) => {
@@ -22,7 +22,7 @@ describe.each(readdirSync(FIXTURES).filter((name) => /^\d/.test(name)))('what re
     return server;
   }
 
-  test.each(DEVICE_KINDS)('a %s opens offline, then sends its queue to the data folder', async (kind) => {
+  async function deviceWithFixtureData(kind) {
     const server = await serverWithFixtureData();
     const realFetch = fetch;
     const moved = vi
@@ -36,6 +36,11 @@ describe.each(readdirSync(FIXTURES).filter((name) => /^\d/.test(name)))('what re
     await device.start();
     onTestFinished(() => device.engine.stop());
     await device.engine.session.unlock(PASSWORD);
+    return device;
+  }
+
+  test.each(DEVICE_KINDS)('a %s opens offline, then sends its queue to the data folder', async (kind) => {
+    const device = await deviceWithFixtureData(kind);
     expect(device.patients).toMatchObject([SAMPLE_PATIENT]);
     const offline = await device.engine.records.readChart(patientId);
     expect(offline.media.map(({ id }) => id)).toEqual([stored.id, unsent[kind].id]);
@@ -49,6 +54,44 @@ describe.each(readdirSync(FIXTURES).filter((name) => /^\d/.test(name)))('what re
     );
     expect(hashes).toEqual([stored.sha256, unsent[kind].sha256]);
   });
+
+  test('a device that signs out offline still delivers its queue', async () => {
+    const device = await deviceWithFixtureData('workstation');
+    await device.engine.session.signOut();
+    device.intercept = null;
+    device.engine.wake();
+    await device.untilSent();
+  });
+
+  test.runIf(release === '0.1.0')(
+    'a replica regains the fields that it dropped, and its session begins to sign',
+    async () => {
+      const device = await deviceWithFixtureData('phone');
+      const counts: number[] = [];
+      device.engine.records.directory.subscribe(({ patients }) => counts.push(patients.length));
+      device.intercept = async ({ line }, pass) => {
+        const reply = await pass();
+        if (line !== 'GET /sync' || !reply.ok) return reply;
+        const page = await reply.json();
+        for (const { record } of page.changes) record.later = true;
+        return Response.json(page);
+      };
+      device.engine.wake();
+      const { episodes } = await untilChart(
+        device,
+        patientId,
+        (chart) => chart.episodes[0].later && chart.media[0].later,
+      );
+      expect(counts).not.toContain(0);
+
+      await until(() => device.disk.secrets.get('session').includes('authorKey'));
+      await device.goOffline();
+      await device.engine.write.editEpisode(episodes[0], { title: 'Renamed' });
+      await device.engine.session.signOut();
+      device.goOnline();
+      await device.untilSent();
+    },
+  );
 
   test('the backup restores', async () => {
     const server = await serverWithFixtureData();

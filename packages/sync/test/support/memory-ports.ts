@@ -27,6 +27,17 @@ export class MemoryDisk {
   cache = new Map<string, Uint8Array<ArrayBuffer>>();
   secrets = new Map<string, string>();
   full = false;
+  /** As a browser's: what would pass it is refused, and deleting always works. */
+  quotaBytes = Infinity;
+
+  usedBytes() {
+    return [...this.store.values(), ...this.cache.values()].reduce((sum, { length }) => sum + length, 0);
+  }
+
+  private requireRoom(bytes) {
+    const isOverQuota = this.quotaBytes < Infinity && this.usedBytes() + bytes > this.quotaBytes;
+    if (bytes > 0 && (this.full || isOverQuota)) throw new StorageFullError();
+  }
 
   /** Everything at rest, to search for what must not be readable. */
   contents() {
@@ -40,7 +51,7 @@ export class MemoryDisk {
         getMany: async (keys) => keys.map((key) => this.store.get(key) ?? null),
         keys: async (prefix) => [...this.store.keys()].filter((key) => key.startsWith(prefix)).sort(),
         commit: async (writes) => {
-          if (this.full && writes.some(({ value }) => value)) throw new StorageFullError();
+          this.requireRoom(writes.reduce((sum, { value }) => sum + (value?.length ?? 0), 0));
           for (const { key, value } of writes) {
             if (value) this.store.set(key, value);
             else this.store.delete(key);
@@ -50,7 +61,7 @@ export class MemoryDisk {
       cache: {
         read: async (name) => this.cache.get(name) ?? null,
         write: async (name, bytes) => {
-          if (this.full) throw new StorageFullError();
+          this.requireRoom(bytes.length);
           this.cache.set(name, bytes);
         },
         remove: async (names) => names.forEach((name) => this.cache.delete(name)),

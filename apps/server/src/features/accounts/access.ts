@@ -1,9 +1,11 @@
+import { Readable } from 'node:stream';
 import { type BundleReason, ERROR_CODES, HEADERS, type Permission, roleCan } from '@clinic-photos/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller, invalidToken, needsSignIn } from './auth/caller';
 import type { Scope } from '../../storage/db/schema';
 import { chargeQuota } from './devices/quota';
-import { Refusal } from '../../runtime/errors';
+import { provesAuthor, readQueuedBody } from './queued-body';
+import { invalidInput, Refusal } from '../../runtime/errors';
 import { getRecord } from '../../storage/records/store';
 import type { Services } from '../services';
 import { historyPoint } from '../../storage/records/history';
@@ -39,7 +41,7 @@ declare module 'fastify' {
 
 export const PUBLIC: Access = { access: 'public' };
 export const READ_CHARTS: Access = { access: 'readCharts' };
-/** A change to what exists, which needs its author's session. */
+/** A change to what exists, which needs its author's session or their signature. */
 export const EDIT_CHARTS: Access = { access: 'writeCharts' };
 /** A doctor's addition that a device may have queued. */
 export const QUEUED_WRITE: Access = { access: 'writeCharts', uploadToken: true };
@@ -69,7 +71,7 @@ function commitFor(services: Services, request: FastifyRequest, reply: FastifyRe
     const { result, position } = await services.writer.write(caller, async (write) => {
       const { auditPosition } = write.head;
       const answer = await work(write);
-      const hasAdded = request.method === 'POST' && write.head.auditPosition > auditPosition;
+      const hasAdded = request.method !== 'PUT' && write.head.auditPosition > auditPosition;
       if (caller.uploadOnly && hasAdded) await chargeQuota(write, sizeOfWork(request));
       return { answer, receipt: await historyPoint(write, write.head.seq) };
     });
@@ -78,27 +80,53 @@ function commitFor(services: Services, request: FastifyRequest, reply: FastifyRe
   };
 }
 
+function offersProof({ caller, method, headers, routeOptions: { config } }: FastifyRequest): boolean {
+  const takesProof = config.uploadToken || (config.access === 'writeCharts' && method !== 'GET' && method !== 'HEAD');
+  return caller.uploadOnly && takesProof && HEADERS.authorProof in headers;
+}
+
 async function admit(services: Services, request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  const { access, uploadToken, takesHandOver } = request.routeOptions.config;
+  const { access, uploadToken } = request.routeOptions.config;
   if (access === 'public' || request.is404) return;
   if (access === undefined) throw forbidden('This route is open to nobody');
 
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!bearer) throw invalidToken();
   const caller = await authenticate(services, bearer);
-  if (caller.uploadOnly && !uploadToken) throw forbidden('An upload token can only send new work');
   request.caller = caller;
+  if (caller.uploadOnly && !uploadToken && !offersProof(request)) {
+    throw forbidden('An upload token can only send new work, and changes that their author has signed');
+  }
   request.scope = { db: services.db, clinicId: caller.clinicId };
 
   const isPermitted = access === 'signedIn' || roleCan(caller.role, access);
   const sendsBytes = uploadToken && request.method === 'PUT' && roleCan(caller.role, 'readCharts');
   if (sendsBytes && (caller.uploadOnly || !isPermitted)) await requireOwnOrLostFile(request);
   else if (!isPermitted) throw forbidden('Your role does not allow this');
-  else if (caller.handOver && access === 'writeCharts' && !takesHandOver) throw needsSignIn();
 
   services.presence.seen(caller);
-  request.intake = { handOver: caller.handOver, queued: caller.uploadOnly || HEADERS.queuedWork in request.headers };
   request.commit = commitFor(services, request, reply);
+}
+
+/** Opens a sealed body and checks its signature, which decides whether the work enters a chart, waits or is refused. */
+async function takeIn(services: Services, request: FastifyRequest, payload: Readable): Promise<Readable> {
+  const { caller, headers, method } = request;
+  const { access, uploadToken, takesHandOver } = request.routeOptions.config;
+  const [isSealed, isSigned] = [HEADERS.sealedAs in headers, Boolean(caller) && offersProof(request)];
+  if (isSealed && !uploadToken && !isSigned) throw invalidInput('Only queued work can be sent sealed');
+  if (!caller) return payload;
+
+  const body = isSealed || isSigned ? await readQueuedBody(services, request, payload) : null;
+  if (body && isSigned && provesAuthor(services, request, body)) caller.authorship = 'proven';
+  if (caller.authorship === 'unproven') caller.handOver ??= 'ended_session';
+  const isUnsignedEdit = caller.uploadOnly && !uploadToken && caller.authorship !== 'proven';
+  const hasNoPlace = caller.handOver && access === 'writeCharts' && method !== 'PUT' && !takesHandOver;
+  if (isUnsignedEdit || hasNoPlace) throw needsSignIn();
+  // The refile itself follows, and a header that nobody signed must not move the file.
+  if (caller.authorship === 'proven' && !caller.handOver) delete request.raw.headers[HEADERS.refiledTo];
+
+  request.intake = { handOver: caller.handOver, queued: caller.uploadOnly || HEADERS.queuedWork in headers };
+  return body ? Readable.from([body], { objectMode: false }) : payload;
 }
 
 /** Checks every request against its route's declared access, before its body is read. */
@@ -108,6 +136,7 @@ export function guardRoutes(app: FastifyInstance, services: Services): void {
   app.decorateRequest('scope');
   app.decorateRequest('commit');
   app.addHook('onRequest', (request, reply) => admit(services, request, reply));
+  app.addHook('preParsing', (request, _reply, payload) => takeIn(services, request, payload));
   app.addHook('preSerialization', async (request, reply, payload: object) => {
     if (!request.caller?.uploadOnly || reply.statusCode >= 400) return payload;
     return Object.fromEntries(Object.entries(payload).filter(([field]) => RECEIPT_FIELDS.includes(field)));

@@ -1,9 +1,8 @@
 import { Readable } from 'node:stream';
-import type { Media, MediaKind } from '@clinic-photos/domain';
+import { type Media, type MediaKind, roleCan } from '@clinic-photos/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Scope } from '../../storage/db/schema';
 import { notFound, Refusal } from '../../runtime/errors';
-import { getRecord } from '../../storage/records/store';
+import { findRecord, getRecord } from '../../storage/records/store';
 import { parseRange } from './ranges';
 import { getFile, listParts } from './store';
 import type { FileVault } from './vault';
@@ -14,8 +13,18 @@ export const CONTENT_TYPES: Record<MediaKind, string> = {
   document: 'application/pdf',
 };
 
-export async function getStoredMedia(scope: Scope, id: string): Promise<Media> {
+type Reader = Pick<FastifyRequest, 'scope' | 'caller'>;
+
+/** A deleted file, like any file of a deleted patient, is shown only to those who can bring it back. */
+export async function getShownMedia({ scope, caller }: Reader, id: string): Promise<Media> {
   const media = await getRecord(scope, 'media', id);
+  if (roleCan(caller.role, 'writeCharts')) return media;
+  if (media.deleted || (await findRecord(scope, 'patient', media.patientId))?.deleted) throw notFound('file');
+  return media;
+}
+
+export async function getStoredMedia(reader: Reader, id: string): Promise<Media> {
+  const media = await getShownMedia(reader, id);
   if (media.uploadState !== 'stored') throw notFound('file yet: its upload has not finished');
   return media;
 }
@@ -28,7 +37,7 @@ export async function sendOriginal(
   id: string,
 ): Promise<void> {
   const { scope, commit } = request;
-  const media = await getStoredMedia(scope, id);
+  const media = await getStoredMedia(request, id);
   const asked = parseRange(request.headers.range, media.bytes);
   const range = asked ?? { start: 0, end: media.bytes };
   if (range.start >= range.end) {

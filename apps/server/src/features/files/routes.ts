@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { notFound } from '../../runtime/errors';
 import { QUEUED_WRITE, READ_CHARTS } from '../accounts/access';
 import { type Feature, idParamsSchema } from '../api';
-import { CONTENT_TYPES, getStoredMedia, sendOriginal } from './download';
+import { CONTENT_TYPES, getShownMedia, getStoredMedia, sendOriginal } from './download';
 import { Previews } from './previews';
 import { findThumbnail } from './store';
 import { acceptUpload } from './upload';
@@ -61,7 +61,8 @@ export const fileRoutes: Feature = (api, { vault }) => {
   api.get(
     '/media/:id/thumbnail',
     { config: READ_CHARTS, schema: { summary: 'A small JPEG', params, response: jpeg } },
-    async ({ scope, params }, reply) => {
+    async ({ scope, caller, params }, reply) => {
+      await getShownMedia({ scope, caller }, params.id);
       const sealed = await findThumbnail(scope, params.id);
       if (!sealed) throw notFound('thumbnail');
       return reply
@@ -73,8 +74,8 @@ export const fileRoutes: Feature = (api, { vault }) => {
   api.get(
     '/media/:id/preview',
     { config: READ_CHARTS, schema: { summary: 'A screen-size JPEG', params, response: jpeg } },
-    async ({ scope, params }, reply) => {
-      const media = await getStoredMedia(scope, params.id);
+    async ({ scope, caller, params }, reply) => {
+      const media = await getStoredMedia({ scope, caller }, params.id);
       const preview = media.kind === 'photo' && (await previews.read(scope, media));
       if (!preview) throw notFound('preview');
       return reply.type(CONTENT_TYPES.photo).send(preview);

@@ -62,13 +62,17 @@ export interface DeviceRow {
 }
 
 export const SIGNED_OUT = '';
+export const ENDED = 'ended';
 
 export interface SessionRow {
   id: string;
   clinicId: string;
   userId: string;
   deviceId: string;
-  /** `SIGNED_OUT` once the user has signed out. The row stays, so that their unsent work still reaches its charts. */
+  /**
+   * `SIGNED_OUT` once the user has signed out: the row stays, so that their unsent work still reaches its charts.
+   * `ENDED` once that work is sent: the row then stays for good, to refuse the upload token.
+   */
   refreshHash: string;
   successorHash: string | null;
   expiresAt: string;

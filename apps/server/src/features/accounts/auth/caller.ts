@@ -1,6 +1,6 @@
 import { type BundleReason, ERROR_CODES, type Role, roleCan } from '@clinic-photos/domain';
 import { prepared } from '../../../storage/db/prepared';
-import { type Db, type DeviceRow, type Flag, SIGNED_OUT } from '../../../storage/db/schema';
+import { type Db, type DeviceRow, ENDED, type Flag, SIGNED_OUT } from '../../../storage/db/schema';
 import { Refusal } from '../../../runtime/errors';
 import type { Services } from '../../services';
 import type { StaffActor } from '../../../storage/writes/write';
@@ -14,6 +14,10 @@ export interface Caller extends Credential {
   /** For an upload token, the role under which its work was done. */
   role: Role;
   handOver: BundleReason | null;
+  /** What shows that the work is this user's: their access token, its signature, or nothing. A client that never signs is presumed. */
+  authorship: 'session' | 'proven' | 'presumed' | 'unproven';
+  /** When the token was given, in ms since 1970. */
+  issuedAt: number;
 }
 
 export function invalidToken(): Refusal {
@@ -58,23 +62,28 @@ async function standingOf(db: Db, { clinicId, userId, deviceId, sessionId }: Cre
   return standing;
 }
 
+export function isSignedIn(refreshHash: string | null): boolean {
+  return refreshHash !== null && refreshHash !== SIGNED_OUT && refreshHash !== ENDED;
+}
+
 /** The holder's role as it is now. Refuses unless their device, account and session are all in good standing. */
 export async function currentRole(db: Db, credential: Credential): Promise<Role> {
   const { role, active, status, refreshHash } = await standingOf(db, credential);
   if (status === 'revoked') throw deviceRevoked();
   if (active === 0) throw userDeactivated();
-  if (!role || status !== 'approved' || refreshHash === null || refreshHash === SIGNED_OUT) throw invalidToken();
+  if (!role || status !== 'approved' || !isSignedIn(refreshHash)) throw invalidToken();
   return role;
 }
 
 /** Why an upload token's work goes to Needs filing; null while its holder could as well sign in and file it. */
-async function handOverReason(db: Db, credential: Credential, now: number): Promise<BundleReason | null> {
-  const { role, active, status, stolen, sessionExpiresAt } = await standingOf(db, credential);
+function handOverReason(standing: Standing, signsWork: boolean, now: number): BundleReason | null {
+  const { role, active, status, stolen, refreshHash, sessionExpiresAt } = standing;
   if (stolen) throw new Refusal(401, ERROR_CODES.deviceStolen, 'An admin has marked this device as stolen');
-  if (status === 'pending') throw invalidToken();
+  if (status === 'pending' || refreshHash === ENDED) throw invalidToken();
   if (status === 'revoked') return 'revoked_device';
   if (!role || !active) return 'deactivated_user';
   if (!roleCan(role, 'writeCharts')) return 'changed_role';
+  if (refreshHash === SIGNED_OUT && !signsWork) return 'ended_session';
   return sessionExpiresAt && Date.parse(sessionExpiresAt) > now ? null : 'ended_session';
 }
 
@@ -86,11 +95,14 @@ export async function authenticate(
   if (!claims) throw invalidToken();
   const { clinicId, sub: userId, deviceId, sid: sessionId } = claims;
   const credential = { clinicId, userId, deviceId, sessionId, uploadOnly: claims.use === 'upload' };
+  const issuedAt = (claims.iat ?? 0) * 1000;
   if (claims.use === 'upload') {
-    return { ...credential, role: claims.role, handOver: await handOverReason(db, credential, now()) };
+    const handOver = handOverReason(await standingOf(db, credential), claims.signsWork ?? false, now());
+    const authorship = claims.signsWork ? 'unproven' : 'presumed';
+    return { ...credential, role: claims.role, handOver, authorship, issuedAt };
   }
   // Standing comes before expiry, so that a device that was away learns of its revocation.
   const role = await currentRole(db, credential);
   if (claims.exp * 1000 <= now()) throw invalidToken();
-  return { ...credential, role, handOver: null };
+  return { ...credential, role, handOver: null, authorship: 'session', issuedAt };
 }

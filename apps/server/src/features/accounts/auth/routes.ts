@@ -1,31 +1,34 @@
 import {
   acceptedInviteSchema,
-  deviceProofSchema,
-  deviceStandingSchema,
   inviteAcceptanceSchema,
   loginSchema,
+  ownStandingSchema,
   recoverySchema,
   refreshSchema,
+  sessionEndSchema,
   setupSchema,
+  signingSchema,
   signInResultSchema,
+  standingQuestionSchema,
   tokensSchema,
+  uploadTokenSchema,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { isoTime } from '../../../runtime/clock';
 import type { CodeRow } from '../../../storage/db/schema';
-import { deviceStanding } from '../devices/store';
-import { PUBLIC } from '../access';
+import { getProvenDevice } from '../devices/store';
+import { EDIT_CHARTS, PUBLIC } from '../access';
 import type { Feature } from '../../api';
 import { findCode, invalidCode } from './codes';
 import { Guesses, TooManyTries } from './guesses';
 import { acceptInvite, recoverAdmin } from './password-codes';
-import { refreshSession, signOut } from './sessions';
+import { endSession, refreshSession, sessionStanding, signOut } from './sessions';
 import { setUpClinic } from './setup';
 import { checkCredentials, invalidCredentials, signIn } from './sign-in';
 
 export const authRoutes: Feature = (api, services) => {
   const signedIn = { 200: signInResultSchema };
-  const { db, now } = services;
+  const { db, now, tokens } = services;
   const guesses = new Guesses(db, now);
 
   async function provenCode(
@@ -95,8 +98,48 @@ export const authRoutes: Feature = (api, services) => {
     '/auth/device-status',
     {
       config: PUBLIC,
-      schema: { summary: "A device's own standing", body: deviceProofSchema, response: { 200: deviceStandingSchema } },
+      schema: {
+        summary: "A device's own standing",
+        body: standingQuestionSchema,
+        response: { 200: ownStandingSchema },
+      },
     },
-    ({ body }) => deviceStanding(db, body),
+    async ({ body }) => {
+      const device = await getProvenDevice(db, body);
+      const session = body.userId ? await sessionStanding(db, device, body.userId, isoTime(now())) : undefined;
+      return { status: device.status, stolen: device.stolen === 1, session };
+    },
+  );
+
+  api.post(
+    '/auth/end-session',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'End a session and its upload token',
+        body: sessionEndSchema,
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ body }) => {
+      await endSession(db, body.sessionId);
+      return {};
+    },
+  );
+
+  api.post(
+    '/sync/upload-token',
+    {
+      config: EDIT_CHARTS,
+      schema: {
+        summary: 'Another upload token, as for a user who has become a doctor',
+        body: signingSchema.nullish(),
+        response: { 200: uploadTokenSchema },
+      },
+    },
+    async ({ caller, body }) => ({
+      uploadToken: await tokens.signUpload(caller, caller.role, caller.sessionId, body?.signsWork),
+      ...(body?.signsWork && { authorKey: tokens.authorKey(caller.sessionId).toString('base64') }),
+    }),
   );
 };

@@ -1,15 +1,24 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { DAY_MS, roleCan, type SignInResult, type Tokens } from '@clinic-photos/domain';
+import { DAY_MS, type OwnStanding, roleCan, type SignInResult, type Tokens } from '@clinic-photos/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { isoTime } from '../../../runtime/clock';
 import { hashSecret, keyedHash } from '../../../storage/crypto/keyring';
-import { type Db, type DeviceRow, type Scope, SIGNED_OUT, type Tables, type UserRow } from '../../../storage/db/schema';
+import {
+  type Db,
+  type DeviceRow,
+  ENDED,
+  type Scope,
+  SIGNED_OUT,
+  type Tables,
+  type UserRow,
+} from '../../../storage/db/schema';
 import { deviceKeyOf } from '../devices/device-key';
 import { updateDevice } from '../devices/store';
+import { getAccount } from '../staff/store';
 import { getRecord } from '../../../storage/records/store';
 import type { Services } from '../../services';
 import type { StaffWrite } from '../../../storage/writes/write';
-import { currentRole, invalidToken } from './caller';
+import { currentRole, invalidToken, isSignedIn } from './caller';
 
 const IDLE_SESSION_LIFETIME_MS = 90 * DAY_MS;
 
@@ -28,6 +37,7 @@ export async function openSession(write: StaffWrite, account: UserRow, device: D
     .where('clinicId', '=', clinicId)
     .where('userId', '=', account.id)
     .where('expiresAt', '<=', at)
+    .where('refreshHash', '!=', ENDED)
     .execute();
   await db
     .insertInto('sessions')
@@ -54,6 +64,7 @@ export async function openSession(write: StaffWrite, account: UserRow, device: D
 export async function grantSession(
   { tokens, keys }: Pick<Services, 'tokens' | 'keys'>,
   { id, device, ...session }: OpenedSession,
+  signsWork = false,
 ): Promise<SignInResult> {
   const { role, clinicId, id: userId } = session.user;
   const actor = { clinicId, userId, deviceId: device.id };
@@ -62,12 +73,46 @@ export async function grantSession(
     ...session,
     accessToken: await tokens.signAccess(actor, role, id),
     deviceKey: holdsCharts ? deviceKeyOf(keys, device).toString('base64') : null,
-    uploadToken: holdsCharts ? await tokens.signUpload(actor, role, id) : null,
+    uploadToken: holdsCharts ? await tokens.signUpload(actor, role, id, signsWork) : null,
+    ...(holdsCharts && signsWork && { authorKey: tokens.authorKey(id).toString('base64') }),
   };
 }
 
 export async function endSessions({ db, clinicId }: Scope, userId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('clinicId', '=', clinicId).where('userId', '=', userId).execute();
+  await db
+    .deleteFrom('sessions')
+    .where('clinicId', '=', clinicId)
+    .where('userId', '=', userId)
+    .where('refreshHash', '!=', ENDED)
+    .execute();
+}
+
+/** Ends all of a session's tokens, the upload token too. Only someone who has held one knows its id. */
+export async function endSession(db: Db, id: string): Promise<void> {
+  await db.updateTable('sessions').set({ refreshHash: ENDED, successorHash: null }).where('id', '=', id).execute();
+}
+
+/** For a locked device, which cannot open its tokens to try them. It learns only of the user who signed in on it last. */
+export async function sessionStanding(
+  db: Db,
+  device: DeviceRow,
+  userId: string,
+  at: string,
+): Promise<OwnStanding['session']> {
+  if (device.status !== 'approved' || device.userId !== userId) return { state: 'expired' };
+  const { clinicId } = device;
+  const { active, role } = await getAccount({ db, clinicId }, userId);
+  if (!active) return { state: 'deactivated' };
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('refreshHash')
+    .where('clinicId', '=', clinicId)
+    .where('userId', '=', userId)
+    .where('deviceId', '=', device.id)
+    .where('refreshHash', '!=', ENDED)
+    .where('expiresAt', '>', at)
+    .execute();
+  return sessions.some(({ refreshHash }) => isSignedIn(refreshHash)) ? { state: 'live', role } : { state: 'expired' };
 }
 
 function holderOf(db: Db, tokenHash: string): SelectQueryBuilder<Tables, 'sessions', object> {
@@ -109,7 +154,7 @@ export async function refreshSession(
       expiresAt: isoTime(now() + IDLE_SESSION_LIFETIME_MS),
     })
     .where('id', 'in', holder.select('id'))
-    .where('refreshHash', '!=', SIGNED_OUT)
+    .where('refreshHash', 'not in', [SIGNED_OUT, ENDED])
     .execute();
   return { accessToken: await tokens.signAccess(session, role, session.id), refreshToken };
 }

@@ -28,6 +28,6 @@ export async function signIn(services: Services, claimed: UserRow, login: Login)
     const device = await enrolDevice(write, login);
     return { device, session: device.status === 'approved' ? await openSession(write, account, device) : null };
   });
-  if (result.session) return grantSession(services, result.session);
+  if (result.session) return grantSession(services, result.session, login.signsWork);
   throw new Refusal(403, ERROR_CODES.devicePending, 'Device pending approval', { shortCode: result.device.shortCode });
 }

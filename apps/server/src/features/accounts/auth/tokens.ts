@@ -3,6 +3,7 @@ import type { Role } from '@clinic-photos/domain';
 import { compactVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../../runtime/clock';
+import { deriveKey } from '../../../storage/crypto/keyring';
 import type { StaffActor } from '../../../storage/writes/write';
 
 interface BaseClaims {
@@ -11,9 +12,10 @@ interface BaseClaims {
   deviceId: string;
   role: Role;
   sid: string;
+  iat?: number;
 }
 
-export type Claims = BaseClaims & ({ use: 'access'; exp: number } | { use: 'upload' });
+export type Claims = BaseClaims & ({ use: 'access'; exp: number } | { use: 'upload'; signsWork?: boolean });
 
 const ALGORITHM = 'HS256';
 
@@ -33,8 +35,18 @@ export class Tokens {
   }
 
   /** A device may be away for months with the only copy of a photo, so it outlives its session, but then reaches only Needs filing. */
-  signUpload({ userId, clinicId, deviceId }: StaffActor, role: Role, sessionId: string): Promise<string> {
-    return this.sign({ use: 'upload', sub: userId, clinicId, deviceId, role, sid: sessionId });
+  signUpload(
+    { userId, clinicId, deviceId }: StaffActor,
+    role: Role,
+    sessionId: string,
+    signsWork = false,
+  ): Promise<string> {
+    return this.sign({ use: 'upload', sub: userId, clinicId, deviceId, role, sid: sessionId, signsWork });
+  }
+
+  /** What a session signs its queued work with. It is derived, never stored. */
+  authorKey(sessionId: string): Buffer {
+    return deriveKey(this.key, 'author', sessionId);
   }
 
   /** The claims of a token that this server signed, expired or not. */

@@ -1,4 +1,4 @@
-import type { Device, DeviceProof, DeviceStanding } from '@clinic-photos/domain';
+import type { Device, DeviceProof } from '@clinic-photos/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { hashSecret } from '../../../storage/crypto/keyring';
 import type { Db, DeviceRow, Scope, Tables } from '../../../storage/db/schema';
@@ -58,9 +58,8 @@ function selectProven(
     .orderBy('lastSeenAt', 'desc');
 }
 
-export async function deviceStanding(db: Db, proof: DeviceProof): Promise<DeviceStanding> {
-  const { status, stolen } = await selectProven(db, proof).executeTakeFirstOrThrow(() => notFound('device'));
-  return { status, stolen: stolen === 1 };
+export function getProvenDevice(db: Db, proof: DeviceProof): Promise<DeviceRow> {
+  return selectProven(db, proof).executeTakeFirstOrThrow(() => notFound('device'));
 }
 
 export async function findApprovingClinic(db: Db, proof: DeviceProof): Promise<string | undefined> {

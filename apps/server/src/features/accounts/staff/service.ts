@@ -44,6 +44,8 @@ export async function editUser(write: StaffWrite, id: string, edit: UserEdit): P
     await keepAnAdminBesides(write, before);
     await cancelCodes(write.db, id);
   }
+  // Until now the old sessions told their devices why they were refused.
+  if (after.active && !before.active) await endSessions(write, id);
   if (after.active !== before.active) await write.audit(after.active ? 'reactivate' : 'deactivate', 'user', id);
   if (after.displayName !== before.displayName) await write.audit('edit', 'user', id);
   return saveAccount(write, after);

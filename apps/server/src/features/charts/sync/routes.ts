@@ -7,11 +7,10 @@ import {
   receiptsSchema,
   type SyncPage,
   syncPageSchema,
-  uploadTokenSchema,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { isoTime } from '../../../runtime/clock';
-import { EDIT_CHARTS, READ_CHARTS } from '../../accounts/access';
+import { READ_CHARTS } from '../../accounts/access';
 import type { Feature } from '../../api';
 import { sendJsonText } from '../../../http/json-text';
 import { changesJson } from '../records/charts';
@@ -51,15 +50,6 @@ export const syncRoutes: Feature = (api, services) => {
       const rest: Omit<SyncPage, 'changes'> = { ...pulled, cursor, serverTime: isoTime(services.now()) };
       await sendJsonText(reply, `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`);
     },
-  );
-
-  api.post(
-    '/sync/upload-token',
-    {
-      config: EDIT_CHARTS,
-      schema: { summary: 'An upload token for a user who has become a doctor', response: { 200: uploadTokenSchema } },
-    },
-    async ({ caller }) => ({ uploadToken: await services.tokens.signUpload(caller, caller.role, caller.sessionId) }),
   );
 
   api.post(

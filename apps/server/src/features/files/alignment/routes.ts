@@ -22,9 +22,9 @@ export const alignmentRoutes: Feature = (api, { vault }) => {
         response: { 200: alignmentSchema },
       },
     },
-    async ({ scope, params, query }) => {
-      const from = await getStoredMedia(scope, params.id);
-      const to = await getStoredMedia(scope, query.to);
+    async ({ scope, caller, params, query }) => {
+      const from = await getStoredMedia({ scope, caller }, params.id);
+      const to = await getStoredMedia({ scope, caller }, query.to);
       if (from.patientId !== to.patientId)
         throw wrongPatient('Alignment requires two photos of the same patient', 'to');
       if (from.kind !== 'photo' || to.kind !== 'photo')

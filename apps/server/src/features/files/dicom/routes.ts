@@ -19,8 +19,8 @@ export const dicomRoutes: Feature = (api, { vault }) => {
         response: { 200: bytesOf(FRAME_TYPE) },
       },
     },
-    async ({ scope, commit, params: { id } }, reply) => {
-      const media = await getStoredMedia(scope, id);
+    async ({ scope, caller, commit, params: { id } }, reply) => {
+      const media = await getStoredMedia({ scope, caller }, id);
       if (media.kind !== 'dicom') throw notFound('frame: this is not a DICOM file');
       const [file, parts] = [await getFile(scope, id), await listParts(scope, id)];
       const { frame, problem = '' } = await readStoredDicom(media, (range) => vault.read(file, parts, range), 'frame');

@@ -28,8 +28,8 @@ export const auditRoutes: Feature = (api) => {
         response: { 200: z.object({ id: z.string() }) },
       },
     },
-    async ({ commit, body }) => {
-      await commit((write) => recordDeviceEvent(write, body));
+    async ({ commit, caller, body }) => {
+      await commit((write) => recordDeviceEvent(write, caller, body));
       return { id: body.id };
     },
   );

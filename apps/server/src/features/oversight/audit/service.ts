@@ -1,9 +1,19 @@
-import { auditActionSchema, type AuditEvent, type DeviceEvent, idSchema, mrnSchema } from '@clinic-photos/domain';
+import {
+  auditActionSchema,
+  type AuditEvent,
+  CLOCK_SKEW_TOLERANCE_MS,
+  type DeviceEvent,
+  idSchema,
+  mrnSchema,
+  roleCan,
+} from '@clinic-photos/domain';
 import { z } from 'zod';
 import type { Scope } from '../../../storage/db/schema';
 import { type Page, pageOf, pageQuerySchema } from '../../../storage/db/paging';
 import { getRecord } from '../../../storage/records/store';
 import { chartIdsOf, requireChart } from '../../charts/records/charts';
+import { Refusal } from '../../../runtime/errors';
+import type { Caller } from '../../accounts/auth/caller';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { findEvents, findLoggedPatientId } from './store';
 
@@ -18,12 +28,27 @@ export const auditQuerySchema = pageQuerySchema.extend({
 });
 type AuditQuery = z.infer<typeof auditQuerySchema>;
 
-export async function recordDeviceEvent(write: StaffWrite, event: DeviceEvent): Promise<void> {
+/**
+ * When an event happened. An upload token may be in anyone's hands, or on a revoked device, so it tells only of what its
+ * role could do while it existed. A signed event from outside that time shows a wrong clock, and takes the server's.
+ */
+function believedTime({ uploadOnly, role, authorship, issuedAt }: Caller, event: DeviceEvent, now: string): string {
+  if (!uploadOnly) return event.at;
+  const at = Date.parse(event.at);
+  const isInTime = Math.max(issuedAt - at, at - Date.parse(now)) <= CLOCK_SKEW_TOLERANCE_MS;
+  const isInRole = event.action === 'view' || roleCan(role, 'exportPictures');
+  if (isInRole && (authorship === 'proven' || (authorship === 'presumed' && isInTime)))
+    return isInTime ? event.at : now;
+  throw new Refusal(403, 'unproven_event', 'This cannot be shown to have happened while its user was signed in');
+}
+
+export async function recordDeviceEvent(write: StaffWrite, caller: Caller, event: DeviceEvent): Promise<void> {
+  const at = believedTime(caller, event, write.at);
   if (await write.isRepeat(event.id)) return;
   await requireChart(write, event.patientId);
   if (event.targetType === 'patient') await requireChart(write, event.targetId);
   else await getRecord(write, event.targetType, event.targetId);
-  await write.audit(event.action, event.targetType, event.targetId, event);
+  await write.audit(event.action, event.targetType, event.targetId, { ...event, at });
 }
 
 /** Undefined where the filter names no patient, and empty where it names none that exists. */

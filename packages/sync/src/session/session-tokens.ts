@@ -14,7 +14,7 @@ const SIGN_OUT_REASONS: Record<string, SignOutReason | undefined> = {
   [ERROR_CODES.devicePending]: 'expired',
 };
 
-export interface AccessListener {
+export interface TokenListener {
   onRefreshed(refreshToken: string, role: Role): Promise<void>;
   onEnded(reason: SignOutReason): void;
 }
@@ -24,7 +24,7 @@ function isInvalidToken(error: unknown): boolean {
 }
 
 /** Calls the server as the signed-in user, with one refresh however many calls meet an expired token. */
-export class Access {
+export class SessionTokens {
   private refreshing: Promise<string> | null = null;
   private expiresAt = Infinity;
 
@@ -32,7 +32,7 @@ export class Access {
     private readonly connection: Connection,
     private refreshToken: string,
     private accessToken: string | null,
-    private readonly listener: AccessListener,
+    private readonly listener: TokenListener,
   ) {}
 
   readonly send = async (call: Call): Promise<Reply> => {
