@@ -1,7 +1,13 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addClinicCommand } from './commands/add-clinic';
-import { backupCommand, markRestoredCommand, restoreCommand } from './commands/backup';
+import {
+  backupCommand,
+  markBackedUpCommand,
+  markRestoredCommand,
+  repairCommand,
+  restoreCommand,
+} from './commands/backup';
 import { recoverAdminCommand } from './commands/recover-admin';
 import { serveCommand } from './commands/serve';
 import { verifyCommand } from './commands/verify';
@@ -16,6 +22,8 @@ const program = new Command('clinic-photos')
   .addCommand(serveCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
+  .addCommand(repairCommand())
+  .addCommand(markBackedUpCommand())
   .addCommand(markRestoredCommand())
   .addCommand(verifyCommand())
   .addCommand(addClinicCommand())

@@ -1,7 +1,11 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
+import { findDamagedPreviews } from '../features/files/integrity';
+import { forgetPreview } from '../features/files/previews';
+import { Archive } from '../features/oversight/backup/archive';
 import { backUp } from '../features/oversight/backup/back-up';
 import { type AdminRecovery, readmitAdmins, startNewEpoch } from '../features/oversight/backup/new-epoch';
+import { noteBackup } from '../features/oversight/backup/record';
 import { restore } from '../features/oversight/backup/restore';
 import { isoTime } from '../runtime/clock';
 import type { MediaKey } from '../storage/db/schema';
@@ -10,10 +14,10 @@ import { isInside } from '../storage';
 import { showProgress } from './show-progress';
 import { type StorageOptions, storageSettingsOf, withExistingData, withStorageOptions } from './storage-options';
 
-function reportDamage(damaged: MediaKey[]): void {
+function failOnDamage(damaged: MediaKey[], summary: string): void {
   if (damaged.length === 0) return;
   for (const { clinicId, mediaId } of damaged) console.error(`Damaged: file ${mediaId} of clinic ${clinicId}`);
-  throw new OperatorError(`Stored files that are missing or damaged: ${damaged.length}. Everything else was copied.`);
+  throw new OperatorError(`Stored files that are missing or damaged: ${damaged.length}. ${summary}`);
 }
 
 function printRecoveries(recoveries: AdminRecovery[]): void {
@@ -25,17 +29,34 @@ function printRecoveries(recoveries: AdminRecovery[]): void {
   }
 }
 
-async function runBackup(folder: string, options: StorageOptions): Promise<void> {
+export function checkBackupFolder(folder: string, options: StorageOptions): void {
   if (options.databaseUrl) {
     throw new OperatorError('Back up PostgreSQL with its own tools, and then the bucket. See docs/install.md.');
   }
   if (isInside(options.data, folder) || isInside(folder, options.data) || isInside(folder, options.keyFile)) {
     throw new OperatorError('Keep the backup apart from the data folder and the master key. Choose another folder.');
   }
+}
+
+async function runBackup(folder: string, options: StorageOptions): Promise<void> {
+  checkBackupFolder(folder, options);
   await withExistingData(options, async (services) => {
-    const { snapshot, newObjects, damaged } = await backUp(services, folder, showProgress);
+    const { snapshot, newObjects, damaged, setAside } = await backUp(services, folder, showProgress);
+    for (const name of setAside) console.log(`Snapshot ${name} can no longer be restored, and was set aside.`);
+    failOnDamage(damaged, `Snapshot ${snapshot} lacks them, and holds everything else.`);
     console.log(`Saved snapshot ${snapshot} in ${folder}. New objects: ${newObjects}.`);
-    reportDamage(damaged);
+  });
+}
+
+function runRepair(folder: string, options: StorageOptions): Promise<void> {
+  return withExistingData(options, async (services) => {
+    const archive = new Archive(folder, services.keys);
+    await archive.chooseSnapshot();
+    const damaged = await services.damage.survey(showProgress('Checking files'));
+    const left = await services.damage.mendFrom(await archive.openObjects(), damaged);
+    for (const preview of await findDamagedPreviews(services)) await forgetPreview(services.db, preview);
+    console.log(damaged.length === 0 ? 'No stored file is damaged.' : `Mended files: ${damaged.length - left.length}.`);
+    failOnDamage(left, 'This backup has no sound copy of them. Try another, or a device that still holds them.');
   });
 }
 
@@ -44,7 +65,7 @@ async function runRestore(folder: string, options: StorageOptions & { snapshot?:
   const { snapshot, recoveries, damaged } = await restore(storageSettingsOf(options), from, showProgress);
   console.log(`Restored snapshot ${snapshot}.${damaged.length === 0 ? ' Every file matches its hash.' : ''}`);
   printRecoveries(recoveries);
-  reportDamage(damaged);
+  failOnDamage(damaged, 'Everything else was restored.');
 }
 
 export function backupCommand(): Command {
@@ -60,6 +81,19 @@ export function restoreCommand(): Command {
     .argument('<folder>', 'the backup folder', (path) => resolve(path))
     .option('--snapshot <name>', 'an earlier snapshot than the latest')
     .action(runRestore);
+}
+
+export function repairCommand(): Command {
+  return withStorageOptions(new Command('repair'))
+    .description('mend damaged or missing stored files from a backup; the server may be running')
+    .argument('<folder>', 'the backup folder', (path) => resolve(path))
+    .action(runRepair);
+}
+
+export function markBackedUpCommand(): Command {
+  return withStorageOptions(new Command('mark-backed-up'))
+    .description('tell the status page that a backup with other tools has just succeeded')
+    .action((options: StorageOptions) => withExistingData(options, (services) => noteBackup(services, null)));
 }
 
 export function markRestoredCommand(): Command {

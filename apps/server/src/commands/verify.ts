@@ -1,5 +1,5 @@
 import { createPublicKey, type KeyObject } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { Command } from 'commander';
 import { verifyAuditLogs } from '../features/oversight/audit/verify';
@@ -9,7 +9,12 @@ import { signingKeyOf } from '../storage/crypto/signing';
 import { findDamagedPages } from '../storage/db/sqlite';
 import { OperatorError } from '../runtime/errors';
 import { checkExport } from '../features/oversight/evidence/check';
-import { findDamagedFiles, findDamagedPreviews } from '../features/files/integrity';
+import { Archive } from '../features/oversight/backup/archive';
+import { inTurn } from '../features/oversight/backup/back-up';
+import { checkBackup, replaceCopy } from '../features/oversight/backup/check';
+import { hasData } from '../storage';
+import type { MediaKey } from '../storage/db/schema';
+import { findDamagedPreviews } from '../features/files/integrity';
 import type { Services } from '../features/services';
 import { showProgress } from './show-progress';
 import { pathSetting, setting, type StorageOptions, withExistingData, withStorageOptions } from './storage-options';
@@ -17,6 +22,7 @@ import { pathSetting, setting, type StorageOptions, withExistingData, withStorag
 interface VerifyOptions extends StorageOptions {
   publicKey?: string;
   passphrase?: string;
+  snapshot?: string;
 }
 
 function failOn(problems: string[]): void {
@@ -55,11 +61,47 @@ async function verifyExport(path: string, options: VerifyOptions): Promise<void>
   console.log(`The export is unchanged since the server signed it.${files}`);
 }
 
+/** The files whose copy the live data has replaced. On another machine there is none, and nothing is written. */
+async function replaceCopies(archive: Archive, damaged: MediaKey[], options: VerifyOptions): Promise<Set<MediaKey>> {
+  const replaced = new Set<MediaKey>();
+  try {
+    await archive.dropLedger();
+    if (damaged.length === 0 || options.databaseUrl || !(await hasData(options))) return replaced;
+    await withExistingData(options, (live) =>
+      inTurn(live, showProgress, async () => {
+        for (const file of damaged) if (await replaceCopy(live, archive, file)) replaced.add(file);
+        // A backup that was under way has written it again.
+        await archive.dropLedger();
+      }),
+    );
+  } catch (error) {
+    console.log(`The backup could not be mended: ${(error as Error).message}`);
+  }
+  return replaced;
+}
+
+async function verifyBackup(folder: string, options: VerifyOptions): Promise<void> {
+  const keys = createKeyring(await readKeyFile(options.keyFile));
+  const archive = new Archive(folder, keys);
+  const { snapshot, files, broken, damaged } = await checkBackup(archive, keys, showProgress, options.snapshot);
+  if (broken.length + damaged.length === 0) {
+    return console.log(`The backup is intact. Stored files in snapshot ${snapshot}: ${files}.`);
+  }
+  const replaced = await replaceCopies(archive, damaged, options);
+  failOn([
+    ...broken.map((name) => `Snapshot ${name} is damaged. The next backup mends it or sets it aside`),
+    ...damaged.map((file) => {
+      const outcome = replaced.has(file) ? 'It has been replaced' : 'The next backup tries to replace it';
+      return `The copy of file ${file.mediaId} of clinic ${file.clinicId} was missing or damaged. ${outcome}`;
+    }),
+  ]);
+}
+
 async function verifyStorage(services: Services, { databaseUrl }: VerifyOptions): Promise<void> {
   if (!databaseUrl) failOn(await findDamagedPages(services.db));
   let files = 0;
   const advance = showProgress('Checking files');
-  const originals = await findDamagedFiles(services, () => {
+  const originals = await services.damage.survey(() => {
     files++;
     advance();
   });
@@ -79,13 +121,13 @@ async function verifyStorage(services: Services, { databaseUrl }: VerifyOptions)
 
 export function verifyCommand(): Command {
   return withStorageOptions(new Command('verify'))
-    .description('check an evidence export, or with no file, the stored files and the audit log')
-    .argument('[file]', 'an exported ZIP')
+    .description('check a backup, an evidence export, or with no path, the stored files and the audit log')
+    .argument('[path]', 'a backup folder, or an exported ZIP')
+    .option('--snapshot <name>', "an earlier snapshot's files than the latest's")
     .addOption(pathSetting('--public-key <file>', "the server's public key, in place of its master key"))
     .addOption(setting('--passphrase <text>', "for an admin's export; best given by the variable"))
-    .action((file: string | undefined, options: VerifyOptions) =>
-      file === undefined
-        ? withExistingData(options, (services) => verifyStorage(services, options))
-        : verifyExport(file, options),
-    );
+    .action((path: string | undefined, options: VerifyOptions) => {
+      if (path === undefined) return withExistingData(options, (services) => verifyStorage(services, options));
+      return statSync(path).isDirectory() ? verifyBackup(path, options) : verifyExport(path, options);
+    });
 }

@@ -2,6 +2,7 @@ import { AuditHeads } from './oversight/audit/heads';
 import { Tokens } from './accounts/auth/tokens';
 import type { Clock } from '../runtime/clock';
 import { Presence } from './accounts/devices/presence';
+import { Damage } from './files/damage';
 import { FileVault } from './files/vault';
 import type { Storage } from '../storage';
 import { ChangeFeed } from '../storage/writes/change-feed';
@@ -21,6 +22,7 @@ export interface Services extends Storage {
   tokens: Tokens;
   presence: Presence;
   vault: FileVault;
+  damage: Damage;
 }
 
 export function createServices(
@@ -29,14 +31,17 @@ export function createServices(
 ): Services {
   const { db, blobs, keys } = storage;
   const feed = new ChangeFeed(storage.relay);
+  const writer = new Writer(db, keys.audit, feed, now);
+  const damage = new Damage(storage, writer);
   return {
     ...storage,
     now,
     feed,
-    writer: new Writer(db, keys.audit, feed, now),
+    writer,
+    damage,
     auditHeads: new AuditHeads(storage, now),
     tokens: new Tokens(keys.tokens, now, accessTokenSeconds),
     presence: new Presence(db, now),
-    vault: new FileVault(blobs, keys),
+    vault: new FileVault(blobs, keys, (file) => damage.suspect(file)),
   };
 }

@@ -6,6 +6,7 @@ import { FolderStore } from './blobs/folder-store';
 import type { S3Settings } from './blobs/s3-store';
 import { ensureKeyFile, readKeyFile } from './crypto/key-file';
 import { createKeyring, type Keyring } from './crypto/keyring';
+import { markChanges } from './db/change-marks';
 import { checkInstallation } from './db/installation';
 import { appliedMigrations, migrate } from './db/migrate';
 import type { PostgresOptions } from './db/postgres';
@@ -80,6 +81,7 @@ export async function openStorage(settings: StorageSettings): Promise<Storage> {
   try {
     await migrate(storage.db);
     await checkInstallation(storage.db, storage.blobs, storage.keys);
+    if (storage.folder) await markChanges(storage.db);
   } catch (error) {
     await storage.db.destroy();
     throw error;

@@ -15,6 +15,8 @@ export class FileVault {
   constructor(
     private readonly blobs: BlobStore,
     private readonly keys: Pick<Keyring, 'fileKeys' | 'thumbnails'>,
+    /** Told of a file that failed to read. */
+    private readonly onDamage?: (file: MediaKey) => void,
   ) {}
 
   newWrappedKey(media: MediaKey): Buffer {
@@ -43,16 +45,27 @@ export class FileVault {
   /** Reads a range across parts that are in order. */
   async *read(file: FileRow, parts: FilePart[], range: ByteRange): AsyncGenerator<Buffer> {
     let position = range.start;
-    for (const { objectKey, start, bytes } of parts) {
-      const end = Math.min(range.end, start + bytes);
-      if (start > position || end <= position) continue;
-      const within = { start: position - start, end: end - start };
-      yield* decryptChunks(this.objectCipherKey(file, objectKey), bytes, within, (sealed) =>
-        this.blobs.read(objectKey, sealed),
-      );
-      position = end;
+    try {
+      for (const { objectKey, start, bytes } of parts) {
+        const end = Math.min(range.end, start + bytes);
+        if (start > position || end <= position) continue;
+        const within = { start: position - start, end: end - start };
+        yield* decryptChunks(this.objectCipherKey(file, objectKey), bytes, within, (sealed) =>
+          this.blobs.read(objectKey, sealed),
+        );
+        position = end;
+      }
+      if (position < range.end) throw new DamagedDataError('A part of a stored file is missing');
+    } catch (error) {
+      if (error instanceof DamagedDataError) this.onDamage?.(file);
+      throw error;
     }
-    if (position < range.end) throw new DamagedDataError('A part of a stored file is missing');
+  }
+
+  /** Throws `DamagedDataError` unless these bytes, from this store or another, are the object as it was written. */
+  async authenticate(file: FileRow, { objectKey, bytes }: StoredObject, sealed: AsyncIterable<Buffer>): Promise<void> {
+    const plain = decryptChunks(this.objectCipherKey(file, objectKey), bytes, { start: 0, end: bytes }, () => sealed);
+    while (!(await plain.next()).done);
   }
 
   async readWhole(file: FileRow, parts: FilePart[], bytes: number): Promise<Buffer> {

@@ -3,6 +3,7 @@ import { constants, createReadStream } from 'node:fs';
 import { type FileHandle, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { type ByteRange, runsOf } from '../crypto/chunks';
+import { sha256Of } from '../crypto/keyring';
 import { DamagedDataError } from '../crypto/seal';
 import { systemCodeOf } from '../../runtime/errors';
 import { type BlobStore, WriteProbe } from './blob-store';
@@ -80,7 +81,8 @@ export class FolderStore implements BlobStore {
     try {
       yield* createReadStream(this.pathOf(key), { start, end: end - 1, highWaterMark: READ_BYTES });
     } catch (error) {
-      throw systemCodeOf(error) === 'ENOENT' ? new DamagedDataError(`Stored object ${key} is missing`) : error;
+      const isDamage = ['ENOENT', 'EIO'].includes(systemCodeOf(error));
+      throw isDamage ? new DamagedDataError(`Stored object ${key} is missing or unreadable`) : error;
     }
   }
 
@@ -113,6 +115,13 @@ export class FolderStore implements BlobStore {
     await this.probe.run();
   }
 
+  /** Changes whenever an object is added or removed, by anyone. */
+  async fingerprint(): Promise<string> {
+    const shards = (await readdir(this.root)).filter((name) => SHARD.test(name)).sort();
+    const times = await Promise.all(shards.map(async (name) => (await stat(join(this.root, name))).mtimeMs));
+    return sha256Of(times.join());
+  }
+
   freeBytes(): Promise<number> {
     return freeBytesIn(this.root);
   }
@@ -126,6 +135,8 @@ export class FolderStore implements BlobStore {
     } catch (error) {
       if (systemCodeOf(error) === 'ENOSPC') this.refusedBytes = bytes;
       this.probe.doubt();
+      // The folder may have been removed.
+      this.shards.clear();
       if (file) await rm(path, { force: true });
       throw error;
     } finally {

@@ -5,16 +5,25 @@ import { keyedHash, type Keyring } from '../crypto/keyring';
 import { OperatorError } from '../../runtime/errors';
 import type { Db } from './schema';
 
-type Fact = 'keyCheck' | 'storeId';
+/** What is true of this database where it stands, and so is in no backup. */
+type Fact = 'keyCheck' | 'storeId' | 'backup' | 'rereadUpTo' | `keyKept ${string}`;
 type Facts = Kysely<{ installation: { name: Fact; value: string } }>;
 
 function factsOf(db: Db): Facts {
   return db as unknown as Facts;
 }
 
-async function readFact(db: Db, name: Fact): Promise<string | undefined> {
+export async function readFact(db: Db, name: Fact): Promise<string | undefined> {
   const fact = factsOf(db).selectFrom('installation').select('value').where('name', '=', name);
   return (await fact.executeTakeFirst())?.value;
+}
+
+export async function setFact(db: Db, name: Fact, value: string): Promise<void> {
+  await factsOf(db)
+    .insertInto('installation')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
 }
 
 /** Of several processes that start together, the first sets a fact and the others read it. */

@@ -4,12 +4,14 @@ import { StorageUnavailable } from '../unavailable';
 import * as initial from './migrations/0001-initial';
 import * as installation from './migrations/0002-installation';
 import * as oversight from './migrations/0003-oversight';
+import * as damage from './migrations/0004-damage';
 import type { Db } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001-initial': initial,
   '0002-installation': installation,
   '0003-oversight': oversight,
+  '0004-damage': damage,
 };
 
 const MIGRATION_TABLE = 'kysely_migration';

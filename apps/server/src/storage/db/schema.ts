@@ -139,6 +139,10 @@ export interface Tables {
   formerCharts: MediaKey & { chartId: string };
   files: FileRow;
   fileParts: MediaKey & FilePart;
+  /** Stored files that do not read back whole. */
+  damagedFiles: MediaKey & { foundAt: string };
+  /** What devices have sent so far of the right bytes for a damaged file. */
+  spareParts: MediaKey & FilePart;
   thumbnails: MediaKey & { sealed: Buffer };
   previews: MediaKey & StoredObject;
   auditEvents: AuditRow;

@@ -7,6 +7,7 @@ import type { Db, Tables } from './schema';
 
 export const IN_MEMORY = ':memory:';
 const PAGE_CACHE_KIB = 64 * 1024;
+const BULK_CACHE_KIB = 512 * 1024;
 const WATCH_EVERY_MS = 250;
 
 // SQLite can roll back schema changes, though Kysely assumes not; a crash must not leave half a migration.
@@ -76,6 +77,15 @@ export function openSqlite(path: string, key: Buffer): { db: Db; relay: ChangeRe
   const database = { prepare: (text: string) => statements.memo(text), close: () => void connection.close() };
   const db = new Kysely<Tables>({ dialect: new AtomicMigrationDialect({ database }) });
   return { db, relay: watchOtherWriters(connection) };
+}
+
+/**
+ * Suits this connection to one very large transaction on an empty database. Indexes of random ids are written all over,
+ * so they must fit in the cache; and a rollback journal, unlike the log, holds no copy of new pages.
+ */
+export async function prepareBulkLoad(db: Db): Promise<void> {
+  await sql`pragma journal_mode = truncate`.execute(db);
+  await sql`pragma cache_size = ${sql.lit(-BULK_CACHE_KIB)}`.execute(db);
 }
 
 /** Reads every page in use, each of which carries its own authentication code. */

@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
@@ -8,9 +7,11 @@ import { makeFolder, nullIfMissing, replaceFile } from '../../../storage/blobs/d
 import { FolderStore } from '../../../storage/blobs/folder-store';
 import { deriveKey, keyedHash, type Keyring } from '../../../storage/crypto/keyring';
 import { DamagedDataError, seal, unseal } from '../../../storage/crypto/seal';
-import { OperatorError } from '../../../runtime/errors';
+import { isoTime } from '../../../runtime/clock';
+import { OperatorError, systemCodeOf } from '../../../runtime/errors';
 
 const FORMAT = 1;
+const LEDGER = 'ledger';
 const SNAPSHOT_NAME = /^\d{8}T\d{9}Z$/;
 
 const snapshotSchema = z.object({
@@ -22,6 +23,34 @@ const snapshotSchema = z.object({
 });
 /** The database at one instant: its last migration, and the segments that hold each table's rows. */
 export type Snapshot = Omit<z.infer<typeof snapshotSchema>, 'format'>;
+
+const partSchema = z.object({ clinicId: z.string(), mediaId: z.string(), objectKey: z.string(), bytes: z.number() });
+export type Part = z.infer<typeof partSchema>;
+
+const ledgerSchema = z.object({
+  /** The latest snapshot's segments, by their rows' change marks. */
+  segments: z.record(z.string(), z.string()),
+  /** The parts that it lists and the folder does not hold whole. All others were checked as they were copied. */
+  lacking: z.array(partSchema),
+  /** The fingerprint of the folder's objects. */
+  objects: z.string(),
+  /** How far the slow re-reading has come. */
+  reread: z.object({ segments: z.number(), parts: z.number() }),
+});
+/** What the last backup knew, which spares the next one reading everything. No restore needs it. */
+export type Ledger = z.infer<typeof ledgerSchema>;
+
+export function segmentsOf({ tables }: Snapshot): string[] {
+  return tables.flatMap(({ segments }) => segments);
+}
+
+export function notKept(folder: string): OperatorError {
+  return new OperatorError(`The disk of ${folder} does not give back what is written to it. Use another.`);
+}
+
+function timeOfSnapshot(name: string): number {
+  return Date.parse(name.replace(/(....)(..)(..T..)(..)(..)/, '$1-$2-$3:$4:$5.'));
+}
 
 export type Row = Record<string, string | number | Buffer | null>;
 type PlainRow = Record<string, string | number | { base64: string } | null>;
@@ -56,8 +85,20 @@ export class Archive {
     return names.filter((name) => SNAPSHOT_NAME.test(name)).sort();
   }
 
-  async saveSnapshot(takenAt: Date, snapshot: Snapshot): Promise<string> {
-    const name = takenAt.toISOString().replaceAll(/[-:.]/g, '');
+  /** The named snapshot, or the latest. */
+  async chooseSnapshot(wanted?: string): Promise<string> {
+    const names = await this.snapshotNames();
+    const name = wanted ?? names.at(-1);
+    if (!name) throw new OperatorError(`There is no finished backup in ${this.folder}.`);
+    if (names.includes(name)) return name;
+    throw new OperatorError(`There is no snapshot ${name}. The latest are: ${names.slice(-5).join(', ')}.`);
+  }
+
+  async saveSnapshot(takenAt: number, snapshot: Snapshot): Promise<string> {
+    // A clock that was put back must not make the newest snapshot look like an old one.
+    const latest = (await this.snapshotNames()).at(-1);
+    const time = Math.max(takenAt, latest ? timeOfSnapshot(latest) + 1 : 0);
+    const name = isoTime(time).replaceAll(/[-:.]/g, '');
     await this.write('snapshots', name, JSON.stringify({ format: FORMAT, ...snapshot }));
     return name;
   }
@@ -68,6 +109,44 @@ export class Archive {
     throw new OperatorError('This backup was written by a newer release of Clinic Photo Records. Upgrade to open it.');
   }
 
+  /** Null where it is damaged, or is another master key's. */
+  async findSnapshot(name: string): Promise<Snapshot | null> {
+    return (await this.open('snapshots', name)) && this.readSnapshot(name);
+  }
+
+  /** Keeps the file, under a name that no restore chooses. */
+  setAside(snapshot: string): Promise<void> {
+    const path = join(this.folder, 'snapshots', snapshot);
+    return rename(path, `${path}.damaged`);
+  }
+
+  remove(kind: 'snapshots' | 'segments', name: string): Promise<void> {
+    return rm(join(this.folder, kind, name), { force: true });
+  }
+
+  async readLedger(): Promise<Ledger | null> {
+    if (!(await this.open('', LEDGER))) return null;
+    return ledgerSchema.safeParse(await this.read('', LEDGER)).data ?? null;
+  }
+
+  saveLedger(ledger: Ledger): Promise<void> {
+    return this.write('', LEDGER, JSON.stringify(ledger));
+  }
+
+  /** The next backup then takes nothing on trust. */
+  dropLedger(): Promise<void> {
+    return rm(join(this.folder, LEDGER), { force: true });
+  }
+
+  async segmentNames(): Promise<string[]> {
+    return (await nullIfMissing(readdir(join(this.folder, 'segments')))) ?? [];
+  }
+
+  /** The segment's size, or 0 where it is missing or damaged. */
+  async soundBytesOf(segment: string): Promise<number> {
+    return (await this.open('segments', segment))?.length ?? 0;
+  }
+
   async saveSegment(rows: Row[]): Promise<string> {
     const json = JSON.stringify(
       rows.map((row) =>
@@ -75,7 +154,7 @@ export class Archive {
       ),
     );
     const name = keyedHash(this.namingKey, json);
-    if (!(await this.holdsSegment(name))) await this.write('segments', name, json);
+    if (!(await this.soundBytesOf(name))) await this.write('segments', name, json);
     return name;
   }
 
@@ -85,23 +164,18 @@ export class Archive {
     );
   }
 
-  /** A segment that has decayed would spoil every later snapshot too, so it is checked before it is counted on. */
-  private async holdsSegment(name: string): Promise<boolean> {
-    return existsSync(join(this.folder, 'segments', name)) && (await this.open('segments', name)) !== null;
-  }
-
   private async write(kind: string, name: string, json: string): Promise<void> {
     await makeFolder(join(this.folder, kind));
     const packed = await promisify(zlib.gzip)(json, { level: 1 });
     await replaceFile(join(this.folder, kind, name), seal(this.key, name, packed));
+    if (!(await this.open(kind, name))) throw notKept(this.folder);
   }
 
   private async open(kind: string, name: string): Promise<Buffer | null> {
-    const sealed = await nullIfMissing(readFile(join(this.folder, kind, name)));
     try {
-      return sealed && unseal(this.key, name, sealed);
+      return unseal(this.key, name, await readFile(join(this.folder, kind, name)));
     } catch (error) {
-      if (error instanceof DamagedDataError) return null;
+      if (error instanceof DamagedDataError || ['ENOENT', 'EIO'].includes(systemCodeOf(error))) return null;
       throw error;
     }
   }

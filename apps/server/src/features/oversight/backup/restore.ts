@@ -6,11 +6,13 @@ import { createKeyring } from '../../../storage/crypto/keyring';
 import { appliedMigrations, migrate } from '../../../storage/db/migrate';
 import type { Db, MediaKey } from '../../../storage/db/schema';
 import { OperatorError } from '../../../runtime/errors';
-import { findDamagedFiles } from '../../files/integrity';
+import { forEachAtOnce } from '../../../runtime/at-once';
+import type { BlobStore } from '../../../storage/blobs/blob-store';
+import { prepareBulkLoad } from '../../../storage/db/sqlite';
+import { isUndamaged } from '../../files/integrity';
 import { createServices } from '../../services';
 import { connectStorage, openStorage, type Storage, type StorageSettings } from '../../../storage';
 import { Archive, type Snapshot } from './archive';
-import { copyObjects } from './copy-objects';
 import { type AdminRecovery, readmitAdmins, startNewEpoch } from './new-epoch';
 import type { Progress } from './progress';
 import { loadTables } from './tables';
@@ -21,12 +23,17 @@ export interface RestoreResult {
   damaged: MediaKey[];
 }
 
-async function chooseSnapshot(archive: Archive, wanted: string | undefined): Promise<string> {
-  const names = await archive.snapshotNames();
-  const name = wanted ?? names.at(-1);
-  if (!name) throw new OperatorError(`There is no finished backup in ${archive.folder}.`);
-  if (names.includes(name)) return name;
-  throw new OperatorError(`There is no snapshot ${name}. The latest are: ${names.slice(-5).join(', ')}.`);
+/** Only a shorter object, left by a run that was cut off, is replaced. Hashes are checked afterwards. */
+async function copyObjects(from: BlobStore, to: BlobStore, progress: Progress): Promise<void> {
+  const advance = progress('Copying files');
+  await forEachAtOnce(from.list(), async (key) => {
+    const [bytes, held] = await Promise.all([from.sizeOf(key), to.sizeOf(key)]);
+    if (bytes && (held ?? 0) < bytes) {
+      if (held !== null) await to.remove(key);
+      await isUndamaged(to.put(key, from.read(key, { start: 0, end: bytes }), bytes));
+    }
+    advance();
+  });
 }
 
 async function requireEmpty(db: Db, { migration }: Snapshot): Promise<void> {
@@ -63,6 +70,7 @@ async function fill(storage: Storage, archive: Archive, snapshot: Snapshot, prog
   const { db, blobs } = storage;
   await requireEmpty(db, snapshot);
   await requireUnusedStore(storage, snapshot);
+  if (storage.folder) await prepareBulkLoad(db);
   await migrate(db, snapshot.migration);
   await copyObjects(await archive.openObjects(), blobs, progress);
   await db.transaction().execute(async (transaction) => {
@@ -80,15 +88,16 @@ export async function restore(
   progress: Progress,
 ): Promise<RestoreResult> {
   const archive = new Archive(from.folder, createKeyring(await readKeyFile(settings.keyFile)));
-  const name = await chooseSnapshot(archive, from.snapshot);
+  const name = await archive.chooseSnapshot(from.snapshot);
   const snapshot = await archive.readSnapshot(name);
   const empty = await connectStorage(settings);
   await fill(empty, archive, snapshot, progress).finally(() => empty.db.destroy());
 
   const storage = await openStorage(settings);
   try {
-    const damaged = await findDamagedFiles(storage, progress('Checking hashes'));
-    return { snapshot: name, damaged, recoveries: await readmitAdmins(createServices(storage)) };
+    const services = createServices(storage);
+    const damaged = await services.damage.survey(progress('Checking hashes'));
+    return { snapshot: name, damaged, recoveries: await readmitAdmins(services) };
   } finally {
     await storage.db.destroy();
   }

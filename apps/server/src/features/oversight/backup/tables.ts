@@ -1,54 +1,69 @@
 import { type Kysely, sql } from 'kysely';
 import { appliedMigrations } from '../../../storage/db/migrate';
+import { MARKS_TABLE, readMarks, RUN_ROWIDS } from '../../../storage/db/change-marks';
 import type { Db } from '../../../storage/db/schema';
-import type { Archive, Row, Snapshot } from './archive';
+import { forEachAtOnce } from '../../../runtime/at-once';
+import { type Archive, type Ledger, type Row, segmentsOf, type Snapshot } from './archive';
 import type { Progress } from './progress';
 
-/** A row keeps its rowid when it changes, so only segments with a changed row are new. */
-const SEGMENT_ROWIDS = 256;
-/** It ties a database to one blob store, and a restore fills another. */
-const NOT_COPIED = 'installation';
+/** The first two tie a database to where it stands, and the last two list objects that are made or sent again. */
+const NOT_COPIED = ['installation', MARKS_TABLE, 'previews', 'spareParts'];
 
 type AnyTables = Kysely<Record<string, Row>>;
 
-async function countSegments(db: AnyTables, table: string): Promise<number> {
+async function countRuns(db: AnyTables, table: string): Promise<number> {
   const { last } = await db
     .selectFrom(table)
     .select(sql<number | null>`max(rowid)`.as('last'))
     .executeTakeFirstOrThrow();
-  return last === null ? 0 : Math.floor(last / SEGMENT_ROWIDS) + 1;
+  return last === null ? 0 : Math.floor(last / RUN_ROWIDS) + 1;
 }
 
-/** Saves every table of an SQLite database as it is at one instant. Writers do not wait for it. */
-export function saveTables(database: Db, archive: Archive, progress: Progress): Promise<Snapshot> {
+function readRun(db: AnyTables, table: string, run: number): Promise<Row[]> {
+  return db
+    .selectFrom(table)
+    .selectAll()
+    .where('rowid', '>=', run * RUN_ROWIDS)
+    .where('rowid', '<', (run + 1) * RUN_ROWIDS)
+    .orderBy('rowid')
+    .execute();
+}
+
+/**
+ * Saves every table of an SQLite database as it is at one instant, one segment for each run of rows. It reads only the
+ * runs whose change mark is not among the `held` segments'. Writers do not wait for it.
+ */
+export function saveTables(
+  database: Db,
+  archive: Archive,
+  held: Ledger['segments'],
+  progress: Progress,
+): Promise<Snapshot & Pick<Ledger, 'segments'>> {
   return database.transaction().execute(async (transaction) => {
     const db = transaction as unknown as AnyTables;
     const migration = (await appliedMigrations(transaction)).at(-1) ?? '';
+    const markOf = await readMarks(transaction);
     const counts = new Map<string, number>();
     for (const { name } of await db.introspection.getTables()) {
-      if (name !== NOT_COPIED) counts.set(name, await countSegments(db, name));
+      if (!NOT_COPIED.includes(name)) counts.set(name, await countRuns(db, name));
     }
     const advance = progress(
       'Saving records',
       [...counts.values()].reduce((sum, count) => sum + count),
     );
     const tables = [];
+    const byMark: Ledger['segments'] = {};
     for (const [name, count] of counts) {
-      const segments = [];
-      for (let first = 0; first < count * SEGMENT_ROWIDS; first += SEGMENT_ROWIDS) {
-        const rows = await db
-          .selectFrom(name)
-          .selectAll()
-          .where('rowid', '>=', first)
-          .where('rowid', '<', first + SEGMENT_ROWIDS)
-          .orderBy('rowid')
-          .execute();
-        if (rows.length > 0) segments.push(await archive.saveSegment(rows));
+      const marks = Array.from({ length: count }, (_, run) => markOf(name, run));
+      await forEachAtOnce(marks.entries(), async ([run, mark]) => {
+        const rows = held[mark] ? [] : await readRun(db, name, run);
+        const segment = rows.length > 0 ? await archive.saveSegment(rows) : held[mark];
+        if (segment) byMark[mark] = segment;
         advance();
-      }
-      tables.push({ name, segments });
+      });
+      tables.push({ name, segments: marks.flatMap((mark) => byMark[mark] ?? []) });
     }
-    return { migration, tables };
+    return { migration, tables, segments: byMark };
   });
 }
 
@@ -56,12 +71,12 @@ export function saveTables(database: Db, archive: Archive, progress: Progress): 
 export async function loadTables(
   database: Db,
   archive: Archive,
-  { tables }: Snapshot,
+  snapshot: Snapshot,
   progress: Progress,
 ): Promise<void> {
   const db = database as unknown as AnyTables;
-  const advance = progress('Loading records', tables.flatMap(({ segments }) => segments).length);
-  for (const { name, segments } of tables) {
+  const advance = progress('Loading records', segmentsOf(snapshot).length);
+  for (const { name, segments } of snapshot.tables) {
     await db.deleteFrom(name).execute();
     for (const segment of segments) {
       await db
