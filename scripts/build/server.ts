@@ -1,6 +1,7 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { build, type Plugin } from 'esbuild';
+import { FACE_MODEL_FILES, packagedModelFolder } from '../../apps/server/src/features/files/alignment/face-models';
 import { ROOT } from '../bootstrap/run.js';
 import { type BuildStep, filesUnder } from './inputs';
 
@@ -38,5 +39,7 @@ export const serverBuild: BuildStep = {
       splitting: true,
       plugins: [npmPackagesExternal],
     });
+    for (const name of FACE_MODEL_FILES)
+      cpSync(path.join(packagedModelFolder(), name), path.join(dist, 'models', name));
   },
 };

@@ -1,9 +1,10 @@
+import { type Aligned, describeAlignment } from './alignment';
 import type { AnnotationItem } from './annotation';
 import { drawAnnotation, exportedPinSize } from './annotation-look';
 import type { Matrix } from './comparison';
 import { type Box, type Drawing, type Mark, setLines, wrapText } from './drawing';
 import { PREVIEW_LONG_EDGE } from './limits';
-import { type PixelSize, scaleOf, type Similarity, toSimilarity, turnOf } from './similarity';
+import { type PixelSize, type Similarity, toSimilarity } from './similarity';
 
 export interface CaptionedPhoto {
   mediaId: string;
@@ -17,7 +18,7 @@ export interface CaptionedPhoto {
 export interface ComparisonPicture {
   before: CaptionedPhoto;
   after: CaptionedPhoto;
-  alignment: Matrix | null;
+  alignment: Aligned | null;
   /** Above the photos. Null leaves the patient out. */
   patient: { name: string; identifiers: string } | null;
   /** Paragraphs below the photos. */
@@ -38,13 +39,6 @@ export function placePhoto(photo: PixelSize, frame: PixelSize, alignment: Matrix
   if (alignment) return toSimilarity(alignment, photo, frame);
   const scale = Math.min(frame.width / photo.width, frame.height / photo.height);
   return { a: scale, b: 0, x: (frame.width - photo.width * scale) / 2, y: (frame.height - photo.height * scale) / 2 };
-}
-
-/** What an alignment does to the after photo, against showing it whole in the before photo's frame. */
-export function describeAlignment(alignment: Matrix, after: PixelSize, before: PixelSize): string {
-  const placement = placePhoto(after, before, alignment);
-  const percent = Math.round((100 * scaleOf(placement)) / scaleOf(placePhoto(after, before, null)));
-  return `turned ${Math.round(Math.abs((turnOf(placement) * 180) / Math.PI))}°, scaled to ${percent}%`;
 }
 
 /** The two photos side by side with their captions. An aligned picture always says so. */
@@ -84,10 +78,11 @@ export function drawComparison({ before, after, alignment, patient, remarks }: C
   const top = patient
     ? write(patient.identifiers, 'detail', across(write(patient.name, 'name', across(MARGIN)))) + 2 * GAP
     : MARGIN;
-  let bottom = Math.max(drawPane(before, MARGIN, top, null), drawPane(after, MARGIN + column + GAP, top, alignment));
-  const aligned = alignment
-    ? [`Aligned for display: the after photo is shifted, ${describeAlignment(alignment, after.size, before.size)}.`]
-    : [];
+  let bottom = Math.max(
+    drawPane(before, MARGIN, top, null),
+    drawPane(after, MARGIN + column + GAP, top, alignment?.matrix ?? null),
+  );
+  const aligned = alignment ? [`Aligned for display. ${describeAlignment(alignment, after.size, before.size)}`] : [];
   // A note of many short lines would make the picture taller than a device can paint.
   const paragraphs = remarks.map((remark) => remark.replace(/\s+/g, ' '));
   for (const remark of [...paragraphs, ...aligned]) bottom = write(remark, 'detail', across(bottom + GAP));

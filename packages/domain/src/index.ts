@@ -1,3 +1,4 @@
+export * from './alignment';
 export * from './annotated-picture';
 export * from './annotation';
 export * from './annotation-look';

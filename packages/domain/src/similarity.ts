@@ -33,6 +33,17 @@ export function movePoint({ a, b, x, y }: Similarity, point: Point): Point {
   return { x: a * point.x - b * point.y + x, y: b * point.x + a * point.y + y };
 }
 
+/** Does `first`, and then `second`. */
+export function chain(first: Similarity, second: Similarity): Similarity {
+  const { a, b } = second;
+  return { a: a * first.a - b * first.b, b: b * first.a + a * first.b, ...movePoint(second, first) };
+}
+
+export function inverse({ a, b, x, y }: Similarity): Similarity {
+  const back = { a: a / (a * a + b * b), b: -b / (a * a + b * b), x: 0, y: 0 };
+  return { ...back, ...movePoint(back, { x: -x, y: -y }) };
+}
+
 export function scaleOf({ a, b }: Similarity): number {
   return Math.hypot(a, b);
 }
@@ -46,7 +57,7 @@ export function distance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-function centreOf(points: readonly Point[]): Point {
+export function centreOf(points: readonly Point[]): Point {
   const mean = (axis: keyof Point): number => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
   return { x: mean('x'), y: mean('y') };
 }

@@ -124,7 +124,12 @@ test('wrapping loses no letter and strands no accent', () => {
 
 test('in the SVG of a comparison a name stays text, and an alignment is declared', () => {
   const photo = (mediaId) => ({ mediaId, size: { width: 800, height: 600 }, title: mediaId, subtitle: '' });
-  const picture = { before: photo('first'), after: photo('second'), alignment: [1.1, 0, 0, 0, 1.1, 0], remarks: [] };
+  const picture = {
+    before: photo('first'),
+    after: photo('second'),
+    alignment: { matrix: [1.1, 0, 0, 0, 1.1, 0], sizing: 'matched' },
+    remarks: [],
+  };
   const patient = { name: '</text><script>山田 & \u0007', identifiers: 'MRN 1' };
   const svg = drawingAsSvg(drawComparison({ ...picture, patient }), (id) => `${id}.jpg`);
   expect(svg).toContain('&#60;/text&#62;&#60;script&#62;山田 &#38;  ');

@@ -128,6 +128,7 @@ export const ROWS: Record<string, Row> = {
   'GET /media/{id}/thumbnail': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
   'GET /media/{id}/preview': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
   'GET /media/{id}/frame': ours(READERS, ({ dicomId }) => ({ id: dicomId })),
+  'GET /media/{id}/eyes': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
   'GET /media/{id}/alignment': ours(READERS, ({ mediaId, afterId }) => ({ id: afterId, query: { to: mediaId } })),
   'POST /media/{id}/delete': ours(DOCTOR, async ({ addPhoto }) => ({ id: await addPhoto(), body: reason })),
   'POST /media/refile': ours(DOCTOR, ({ afterId }) => ({ body: { mediaIds: [afterId], phase: 'post' } })),

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { sizeOf } from './geometry';
+import { originalSize } from './geometry';
 import type { Alignment, AlignmentState } from './useAlignment';
 
 const EXPLANATIONS: Record<Exclude<AlignmentState, 'on'>, string> = {
@@ -32,9 +32,9 @@ interface AlignmentControlProps {
 }
 
 export function AlignmentControl({ alignment, pair, onLandmarks, children }: AlignmentControlProps): ReactElement {
-  const { shown: matrix, state, possible } = alignment;
-  const explanation = matrix
-    ? `For display only: ${describeAlignment(matrix, sizeOf(pair.after), sizeOf(pair.before))}.`
+  const { aligned, state, possible } = alignment;
+  const explanation = aligned
+    ? describeAlignment(aligned, originalSize(pair.after), originalSize(pair.before))
     : state !== 'on' && EXPLANATIONS[state];
   return (
     <View className="gap-1">
@@ -59,6 +59,16 @@ export function AlignmentControl({ alignment, pair, onLandmarks, children }: Ali
           disabled={!possible}
           onPress={onLandmarks}
         />
+        {aligned && aligned.sizing !== 'face' && (
+          <Button
+            role="switch"
+            aria-checked={aligned.sizing === 'matched'}
+            label="Match sizes"
+            variant={aligned.sizing === 'matched' ? 'tinted' : 'grey'}
+            size="small"
+            onPress={() => alignment.setMatchSizes(aligned.sizing !== 'matched')}
+          />
+        )}
         {children}
       </View>
       <Text role="status" variant="caption" color="secondary" className="text-center">

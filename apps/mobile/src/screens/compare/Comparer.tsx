@@ -1,5 +1,5 @@
-import { orderWarning } from '@clinic-photos/domain';
-import type { CompareMode, Comparison, Matrix, Pair, Patient } from '@clinic-photos/domain';
+import { orderWarning, shownAlignment } from '@clinic-photos/domain';
+import type { CompareMode, Comparison, Fit, Pair, Patient } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -77,12 +77,13 @@ export function Comparer({
     after: useShownPhoto(pair.after, 'after', sharp, annotations),
   };
 
+  const matrix = alignment.aligned?.matrix ?? null;
   const justFiled = chart.comparisons.find(
     ({ id, beforeMediaId, afterMediaId }) =>
       id === filedId && beforeMediaId === pair.before.id && afterMediaId === pair.after.id,
   );
   const filed = justFiled ?? opened;
-  const asFiled = filed?.mode === mode && String(filed.alignment) === String(alignment.matrix);
+  const asFiled = filed?.mode === mode && String(filed.alignment) === String(matrix);
   const endTask = (): void => setTask(null);
   const startLandmarks = (): void => setTask('landmarks');
   const swap = (): void => route.onPair({ before: pair.after, after: pair.before });
@@ -93,8 +94,8 @@ export function Comparer({
     if (pairKey(next) !== pairKey(pair)) route.onPair(next);
   }
 
-  function alignBy(matrix: Matrix | null): void {
-    alignment.setOwn(matrix);
+  function alignBy(fit: Fit | null): void {
+    alignment.setByHand(fit);
     endTask();
   }
 
@@ -118,14 +119,14 @@ export function Comparer({
       chart={chart}
       pair={pair}
       mode={mode}
-      alignment={alignment.matrix}
+      alignment={matrix}
       onFiled={setFiledId}
       onClose={endTask}
     />
   );
 
   if (task === 'landmarks') {
-    const onAutomatic = alignment.isOwn ? () => alignBy(null) : null;
+    const onAutomatic = alignment.isByHand ? () => alignBy(null) : null;
     return (
       <>
         <CompareHeader patient={patient} onClose={endTask} />
@@ -173,7 +174,15 @@ export function Comparer({
             <Warning key={message} message={message} />
           ))}
           <View testID="compare-room" className="flex-1" onLayout={onLayout}>
-            {room && <Stage room={room} photos={photos} alignment={alignment.shown} zoom={zoom} slider={slider} />}
+            {room && (
+              <Stage
+                room={room}
+                photos={photos}
+                alignment={shownAlignment(matrix, pair.after, pair.before)}
+                zoom={zoom}
+                slider={slider}
+              />
+            )}
           </View>
           {mode === 'opacity' && <OpacitySlider slider={slider} />}
         </View>
@@ -201,7 +210,7 @@ export function Comparer({
           chart={chart}
           patient={patient}
           pair={pair}
-          alignment={alignment.matrix}
+          alignment={alignment.aligned}
           filed={filed}
           onClose={endTask}
         />

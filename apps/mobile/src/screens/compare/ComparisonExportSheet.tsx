@@ -23,7 +23,7 @@ interface ComparisonExportSheetProps extends ExportedComparison {
   onClose: () => void;
 }
 
-/** The annotations start as the screen shows them. */
+/** It can leave out the marks that the screen shows, and never adds one that it hides. */
 export function ComparisonExportSheet({
   annotations,
   onClose,
@@ -32,7 +32,7 @@ export function ComparisonExportSheet({
   const engine = useEngine();
   const [details, setDetails] = useState<keyof typeof DETAIL_HINTS>('without');
   const [annotated, setAnnotated] = useState(annotations.on);
-  const choices = { patientDetails: details === 'with', annotations: annotated ? annotations.latest : {} };
+  const choices = { patientDetails: details === 'with', annotations: annotated ? annotations.visible : {} };
   return (
     <ExportSheet
       title="Export picture"
@@ -41,7 +41,7 @@ export function ComparisonExportSheet({
     >
       <SegmentedControl label="The patient’s details" options={DETAIL_OPTIONS} value={details} onChange={setDetails} />
       <ExportHint>{DETAIL_HINTS[details]}</ExportHint>
-      {annotations.any && (
+      {annotations.on && (
         <>
           <AnnotationChoice on={annotated} onChange={setAnnotated} />
           <ExportHint>

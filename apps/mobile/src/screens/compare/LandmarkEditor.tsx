@@ -1,4 +1,4 @@
-import type { Matrix, Point } from '@clinic-photos/domain';
+import type { Fit, Point } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -43,7 +43,7 @@ function nextStep({ before, after }: Landmarks): string {
 
 interface LandmarkEditorProps {
   photos: Record<Role, ShownPhoto>;
-  onAlign: (matrix: Matrix) => void;
+  onAlign: (fit: Fit) => void;
   /** Offered where an alignment by hand is in place. */
   onAutomatic: (() => void) | null;
   onCancel: () => void;
@@ -55,7 +55,7 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
   // The photos do not match yet, so each zooms by itself.
   const zooms = { before: useZoom(), after: useZoom() };
   const landmarks = history.at(-1) ?? NONE;
-  const { matrix, problem } = alignByLandmarks(landmarks, { before: photos.before.media, after: photos.after.media });
+  const { fit, problem } = alignByLandmarks(landmarks, { before: photos.before.media, after: photos.after.media });
   const undo = (): void => setHistory(history.slice(0, -1));
 
   function place(role: Role, at: Point): void {
@@ -77,7 +77,7 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
   useShortcuts({
     ...aim.shortcuts,
     s: { label: 'Crosshair to the other photo', run: changePhoto },
-    a: !!matrix && { label: 'Align', run: () => onAlign(matrix) },
+    a: !!fit && { label: 'Align', run: () => onAlign(fit) },
     z: { label: 'Undo', run: undo },
     Escape: { label: 'Cancel landmarks', run: onCancel },
   });
@@ -116,13 +116,7 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
         ) : (
           <Button label="Undo" variant="grey" size="small" className="grow" disabled={!history.length} onPress={undo} />
         )}
-        <Button
-          label="Align"
-          size="small"
-          className="grow"
-          disabled={!matrix}
-          onPress={() => matrix && onAlign(matrix)}
-        />
+        <Button label="Align" size="small" className="grow" disabled={!fit} onPress={() => fit && onAlign(fit)} />
       </View>
     </View>
   );

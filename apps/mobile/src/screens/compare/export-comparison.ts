@@ -1,10 +1,10 @@
 import { drawComparison, notesOf, orderWarning } from '@clinic-photos/domain';
 import type {
+  Aligned,
   Annotation,
   CaptionedPhoto,
   Comparison,
   ComparisonPicture,
-  Matrix,
   Pair,
   Patient,
 } from '@clinic-photos/domain';
@@ -16,7 +16,7 @@ import { paintDrawing } from '@/platform/painter';
 import { saveFile } from '@/platform/share';
 import { intervalOf, ROLE_NAMES, ROLES, visitOf } from './captions';
 import type { Role } from './captions';
-import { sizeOf } from './geometry';
+import { originalSize } from './geometry';
 
 /** More would make the picture taller than a device can paint. */
 const MAX_NOTES_LENGTH = 1500;
@@ -25,7 +25,7 @@ export interface ExportedComparison {
   chart: Chart;
   patient: Patient;
   pair: Pair;
-  alignment: Matrix | null;
+  alignment: Aligned | null;
   filed: Comparison | null;
 }
 
@@ -48,7 +48,7 @@ function pictureOf(
     ];
     return {
       mediaId: media.id,
-      size: sizeOf(media),
+      size: originalSize(media),
       title: `${ROLE_NAMES[role]} · ${formatCaptureDate(media.capturedAt)}`,
       subtitle: facts.filter(Boolean).join(' · '),
       items: annotation?.items,

@@ -1,13 +1,15 @@
 import {
   alignmentProblem,
+  centreOf,
   distance,
   fitSimilarity,
   pixelSizeOf,
   shownSize,
   storedAlignment,
   toMatrix,
+  toStored,
 } from '@clinic-photos/domain';
-import type { Matrix, Media, Pair, PixelSize, Point } from '@clinic-photos/domain';
+import type { Fit, Media, Pair, PixelSize, Point } from '@clinic-photos/domain';
 import type { Role } from './captions';
 
 export const PANE_GAP = 4;
@@ -17,8 +19,9 @@ const USUAL_SIZE: PixelSize = { width: 1600, height: 1200 };
 /** Of a photo's long edge. Closer landmarks turn a slip of the finger into a large error. */
 const MIN_LANDMARK_GAP = 0.05;
 
+export const originalSize = (media: Media): PixelSize => pixelSizeOf(media) ?? USUAL_SIZE;
 /** As it is shown. */
-export const sizeOf = (media: Media): PixelSize => shownSize(pixelSizeOf(media) ?? USUAL_SIZE, media);
+export const sizeOf = (media: Media): PixelSize => shownSize(originalSize(media), media);
 export const ratioOf = (media: Media): number => sizeOf(media).width / sizeOf(media).height;
 
 export interface PaneLayout extends Record<Role, PixelSize> {
@@ -47,13 +50,13 @@ export function withLandmark(points: readonly Point[], at: Point): readonly Poin
 }
 
 /** Both are null until all four landmarks are placed. */
-export function alignByLandmarks(landmarks: Landmarks, pair: Pair): { matrix: Matrix | null; problem: string | null } {
+export function alignByLandmarks(landmarks: Landmarks, pair: Pair): { fit: Fit | null; problem: string | null } {
   const [before, after] = [sizeOf(pair.before), sizeOf(pair.after)];
   const inPixels = (points: readonly Point[], { width, height }: PixelSize): Point[] =>
     points.map(({ x, y }) => ({ x: x * width, y: y * height }));
   const [from1, from2] = inPixels(landmarks.after, after);
   const [to1, to2] = inPixels(landmarks.before, before);
-  if (!from1 || !from2 || !to1 || !to2) return { matrix: null, problem: null };
+  if (!from1 || !from2 || !to1 || !to2) return { fit: null, problem: null };
 
   const gap = (first: Point, second: Point, { width, height }: PixelSize): number =>
     distance(first, second) / Math.max(width, height);
@@ -62,8 +65,10 @@ export function alignByLandmarks(landmarks: Landmarks, pair: Pair): { matrix: Ma
     { from: from2, to: to2 },
   ]);
   if (!fit || Math.min(gap(from1, from2, after), gap(to1, to2, before)) < MIN_LANDMARK_GAP)
-    return { matrix: null, problem: 'Choose two landmarks that are further apart' };
+    return { fit: null, problem: 'Choose two landmarks that are further apart' };
   const matrix = toMatrix(fit, after, before);
   const problem = alignmentProblem(matrix, after, before);
-  return { matrix: problem ? null : storedAlignment(matrix, pair.after, pair.before), problem };
+  if (problem) return { fit: null, problem };
+  const anchor = toStored(centreOf(landmarks.after), pair.after);
+  return { fit: { matrix: storedAlignment(matrix, pair.after, pair.before), basis: 'hand', anchor }, problem };
 }

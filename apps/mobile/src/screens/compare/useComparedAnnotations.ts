@@ -7,6 +7,8 @@ import type { Role } from './captions';
 export interface ComparedAnnotations {
   /** Each photo's latest version, where that has any marks. */
   latest: Partial<Record<Role, Annotation>>;
+  /** Those of them that the screen shows. */
+  visible: Partial<Record<Role, Annotation>>;
   any: boolean;
   shown: Record<Role, boolean>;
   on: boolean;
@@ -17,12 +19,14 @@ export interface ComparedAnnotations {
 export function useComparedAnnotations(annotations: readonly Annotation[], pair: Pair): ComparedAnnotations {
   const [chosen, setOn] = useState<boolean>();
   const latest: ComparedAnnotations['latest'] = {};
+  const visible: ComparedAnnotations['visible'] = {};
   const shown = { before: false, after: false };
   for (const role of ROLES) {
     const annotation = versionsOf(annotations, pair[role].id).at(-1);
     if (!annotation?.items.length) continue;
     latest[role] = annotation;
     shown[role] = chosen ?? annotation.visibleDefault;
+    if (shown[role]) visible[role] = annotation;
   }
-  return { latest, any: ROLES.some((role) => latest[role]), shown, on: shown.before || shown.after, setOn };
+  return { latest, visible, any: ROLES.some((role) => latest[role]), shown, on: shown.before || shown.after, setOn };
 }

@@ -1,9 +1,9 @@
 import {
   alignmentProblem,
-  type Matrix,
+  type Box,
+  type Fit,
   type Media,
   pixelSizeOf,
-  type Similarity,
   toMatrix,
   toSimilarity,
 } from '@clinic-photos/domain';
@@ -12,26 +12,26 @@ import sharp from 'sharp';
 import type { Scope } from '../../../storage/db/schema';
 import type { Previews } from '../previews';
 import { WorkerPool } from '../../../runtime/workers/pool';
-import type { AlignTask } from './align.worker';
-import type { GreyPicture } from './features';
+import type { AlignResult, AlignTask } from './align.worker';
+import type { Picture } from './pictures';
 
 const WORKING_EDGE = 800;
 const CACHED_PAIRS = 10_000;
 /** Stands in for a file that is not a picture, and matches nothing. */
-const BLANK: GreyPicture = { width: 1, height: 1, pixels: Uint8Array.of(0) };
+const BLANK: Picture = { width: 1, height: 1, pixels: new Uint8Array(3) };
 
-/** Finds how one photo lies on another, off the main thread. */
+/** Finds how one photo lies on another, and where a photo's eyes are, off the main thread. */
 export class Aligner {
-  private readonly pool = new WorkerPool<AlignTask, Similarity | null>('align', import.meta.url, {
+  private readonly pool = new WorkerPool<AlignTask, AlignResult>('align', import.meta.url, {
     timeoutMs: 30_000,
-    heapMb: 128,
+    heapMb: 192,
   });
   /** Holds promises, so that devices that open the same pair at once share one job. Stored files never change. */
-  private readonly found = new LRUCache<string, Promise<Matrix | null>>({ max: CACHED_PAIRS });
+  private readonly found = new LRUCache<string, Promise<Fit | null>>({ max: CACHED_PAIRS });
 
   constructor(private readonly previews: Previews) {}
 
-  align(scope: Scope, from: Media, to: Media): Promise<Matrix | null> {
+  align(scope: Scope, from: Media, to: Media): Promise<Fit | null> {
     const key = `${scope.clinicId}/${from.id}/${to.id}`;
     const known = this.found.get(key);
     if (known) return known;
@@ -41,29 +41,35 @@ export class Aligner {
     return job;
   }
 
+  async findEyes(scope: Scope, media: Media): Promise<Box | null> {
+    return (await this.pool.run(async () => ({ source: await this.read(scope, media) }))).eyes ?? null;
+  }
+
   close(): Promise<void> {
     return this.pool.close();
   }
 
-  private async find(scope: Scope, from: Media, to: Media): Promise<Matrix | null> {
+  private async find(scope: Scope, from: Media, to: Media): Promise<Fit | null> {
     const task = { source: BLANK, target: BLANK };
-    const similarity = await this.pool.run(async () => {
-      [task.source, task.target] = await Promise.all([this.readGrey(scope, from), this.readGrey(scope, to)]);
+    const { fit } = await this.pool.run(async () => {
+      [task.source, task.target] = await Promise.all([this.read(scope, from), this.read(scope, to)]);
       return task;
     });
-    if (!similarity) return null;
+    if (!fit) return null;
     // Reducing rounds a picture's shape. Going through the originals' sizes makes the matrix exact for them.
-    const matrix = toMatrix(similarity, task.source, task.target);
+    const matrix = toMatrix(fit.similarity, task.source, task.target);
     const sizes = [pixelSizeOf(from) ?? task.source, pixelSizeOf(to) ?? task.target] as const;
-    return alignmentProblem(matrix, ...sizes) ? null : toMatrix(toSimilarity(matrix, ...sizes), ...sizes);
+    if (alignmentProblem(matrix, ...sizes)) return null;
+    const anchor = { x: fit.anchor.x / task.source.width, y: fit.anchor.y / task.source.height };
+    return { matrix: toMatrix(toSimilarity(matrix, ...sizes), ...sizes), basis: fit.basis, anchor };
   }
 
-  private async readGrey(scope: Scope, media: Media): Promise<GreyPicture> {
+  private async read(scope: Scope, media: Media): Promise<Picture> {
     const preview = await this.previews.read(scope, media);
     if (!preview) return BLANK;
     const { data, info } = await sharp(preview)
       .resize(WORKING_EDGE, WORKING_EDGE, { fit: 'inside' })
-      .greyscale()
+      .toColourspace('srgb')
       .raw()
       .toBuffer({ resolveWithObject: true });
     return { width: info.width, height: info.height, pixels: data };

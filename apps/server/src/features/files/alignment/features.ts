@@ -1,12 +1,7 @@
-import { createRequire } from 'node:module';
 import type { PixelSize, Point } from '@clinic-photos/domain';
 import type * as OpenCv from '@techstark/opencv-js';
 import type { FeatureMatch } from './consensus';
-
-/** One byte for each pixel, row by row. */
-export interface GreyPicture extends PixelSize {
-  pixels: Uint8Array;
-}
+import { cv, type Hold, holding, matOf, type Picture } from './pictures';
 
 interface Feature extends Point {
   angle: number;
@@ -31,8 +26,6 @@ interface Candidates {
   delete(): void;
 }
 
-type Hold = <Held extends { delete(): void }>(object: Held) => Held;
-
 const CANDIDATES = 12_000;
 const GRID_CELLS = 10;
 const FEATURES_PER_CELL = 28;
@@ -43,10 +36,6 @@ const PATCH_PIXELS = 31;
 const CORNER_THRESHOLD = 5;
 /** A match counts only where the runner-up is clearly worse. */
 const DISTINCT_RATIO = 0.85;
-
-// The module is a thenable that resolves to itself, so importing or awaiting it never ends.
-const cv = createRequire(import.meta.url)('@techstark/opencv-js') as typeof OpenCv;
-await new Promise<void>((resolve) => Object.assign(cv, { onRuntimeInitialized: resolve }));
 
 /** The strongest corners of each cell, so that hair or a ruler cannot take them all. */
 function spreadOut(corners: OpenCv.KeyPointVector, { width, height }: PixelSize): Corner[] {
@@ -61,13 +50,9 @@ function spreadOut(corners: OpenCv.KeyPointVector, { width, height }: PixelSize)
     });
 }
 
-function describe(
-  picture: GreyPicture,
-  blurPixels: number,
-  hold: Hold,
-): { features: Feature[]; descriptors: OpenCv.Mat } {
-  const image = hold(new cv.Mat(picture.height, picture.width, cv.CV_8UC1));
-  image.data.set(picture.pixels);
+function describe(picture: Picture, blurPixels: number, hold: Hold): { features: Feature[]; descriptors: OpenCv.Mat } {
+  const image = hold(matOf(picture));
+  cv.cvtColor(image, image, cv.COLOR_RGB2GRAY as number);
   if (blurPixels > 0) cv.GaussianBlur(image, image, new cv.Size(0, 0), blurPixels);
   hold(new cv.CLAHE(3, new cv.Size(8, 8))).apply(image, image);
 
@@ -90,13 +75,10 @@ function describe(
 }
 
 /** Features that look alike in both pictures. */
-export function matchFeatures(source: GreyPicture, target: GreyPicture, blurPixels: number): FeatureMatch[] {
+export function matchFeatures(source: Picture, target: Picture, blurPixels: number): FeatureMatch[] {
   // OpenCV throws on a picture that has no room for a feature.
   if (Math.min(source.width, source.height, target.width, target.height) <= 2 * PATCH_PIXELS) return [];
-  // WebAssembly memory is not collected.
-  const held: { delete(): void }[] = [];
-  const hold: Hold = (object) => (held.push(object), object);
-  try {
+  return holding((hold) => {
     const [first, second] = [describe(source, blurPixels, hold), describe(target, blurPixels, hold)];
     if (first.features.length < 2 || second.features.length < 2) return [];
     const nearest = hold(new cv.DMatchVectorVector());
@@ -113,7 +95,5 @@ export function matchFeatures(source: GreyPicture, target: GreyPicture, blurPixe
       const to = second.features[best.trainIdx];
       return to && ratio < DISTINCT_RATIO ? [{ from, to, turn: to.angle - from.angle, ratio }] : [];
     });
-  } finally {
-    for (const object of held) object.delete();
-  }
+  });
 }

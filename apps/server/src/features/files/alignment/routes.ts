@@ -1,4 +1,11 @@
-import { alignmentSchema, idSchema } from '@clinic-photos/domain';
+import {
+  applyFit,
+  foundAlignmentSchema,
+  foundEyesSchema,
+  idSchema,
+  type Media,
+  pixelSizeOf,
+} from '@clinic-photos/domain';
 import { z } from 'zod';
 import { Refusal, wrongPatient } from '../../../runtime/errors';
 import { getStoredMedia } from '../download';
@@ -6,6 +13,11 @@ import { Previews } from '../previews';
 import { READ_CHARTS } from '../../accounts/access';
 import { type Feature, idParamsSchema } from '../../api';
 import { Aligner } from './aligner';
+
+function requirePhoto(media: Media): Media {
+  if (media.kind !== 'photo') throw new Refusal(422, 'not_a_photo', 'Only photos can be aligned or masked');
+  return media;
+}
 
 export const alignmentRoutes: Feature = (api, { vault }) => {
   const aligner = new Aligner(new Previews(vault, api.log));
@@ -16,10 +28,10 @@ export const alignmentRoutes: Feature = (api, { vault }) => {
     {
       config: READ_CHARTS,
       schema: {
-        summary: 'The shift, turn and scale that lay this photo on another of the same patient',
+        summary: 'The shift and turn that lay this photo on another of the same patient, and a scale where one is safe',
         params: idParamsSchema,
-        querystring: z.object({ to: idSchema }),
-        response: { 200: alignmentSchema },
+        querystring: z.object({ to: idSchema, scale: z.literal('any', 'The only scale is any').optional() }),
+        response: { 200: foundAlignmentSchema },
       },
     },
     async ({ scope, caller, params, query }) => {
@@ -27,9 +39,25 @@ export const alignmentRoutes: Feature = (api, { vault }) => {
       const to = await getStoredMedia({ scope, caller }, query.to);
       if (from.patientId !== to.patientId)
         throw wrongPatient('Alignment requires two photos of the same patient', 'to');
-      if (from.kind !== 'photo' || to.kind !== 'photo')
-        throw new Refusal(422, 'not_a_photo', 'Only photos can be aligned');
-      return { matrix: await aligner.align(scope, from, to) };
+      const fit = await aligner.align(scope, requirePhoto(from), requirePhoto(to));
+      const [source, target] = [pixelSizeOf(from), pixelSizeOf(to)];
+      if (!fit || !source || !target) return { matrix: null, fit: null };
+      return { matrix: applyFit(fit, source, target, { matchSizes: query.scale === 'any' }).matrix, fit };
     },
+  );
+
+  api.get(
+    '/media/:id/eyes',
+    {
+      config: READ_CHARTS,
+      schema: {
+        summary: 'A box that covers the eyes of the main face in this photo',
+        params: idParamsSchema,
+        response: { 200: foundEyesSchema },
+      },
+    },
+    async ({ scope, params }) => ({
+      eyes: await aligner.findEyes(scope, requirePhoto(await getStoredMedia(scope, params.id))),
+    }),
   );
 };

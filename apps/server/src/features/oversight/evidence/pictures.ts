@@ -6,6 +6,7 @@ import {
   drawComparison,
   type Drawing,
   drawingAsSvg,
+  filedAlignment,
   type Media,
   orderWarning,
   pixelSizeOf,
@@ -45,7 +46,7 @@ function captioned(photo: Media): CaptionedPhoto | null {
 
 export async function comparisonPicture(
   { patient }: PatientRecord,
-  { alignment, note }: Comparison,
+  comparison: Comparison,
   pair: { before: Media; after: Media },
   readPreview: ReadPreview,
 ): Promise<Buffer | null> {
@@ -54,9 +55,9 @@ export async function comparisonPicture(
   const drawing = drawComparison({
     before,
     after,
-    alignment,
+    alignment: filedAlignment(comparison, after.size, before.size),
     patient: { name: patient.fullName, identifiers: `MRN ${patient.mrn} · DOB ${patient.dob}` },
-    remarks: [orderWarning(pair), note].flatMap((remark) => remark || []),
+    remarks: [orderWarning(pair), comparison.note].flatMap((remark) => remark || []),
   });
   return paint(drawing, [pair.before, pair.after], readPreview);
 }
