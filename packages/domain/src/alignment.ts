@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Matrix, matrixSchema } from './comparison';
+import { type Matrix, matrixSchema } from './records/comparison';
 import { movePoint, type PixelSize, scaleOf, toMatrix, toSimilarity } from './similarity';
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });

@@ -1,4 +1,4 @@
-import type { AnnotationItem } from './annotation';
+import type { AnnotationItem } from './records/annotation';
 import { drawAnnotation, exportedPinSize, pointNumbers } from './annotation-look';
 import { type Oriented, shownItems, shownSize } from './course/orientation';
 import { type Drawing, setLines, wrapText } from './drawing';

@@ -1,4 +1,4 @@
-import type { AnnotationItem } from './annotation';
+import type { AnnotationItem } from './records/annotation';
 import { type Box, type InkMark, type PathMark, setLines, widthInEms, wrapText } from './drawing';
 import { movePoint, type PixelSize, type Point, scaleOf, type Similarity } from './similarity';
 

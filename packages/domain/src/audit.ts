@@ -54,5 +54,7 @@ export const auditEventSchema = z.object({
   at: z.string(),
   /** The server's clock; later than `at` for what happened offline. */
   receivedAt: z.string(),
+  /** What its author gave for a deletion, a refile or a merge. */
+  reason: z.string().nullish(),
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;

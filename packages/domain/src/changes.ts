@@ -1,30 +1,6 @@
 import { z } from 'zod';
-import { annotationSchema } from './annotation';
-import { bundleSchema } from './bundle';
-import { comparisonSchema } from './comparison';
-import { episodeSchema } from './episode';
-import { idSchema, instantSchema } from './fields';
-import { fileSizeProblem } from './limits';
-import { type Media, mediaSchema } from './media';
-import { patientAliasSchema, patientSchema } from './patient';
+import { changeSchema } from './records';
 import { roleSchema } from './roles';
-import { shotListSchema } from './shot-list';
-import { userSchema } from './staff';
-
-export const changeSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('user'), record: userSchema }),
-  z.object({ type: z.literal('patient'), record: patientSchema }),
-  z.object({ type: z.literal('patientAlias'), record: patientAliasSchema }),
-  z.object({ type: z.literal('bundle'), record: bundleSchema }),
-  z.object({ type: z.literal('shotList'), record: shotListSchema }),
-  z.object({ type: z.literal('episode'), record: episodeSchema }),
-  z.object({ type: z.literal('media'), record: mediaSchema }),
-  z.object({ type: z.literal('annotation'), record: annotationSchema }),
-  z.object({ type: z.literal('comparison'), record: comparisonSchema }),
-]);
-export type Change = z.infer<typeof changeSchema>;
-export type ChangeType = Change['type'];
-export type RecordOf<Type extends ChangeType> = Extract<Change, { type: Type }>['record'];
 
 export const syncPageSchema = z.object({
   changes: z.array(changeSchema),
@@ -43,20 +19,10 @@ export type SyncPage = z.infer<typeof syncPageSchema>;
 
 export const MAX_LOST_RECORDS = 200;
 
-/** A file's size bounds its upload, and its time names it in an export. */
-function isSoundFile({ kind, bytes, capturedAt }: Media): boolean {
-  return !fileSizeProblem(kind, bytes) && instantSchema.safeParse(capturedAt).success;
-}
-
-const lostRecordSchema = changeSchema.refine(
-  ({ type, record }) => idSchema.safeParse(record.id).success && (type !== 'media' || isSoundFile(record)),
-  'This is not a record that the server could have sent',
-);
-
-/** The records that a device holds from a history that the server has lost. Its stale cursor is the proof of that. */
+/** The records that a device holds from a history that the server has lost, exactly as it was sent them. */
 export const lostRecordsSchema = z.object({
   cursor: z.string().max(200),
-  changes: z.array(lostRecordSchema).max(MAX_LOST_RECORDS),
+  changes: z.array(z.object({ type: z.string(), record: z.looseObject({ id: z.guid() }) })).max(MAX_LOST_RECORDS),
 });
 export const missingFilesSchema = z.object({ missingFiles: z.array(z.string()) });
 

@@ -1,7 +1,7 @@
 import { type Aligned, describeAlignment } from './alignment';
-import type { AnnotationItem } from './annotation';
+import type { AnnotationItem } from './records/annotation';
 import { drawAnnotation, exportedPinSize } from './annotation-look';
-import type { Matrix } from './comparison';
+import type { Matrix } from './records/comparison';
 import { type Box, type Drawing, type Mark, setLines, wrapText } from './drawing';
 import { PREVIEW_LONG_EDGE } from './limits';
 import { type PixelSize, type Similarity, toSimilarity } from './similarity';

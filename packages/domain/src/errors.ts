@@ -28,6 +28,42 @@ export const ERROR_CODES = {
   needsSignIn: 'needs_sign_in',
   quotaExceeded: 'quota_exceeded',
   staleCursor: 'stale_cursor',
+  nothingLost: 'nothing_lost',
 } as const;
 
 export const DUPLICATE_MRN_MESSAGE = 'Patient already exists';
+
+/** A refusal that the caller is told about. Its message holds no stored patient data. */
+export class Refusal extends Error {
+  readonly body: ErrorBody;
+
+  constructor(
+    readonly status: number,
+    code: string,
+    message: string,
+    details: Omit<ErrorBody, 'code' | 'message'> = {},
+  ) {
+    super(message);
+    this.body = { code, message, ...details };
+  }
+}
+
+export function notFound(what: string): Refusal {
+  return new Refusal(404, ERROR_CODES.notFound, `No such ${what}`);
+}
+
+export function invalidInput(message: string, field?: string): Refusal {
+  return new Refusal(400, ERROR_CODES.invalidInput, message, { field });
+}
+
+export function idConflict(): Refusal {
+  return new Refusal(409, ERROR_CODES.idConflict, 'This id already belongs to a different record', { field: 'id' });
+}
+
+export function wrongPatient(message: string, field: string): Refusal {
+  return new Refusal(422, ERROR_CODES.wrongPatient, message, { field });
+}
+
+export function duplicateMrn(): Refusal {
+  return new Refusal(409, ERROR_CODES.duplicateMrn, DUPLICATE_MRN_MESSAGE, { field: 'mrn' });
+}

@@ -39,12 +39,57 @@ export function paragraphSchema(label: string, min: number, max: number): z.ZodS
 
 export const reasonSchema = paragraphSchema('A reason', 1, 500);
 
-/** An edit that carries a `changeId` is applied once, so a late repeat undoes no later edit. */
-export const changeIdField = { changeId: idSchema.optional() };
+/** Some of a record's fields, by name. */
+export const valuesSchema = z.record(z.string(), z.unknown());
+export type Values = z.infer<typeof valuesSchema>;
 
-export const deletionSchema = z.object({ ...changeIdField, reason: reasonSchema });
-export type Deletion = z.infer<typeof deletionSchema>;
+/** What an edit's author saw in the fields that they change. Where one has changed since, a conflict opens. */
+export const seenField = { seen: valuesSchema.optional() };
 
-/** What the server stamps on every synced record. `seq` rises with each change in the clinic; `changedAt` is its time. */
-export const syncedFields = { id: z.string(), clinicId: z.string(), seq: z.number(), changedAt: z.string().optional() };
+export const deletionSchema = z.object({ ...seenField, reason: reasonSchema });
+
+/** One change of a record's fields. `at` is when its author made it. */
+const editSchema = z.object({
+  id: z.string(),
+  by: z.string(),
+  at: z.string(),
+  from: valuesSchema,
+  to: valuesSchema,
+  reason: z.string().optional(),
+});
+export type Edit = z.infer<typeof editSchema>;
+
+/** What the server stamps on every synced record. */
+export const syncedFields = {
+  id: z.string(),
+  clinicId: z.string(),
+  /** Rises with each change in the clinic. */
+  seq: z.number(),
+  changedAt: z.string().optional(),
+  /** Oldest first. They name a value's author in a conflict, and are replayed on a server that has lost them. */
+  edits: z.array(editSchema).optional(),
+  /** The charts that it has left, by a refile, a merge or a filing. */
+  formerChartIds: z.array(z.string()).optional(),
+  /** The server's signature of this version, by which it knows its own record after a restore. */
+  proof: z.string().optional(),
+};
 export const authoredFields = { createdBy: z.string(), createdAt: z.string() };
+
+function inKeyOrder(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)));
+}
+
+/** The same text for equal values, whatever the order of their keys. */
+export function canonicalJson(value: unknown): string {
+  return JSON.stringify(value ?? null, inKeyOrder);
+}
+
+export function isSameValue(first: unknown, second: unknown): boolean {
+  return first === second || canonicalJson(first) === canonicalJson(second);
+}
+
+/** These fields of a record, with null for one that it lacks. */
+export function valuesOf(record: object, fields: readonly string[]): Values {
+  return Object.fromEntries(fields.map((field) => [field, (record as Values)[field] ?? null]));
+}

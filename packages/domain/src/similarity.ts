@@ -1,4 +1,4 @@
-import type { Matrix } from './comparison';
+import type { Matrix } from './records/comparison';
 
 export interface Point {
   x: number;

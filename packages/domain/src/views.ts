@@ -1,5 +1,5 @@
-import type { Side } from './media';
-import type { ShotList, ShotView } from './shot-list';
+import type { Side } from './records/media';
+import type { ShotList, ShotView } from './records/shot-list';
 
 /** What the built-in lists and a clinic's own have in common. */
 export type ViewList = Pick<ShotList, 'id' | 'name' | 'views'>;

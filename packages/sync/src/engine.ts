@@ -14,7 +14,7 @@ import { Sessions } from './session/sessions';
 import { createSignIn } from './session/sign-in';
 import { StandingWatch } from './session/standing-watch';
 import type { Engine, RecordReader, ServerCall } from './types';
-import { buildChart } from './view/chart';
+import { readRecords } from './view/chart';
 import { publishOutbox } from './view/outbox-status';
 
 /** One device: its session, replica, outbox and files. Nothing is shared between two engines. */
@@ -48,7 +48,7 @@ export function createEngine(ports: Ports): Engine {
   const records: RecordReader = {
     directory: device.directory,
     searchPatients: (query) => sessions.live?.charts?.view.index.search(query) ?? [],
-    findByMrn: (mrn) => sessions.live?.charts?.view.index.findByMrn(mrn) ?? null,
+    findByMrn: (mrn) => sessions.live?.charts?.view.findByMrn(mrn) ?? null,
     fetchMatches: (query) => fetchAhead('q', query),
     lookUpMrn: async (mrn) => records.findByMrn(mrn) ?? fetchAhead('mrn', mrn).then(() => records.findByMrn(mrn)),
     findPatient: (patientId) => sessions.live?.charts?.view.findPatient(patientId) ?? null,
@@ -69,8 +69,7 @@ export function createEngine(ports: Ports): Engine {
       ports,
       outbox,
       records,
-      shownMediaIds: async (chartId) =>
-        (await buildChart(chartId, requireCharts().replica, outbox.entries)).media.map(({ id }) => id),
+      readRecords: async (chartIds) => readRecords(chartIds, requireCharts().replica, outbox.entries),
       author: () => ({ key: requireCharts().key, user: requireSession().user, deviceId: identity.deviceId }),
     }),
     files: {

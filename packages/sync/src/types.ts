@@ -1,21 +1,29 @@
 import type {
   Annotation,
   Bundle,
+  ChangeType,
+  ChartType,
   ClinicSetup,
   Comparison,
+  Conflict,
   Credentials,
   DeviceEvent,
   Episode,
   EpisodeDetails,
   Health,
+  InputOf,
   InviteAcceptance,
   Media,
   MediaDetails,
+  MergeChoices,
   NewAnnotation,
   NewComparison,
   NewShotList,
+  OperationName,
   Patient,
+  PatientAlias,
   PatientDetails,
+  RecordOf,
   Refile,
   Role,
   ShotList,
@@ -94,7 +102,9 @@ export interface StorageState {
   fetching: { done: number; total: number } | null;
 }
 
-/** The clinic-wide records, with unsent changes applied. Empty unless a doctor or therapist is signed in. */
+/** The clinic-wide types that are few enough to list as they are. */
+export type ListedType = Exclude<ChangeType, ChartType | 'patient' | 'patientAlias' | 'bundle' | 'conflict' | 'user'>;
+
 /** A patient as the list sorts and searches them. */
 export interface Listing {
   readonly id: string;
@@ -106,6 +116,7 @@ export interface Listing {
   readonly patient: Patient;
 }
 
+/** The clinic-wide records, with unsent changes applied. Empty unless a doctor or therapist is signed in. */
 export interface Directory {
   /** Sorted by `patientSearchKey`, without deleted and merged patients. */
   patients: readonly Listing[];
@@ -113,6 +124,10 @@ export interface Directory {
   shotLists: readonly ShotList[];
   /** Open bundles: the Needs filing list. */
   bundles: readonly Bundle[];
+  /** The open ones. */
+  conflicts: readonly Conflict[];
+  /** Every record of the other clinic-wide types, in no order. */
+  records: { readonly [Type in ListedType]: readonly RecordOf<Type>[] };
 }
 
 /** A patient's or a bundle's records, with unsent changes applied. */
@@ -121,6 +136,12 @@ export interface Chart {
   id: string;
   patient: Patient | null;
   bundle: Bundle | null;
+  /** Every record in the chart, by type and in no order, deleted ones too. */
+  records: { readonly [Type in ChartType]: readonly RecordOf<Type>[] };
+  /** The open ones. */
+  conflicts: readonly Conflict[];
+  /** The duplicates that were merged into it. */
+  merges: readonly PatientAlias[];
   /** Latest procedure first. */
   episodes: readonly Episode[];
   /** In order of capture, without deleted media. `uploadState` is this device's own for what it is sending. */
@@ -175,18 +196,32 @@ export interface FileSlot {
   cancel(): void;
 }
 
+export interface Shown {
+  id: string;
+  patientId?: string | null;
+}
+
 /**
  * Each write resolves once it is encrypted and durable on this device, never waits for the network,
  * and rejects with `InputError` or `StorageFullError`. A create resolves to the new record's id.
  */
 export interface RecordWriter {
+  /**
+   * Queues any operation of the registry. `shown` is the record that it alters, or each of them, as the user saw it.
+   * What the server would refuse, as far as this device can tell, is refused at once.
+   */
+  run<Name extends OperationName>(
+    name: Name,
+    input: Omit<InputOf<Name>, 'id'>,
+    shown?: Shown | readonly Shown[],
+  ): Promise<string>;
   /** During the first sync, it first asks the server briefly whether the MRN is taken. */
   createPatient(details: PatientDetails): Promise<string>;
-  /** Pass only the fields that the user changed. */
-  editPatient(patientId: string, changed: Partial<PatientDetails>): Promise<void>;
+  /** Pass only the fields that the user changed, and the patient that the form began with. */
+  editPatient(patientId: string, changed: Partial<PatientDetails>, shown?: Patient): Promise<void>;
   deletePatient(patientId: string, reason: string): Promise<void>;
   restorePatient(patientId: string): Promise<void>;
-  mergePatient(patientId: string, intoPatientId: string, reason: string): Promise<void>;
+  mergePatient(patientId: string, intoPatientId: string, reason: string, choices?: MergeChoices): Promise<void>;
   createEpisode(patientId: string, details: EpisodeDetails): Promise<string>;
   editEpisode(episode: Episode, changed: Partial<EpisodeDetails>): Promise<void>;
   addFile(file: NewFile): Promise<string>;
@@ -194,8 +229,13 @@ export interface RecordWriter {
   reserveFile(): FileSlot;
   deleteMedia(media: Media, reason: string): Promise<void>;
   /** The media all belong to one chart. */
-  refile(media: readonly Media[], correction: Omit<Refile, 'mediaIds' | 'changeId'>): Promise<void>;
-  annotate(media: Media, marks: Pick<NewAnnotation, 'items' | 'visibleDefault'>): Promise<string>;
+  refile(media: readonly Media[], correction: Omit<Refile, 'mediaIds'>): Promise<void>;
+  /** `base` is the version that was edited, or null for none. Left out, it is the latest that this device shows. */
+  annotate(
+    media: Media,
+    marks: Pick<NewAnnotation, 'items' | 'visibleDefault'>,
+    base?: Annotation | null,
+  ): Promise<string>;
   fileComparison(
     before: Media,
     after: Media,
@@ -214,7 +254,7 @@ export interface RecordReader {
   directory: Live<Directory>;
   /** By any parts of the name or MRN, in the directory's order. */
   searchPatients(query: string): readonly Listing[];
-  /** An exact match, which may be a deleted patient. */
+  /** An exact match, which may be a deleted patient, or the chart into which the MRN's patient was merged. */
   findByMrn(mrn: string): Patient | null;
   /** During the first sync, brings the server's matches for a search into the directory. It never rejects. */
   fetchMatches(query: string): Promise<void>;

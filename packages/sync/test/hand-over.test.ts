@@ -79,8 +79,8 @@ test("a revoked device's edits are written down, and deleting their bundle hides
   const { write } = phone.engine;
   await write.editEpisode({ id: other.episodeId, ...other }, { title: 'Otoplasty' });
   await write.refile([before], { ...other, phase: 'post', reason: 'Wrong chart' });
-  await write.mergePatient(other.patientId, chart.patientId, 'Duplicate');
   await write.deletePatient(other.patientId, 'Test entry');
+  await write.mergePatient(other.patientId, chart.patientId, 'Duplicate');
   await write.restorePatient(other.patientId);
   await phone.engine.session.signOut();
   let release;

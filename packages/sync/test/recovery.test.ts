@@ -95,7 +95,9 @@ test('a crash between resending a record and queueing its file loses nothing, th
   desk.goOnline();
   const head = async () => (await desk.engine.server.json({ path: '/sync' }, { parse: (page) => page })).head;
   while ((await head()) < seq - 1) {
-    await desk.engine.write.editEpisode({ id: chart.episodeId, ...chart }, { title: 'Renamed' });
+    await desk.engine.write.editEpisode((await desk.engine.records.readChart(chart.patientId)).episodes[0], {
+      title: randomUUID(),
+    });
     await desk.untilSent();
   }
   let recovered;

@@ -49,7 +49,7 @@ export async function addScene(world: World) {
     kind: 'dicom',
     fileName: `${SECRETS.fileName}.dcm`,
   });
-  await api.post(`/media/${await addPhoto()}/delete`, { reason: `This is not ${SECRETS.name}` });
+  await api.post(`/media/${await addPhoto()}/delete`, { reason: 'Blurred' });
   return {
     ...world,
     ...chart,

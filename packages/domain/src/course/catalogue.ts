@@ -1,7 +1,7 @@
 import { calendarDateOf } from '../dates';
-import type { Episode } from '../episode';
+import type { Episode } from '../records/episode';
 import { MINUTE_MS } from '../limits';
-import { type Media, PHASES } from '../media';
+import { type Media, PHASES } from '../records/media';
 import { sideOfView } from '../views';
 import { type ChartSite, isSameName, siteFinder, type SiteLabel, type SiteRecord } from './sites';
 

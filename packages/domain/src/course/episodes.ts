@@ -1,7 +1,7 @@
 import { v5 as nameBasedId } from 'uuid';
 import { calendarDateOf, daysBetween } from '../dates';
-import type { Episode } from '../episode';
-import type { Phase } from '../media';
+import type { Episode } from '../records/episode';
+import type { Phase } from '../records/media';
 import { catalogueOf, type ChartCourse, type Shot } from './catalogue';
 import type { SiteLabel } from './sites';
 

@@ -1,4 +1,4 @@
-import { type Media, type Phase, PHASES } from '../media';
+import { type Media, type Phase, PHASES } from '../records/media';
 import { catalogueOf, type ChartPhotos, groupBy, type Shot } from './catalogue';
 import type { ChartSite } from './sites';
 

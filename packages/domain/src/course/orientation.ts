@@ -1,5 +1,5 @@
-import type { AnnotationItem } from '../annotation';
-import type { Matrix } from '../comparison';
+import type { AnnotationItem } from '../records/annotation';
+import type { Matrix } from '../records/comparison';
 import type { PixelSize, Point } from '../similarity';
 
 export const ROTATIONS = [0, 90, 180, 270] as const;

@@ -1,5 +1,5 @@
 import { calendarDateOf } from '../dates';
-import type { Media } from '../media';
+import type { Media } from '../records/media';
 import { byCapture, catalogueOf, type ChartPhotos, groupBy, type Shot } from './catalogue';
 
 export interface Pair {

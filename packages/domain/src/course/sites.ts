@@ -1,4 +1,4 @@
-import type { Side } from '../media';
+import type { Side } from '../records/media';
 
 export interface Pin {
   /** The overview photo. */

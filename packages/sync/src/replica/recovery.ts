@@ -1,30 +1,20 @@
 import {
   type Change,
-  type ChangeType,
+  ERROR_CODES,
   MAX_JSON_BODY_BYTES,
   MAX_LOST_RECORDS,
   type Media,
   missingFilesSchema,
+  RECORD_TYPES,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { encodeJson } from '../bytes';
+import { ApiError } from '../errors';
 import { readJson, type Send, TRANSFER_TIMEOUT_MS } from '../net/transport';
 import { DamagedDataError } from '../storage/sealed-store';
 import { RecordSet } from './record-set';
 import type { Replica } from './replica';
 
-/** Each type names only those before it. */
-const SENDING_ORDER: ChangeType[] = [
-  'user',
-  'shotList',
-  'patient',
-  'bundle',
-  'patientAlias',
-  'episode',
-  'media',
-  'annotation',
-  'comparison',
-];
 const CHARTS_AT_ONCE = 100;
 
 const versionSchema = z.object({
@@ -117,10 +107,14 @@ export async function resendLostRecords(
     .changes()
     .sort(
       (first, second) =>
-        SENDING_ORDER.indexOf(first.type) - SENDING_ORDER.indexOf(second.type) || first.record.seq - second.record.seq,
+        RECORD_TYPES.indexOf(first.type) - RECORD_TYPES.indexOf(second.type) || first.record.seq - second.record.seq,
     );
   for (const changes of inCalls(ordered)) {
-    const reply = await send({ path: '/sync/recover', body: { cursor, changes }, timeoutMs: TRANSFER_TIMEOUT_MS });
+    const call = { path: '/sync/recover', body: { cursor, changes }, timeoutMs: TRANSFER_TIMEOUT_MS };
+    const reply = await send(call).catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.code === ERROR_CODES.nothingLost)) throw error;
+    });
+    if (!reply) return;
     for (const id of readJson(reply, missingFilesSchema).missingFiles) {
       const media = lost.get('media', id);
       if (media) await onFileMissing(media);

@@ -1,4 +1,4 @@
-import { type Change, changeSchema, type Media } from '@clinic-photos/domain';
+import { type Change, changeSchema, chartIdOf, RECORDS, type Media } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import { Emitter } from '../signals';
 import { DamagedDataError, type SealedStore } from '../storage/sealed-store';
@@ -35,18 +35,11 @@ function chartKey(patientId: string): string {
   return CHART_PREFIX + patientId;
 }
 
-/** The charts that hold a record; none for a clinic-wide one. A refiled photo stays known to its former charts. */
-function chartsHolding(change: Change): string[] {
-  switch (change.type) {
-    case 'media':
-      return [change.record.patientId, ...change.record.patientChanges.map((move) => move.fromPatientId)];
-    case 'episode':
-    case 'annotation':
-    case 'comparison':
-      return [change.record.patientId];
-    default:
-      return [];
-  }
+/** The charts that hold a record; none for a clinic-wide one. Its former charts are told too, or they would keep it. */
+function chartsHolding({ type, record }: Change): string[] {
+  if (RECORDS[type].home !== 'chart') return [];
+  const refiledFrom = type === 'media' ? record.patientChanges.map((move) => move.fromPatientId) : [];
+  return [chartIdOf(type, record) ?? '', ...(record.formerChartIds ?? []), ...refiledFrom];
 }
 
 type RawChange = { type?: unknown; record?: { id?: unknown } } | null;

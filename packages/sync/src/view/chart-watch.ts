@@ -1,4 +1,5 @@
-import type { Change } from '@clinic-photos/domain';
+import { type Change, chartIdOf } from '@clinic-photos/domain';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Outbox } from '../outbox/outbox';
 import type { Replica } from '../replica/replica';
 import type { Chart } from '../types';
@@ -14,19 +15,17 @@ function reuseUnchanged(previous: Chart | null, next: Chart): Chart {
     const items = after.map((item) => (isSame(known.get(item.id), item) && known.get(item.id)) || item);
     return items.length === before.length && items.every((item, index) => item === before[index]) ? before : items;
   }
-  const chart: Chart = {
-    id: next.id,
-    patient: isSame(previous.patient, next.patient) ? previous.patient : next.patient,
-    bundle: isSame(previous.bundle, next.bundle) ? previous.bundle : next.bundle,
-    episodes: reuse(previous.episodes, next.episodes),
-    media: reuse(previous.media, next.media),
-    deletedMedia: reuse(previous.deletedMedia, next.deletedMedia),
-    movedMedia: reuse(previous.movedMedia, next.movedMedia),
-    annotations: reuse(previous.annotations, next.annotations),
-    heldAnnotations: reuse(previous.heldAnnotations, next.heldAnnotations),
-    comparisons: reuse(previous.comparisons, next.comparisons),
-  };
-  return (Object.keys(chart) as (keyof Chart)[]).every((part) => chart[part] === previous[part]) ? previous : chart;
+  function reuseParts<Parts extends object>(before: Parts, after: Parts): Parts {
+    const parts = Object.entries(after).map(([name, part]: [string, unknown]) => {
+      const held = before[name as keyof Parts];
+      if (Array.isArray(part)) return [name, reuse(held as { id: string }[], part)];
+      if (name === 'records') return [name, reuseParts(held as object, part as object)];
+      return [name, isSame(held, part) ? held : part];
+    });
+    const reused = Object.fromEntries(parts) as Parts;
+    return shallow(reused, before) ? before : reused;
+  }
+  return reuseParts(previous, next);
 }
 
 export interface ChartWatcher {
@@ -54,7 +53,15 @@ export class ChartWatch {
     this.subscriptions = [
       replica.changed.on(({ changes, chartIds }) => {
         this.stored = null;
-        if (changes) this.reloadIfTouched([...chartIds, ...changes.map(({ record }) => record.id)]);
+        if (changes)
+          this.reloadIfTouched([
+            ...chartIds,
+            ...changes.flatMap(({ type, record }) => [
+              record.id,
+              chartIdOf(type, record) ?? '',
+              ...(record.formerChartIds ?? []),
+            ]),
+          ]);
         else this.reload();
       }),
       outbox.changed.on(({ entry: { envelope } }) => this.reloadIfTouched([envelope.id, ...envelope.chartIds])),
@@ -105,7 +112,8 @@ export class ChartWatch {
 
   private async read(): Promise<void> {
     const waiting = [...this.watchers.keys()];
-    const source = { directory: this.replica.directory, readCharts: this.readStored };
+    const { directory, bookmark } = this.replica;
+    const source = { directory, bookmark, readCharts: this.readStored };
     this.state = 'reading';
     try {
       this.shown = reuseUnchanged(this.shown, await buildChart(this.chartId, source, this.outbox.entries));

@@ -1,4 +1,4 @@
-import { HELD_VERSION, type Media } from '@clinic-photos/domain';
+import { CHART_TYPES, HELD_VERSION, type Media } from '@clinic-photos/domain';
 import type { Entry } from '../outbox/entry';
 import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
@@ -21,23 +21,31 @@ function byCapture(first: Media, second: Media): number {
   return Date.parse(first.capturedAt) - Date.parse(second.capturedAt) || (first.id < second.id ? -1 : 1);
 }
 
-export async function buildChart(
-  chartId: string,
-  replica: Pick<Replica, 'directory' | 'readCharts'>,
-  entries: readonly Entry[],
-): Promise<Chart> {
-  const synced = new RecordSet(replica.directory);
-  const chartIds = [...linkedChartIds(chartId, replica.directory, entries)];
-  for (const change of await replica.readCharts(chartIds)) synced.putIfNewer(change);
-  for (const bundleId of chartIds) {
-    for (const episode of synced.get('bundle', bundleId)?.borrowedEpisodes ?? []) {
-      if (!synced.get('episode', episode.id)) synced.put('episode', { ...episode, patientId: bundleId });
-    }
-  }
-  const records = new RecordSet(synced);
-  applyUnsent(records, entries);
+type ChartSource = Pick<Replica, 'directory' | 'readCharts' | 'bookmark'>;
 
+/** The directory and these charts, with the outbox laid over them. */
+export async function readRecords(
+  ids: readonly string[],
+  replica: ChartSource,
+  entries: readonly Entry[],
+): Promise<RecordSet> {
+  const { directory, bookmark } = replica;
+  const synced = new RecordSet(directory);
+  const chartIds = new Set(ids.flatMap((id) => [...linkedChartIds(id, directory, entries)]));
+  for (const change of await replica.readCharts([...chartIds])) synced.putIfNewer(change);
+  const records = new RecordSet(synced);
+  const showsHere = ({ envelope }: Entry): boolean =>
+    envelope.chartIds.length === 0 || envelope.chartIds.some((id) => chartIds.has(directory.resolvePatientId(id)));
+  applyUnsent(records, entries.filter(showsHere), bookmark.position);
+  return records;
+}
+
+export async function buildChart(chartId: string, replica: ChartSource, entries: readonly Entry[]): Promise<Chart> {
+  const records = await readRecords([chartId], replica, entries);
   const id = records.resolvePatientId(chartId);
+  for (const episode of records.get('bundle', id)?.borrowedEpisodes ?? []) {
+    if (records.get('episode', episode.id)?.patientId !== id) records.put('episode', { ...episode, patientId: id });
+  }
   const isHere = (patientId: string): boolean => records.resolvePatientId(patientId) === id;
   const inChart = <Item extends { patientId: string }>(items: Item[]): Item[] =>
     items
@@ -51,6 +59,11 @@ export async function buildChart(
     id,
     patient: records.get('patient', id) ?? null,
     bundle: records.get('bundle', id) ?? null,
+    records: Object.fromEntries(
+      CHART_TYPES.map((type) => [type, inChart(records.all(type))]),
+    ) as unknown as Chart['records'],
+    conflicts: records.all('conflict').filter(({ status, patientId }) => status === 'open' && isHere(patientId ?? '')),
+    merges: records.all('patientAlias').filter(({ merge, patientId }) => merge && !merge.undone && isHere(patientId)),
     episodes: inChart(records.all('episode')).sort(
       (first, second) =>
         second.procedureDate.localeCompare(first.procedureDate) ||

@@ -1,13 +1,35 @@
-import type { Change, Patient } from '@clinic-photos/domain';
+import {
+  type Change,
+  type ChangeType,
+  CHART_TYPES,
+  mrnKey,
+  RECORD_TYPES,
+  type Patient,
+  type PatientAlias,
+} from '@clinic-photos/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Outbox } from '../outbox/outbox';
 import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
-import type { Directory } from '../types';
+import type { Directory, ListedType } from '../types';
 import { PatientIndex } from './patient-index';
 import { applyUnsent } from './unsent-changes';
 
-export const EMPTY_DIRECTORY: Directory = { patients: [], staff: new Map(), shotLists: [], bundles: [] };
+const UNLISTED: readonly ChangeType[] = [...CHART_TYPES, 'patient', 'patientAlias', 'bundle', 'conflict', 'user'];
+const LISTED_TYPES = RECORD_TYPES.filter((type) => !UNLISTED.includes(type)) as ListedType[];
+
+function listsOf(list: (type: ListedType) => readonly object[]): Directory['records'] {
+  return Object.fromEntries(LISTED_TYPES.map((type) => [type, list(type)])) as Directory['records'];
+}
+
+export const EMPTY_DIRECTORY: Directory = {
+  patients: [],
+  staff: new Map(),
+  shotLists: [],
+  bundles: [],
+  conflicts: [],
+  records: listsOf(() => []),
+};
 
 function unlessSame<Item>(previous: readonly Item[], next: readonly Item[]): readonly Item[] {
   return previous.length === next.length && next.every((item, index) => shallow(item, previous[index]))
@@ -36,7 +58,7 @@ export class DirectoryView {
   /** `pulled` is what changed in the replica, or null where anything may have. */
   refresh(pulled: readonly Change[] | null): void {
     const records = new RecordSet(this.replica.directory);
-    applyUnsent(records, this.outbox.entries);
+    applyUnsent(records, this.outbox.entries, this.replica.bookmark.position);
     this.records = records;
 
     const overlaidIds = patientsAndAliasesOf(records).map(({ id }) => id);
@@ -49,15 +71,21 @@ export class DirectoryView {
     );
     this.overlaidIds = overlaidIds;
 
-    const { staff, shotLists, bundles } = this.directory;
+    const { staff, bundles, conflicts, records: listed } = this.directory;
+    const lists = listsOf((type) => unlessSame<object>(listed[type], records.all(type)));
     const staffChanged = !pulled || pulled.some(({ type }) => type === 'user');
     const directory = {
       patients: this.index.listed,
       staff: staffChanged ? new Map(records.all('user').map((user) => [user.id, user])) : staff,
-      shotLists: unlessSame(shotLists, records.all('shotList')),
+      records: shallow(lists, listed) ? listed : lists,
+      shotLists: lists.shotList,
       bundles: unlessSame(
         bundles,
         records.all('bundle').filter(({ status }) => status === 'open'),
+      ),
+      conflicts: unlessSame(
+        conflicts,
+        records.all('conflict').filter(({ status }) => status === 'open'),
       ),
     };
     if (!shallow(directory, this.directory)) this.directory = directory;
@@ -65,6 +93,16 @@ export class DirectoryView {
 
   findPatient(id: string): Patient | null {
     return this.records.get('patient', this.records.resolvePatientId(id)) ?? null;
+  }
+
+  /** The MRN's holder, or else the chart into which a patient who had it was merged. */
+  findByMrn(mrn: string): Patient | null {
+    const key = mrnKey(mrn);
+    const hadIt = ({ id, merge }: PatientAlias): boolean =>
+      mrnKey((merge?.duplicate ?? this.records.get('patient', id))?.mrn ?? '') === key;
+    const holder = this.index.findByMrn(mrn);
+    const alias = !holder && key && this.records.all('patientAlias').find(hadIt);
+    return alias ? this.findPatient(alias.id) : holder;
   }
 
   private unmerged(id: string): Patient | null {

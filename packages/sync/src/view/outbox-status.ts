@@ -3,7 +3,7 @@ import type { Emitter } from '../signals';
 import { canDiscard, type Entry, isStuck, isUnsent, uploadStateOf } from '../outbox/entry';
 import { OPERATIONS } from '../outbox/operations';
 import type { OutboxItem } from '../types';
-import { unsentMedia } from './unsent-media';
+import { unsentMedia } from './unsent-changes';
 
 function toItem(entry: Entry): OutboxItem {
   const { envelope, operation } = entry;

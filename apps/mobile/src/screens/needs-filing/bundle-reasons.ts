@@ -29,6 +29,11 @@ export const BUNDLE_REASONS: Record<Bundle['reason'], { title: string; explanati
     title: 'From an ended sign-in',
     explanation: 'This work was sent after its author’s sign-in had ended, so a doctor checks it first.',
   },
+  unproven_recovery: {
+    title: 'Sent again after a restore',
+    explanation:
+      'A device says that the server lost this work, and the server cannot confirm that. Check it before you file it.',
+  },
   revoked_device: {
     title: 'From a revoked device',
     explanation: 'This work was still unsent when its device was revoked, so a doctor checks it first.',

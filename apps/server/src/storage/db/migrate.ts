@@ -5,6 +5,7 @@ import * as initial from './migrations/0001-initial';
 import * as installation from './migrations/0002-installation';
 import * as oversight from './migrations/0003-oversight';
 import * as damage from './migrations/0004-damage';
+import * as corrections from './migrations/0005-corrections';
 import type { Db } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002-installation': installation,
   '0003-oversight': oversight,
   '0004-damage': damage,
+  '0005-corrections': corrections,
 };
 
 const MIGRATION_TABLE = 'kysely_migration';

@@ -35,6 +35,17 @@ export interface RecordRow {
   body: string;
 }
 
+export interface PatientKeysRow {
+  clinicId: string;
+  patientId: string;
+  mrn: string;
+  mrnKey: string;
+  /** A merged patient's MRN, which leads to the kept chart for as long as nobody else holds it. */
+  mergedMrnKey: string | null;
+  searchKey: string;
+  deleted: Flag;
+}
+
 export interface UserRow {
   clinicId: string;
   id: string;
@@ -134,7 +145,9 @@ export interface Tables {
   devices: DeviceRow;
   sessions: SessionRow;
   codes: CodeRow;
-  patientKeys: { clinicId: string; patientId: string; mrn: string; mrnKey: string; searchKey: string; deleted: Flag };
+  patientKeys: PatientKeysRow;
+  /** For each device, when a cursor was issued from which it follows the present history. Older ones recover nothing. */
+  followers: { clinicId: string; deviceId: string; cursorAt: string };
   /** The charts that a photo has been refiled out of. */
   formerCharts: MediaKey & { chartId: string };
   files: FileRow;

@@ -7,5 +7,8 @@ const CHAIN_VERSION = 1;
 export function chainHash(key: Buffer, previousHash: string, event: Omit<AuditRow, 'hash'>): string {
   const { clinicId, position, id, userId, deviceId, action, targetType, targetId, patientId, at, receivedAt } = event;
   const fields = [clinicId, position, id, userId, deviceId, action, targetType, targetId, patientId, at, receivedAt];
-  return keyedHash(key, JSON.stringify([CHAIN_VERSION, previousHash, ...fields]));
+  return keyedHash(
+    key,
+    JSON.stringify([CHAIN_VERSION, previousHash, ...fields, ...(event.reason ? [event.reason] : [])]),
+  );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { AuditAction } from '@clinic-photos/domain';
+import { type AuditAction, canonicalJson } from '@clinic-photos/domain';
+import { keyedHash } from '../crypto/keyring';
 import { chainHash } from './audit-chain';
 import { prepared } from '../db/prepared';
 import type { AuditRow, ClinicRow, Db, Scope } from '../db/schema';
@@ -20,6 +21,7 @@ export type ClinicHead = Pick<ClinicRow, 'seq' | 'auditPosition' | 'auditHash'>;
 
 interface AuditDetails {
   patientId?: string;
+  reason?: string;
   /** Given for an event that a device recorded. */
   id?: string;
   at?: string;
@@ -62,9 +64,15 @@ export class Write<By extends Actor = Actor> implements Scope {
       patientId: details.patientId ?? null,
       at: details.at ?? this.at,
       receivedAt: this.at,
+      reason: details.reason ?? null,
     };
     this.head.auditHash = chainHash(this.auditKey, this.head.auditHash, event);
     await insertEvent(this, { ...event, hash: this.head.auditHash });
+  }
+
+  /** Signs one version of a record. The key outlives a restore, so the server knows its own record when it comes back. */
+  proofOf(type: string, record: object): string {
+    return keyedHash(this.auditKey, `record ${type} ${canonicalJson({ ...record, proof: undefined })}`).slice(0, 24);
   }
 
   /** Notes the change as applied, and says whether it already had been. */

@@ -1,23 +1,10 @@
-import {
-  bundleSchema,
-  changeSchema,
-  chartDeletionSchema,
-  lineSchema,
-  mrnSchema,
-  newPatientSchema,
-  patientEditSchema,
-  patientMergeSchema,
-  patientRestoreSchema,
-  patientSchema,
-} from '@clinic-photos/domain';
+import { changeSchema, lineSchema, mrnSchema, patientSchema } from '@clinic-photos/domain';
 import { z } from 'zod';
-import { EDIT_CHARTS, NEW_WORK, READ_CHARTS } from '../../accounts/access';
+import { READ_CHARTS } from '../../accounts/access';
 import { type Feature, idParamsSchema } from '../../api';
 import { sendJsonText } from '../../../http/json-text';
 import { pageQuerySchema, pageSchema } from '../../../storage/db/paging';
 import { changesJson, getPatient, readChart } from '../records/charts';
-import { createPatient } from './arrival';
-import { deletePatient, editPatient, mergePatient, restorePatient } from './service';
 import { Shortlists } from './shortlist';
 import { searchPatients } from './store';
 
@@ -26,8 +13,6 @@ const searchSchema = pageQuerySchema.extend({
   mrn: mrnSchema.optional(),
 });
 const onePatient = { params: idParamsSchema, response: { 200: patientSchema } };
-// A patient who was made offline may have become a bundle.
-const response = { 200: z.union([patientSchema, bundleSchema]) };
 
 export const patientRoutes: Feature = (api) => {
   const shortlists = new Shortlists();
@@ -60,47 +45,5 @@ export const patientRoutes: Feature = (api) => {
     async ({ scope, params }, reply) => {
       await sendJsonText(reply, `{"changes":${changesJson(await readChart(scope, params.id))}}`);
     },
-  );
-
-  api.post(
-    '/patients',
-    {
-      config: NEW_WORK,
-      schema: { summary: 'Create a patient', body: newPatientSchema, response },
-    },
-    ({ commit, intake, body }) => commit((write) => createPatient(write, intake, body)),
-  );
-
-  api.patch(
-    '/patients/:id',
-    {
-      config: EDIT_CHARTS,
-      schema: { summary: 'Change the given fields', body: patientEditSchema, ...onePatient, response },
-    },
-    ({ commit, params, body }) => commit((write) => editPatient(write, params.id, body)),
-  );
-
-  api.post(
-    '/patients/:id/delete',
-    { config: EDIT_CHARTS, schema: { summary: 'Hide a patient', body: chartDeletionSchema, ...onePatient, response } },
-    ({ commit, params, body }) => commit((write) => deletePatient(write, params.id, body)),
-  );
-
-  api.post(
-    '/patients/:id/restore',
-    {
-      config: EDIT_CHARTS,
-      schema: { summary: 'Bring a patient back', body: patientRestoreSchema.nullish(), ...onePatient },
-    },
-    ({ commit, params, body }) => commit((write) => restorePatient(write, params.id, body ?? {})),
-  );
-
-  api.post(
-    '/patients/:id/merge',
-    {
-      config: EDIT_CHARTS,
-      schema: { summary: 'Merge a duplicate into another patient', body: patientMergeSchema, ...onePatient },
-    },
-    ({ commit, params, body }) => commit((write) => mergePatient(write, params.id, body)),
   );
 };

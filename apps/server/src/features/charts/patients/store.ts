@@ -1,55 +1,43 @@
-import {
-  DUPLICATE_MRN_MESSAGE,
-  ERROR_CODES,
-  mrnKey,
-  type Patient,
-  patientSearchKey,
-  searchWords,
-} from '@clinic-photos/domain';
+import { type Draft, mrnKey, type Patient, patientSearchKey, searchWords } from '@clinic-photos/domain';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { flag, type Scope, type Tables } from '../../../storage/db/schema';
-import { Refusal } from '../../../runtime/errors';
+import { flag, type PatientKeysRow, type Scope, type Tables } from '../../../storage/db/schema';
 import { type Page, pageOf, type PageQuery } from '../../../storage/db/paging';
-import { type Draft, parseRecord } from '../../../storage/records/store';
+import { parseRecord } from '../../../storage/records/store';
+import { resolveChartId } from '../records/charts';
 import type { Shortlists } from './shortlist';
 
-/** A deleted patient keeps their MRN. */
+/** The patient who holds an MRN, as a deleted one still does, or else a merged one who had it. */
 export async function findPatientIdByMrn({ db, clinicId }: Scope, mrn: string): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('patientKeys')
-    .select('patientId')
-    .where('clinicId', '=', clinicId)
-    .where('mrnKey', '=', mrnKey(mrn))
-    .executeTakeFirst();
-  return row?.patientId;
+  for (const column of ['mrnKey', 'mergedMrnKey'] as const) {
+    const keys = db.selectFrom('patientKeys').select('patientId').where('clinicId', '=', clinicId);
+    const row = await keys.where(column, '=', mrnKey(mrn)).executeTakeFirst();
+    if (row) return row.patientId;
+  }
+  return undefined;
 }
 
-/** Claims the patient's MRN and makes them searchable. */
-export async function indexPatient(scope: Scope, patient: Draft<'patient'>): Promise<void> {
-  const holder = await findPatientIdByMrn(scope, patient.mrn);
-  if (holder && holder !== patient.id)
-    throw new Refusal(409, ERROR_CODES.duplicateMrn, DUPLICATE_MRN_MESSAGE, { field: 'mrn' });
-  const keys = {
-    mrn: patient.mrn,
-    mrnKey: mrnKey(patient.mrn),
-    searchKey: patientSearchKey(patient),
-    deleted: flag(patient.deleted),
-  };
-  await scope.db
+async function saveKeys(
+  { db, clinicId }: Scope,
+  patientId: string,
+  keys: Omit<PatientKeysRow, 'clinicId' | 'patientId'>,
+): Promise<void> {
+  await db
     .insertInto('patientKeys')
-    .values({ clinicId: scope.clinicId, patientId: patient.id, ...keys })
+    .values({ clinicId, patientId, ...keys })
     .onConflict((conflict) => conflict.columns(['clinicId', 'patientId']).doUpdateSet(keys))
     .execute();
 }
 
+/** Claims the patient's MRN and makes them searchable. */
+export function indexPatient(scope: Scope, patient: Draft<'patient'>): Promise<void> {
+  const { id, mrn, deleted } = patient;
+  const keys = { mrn, mrnKey: mrnKey(mrn), mergedMrnKey: null, searchKey: patientSearchKey(patient) };
+  return saveKeys(scope, id, { ...keys, deleted: flag(deleted) });
+}
+
 /** A merged patient leaves search and frees their MRN, which the audit log still shows. */
-export async function releaseMrn({ db, clinicId }: Scope, patientId: string): Promise<void> {
-  await db
-    .updateTable('patientKeys')
-    .set({ mrnKey: `merged ${patientId}`, deleted: 1 })
-    .where('clinicId', '=', clinicId)
-    .where('patientId', '=', patientId)
-    .execute();
+export function indexMergedPatient(scope: Scope, id: string, mrn: string): Promise<void> {
+  return saveKeys(scope, id, { mrn, mrnKey: `merged ${id}`, mergedMrnKey: mrnKey(mrn), searchKey: '', deleted: 1 });
 }
 
 type KeysQuery = SelectQueryBuilder<Tables, 'patientKeys', object>;
@@ -75,7 +63,8 @@ export async function searchPatients(
   if (shortlist?.length === 0) return { items: [], nextCursor: null };
   const keys = db.selectFrom('patientKeys').where('clinicId', '=', clinicId);
   let matches = (shortlist ? keysOf(scope, shortlist) : keys).select(['patientId', 'searchKey']);
-  matches = mrn ? matches.where('mrnKey', '=', mrnKey(mrn)) : matches.where('deleted', '=', 0);
+  const holderId = mrn && (await resolveChartId(scope, (await findPatientIdByMrn(scope, mrn)) ?? ''));
+  matches = mrn ? matches.where('patientId', '=', holderId ?? '') : matches.where('deleted', '=', 0);
   // Search words hold no punctuation, and so none of LIKE's wildcards.
   for (const word of words) matches = matches.where('searchKey', 'like', `%${word}%`);
   if (cursor) {

@@ -1,6 +1,6 @@
 import type { Patient } from '@clinic-photos/domain';
 import type { RecordRow, Scope } from '../../../storage/db/schema';
-import { notFound, Refusal, wrongPatient } from '../../../runtime/errors';
+import { notFound } from '../../../runtime/errors';
 import { chartRecords, findRecord, getRecord, selectRecords } from '../../../storage/records/store';
 
 export type ChangeRow = Pick<RecordRow, 'type' | 'seq' | 'body'>;
@@ -22,38 +22,16 @@ export async function chartIdsOf(scope: Scope, id: string): Promise<string[]> {
   return [chartId, ...(await chartRecords(scope, 'patientAlias', chartId)).map((alias) => alias.id)];
 }
 
-/** A chart belongs to a patient, or to a bundle while the patient is not known. */
-export async function chartExists(scope: Scope, id: string): Promise<boolean> {
-  const chart = selectRecords(scope)
+export async function requireChart(scope: Scope, id: string): Promise<void> {
+  await selectRecords(scope)
     .select('id')
     .where('type', 'in', ['patient', 'bundle', 'patientAlias'])
-    .where('id', '=', id);
-  return (await chart.executeTakeFirst()) !== undefined;
-}
-
-export async function requireChart(scope: Scope, chartId: string): Promise<void> {
-  if (!(await chartExists(scope, chartId))) throw notFound('patient');
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('patient'));
 }
 
 export async function getPatient(scope: Scope, id: string): Promise<Patient> {
   return getRecord(scope, 'patient', await resolveChartId(scope, id));
-}
-
-/** Nothing is moved into a deleted patient's chart, where no doctor would see it. */
-export function requireShown(patient: Patient | undefined): void {
-  if (patient?.deleted) throw new Refusal(409, 'patient_deleted', 'This patient has been deleted. Restore them first');
-}
-
-export async function holdsEpisode(scope: Scope, chartId: string, episodeId: string): Promise<boolean> {
-  if ((await findRecord(scope, 'episode', episodeId))?.patientId === chartId) return true;
-  return (await findRecord(scope, 'bundle', chartId))?.borrowedEpisodes.some(({ id }) => id === episodeId) ?? false;
-}
-
-export async function requireEpisodeIn(scope: Scope, chartId: string, episodeId: string): Promise<void> {
-  if (await holdsEpisode(scope, chartId, episodeId)) return;
-  await getRecord(scope, 'episode', episodeId);
-  await requireChart(scope, chartId);
-  throw wrongPatient('This episode belongs to another patient', 'episodeId');
 }
 
 /** All of one chart in the order of change, with the photos that were refiled out of it. */

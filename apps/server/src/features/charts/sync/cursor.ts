@@ -28,18 +28,30 @@ export async function clinicHistory(scope: Scope): Promise<ClinicHistory> {
   return clinic;
 }
 
-/** Signed, since a stale cursor is what entitles a device to resend lost records. */
-export function writeCursor(key: Buffer, clinicId: string, { epoch, view, position, point }: Cursor): string {
-  const text = `${epoch}.${view}.${position}.${point}`;
+/** To whom and when a cursor was given. One from release 0.1.0 says neither. */
+export interface Issue {
+  deviceId: string;
+  issuedAt: number;
+}
+
+function signed(key: Buffer, clinicId: string, text: string): string {
   return `${text}.${keyedHash(key, `cursor ${clinicId} ${text}`).slice(0, 32)}`;
 }
 
-export function readCursor(key: Buffer, clinicId: string, text: string): Cursor {
-  const [epoch = '', view, position, point = ''] = text.split('.');
-  const cursor = { epoch, view: view === 'charts' ? view : 'staff', position: Number(position), point } as const;
-  if (writeCursor(key, clinicId, cursor) !== text)
+/** Signed, since a stale cursor is what entitles its device to resend lost records. */
+export function writeCursor(key: Buffer, clinicId: string, cursor: Cursor & Issue): string {
+  const { epoch, view, position, point, deviceId, issuedAt } = cursor;
+  return signed(key, clinicId, [epoch, view, position, point, deviceId, issuedAt].join('.'));
+}
+
+export function readCursor(key: Buffer, clinicId: string, text: string): Cursor & Issue {
+  const fields = text.split('.').slice(0, -1);
+  if (signed(key, clinicId, fields.join('.')) !== text) {
     throw invalidInput('since must be a cursor from an earlier answer', 'since');
-  return cursor;
+  }
+  const [epoch = '', view, position, point = '', deviceId = '', issuedAt = 0] = fields;
+  const place = { epoch, view: view === 'charts' ? view : 'staff', position: Number(position), point } as const;
+  return { ...place, deviceId, issuedAt: Number(issuedAt) };
 }
 
 export async function isStale(scope: Scope, clinic: ClinicHistory, cursor: Cursor): Promise<boolean> {

@@ -18,7 +18,7 @@ import { readCursor, writeCursor } from './cursor';
 import { isInHistory } from '../../../storage/records/history';
 import { holdForChanges } from './hold';
 import { MAX_PAGE_CHANGES } from './pull';
-import { recoverRecords } from './recovery';
+import { Followers, recoverRecords } from './recovery';
 
 const syncQuerySchema = z.object({
   since: z.string().max(200).optional(),
@@ -33,6 +33,7 @@ const syncQuerySchema = z.object({
 
 export const syncRoutes: Feature = (api, services) => {
   const key = services.keys.tokens;
+  const followers = new Followers(services.db);
 
   api.get(
     '/sync',
@@ -46,7 +47,12 @@ export const syncRoutes: Feature = (api, services) => {
       const { rows, ...pulled } = await holdForChanges(services, caller, { ...query, since }, (listener) =>
         reply.raw.once('close', listener),
       );
-      const cursor = writeCursor(key, caller.clinicId, pulled.cursor);
+      // A server that cannot write must still answer pulls, and notes this on a later one.
+      if (since) await followers.note(caller, since).catch(() => undefined);
+      const { deviceId } = caller;
+      const isUnmoved = since?.deviceId === deviceId && since.point === pulled.cursor.point && rows.length === 0;
+      const issuedAt = isUnmoved ? since.issuedAt : Math.round(services.now());
+      const cursor = writeCursor(key, caller.clinicId, { ...pulled.cursor, deviceId, issuedAt });
       const rest: Omit<SyncPage, 'changes'> = { ...pulled, cursor, serverTime: isoTime(services.now()) };
       await sendJsonText(reply, `{"changes":${changesJson(rows)},${JSON.stringify(rest).slice(1)}`);
     },
@@ -83,7 +89,8 @@ export const syncRoutes: Feature = (api, services) => {
     },
     async ({ caller, commit, body }) => {
       const cursor = readCursor(key, caller.clinicId, body.cursor);
-      return { missingFiles: await commit((write) => recoverRecords(write, services.vault, cursor, body.changes)) };
+      const { vault } = services;
+      return { missingFiles: await commit((write) => recoverRecords(write, vault, caller, cursor, body.changes)) };
     },
   );
 };

@@ -15,7 +15,8 @@ import { chartIdsOf, requireChart } from '../../charts/records/charts';
 import { Refusal } from '../../../runtime/errors';
 import type { Caller } from '../../accounts/auth/caller';
 import type { StaffWrite } from '../../../storage/writes/write';
-import { findEvents, findLoggedPatientId } from './store';
+import { findPatientIdByMrn } from '../../charts/patients/store';
+import { findEvents } from './store';
 
 export const auditQuerySchema = pageQuerySchema.extend({
   cursor: z.coerce.number().int().min(1).optional(),
@@ -53,7 +54,7 @@ export async function recordDeviceEvent(write: StaffWrite, caller: Caller, event
 
 /** Undefined where the filter names no patient, and empty where it names none that exists. */
 async function chartIdsFor(scope: Scope, { mrn, patientId }: AuditQuery): Promise<string[] | undefined> {
-  const id = mrn ? await findLoggedPatientId(scope, mrn) : patientId;
+  const id = mrn ? await findPatientIdByMrn(scope, mrn) : patientId;
   if (!id) return mrn ? [] : undefined;
   const chartIds = await chartIdsOf(scope, id);
   return !patientId || chartIds.includes(patientId) ? chartIds : [];

@@ -1,7 +1,6 @@
-import { type AuditAction, type AuditEvent, mrnKey } from '@clinic-photos/domain';
+import type { AuditAction, AuditEvent } from '@clinic-photos/domain';
 import { sql } from 'kysely';
 import type { Scope } from '../../../storage/db/schema';
-import { findPatientIdByMrn } from '../../charts/patients/store';
 
 export interface EventFilter {
   /** A chart's id, and those that were merged into it. */
@@ -14,17 +13,6 @@ export interface EventFilter {
 }
 
 export type PlacedEvent = AuditEvent & { position: number };
-
-/** The MRN's holder, or else a patient who had it before a merge, since the log still shows that MRN. */
-export async function findLoggedPatientId(scope: Scope, mrn: string): Promise<string | undefined> {
-  const merged = scope.db
-    .selectFrom('patientKeys')
-    .select('patientId')
-    .where('clinicId', '=', scope.clinicId)
-    .where('deleted', '=', 1)
-    .where(sql`upper(mrn)`, '=', mrnKey(mrn));
-  return (await findPatientIdByMrn(scope, mrn)) ?? (await merged.executeTakeFirst())?.patientId;
-}
 
 /** Newest first, in the order that the server learnt of them. */
 export function findEvents({ db, clinicId }: Scope, filter: EventFilter): Promise<PlacedEvent[]> {
@@ -55,7 +43,7 @@ export function findEvents({ db, clinicId }: Scope, filter: EventFilter): Promis
     )
     .select(['position', 'event.id', 'event.clinicId', 'action', 'targetType', 'targetId', 'at', 'receivedAt'])
     .select(['event.userId', 'users.displayName as userName', 'deviceId', 'devices.label as deviceLabel'])
-    .select(['event.patientId', 'mrn'])
+    .select(['event.patientId', 'mrn', 'reason'])
     .orderBy('position', 'desc')
     .execute();
 }

@@ -8,6 +8,7 @@ import {
   mrnSchema,
   newExportSchema,
   roleCan,
+  requireShown,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
 import type { Caller } from '../../accounts/auth/caller';
@@ -20,7 +21,7 @@ import { bytesOf } from '../../files/routes';
 import { type Access, PUBLIC } from '../../accounts/access';
 import { type Feature, idParamsSchema } from '../../api';
 import { findPatientIdByMrn } from '../../charts/patients/store';
-import { getPatient, requireShown } from '../../charts/records/charts';
+import { getPatient } from '../../charts/records/charts';
 import { contentsOf } from './contents';
 import { listLockedExports, lockExport } from './locked-exports';
 import { readOriginal } from './originals';
