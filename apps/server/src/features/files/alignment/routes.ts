@@ -56,8 +56,8 @@ export const alignmentRoutes: Feature = (api, { vault }) => {
         response: { 200: foundEyesSchema },
       },
     },
-    async ({ scope, params }) => ({
-      eyes: await aligner.findEyes(scope, requirePhoto(await getStoredMedia(scope, params.id))),
+    async (request) => ({
+      eyes: await aligner.findEyes(request.scope, requirePhoto(await getStoredMedia(request, request.params.id))),
     }),
   );
 };
