@@ -14,6 +14,7 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   'p-limit',
   'yocto-queue',
+  'uuid',
 ];
 
 function phoneProject(system) {

@@ -5,7 +5,10 @@ import { Camera, type CameraHandle, useCameraAccess } from '@/platform/camera';
 import { preparePhoto, sweepPlainFiles } from '@/platform/photo';
 import { filesAtRest, leaveFile, phone } from '../support/phone';
 import { cornersPicture, describePicture } from '../support/pictures';
+import { startSkia } from '../support/skia';
 import { PHOTO_CONTRACT, uprightJpeg } from './photo-contract';
+
+jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaModule);
 
 const pickedFile = (name: string, bytes: Uint8Array) => ({ picked: { uri: leaveFile(name, bytes) } });
 
@@ -34,6 +37,16 @@ test.each(['back', 'front'] as const)('a shot from the %s camera keeps left and 
   expect(onReady).toHaveBeenLastCalledWith({ width: 3072, height: 4096, previewIsMirrored: facing === 'front' });
   const { jpeg } = await preparePhoto(await camera.current!.shoot());
   expect(await describePicture(jpeg)).toEqual(uprightJpeg([600, 800]));
+  expectNothingLeftBehind();
+});
+
+test('a shot comes with a small copy of its pixels, for the check of its sharpness', async () => {
+  await startSkia();
+  phone.scene = await cornersPicture(1200, 1600);
+  const camera = createRef<CameraHandle>();
+  render(<Camera ref={camera} />);
+  const { sample } = await preparePhoto(await camera.current!.shoot());
+  expect([sample?.width, sample?.height, sample?.rgba.length]).toEqual([384, 512, 384 * 512 * 4]);
   expectNothingLeftBehind();
 });
 

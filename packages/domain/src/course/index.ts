@@ -4,4 +4,5 @@ export * from './grid';
 export * from './measuring';
 export * from './orientation';
 export * from './pairing';
+export * from './shot-check';
 export * from './sites';

@@ -1,4 +1,4 @@
-import { PHOTO_LONG_EDGE, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
+import { CHECKED_LONG_EDGE, PHOTO_LONG_EDGE, type Pixels, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
 import type { Bytes } from '@clinic-photos/sync';
 import type { PictureRef } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -29,6 +29,21 @@ async function encode(image: ImageRef, quality: number): Promise<Bytes> {
   }
 }
 
+/** The manipulator gives no pixels, so Skia reads them from its best JPEG. */
+async function pixelsOf(image: ImageRef): Promise<Pixels | undefined> {
+  const { AlphaType, ColorType, Skia } = await import('@shopify/react-native-skia');
+  const { width, height } = image;
+  const decoded = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(await encode(image, 1)));
+  const rgba = decoded?.readPixels(0, 0, {
+    width,
+    height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  decoded?.dispose();
+  return rgba instanceof Uint8Array ? { width, height, rgba } : undefined;
+}
+
 async function develop(shot: RawShot): Promise<PreparedPhoto> {
   // A bitmap is tens of megabytes that the garbage collector cannot see. Steps may share one, so all go at the end.
   const held: { release(): void }[] = 'frame' in shot ? [shot.frame] : [];
@@ -45,9 +60,13 @@ async function develop(shot: RawShot): Promise<PreparedPhoto> {
     // Measured only once it is upright: a source may report its size before rotation.
     const upright = await render('frame' in shot ? shot.frame : shot.picked.uri, []);
     const photo = await render(upright, reductionSteps(upright, PHOTO_LONG_EDGE));
-    const small = await render(photo, reductionSteps(photo, THUMBNAIL_LONG_EDGE));
+    const checked = await render(photo, reductionSteps(photo, CHECKED_LONG_EDGE));
+    const small = await render(checked, reductionSteps(checked, THUMBNAIL_LONG_EDGE));
     const jpeg = await encode(photo, PHOTO_QUALITY);
-    return { jpeg, thumbnail: await encode(small, THUMBNAIL_QUALITY), width: photo.width, height: photo.height };
+    const thumbnail = await encode(small, THUMBNAIL_QUALITY);
+    // A photo that cannot be checked is still a photo.
+    const sample = 'frame' in shot ? await pixelsOf(checked).catch(() => undefined) : undefined;
+    return { jpeg, thumbnail, sample, width: photo.width, height: photo.height };
   } finally {
     for (const object of held) object.release();
   }

@@ -1,4 +1,4 @@
-import { PHOTO_LONG_EDGE, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
+import { CHECKED_LONG_EDGE, PHOTO_LONG_EDGE, THUMBNAIL_LONG_EDGE } from '@clinic-photos/domain';
 import { encodePhoto, type EncodingJob } from '../web/canvas-encoder';
 import type { EncodingReply } from '../web/encoder-worker';
 import type { PreparedPhoto, PreparePhoto, ShotOf, SweepPlainFiles } from './types';
@@ -33,7 +33,7 @@ function encodeInWorker(worker: Worker, job: EncodingJob): Promise<PreparedPhoto
 export const preparePhoto: PreparePhoto<ImageBitmap | VideoFrame> = async (shot) => {
   const source = 'frame' in shot ? shot.frame : shot.picked.file;
   if (!source) throw new Error('The chosen file could not be read');
-  const job = { source, photoEdge: PHOTO_LONG_EDGE, thumbnailEdge: THUMBNAIL_LONG_EDGE };
+  const job = { source, photoEdge: PHOTO_LONG_EDGE, sampleEdge: CHECKED_LONG_EDGE, thumbnailEdge: THUMBNAIL_LONG_EDGE };
   const worker = readyWorkers[turn++ % readyWorkers.length];
   // A shot never waits for a script that may not arrive.
   return worker ? encodeInWorker(worker, job) : encodePhoto(job);

@@ -1,3 +1,4 @@
+import type { Pixels } from '@clinic-photos/domain';
 import type { Bytes } from '@clinic-photos/sync';
 
 export interface Size {
@@ -17,6 +18,8 @@ export type ShotOf<Frame> = { frame: Frame } | { picked: PickedImage };
 export interface PreparedPhoto extends Size {
   jpeg: Bytes;
   thumbnail: Bytes;
+  /** A small copy of a camera's shot, for `flawOf`. */
+  sample?: Pixels;
 }
 
 /**

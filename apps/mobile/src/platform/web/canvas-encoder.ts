@@ -18,6 +18,7 @@ const PROBE_NOISE = 16;
 export interface EncodingJob {
   source: ImageBitmap | VideoFrame | Blob;
   photoEdge: number;
+  sampleEdge: number;
   thumbnailEdge: number;
 }
 
@@ -74,7 +75,12 @@ export async function requireTrueEncoder(): Promise<void> {
   if (!isTrue) throw new Error(FALSE_ENCODER, { cause: 'The canvas gave false pixels' });
 }
 
-export async function encodePhoto({ source, photoEdge, thumbnailEdge }: EncodingJob): Promise<PreparedPhoto> {
+export async function encodePhoto({
+  source,
+  photoEdge,
+  sampleEdge,
+  thumbnailEdge,
+}: EncodingJob): Promise<PreparedPhoto> {
   // Decoding applies a file's EXIF orientation.
   const image = source instanceof Blob ? await createImageBitmap(source) : source;
   let photo: OffscreenCanvas;
@@ -85,6 +91,9 @@ export async function encodePhoto({ source, photoEdge, thumbnailEdge }: Encoding
     image.close();
   }
   const [jpeg] = await Promise.all([encode(photo, PHOTO_QUALITY), requireTrueEncoder()]);
-  const thumbnail = await encode(draw(photo, thumbnailEdge), THUMBNAIL_QUALITY);
-  return { width: photo.width, height: photo.height, jpeg, thumbnail };
+  const small = draw(photo, sampleEdge);
+  const thumbnail = await encode(draw(small, thumbnailEdge), THUMBNAIL_QUALITY);
+  const { width, height, data: rgba } = contextOf(small).getImageData(0, 0, small.width, small.height);
+  const sample = source instanceof Blob ? undefined : { width, height, rgba };
+  return { width: photo.width, height: photo.height, jpeg, thumbnail, sample };
 }

@@ -1,4 +1,4 @@
-import { calendarDateOf, type MediaDetails } from '@clinic-photos/domain';
+import { calendarDateOf, type MediaDetails, type Pixels } from '@clinic-photos/domain';
 import type { Bytes, Engine, Live } from '@clinic-photos/sync';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { createStore } from 'zustand/vanilla';
@@ -21,6 +21,11 @@ interface PreparedShot {
   thumbnail: Bytes;
   width: number;
   height: number;
+  sample?: Pixels;
+}
+
+export interface SavedShot extends Pick<PreparedShot, 'sample'> {
+  id: string;
 }
 
 export interface PipelineLoad {
@@ -52,10 +57,10 @@ export class ShotPipeline<Shot> {
   }
 
   /**
-   * Shoots now, and resolves to the photo's id once it is durable. With no room for another shot it
+   * Shoots now, and resolves once the photo is durable. With no room for another shot it
    * refuses, since a delayed shot would show whatever the camera points at by then.
    */
-  async take(shoot: () => Promise<Shot>, filing: ShotFiling | Promise<ShotFiling>): Promise<string> {
+  async take(shoot: () => Promise<Shot>, filing: ShotFiling | Promise<ShotFiling>): Promise<SavedShot> {
     if (!hasRoom(this.store.getState())) throw new Error('Earlier photos are still being saved.');
     // Reserved at the shutter, so the shot is queued even if the session ends while it is encoded.
     const slot = this.engine.write.reserveFile();
@@ -67,12 +72,14 @@ export class ShotPipeline<Shot> {
     const placed = Promise.all([filing, this.placing(async () => this.episodeFor(await filing))]);
     const earlier = this.lastSave;
     const saved = Promise.all([prepared, placed, earlier]).then(
-      ([{ jpeg, thumbnail, width, height }, [details, episodeId]]) =>
-        slot.add({
+      async ([{ jpeg, thumbnail, width, height, sample }, [details, episodeId]]) => {
+        const id = await slot.add({
           details: { ...details, episodeId, kind: 'photo', width, height },
           content: jpeg,
           thumbnail,
-        }),
+        });
+        return { id, sample };
+      },
       (error: unknown) => {
         slot.cancel();
         throw error;

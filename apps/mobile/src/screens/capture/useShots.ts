@@ -105,7 +105,7 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
       onTaken();
       return shot;
     };
-    const saved = untilSaved(pipeline.take(shoot, filing)).catch((error: unknown) => {
+    const saved = untilSaved(pipeline.take(shoot, filing).then(({ id }) => id)).catch((error: unknown) => {
       setPresses((all) => all.map((other) => (other === press ? { ...press, state: 'failed' } : other)));
       // A toast reaches the doctor on whatever screen they have moved to.
       toast(`The photo was not saved. ${errorMessage(error)}`, 'error');

@@ -11,16 +11,14 @@ const HEAD_AND_NECK =
   across('0,62 36,69 64,90 79,124 80,160 77,190', '0,299 20,295 44,277 65,249 74,216 77,190') +
   paired(curves('79,174 85,166 92,171 92,190 86,210 80,221 74,219', '51,270 50,300 56,326 84,345 122,358 150,370'));
 
-const UPPER_FACE =
-  paired(
-    placed(EYE, { x: 34, y: 180 }) +
-      curves(
-        '15,164 30,159 46,157 60,165',
-        '10,186 9,200 12,212',
-        '14,213 19,221 17,228 12,229',
-        '16,358 44,351 78,354',
-      ),
-  ) + across('0,231 6,229 11,226', '0,112 30,112 54,124 67,148 75,176', '0,366 8,364 13,359');
+const OPEN_EYES = paired(placed(EYE, { x: 34, y: 180 }));
+const BROW = curves('15,164 30,159 46,157 60,165');
+
+const NOSE_AND_HAIRLINE =
+  paired(curves('10,186 9,200 12,212', '14,213 19,221 17,228 12,229', '16,358 44,351 78,354')) +
+  across('0,231 6,229 11,226', '0,112 30,112 54,124 67,148 75,176', '0,366 8,364 13,359');
+
+const UPPER_FACE = OPEN_EYES + paired(BROW) + NOSE_AND_HAIRLINE;
 
 const RESTING_LIPS = across('0,247 7,244.5 17,248 28,254', '0,255.5 9,254 19,255 28,254', '0,266 12,264 22,259 28,254');
 
@@ -44,6 +42,18 @@ export const FACE_FRONT: Drawing = {
 };
 
 export const FACE_SMILING: Drawing = { ...FACE_FRONT, detail: UPPER_FACE + SMILE };
+
+const expressing = (detail: string): Drawing => ({ ...FACE_FRONT, detail: NOSE_AND_HAIRLINE + detail });
+const KNITTED_BROWS = paired(curves('10,170 28,164 45,159 60,163', '4,152 5,161 4,170'));
+
+export const BROWS_RAISED = expressing(
+  OPEN_EYES + paired(placed(BROW, { y: -12 })) + across('0,124 24,123 46,128', '0,134 24,133 46,137') + RESTING_LIPS,
+);
+export const FROWNING = expressing(OPEN_EYES + KNITTED_BROWS + RESTING_LIPS);
+export const EYES_SHUT = expressing(
+  paired(curves('18,181 34,184 51,180') + 'M56,176L66,171M57,181L68,181M56,186L66,191') + KNITTED_BROWS + RESTING_LIPS,
+);
+export const PUCKERING = expressing(OPEN_EYES + paired(BROW) + ellipse(0, 255, 15, 13) + ellipse(0, 255, 4, 3));
 
 /** The patient's right cheek shows, so they look to the right of the picture. */
 export const FACE_OBLIQUE_RIGHT: Drawing = {

@@ -16,7 +16,12 @@ import { cx } from '@/theme';
 import { Guide } from '../guides/Guide';
 
 /** Where a list's first view would not tell it from another. */
-const COVERS: Record<string, string> = { nose: 'nose.base', dental: 'dental.front-bite', lesion: 'lesion.close-up' };
+const COVERS: Record<string, string> = {
+  nose: 'nose.base',
+  expression: 'expression.smile',
+  dental: 'dental.front-bite',
+  lesion: 'lesion.close-up',
+};
 
 interface ListPickerProps {
   list: ViewList | null;
