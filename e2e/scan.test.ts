@@ -28,7 +28,7 @@ test('acceptance check 2: an unknown wristband starts a patient, who is given a 
 
   await fill(form, { 'Full name': PATIENT.fullName, 'Date of birth': PATIENT.dob, Diagnosis: 'no such illness' });
   await form.getByText('No ICD-11 match').waitFor();
-  await page.route('**/icd/search?q=slow', () => {});
+  await page.route('**/lookup', (route) => route.request().postData().includes('q=slow') || route.continue());
   await fill(form, { Diagnosis: 'slow' });
   await form.getByText('ICD-11 search is unavailable').waitFor();
   await fill(form, { Diagnosis: 'scar' });

@@ -1,3 +1,4 @@
+import { roleCan } from '@clinic-photos/domain';
 import type { Engine } from '@clinic-photos/sync';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -10,7 +11,7 @@ import { host } from '@/platform/host';
 import { useIsWide } from '@/theme';
 import { ActionSheet } from './ActionSheet';
 import { Avatar } from './Avatar';
-import { confirm } from './confirm';
+import { confirm, type Question } from './confirm';
 import { errorMessage } from './error-message';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
@@ -25,20 +26,37 @@ const DROP_DRAFT = {
   showsWhenLocked: true,
 };
 
-/** Asks first while work exists only on this device. */
+const BRIEF_WAIT_MS = 1500;
+
+/** Asks afresh, since the server may have gone a moment ago. */
+async function serverAnswers({ status, session }: Engine): Promise<boolean> {
+  if (!status.getState().online) return false;
+  const silence = new Promise((_answer, fail) => setTimeout(fail, BRIEF_WAIT_MS));
+  return Promise.race([session.health(), silence]).then(
+    () => true,
+    () => false,
+  );
+}
+
+async function warningFor(engine: Engine): Promise<Pick<Question, 'title' | 'message' | 'cancelLabel'> | null> {
+  const { session, unsentCount } = engine.status.getState();
+  const unsent = 'Unsent work stays on this device, encrypted, and is sent when the app can reach the server.';
+  if ('user' in session && roleCan(session.user.role, 'readCharts') && !(await serverAnswers(engine))) {
+    const closed = `Signing in needs the server. Until it is back, nobody can open charts or take photos on this device, not even ${session.user.displayName}.`;
+    const message = unsentCount > 0 ? `${closed} ${unsent}` : closed;
+    return { title: 'The server cannot be reached', message, cancelLabel: 'Stay signed in' };
+  }
+  if (unsentCount === 0) return null;
+  return { title: `${unsentCount === 1 ? '1 item has' : `${unsentCount} items have`} not been sent yet`, message: unsent };
+}
+
+/** Asks first while work exists only on this device, or nobody could sign in again. */
 export async function signOut(engine: Engine): Promise<void> {
   await allSaved();
   if (hasDrafts() && !(await confirm(DROP_DRAFT))) return;
-  const { unsentCount } = engine.status.getState();
-  const confirmed =
-    unsentCount === 0 ||
-    (await confirm({
-      title: `${unsentCount === 1 ? '1 item has' : `${unsentCount} items have`} not been sent yet`,
-      message: 'Unsent work stays on this device, encrypted, and is sent when the app can reach the server.',
-      confirmLabel: 'Sign out',
-      showsWhenLocked: true,
-    }));
-  if (confirmed) await engine.session.signOut().catch((error: unknown) => toast(errorMessage(error), 'error'));
+  const warning = await warningFor(engine);
+  if (warning && !(await confirm({ ...warning, confirmLabel: 'Sign out', showsWhenLocked: true }))) return;
+  await engine.session.signOut().catch((error: unknown) => toast(errorMessage(error), 'error'));
 }
 
 export function AccountMenu(): ReactElement {
