@@ -15,7 +15,9 @@ test('offline shots survive Change user, and once sent give their space back to 
 }) => {
   await seedChart(clinic);
   // Noise makes a photo of a real one's size.
-  const scene = await sharp(randomBytes(1280 * 960), { raw: { width: 1280, height: 960, channels: 1 } }).png().toBuffer();
+  const scene = await sharp(randomBytes(1280 * 960), { raw: { width: 1280, height: 960, channels: 1 } })
+    .png()
+    .toBuffer();
   const device = await openDevice({ size: 'phone', camera: scene, persistent: true });
   const usage = () => device.page.evaluate(async () => (await navigator.storage.estimate()).usage);
   await openPatient(device.page, PATIENT.fullName);

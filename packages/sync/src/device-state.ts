@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { LocalCopies } from './files/local-copies';
-import { roomMakingStore } from './files/room-making-store';
 import { Connection } from './net/connection';
 import { UploadCredentials } from './outbox/credentials';
 import { Outbox } from './outbox/outbox';
 import type { Ports } from './ports';
-import { ReadAheadStore } from './storage/read-ahead-store';
+import { ReadAheadStore, roomMakingStore } from './storage/device-store';
 import type { Directory, Status } from './types';
 import { EMPTY_DIRECTORY } from './view/directory-view';
 

@@ -1,5 +1,5 @@
 export { createEngine } from './engine';
 export { ApiError, InputError, OfflineError } from './errors';
 export * from './ports';
-export { listingOf } from './replica/listing';
+export { listingOf } from './replica/roster';
 export type * from './types';

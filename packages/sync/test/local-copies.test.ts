@@ -2,7 +2,7 @@ import { DAY_MS } from '@clinic-photos/domain';
 import { describe, expect, test } from 'vitest';
 import { StorageFullError } from '../src';
 import { LocalCopies } from '../src/files/local-copies';
-import { roomMakingStore } from '../src/files/room-making-store';
+import { roomMakingStore } from '../src/storage/device-store';
 import { MemoryDisk } from './support';
 
 const MEBIBYTE = 1024 * 1024;

@@ -47,7 +47,10 @@ async function warningFor(engine: Engine): Promise<Pick<Question, 'title' | 'mes
     return { title: 'The server cannot be reached', message, cancelLabel: 'Stay signed in' };
   }
   if (unsentCount === 0) return null;
-  return { title: `${unsentCount === 1 ? '1 item has' : `${unsentCount} items have`} not been sent yet`, message: unsent };
+  return {
+    title: `${unsentCount === 1 ? '1 item has' : `${unsentCount} items have`} not been sent yet`,
+    message: unsent,
+  };
 }
 
 /** Asks first while work exists only on this device, or nobody could sign in again. */

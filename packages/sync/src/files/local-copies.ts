@@ -1,4 +1,4 @@
-import { LOCAL_COPY_LIFETIME_MS, type Media, MINUTE_MS } from '@clinic-photos/domain';
+import { DAY_MS, LOCAL_COPY_LIFETIME_MS, type Media, MINUTE_MS } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { decodeJson, encodeJson } from '../bytes';
@@ -8,7 +8,6 @@ import { type FilePart, originalName, partsOf } from '../storage/parts';
 import type { StorageState } from '../types';
 import { CopyIndex, type CopyInfo } from './copy-index';
 import { type ClockReading, ExpiryClock } from './expiry-clock';
-import { FreeSpace, RESERVE_BYTES } from './free-space';
 
 const MEBIBYTE = 1024 * 1024;
 const BUDGET_BYTES = { phone: 2048 * MEBIBYTE, tablet: 4096 * MEBIBYTE, workstation: 20_480 * MEBIBYTE };
@@ -19,6 +18,31 @@ type SealedPart = (part: FilePart) => Promise<Bytes>;
 
 const isOriginal = ({ name }: CopyInfo): boolean => name.endsWith(originalName(''));
 const mediaIdOf = (name: string): string => name.slice(0, name.indexOf('.'));
+
+/** Kept free for new shots. */
+const RESERVE_BYTES = 300 * 1024 * 1024;
+
+/** The room left on the device. Chromium reports 10 GB whatever is left, so a refused write outranks the report for a day. */
+class FreeSpace {
+  private full: { at: number; usedBytes: number } | null = null;
+
+  constructor(
+    private readonly ports: Pick<Ports, 'cache' | 'clock'>,
+    private readonly usedBytes: () => number,
+  ) {}
+
+  async bytes(): Promise<number> {
+    const reported = await this.ports.cache.freeBytes();
+    const { full } = this;
+    if (!full || Math.abs(this.ports.clock.now() - full.at) > DAY_MS) return reported;
+    return Math.min(reported, full.usedBytes - this.usedBytes());
+  }
+
+  async noteRefusedWrite(): Promise<void> {
+    if ((await this.ports.cache.freeBytes()) < RESERVE_BYTES) return;
+    this.full = { at: this.ports.clock.now(), usedBytes: this.usedBytes() };
+  }
+}
 
 /** Sealed copies of what the server has stored, their expiry and the space that they take. Losing one loses nothing. */
 export class LocalCopies {

@@ -1,9 +1,8 @@
 import type { Change } from '@clinic-photos/domain';
 import { deletions, orderedKey, type SealedStore } from '../storage/sealed-store';
-import { inListOrder, listingOf } from './listing';
 import { type ChangeTable, packChanges, unpackChanges } from './packed-changes';
 import { RecordSet } from './record-set';
-import { Roster } from './roster';
+import { inListOrder, listingOf, Roster } from './roster';
 
 const SEGMENT_PREFIX = 'replica/directory/';
 const OPEN_SEGMENT_RECORDS = 200;

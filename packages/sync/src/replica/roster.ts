@@ -1,4 +1,4 @@
-import type { ChangeType, Patient, RecordOf } from '@clinic-photos/domain';
+import { type ChangeType, type Patient, patientSearchKey, type RecordOf } from '@clinic-photos/domain';
 import type { StoreWrite } from '../ports';
 import { DamagedDataError, orderedKey, type SealedStore } from '../storage/sealed-store';
 import type { Listing } from '../types';
@@ -13,6 +13,18 @@ const PAGE_PATIENTS = 250;
 
 type Columns = { [Field in Exclude<keyof Listing, 'patient'>]: Listing[Field][] };
 type Page = () => ReadonlyMap<string, Patient>;
+
+export function listingOf(patient: Patient): Listing {
+  const { id, deleted, lastReceivedAt } = patient;
+  const receivedAt = lastReceivedAt ? Date.parse(lastReceivedAt) : 0;
+  return { id, searchKey: patientSearchKey(patient), receivedAt, deleted, patient };
+}
+
+/** Keys are already folded, so plain order is right and far quicker than a collator. */
+export function inListOrder(first: Listing, second: Listing): number {
+  if (first.searchKey !== second.searchKey) return first.searchKey < second.searchKey ? -1 : 1;
+  return first.id < second.id ? -1 : 1;
+}
 
 function pageKeys(patientCount: number): string[] {
   return Array.from({ length: Math.ceil(patientCount / PAGE_PATIENTS) }, (_, page) => orderedKey(PAGE_PREFIX, page));

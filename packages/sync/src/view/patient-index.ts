@@ -1,7 +1,6 @@
 import { foldText, mrnKey, type Patient, searchWords } from '@clinic-photos/domain';
 import { shallow } from 'zustand/vanilla/shallow';
-import { inListOrder, listingOf } from '../replica/listing';
-import { Roster } from '../replica/roster';
+import { inListOrder, listingOf, Roster } from '../replica/roster';
 import type { Listing } from '../types';
 
 /** How many of the listings, which are in order, come before this one. */
