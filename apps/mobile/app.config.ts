@@ -8,6 +8,13 @@ const CAMERA_REASON = 'The camera takes clinical photos and scans wristbands and
 // Not upside down, where expo-camera on iOS crops away nearly half of what the preview showed.
 const IOS_ORIENTATIONS = ['Portrait', 'LandscapeLeft', 'LandscapeRight'].map((name) => `UIInterfaceOrientation${name}`);
 
+/** A phone installs an update only if this rises: 0.2.0 gives 200000, and CLINIC_PHOTOS_BUILD adds up to 999. */
+function buildNumber(): number {
+  const build = process.env.CLINIC_PHOTOS_BUILD ?? '0';
+  if (!/^\d{1,3}$/.test(build)) throw new Error('CLINIC_PHOTOS_BUILD must be a number from 0 to 999');
+  return version.split('.').reduce((number, part) => number * 100 + parseInt(part), 0) * 1000 + Number(build);
+}
+
 const config: ExpoConfig = {
   name: 'Clinic Photo Records',
   slug: 'clinic-photos',
@@ -17,6 +24,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber()),
     supportsTablet: true,
     // Beside another app, iPadOS stops the camera.
     requireFullScreen: true,
@@ -29,6 +37,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber(),
     adaptiveIcon: { foregroundImage: ICON, backgroundColor: ICON_BACKGROUND },
     allowBackup: false,
     // The template and libraries ask for these. The app and the system's pickers need none of them.
@@ -44,6 +53,9 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    // Built with Xcode 27, an app without scenes stops at launch. Android 9 and 10 cannot offer the passcode beside
+    // strong biometrics, only beside face unlock that a photo can fool.
+    ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { minSdkVersion: 30 } }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
     [
@@ -61,6 +73,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: ICON, imageWidth: 120, backgroundColor: ICON_BACKGROUND }],
     '@react-native-community/datetimepicker',
     './plugins/android-network',
+    './plugins/android-signing',
   ],
   extra: { serverUrl: process.env.CLINIC_PHOTOS_SERVER_URL },
 };

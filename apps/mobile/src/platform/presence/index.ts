@@ -13,12 +13,13 @@ function refuseScreenshots(): Promise<void> {
   return preventScreenCaptureAsync(String((refusals += 1))).catch(() => {});
 }
 
-export const hideFromSwitcher: HideFromSwitcher = () => {
-  if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(FULL_BLUR);
-  // Android blanks the switcher only for a window that also refuses screenshots. The app outlives its window,
-  // which is made anew after a change of font size or language.
+export const hideFromSwitcher: HideFromSwitcher = async () => {
+  // A screenshot would go to the gallery. The app outlives its window, which Android makes anew after a change of
+  // font size or language, and iOS with each new scene.
   AppState.addEventListener('change', (state) => {
     if (state === 'active') void refuseScreenshots();
   });
-  return refuseScreenshots();
+  await refuseScreenshots();
+  // Android blanks the switcher for a window that refuses screenshots.
+  if (Platform.OS === 'ios') await enableAppSwitcherProtectionAsync(FULL_BLUR);
 };
