@@ -3,7 +3,7 @@ import type { Engine, Rendition } from '@clinic-photos/sync';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useEngine, useStatus } from '@/engine';
 import { useLocked } from '@/engine/lock';
-import { createImageSource } from '@/platform/image-source';
+import { createImageSource, PAUSE_BEFORE_ORIGINAL_MS } from '@/platform/image-source';
 import { ImageCache } from './image-cache';
 import { perEngine } from './per-engine';
 
@@ -51,7 +51,10 @@ async function sharpen(
   const renditions = renditionsToRead(cache, media, upTo);
   let image = NOTHING_YET;
   for (const rendition of renditions) {
-    if (engine.status.getState().session.phase !== 'active') return;
+    if (rendition === 'content' && PAUSE_BEFORE_ORIGINAL_MS > 0 && !cache.has(cacheKey(media, rendition))) {
+      await new Promise((resolve) => setTimeout(resolve, PAUSE_BEFORE_ORIGINAL_MS));
+    }
+    if (signal.aborted || engine.status.getState().session.phase !== 'active') return;
     try {
       const uri = await cache.hold(cacheKey(media, rendition), () => engine.files.read(media, rendition), signal);
       if (uri) image = { ...image, uri, rendition, error: null };

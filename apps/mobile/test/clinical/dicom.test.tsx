@@ -13,7 +13,7 @@ import {
   expectedSummary,
 } from '../../../../packages/domain/test/dicom-files';
 import { startClinic } from '../support/clinic';
-import { startSkia } from '../support/skia';
+import { skiaModule, startSkia } from '../support/skia';
 
 jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaModule);
 
@@ -23,16 +23,26 @@ const withSharedData = fs.existsSync(FOLDER) ? test : test.skip;
 const eventually = <Result,>(check: () => Result) => waitFor(check, { timeout: 100_000 });
 const isCompressed = ({ transferSyntax }: ExpectedDicom) => /^1\.2\.840\.10008\.1\.2\.[45]/.test(transferSyntax);
 
-test('Skia is given the windowed pixels', async () => {
+test.each([1, 3] as const)('the shader shows a frame of %i channels as the shared windowing does', async (channels) => {
   await startSkia();
-  const shape = { width: 2, height: 1, channels: 1, aspectRatio: 2, reduced: false, frames: 1 } as const;
-  const window = { center: 128, width: 256 };
-  const tone = { slope: 1, intercept: 0, inverted: true, window, curve: null };
-  const picture = renderDicomFrame({ ...shape, ...tone, samples: Uint16Array.of(5, 900) }, window);
-  render(<PixelView picture={picture} box={{ width: 300, height: 150 }} scale={1} />);
+  const [width, height, pointsPerSample] = [7, 5, 4];
+  const scattered = Array.from({ length: width * height * channels }, (_, index) => index * 40_503);
+  const samples = channels === 1 ? Uint16Array.from(scattered) : Uint8Array.from(scattered);
+  const window = channels === 1 ? { center: 30_000, width: 90_000 } : { center: 100, width: 180 };
+  const tone = { slope: 1.5, intercept: -20, inverted: channels === 1, window, curve: null };
+  const frame = { width, height, channels, aspectRatio: width / height, reduced: false, frames: 1, ...tone, samples };
+  const box = { width: width * pointsPerSample, height: height * pointsPerSample };
+  render(<PixelView frame={frame} window={window} dragging={false} box={box} scale={1} />);
 
-  const { image, width } = (await screen.findByTestId('skia', {}, { timeout: 30_000 })).props;
-  expect([width, ...image.readPixels()]).toEqual([300, 250, 250, 250, 255, 0, 0, 0, 255]);
+  const { picture } = (await screen.findByTestId('skia-picture', {}, { timeout: 30_000 })).props;
+  const surface = skiaModule.Skia.Surface.Make(box.width, box.height);
+  surface.getCanvas().drawPicture(picture);
+  const drawn = surface.makeImageSnapshot().readPixels();
+  const centres = Array.from({ length: width * height }, (_, index) => {
+    const [x, y] = [index % width, Math.floor(index / width)].map((place) => (place + 0.5) * pointsPerSample);
+    return [...drawn.subarray((y! * box.width + x!) * 4).slice(0, 4)];
+  });
+  expect(centres.flat()).toEqual([...renderDicomFrame(frame, window).rgba]);
 });
 
 async function importAll(engine: Engine, files: ExpectedDicom[]) {

@@ -1,9 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { CodeScanner } from '@/platform/code-scanner';
 import { createSteadyReading } from '@/platform/code-scanner/steady-reading';
 import { DateInput } from '@/platform/date-input';
+import { CodeCamera } from '@/screens/scan/CodeCamera';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -18,12 +19,27 @@ test('the scanner reports a code once, and only after two frames agree', () => {
     const nativeEvent = { type: 'code39', data, cornerPoints: [{ x: frame, y: 0 }] };
     screen.getByTestId('native-camera').props.onBarcodeScanned({ nativeEvent });
   }
-  expect(onRead.mock.calls).toEqual([['QC-157']]);
+  expect(onRead.mock.calls).toEqual([[['QC-157']]]);
 });
 
 test('a code that left the view is reported again', () => {
-  const isSteady = createSteadyReading();
-  expect([0, 100, 200, 9000, 9100].map((now) => isSteady('A', now))).toEqual([false, true, false, false, true]);
+  const steadyCodes = createSteadyReading();
+  expect([0, 100, 200, 9000, 9100].map((now) => steadyCodes('A', now))).toEqual([null, ['A'], null, null, ['A']]);
+});
+
+test('with two codes in view the scanner asks which, and it is zoomed in and has a torch', async () => {
+  const onRead = jest.fn();
+  render(<CodeCamera formats={['code39']} onRead={onRead} fallback="" />);
+  const camera = await screen.findByTestId('native-camera');
+  fireEvent.press(screen.getByLabelText('Torch'));
+  expect(camera.props).toMatchObject({ enableTorch: true, zoom: Platform.OS === 'ios' ? 0.145 : 0.2 });
+  for (const [frame, data] of ['QC-1', 'VISIT-9', 'QC-1', 'VISIT-9'].entries()) {
+    act(() => camera.props.onBarcodeScanned({ nativeEvent: { type: 'code39', data, cornerPoints: [{ x: frame }] } }));
+  }
+  expect(onRead).not.toHaveBeenCalled();
+  expect(screen.queryByTestId('native-camera')).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'QC-1' }));
+  expect(onRead.mock.calls).toEqual([['QC-1']]);
 });
 
 test('the date picker runs in UTC, so a date never moves with the zone', () => {

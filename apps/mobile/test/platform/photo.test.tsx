@@ -1,7 +1,12 @@
+import { randomBytes } from 'node:crypto';
 import { StorageFullError } from '@clinic-photos/sync';
-import { render, renderHook, waitFor } from '@testing-library/react-native';
+import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import Accelerometer from 'expo-sensors/build/Accelerometer';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { Camera, type CameraHandle, useCameraAccess } from '@/platform/camera';
+import { magnified } from '@/platform/camera/zoom';
+import { createImageSource } from '@/platform/image-source';
 import { preparePhoto, sweepPlainFiles } from '@/platform/photo';
 import { filesAtRest, leaveFile, phone } from '../support/phone';
 import { cornersPicture, describePicture } from '../support/pictures';
@@ -34,7 +39,12 @@ test.each(['back', 'front'] as const)('a shot from the %s camera keeps left and 
   const camera = createRef<CameraHandle>();
   const onReady = jest.fn();
   render(<Camera ref={camera} facing={facing} onReady={onReady} />);
-  expect(onReady).toHaveBeenLastCalledWith({ width: 3072, height: 4096, previewIsMirrored: facing === 'front' });
+  expect(onReady).toHaveBeenLastCalledWith({
+    width: 3072,
+    height: 4096,
+    turn: 0,
+    previewIsMirrored: facing === 'front',
+  });
   const { jpeg } = await preparePhoto(await camera.current!.shoot());
   expect(await describePicture(jpeg)).toEqual(uprightJpeg([600, 800]));
   expectNothingLeftBehind();
@@ -48,6 +58,44 @@ test('a shot comes with a small copy of its pixels, for the check of its sharpne
   const { sample } = await preparePhoto(await camera.current!.shoot());
   expect([sample?.width, sample?.height, sample?.rgba.length]).toEqual([384, 512, 384 * 512 * 4]);
   expectNothingLeftBehind();
+});
+
+test('the camera asks for a bounded size on Android, and has a close-up lens with the same framing on an iPhone', () => {
+  const onControls = jest.fn();
+  render(<Camera closeUp onControls={onControls} />);
+  const { pictureSize, selectedLens, zoom } = screen.getByTestId('native-camera').props;
+  expect([onControls.mock.lastCall[0].closeUp, pictureSize, selectedLens, zoom]).toEqual(
+    Platform.OS === 'ios' ? [true, undefined, 'Ultraweitwinkel-Rückkamera', 0.145] : [false, '4096x3072', undefined, 0],
+  );
+});
+
+test('a pinch out and back magnifies evenly and ends at the widest', () => {
+  const zooms = [2, 2, 0.5, 0.25].reduce((all, times) => [...all, magnified(all.at(-1)!, times)], [0]);
+  const expected = Platform.OS === 'ios' ? [0, 0.145, 0.29, 0.145, 0] : [0, 0.2, 0.4, 0.2, 0];
+  expect(zooms).toEqual(expected.map((zoom) => expect.closeTo(zoom)));
+});
+
+test('the frame turns with the last decisive tilt, also once the phone points down', () => {
+  const watch = jest.spyOn(Accelerometer, 'addListener');
+  const onReady = jest.fn();
+  render(<Camera onReady={onReady} />);
+  const sign = Platform.OS === 'ios' ? 1 : -1;
+  const turnWhenPulled = (x: number, y: number, z: number) => {
+    act(() => watch.mock.lastCall![0]({ x: x * sign, y: y * sign, z: z * sign, timestamp: 0 }));
+    return onReady.mock.lastCall[0].turn;
+  };
+  const holds = [
+    turnWhenPulled(-1, 0, 0),
+    turnWhenPulled(0, -0.2, -1),
+    turnWhenPulled(1, 0, 0),
+    turnWhenPulled(0, -1, 0),
+  ];
+  expect(holds).toEqual([90, 90, 270, 0]);
+});
+
+test('a picture reaches the image view byte for byte', () => {
+  const bytes = new Uint8Array(randomBytes(10_000));
+  expect(createImageSource(bytes).uri).toBe(`data:image/jpeg;base64,${Buffer.from(bytes).toString('base64')}`);
 });
 
 test('a photo that cannot be saved says why and leaves nothing behind', async () => {

@@ -58,7 +58,9 @@ test('the iOS project encrypts its database, needs HTTPS and asks only for what 
 
 test("an Android release is signed with the clinic's key or not built, and its number rises", () => {
   const gradle = read('android/app/build.gradle');
-  const signers = [...gradle.matchAll(/(\w+) \{\s+signingConfig signingConfigs\.(\w+)/g)].map((match) => match.slice(1));
+  const signers = [...gradle.matchAll(/(\w+) \{\s+signingConfig signingConfigs\.(\w+)/g)].map((match) =>
+    match.slice(1),
+  );
   expect(signers).toEqual([
     ['debug', 'debug'],
     ['release', 'clinic'],
@@ -76,9 +78,17 @@ test('the Android project encrypts its database, needs HTTPS, makes no backup an
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:networkSecurityConfig="@xml/network_security_config"');
-  expect(read('android/app/src/main/res/xml/network_security_config.xml')).toContain('cleartextTrafficPermitted="false"');
+  expect(read('android/app/src/main/res/xml/network_security_config.xml')).toContain(
+    'cleartextTrafficPermitted="false"',
+  );
   const asked = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g)];
-  expect(asked.map(([, name]) => name).sort()).toEqual(['CAMERA', 'INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
+  expect(asked.map(([, name]) => name).sort()).toEqual([
+    'CAMERA',
+    'INTERNET',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+  ]);
 });
 
 test.each([
@@ -86,6 +96,8 @@ test.each([
   ['android', ['org.clinicphotos.modules.ParcelCourierModule']],
 ])("the app's own native code is linked on %s", async (platform, classes) => {
   const { modules } = JSON.parse(await run('expo/bin/autolinking', 'resolve', '--platform', platform, '--json'));
-  const ours = JSON.stringify(modules.find(({ packageName }: { packageName: string }) => packageName === 'clinic-photos'));
+  const ours = JSON.stringify(
+    modules.find(({ packageName }: { packageName: string }) => packageName === 'clinic-photos'),
+  );
   for (const name of classes) expect(ours).toContain(`"${name}"`);
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { aesModule, cryptoModule } from './native/crypto';
 import { fileSystemModule } from './native/file-system';
 import { cameraModule, CameraNativeView, manipulatorModule } from './native/imaging';
@@ -8,6 +9,7 @@ import { resetPhone, uninstallApp } from './phone';
 
 // Only the Swift and Kotlin halves are replaced, so each library's own JavaScript still runs.
 const NATIVE_MODULES: Record<string, object> = {
+  ...(Platform.OS === 'ios' && { CloseUpLens: { lensName: () => 'Ultraweitwinkel-Rückkamera' } }),
   ExpoCamera: cameraModule,
   ExpoCrypto: cryptoModule,
   ExpoCryptoAES: aesModule,
@@ -22,8 +24,9 @@ const NATIVE_MODULES: Record<string, object> = {
 };
 
 const core = require('expo-modules-core');
-const { requireNativeModule, requireNativeViewManager } = core;
+const { requireNativeModule, requireOptionalNativeModule, requireNativeViewManager } = core;
 core.requireNativeModule = (name: string) => NATIVE_MODULES[name] ?? requireNativeModule(name);
+core.requireOptionalNativeModule = (name: string) => NATIVE_MODULES[name] ?? requireOptionalNativeModule(name);
 core.requireNativeViewManager = (name: string) =>
   name === 'ExpoCamera' ? CameraNativeView : requireNativeViewManager(name);
 

@@ -14,7 +14,6 @@ export const skiaModule = {
   __esModule: true,
   ...require(`${LIBRARY}/types`),
   Canvas: View,
-  Image: standIn('skia'),
   Picture: standIn('skia-picture'),
   createPicture(draw: (canvas: unknown) => void) {
     const recorder = skiaModule.Skia.PictureRecorder();

@@ -52,7 +52,7 @@ test('a phone hides from the switcher, locks after five minutes away, and then s
     expect(phase()).toBe('active');
     // Each return may be to a new window, and the library acts only on a new key.
     const keys = jest.mocked(screenCapture.preventScreenCaptureAsync).mock.calls.flat();
-    expect(new Set(keys).size).toBe(Platform.OS === 'ios' ? 0 : 3);
+    expect(new Set(keys).size).toBe(3);
 
     leaveFile('cache/Camera/shot.jpg', new Uint8Array([1]));
     let finishSave = () => {};

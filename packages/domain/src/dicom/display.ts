@@ -38,7 +38,7 @@ export interface RgbaPicture {
 const WIDEST_WINDOW_FACTOR = 64;
 
 /** The brightness of every possible sample, by the standard's linear window. */
-function brightnessTable(frame: DicomFrame, { center, width }: DicomWindow): Uint8ClampedArray {
+export function brightnessTable(frame: DicomFrame, { center, width }: DicomWindow): Uint8ClampedArray {
   const { slope, intercept, inverted, curve, channels } = frame;
   // The standard counts in whole values, which would leave nothing of a window narrower than one.
   const [middle, span] = width > 1 ? [center - 0.5, width - 1] : [center, width];

@@ -7,10 +7,15 @@ export interface CameraHandleOf<Frame> {
   shoot(): Promise<ShotOf<Frame>>;
 }
 
+/** Degrees clockwise. */
+export type Turn = 0 | 90 | 180 | 270;
+
 /** Give the camera this shape: iOS crops the photo to the preview. A phone reports only the shape, not true pixels. */
 export interface CameraFrame extends Size {
   /** Phones preview the front camera as a mirror. The photo is never mirrored. */
   previewIsMirrored: boolean;
+  /** From the top of the screen to the top of the photo. In a browser the photo follows the screen. */
+  turn?: Turn;
 }
 
 /** What the running camera can do. */
@@ -19,16 +24,25 @@ export interface CameraControls {
   torch: boolean;
   zoom: boolean;
   flip: boolean;
+  /** It has another lens that focuses nearer than the main one. */
+  closeUp?: boolean;
+}
+
+export interface Gravity {
+  x: number;
+  y: number;
+  z: number;
 }
 
 /** Reports the pull of gravity along the device's axes, in any unit and either sign, until the result is called. */
-export type WatchGravity = (listener: (gravity: { x: number; y: number; z: number }) => void) => () => void;
+export type WatchGravity = (listener: (gravity: Gravity) => void) => () => void;
 
 export interface CameraProps<Frame> {
   ref?: Ref<CameraHandleOf<Frame>>;
   facing?: 'back' | 'front';
   flash?: 'auto' | 'on' | 'off';
   torch?: boolean;
+  closeUp?: boolean;
   /** From 0 to 1 of this device's own range. */
   zoom?: number;
   /** Called when a shot can be taken, and again when the frame changes shape. */

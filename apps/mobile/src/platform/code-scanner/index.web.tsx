@@ -8,7 +8,7 @@ export type { CodeFormat } from './types';
 
 const PAUSE_BETWEEN_FRAMES_MS = 80;
 
-export function CodeScanner({ formats, onRead, onProblem, style }: CodeScannerProps): ReactElement {
+export function CodeScanner({ formats, torch, onRead, onProblem, style }: CodeScannerProps): ReactElement {
   const camera = useRef<CameraHandle>(null);
 
   const readFrame = useEffectEvent(async (reader: typeof Reader) => {
@@ -26,10 +26,11 @@ export function CodeScanner({ formats, onRead, onProblem, style }: CodeScannerPr
     async function scan(): Promise<void> {
       const reader = await import('../web/zxing-reader');
       await reader.loadReader();
-      const isSteady = createSteadyReading();
+      const steadyCodes = createSteadyReading();
       while (scanning) {
         const text = await readFrame(reader);
-        if (scanning && text && isSteady(text, Date.now())) reportCode(text);
+        const codes = text && steadyCodes(text, Date.now());
+        if (scanning && codes) reportCode(codes);
         await new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_FRAMES_MS));
       }
     }
@@ -39,5 +40,5 @@ export function CodeScanner({ formats, onRead, onProblem, style }: CodeScannerPr
     };
   }, []);
 
-  return <Camera ref={camera} onProblem={onProblem} style={style} />;
+  return <Camera ref={camera} torch={torch} onProblem={onProblem} style={style} />;
 }

@@ -1,17 +1,27 @@
 const OUT_OF_VIEW_MS = 2000;
 
 /**
- * Returns a test that passes a reading when the one before it was the same, and then not again while the code stays
- * in view. Code 39 has no check digit, so one blurred frame can read as another patient's number.
+ * Returns a function that takes each reading, and gives the codes in view whenever those have changed and are steady.
+ * Code 39 has no check digit, so one blurred frame can read as another patient's number: a code counts only when it
+ * is read again. iOS reports every code of a frame in turn, so two codes show as two texts that alternate.
  */
-export function createSteadyReading(): (text: string, now: number) => boolean {
-  let previous: { text: string; at: number } | undefined;
-  let reported: string | undefined;
+export function createSteadyReading(): (text: string, now: number) => string[] | null {
+  let recent: { text: string; at: number }[] = [];
+  let reported = '';
   return (text, now) => {
-    if (previous && now - previous.at > OUT_OF_VIEW_MS) previous = reported = undefined;
-    const isNew = text === previous?.text && text !== reported;
-    previous = { text, at: now };
-    if (isNew) reported = text;
-    return isNew;
+    recent = recent.filter(({ at }) => now - at <= OUT_OF_VIEW_MS);
+    if (recent.length === 0) reported = '';
+    const earlier = recent.map((reading) => reading.text);
+    recent.push({ text, at: now });
+    if (!earlier.includes(text)) return null;
+
+    const between = earlier.slice(earlier.lastIndexOf(text) + 1);
+    const others = between.filter((other) => earlier.indexOf(other) !== earlier.lastIndexOf(other));
+    // What was read once in between may be a second code, which its next reading will show.
+    if (between.length > 0 && others.length === 0) return null;
+    const inView = [...new Set([text, ...others])].sort();
+    if (JSON.stringify(inView) === reported) return null;
+    reported = JSON.stringify(inView);
+    return inView;
   };
 }

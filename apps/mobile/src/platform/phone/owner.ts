@@ -6,6 +6,10 @@ export async function confirmOwner(): Promise<boolean> {
     throw new Error('Set a passcode for this device in Settings, then try again.');
   }
   // The passcode stays on offer: masks and gloves defeat Face ID and fingerprints.
-  const result = await authenticateAsync({ promptMessage: 'Unlock patient records', disableDeviceFallback: false, biometricsSecurityLevel: 'strong' });
+  const result = await authenticateAsync({
+    promptMessage: 'Unlock patient records',
+    disableDeviceFallback: false,
+    biometricsSecurityLevel: 'strong',
+  });
   return result.success;
 }

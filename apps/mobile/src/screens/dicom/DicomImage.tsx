@@ -1,6 +1,5 @@
-import { renderDicomFrame } from '@clinic-photos/domain';
 import type { DicomFrame, DicomWindow } from '@clinic-photos/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -13,9 +12,6 @@ import type { Zoom } from '@/components/zoom';
 import { PixelView } from '@/platform/pixel-view';
 import { useWindowing } from './useWindowing';
 
-/** A phone's engine is too slow to follow a drag with every pixel of an X-ray. */
-const DRAFT_LONG_EDGE = 640;
-
 function describeWindow({ center, width }: DicomWindow): string {
   const rounded = (value: number): number => Number(value.toFixed(width < 20 ? 2 : 0));
   return `Window ${rounded(width)} · Level ${rounded(center)}`;
@@ -23,11 +19,6 @@ function describeWindow({ center, width }: DicomWindow): string {
 
 export function DicomImage({ frame, zoom, label }: { frame: DicomFrame; zoom: Zoom; label: string }): ReactElement {
   const { window, dragging, drag, reset } = useWindowing(frame, zoom);
-  const { center, width } = window;
-  const picture = useMemo(
-    () => renderDicomFrame(frame, { center, width }, dragging ? DRAFT_LONG_EDGE : Infinity),
-    [frame, center, width, dragging],
-  );
   const { pose } = zoom;
   const [scale, setScale] = useState(1);
   useAnimatedReaction(
@@ -42,7 +33,7 @@ export function DicomImage({ frame, zoom, label }: { frame: DicomFrame; zoom: Zo
       <GestureDetector gesture={drag}>
         <View testID="dicom-image" accessible role="img" aria-label={label} collapsable={false} className="flex-1">
           <ZoomView zoom={zoom} aspectRatio={frame.aspectRatio}>
-            {(box) => <PixelView picture={picture} box={box} scale={scale} />}
+            {(box) => <PixelView frame={frame} window={window} dragging={dragging} box={box} scale={scale} />}
           </ZoomView>
         </View>
       </GestureDetector>

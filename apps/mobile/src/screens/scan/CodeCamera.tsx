@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useCameraAccess } from '@/platform/camera';
 import { CodeScanner } from '@/platform/code-scanner';
@@ -16,6 +17,8 @@ interface CodeCameraProps {
   fallback: string;
 }
 
+const MAX_SHOWN_LENGTH = 60;
+
 const ALLOW_CAMERA = host.canOpenSettings
   ? { how: 'Allow the camera for this app in Settings.', label: 'Open Settings' }
   : { how: 'Allow the camera in the browser’s address bar.', label: 'Try again' };
@@ -24,6 +27,8 @@ const ALLOW_CAMERA = host.canOpenSettings
 export function CodeCamera({ formats, onRead, fallback }: CodeCameraProps): ReactElement {
   const access = useCameraAccess();
   const [problem, setProblem] = useState<string>();
+  const [torch, setTorch] = useState(false);
+  const [rivals, setRivals] = useState<string[]>([]);
   const denied = access.state === 'denied';
 
   function retry(): void {
@@ -31,6 +36,29 @@ export function CodeCamera({ formats, onRead, fallback }: CodeCameraProps): Reac
     access.ask();
   }
 
+  function read(texts: string[]): void {
+    const [text, ...others] = texts;
+    setRivals(others.length > 0 ? texts : []);
+    if (text && others.length === 0) onRead(text);
+  }
+
+  // The camera is off meanwhile, or whichever code stayed in view would be taken.
+  if (rivals.length > 0) {
+    return (
+      <Card className="gap-2 p-5">
+        <Text variant="headline" heading>
+          More than one code is in view
+        </Text>
+        <Text variant="subhead" color="secondary">
+          Choose the one that you mean, or cover the others and scan again.
+        </Text>
+        {rivals.map((text) => (
+          <Button key={text} label={text.slice(0, MAX_SHOWN_LENGTH)} variant="tinted" onPress={() => read([text])} />
+        ))}
+        <Button label="Scan again" variant="plain" onPress={() => setRivals([])} />
+      </Card>
+    );
+  }
   if (denied || problem || access.state === 'unavailable') {
     return (
       <Card className="gap-2 p-5">
@@ -52,9 +80,20 @@ export function CodeCamera({ formats, onRead, fallback }: CodeCameraProps): Reac
   return (
     <View className="aspect-[4/3] overflow-hidden rounded-dialog bg-black">
       {access.state === 'granted' && (
-        <CodeScanner formats={formats} onRead={onRead} onProblem={setProblem} style={{ flex: 1 }} />
+        <CodeScanner formats={formats} torch={torch} onRead={read} onProblem={setProblem} style={{ flex: 1 }} />
       )}
       <View className="pointer-events-none absolute inset-x-[10%] inset-y-[20%] rounded-card border-2 border-white/90" />
+      {host.hasPhoneCamera && (
+        <View className="absolute bottom-2 left-2">
+          <IconButton
+            icon="flashlight"
+            label="Torch"
+            variant="glass"
+            selected={torch}
+            onPress={() => setTorch(!torch)}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -9,12 +9,15 @@ function isUploading({ online, outbox }: Status): boolean {
   return online && outbox.some(({ state, problem, tries }) => state !== 'failed' && (problem === null || tries > 0));
 }
 
-/** A phone that sleeps stops sending, so its screen stays on for as long as files can go, locked or not. */
+/**
+ * A browser that sleeps stops sending, and a phone's system sends in its own time, so the screen stays on while files
+ * can go. Never over open charts: there, a screen that goes dark and locks is what guards a phone left on a table.
+ */
 export function keepAwakeWhileUploading({ status }: Pick<Engine, 'status'>): void {
   const oneAtATime = pLimit(1);
   let awake = false;
   function follow(current: Status): void {
-    if (isUploading(current) === awake) return;
+    if ((isUploading(current) && current.session.phase !== 'active') === awake) return;
     awake = !awake;
     // A browser or a battery saver may refuse, and uploads go on all the same.
     oneAtATime(awake ? activateKeepAwakeAsync : deactivateKeepAwake, TAG).catch(() => undefined);

@@ -47,6 +47,16 @@ export function PreviewTools({ lens, before }: { lens: Lens; before: Media | nul
           onPress={() => lens.set({ torch: !lens.torch })}
         />
       )}
+      {lens.can.closeUp && (
+        <IconButton
+          icon="flower-outline"
+          label="Close-up lens"
+          variant="glass"
+          selected={lens.closeUp}
+          // The torch belongs to the lens that it was lit for.
+          onPress={() => lens.set({ closeUp: !lens.closeUp, torch: false })}
+        />
+      )}
       <View pointerEvents="box-none" className="flex-1 gap-2">
         {zooming && lens.can.zoom && (
           // Squared, because the useful steps all lie at the wide end of a phone's range.

@@ -9,6 +9,7 @@ import { Camera, useCameraAccess } from '@/platform/camera';
 import type { CameraFrame, CameraHandle } from '@/platform/camera';
 import { useColors } from '@/theme';
 import { Guide } from '../guides/Guide';
+import { AsPhotographed } from './AsPhotographed';
 import { BeforeOverlay } from './BeforeOverlay';
 import { CameraProblem } from './CameraProblem';
 import { Grid, LevelLine } from './FramingAids';
@@ -16,7 +17,6 @@ import { ShutterBlink } from './ShutterBlink';
 import type { Lens } from './useLens';
 
 const USUAL_SHAPE = 3 / 4;
-const ZOOM_PER_DOUBLING = 0.15;
 
 interface ViewfinderProps {
   camera: RefObject<CameraHandle | null>;
@@ -63,7 +63,7 @@ export function Viewfinder({
   const pinch = Gesture.Pinch()
     .enabled(lens.can.zoom)
     .runOnJS(true)
-    .onChange(({ scaleChange }) => lens.zoomBy(Math.log2(scaleChange) * ZOOM_PER_DOUBLING));
+    .onChange(({ scaleChange }) => lens.magnify(scaleChange));
   // The earlier photo is the better guide, until it is faded out.
   const showsGuide = !before || lens.overlayOpacity === 0;
 
@@ -81,15 +81,24 @@ export function Viewfinder({
               facing={lens.facing}
               flash={lens.flash}
               torch={lens.torch && lens.can.torch}
+              closeUp={lens.closeUp}
               zoom={lens.zoom}
               onReady={setFrame}
               onControls={(can) => lens.set({ can })}
               onProblem={setProblem}
               style={StyleSheet.absoluteFill}
             />
-            {frame && before && <BeforeOverlay photo={before} frame={frame} opacity={lens.overlayOpacity} />}
+            {frame && (
+              <AsPhotographed frame={frame}>
+                {(upright) => (
+                  <>
+                    {before && <BeforeOverlay photo={before} frame={upright} opacity={lens.overlayOpacity} />}
+                    {!!viewId && showsGuide && <Guide viewId={viewId} mirrored={frame.previewIsMirrored} />}
+                  </>
+                )}
+              </AsPhotographed>
+            )}
             {frame && lens.grid && <Grid />}
-            {frame && !!viewId && showsGuide && <Guide viewId={viewId} mirrored={frame.previewIsMirrored} />}
             {frame && <LevelLine />}
             {shotCount > 0 && <ShutterBlink key={shotCount} />}
           </View>

@@ -2,11 +2,13 @@ import type { Media } from '@clinic-photos/domain';
 import { useState } from 'react';
 import { useStatus } from '@/engine';
 import type { CameraControls } from '@/platform/camera';
+import { magnified } from '@/platform/camera/zoom';
 
 export interface LensSettings {
   facing: 'back' | 'front';
   flash: 'off' | 'auto' | 'on';
   torch: boolean;
+  closeUp: boolean;
   grid: boolean;
   /** From 0 to 1 of this device's range. */
   zoom: number;
@@ -16,13 +18,14 @@ export interface LensSettings {
 
 export interface Lens extends LensSettings {
   set: (changes: Partial<LensSettings>) => void;
-  zoomBy: (step: number) => void;
+  magnify: (times: number) => void;
 }
 
 const USUAL: LensSettings = {
   facing: 'back',
   flash: 'off',
   torch: false,
+  closeUp: false,
   grid: false,
   zoom: 0,
   overlayOpacity: 0.45,
@@ -41,7 +44,7 @@ export function useLens(before: Media | null, latest: Media | null): Lens {
     setMatchedId(before?.id);
     set({ zoom: zoomOf(before) ?? settings.zoom });
   }
-  const zoomBy = (step: number): void =>
-    setSettings((current) => ({ ...current, zoom: Math.min(1, Math.max(0, current.zoom + step)) }));
-  return { ...settings, set, zoomBy };
+  const magnify = (times: number): void =>
+    setSettings((current) => ({ ...current, zoom: magnified(current.zoom, times) }));
+  return { ...settings, set, magnify };
 }
