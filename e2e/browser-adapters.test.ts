@@ -130,6 +130,50 @@ test('a full store is named, and loses nothing', async () => {
   expect(result).toEqual(['StorageFullError', ['kept']]);
 });
 
+test('a lost connection is reopened with its writes in order, but erased storage is named', async () => {
+  const page = await openTab();
+  const secrets = await page.evaluateHandle(async () => (await adapters.openPorts()).secrets);
+  const latest = await secrets.evaluate(({ set, get }) => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...entry) {
+      IDBObjectStore.prototype.put = put;
+      const request = put.apply(this, entry);
+      this.transaction.abort();
+      this.transaction.db.close();
+      return request;
+    };
+    return Promise.all([set('key', 'older'), set('key', 'newer')]).then(() => get('key'));
+  });
+  expect(latest).toBe('newer');
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.clearDataForOrigin', { origin: server.url, storageTypes: 'indexeddb' });
+  await expect(secrets.evaluate(({ set }) => set('key', 'lost'))).rejects.toThrow('has erased this app’s storage');
+});
+
+test('an encoder that answers with stripes is refused, with the cause', async () => {
+  const stripes = `const { convertToBlob } = OffscreenCanvas.prototype;
+    OffscreenCanvas.prototype.convertToBlob = function (options) {
+      const canvas = new OffscreenCanvas(this.width, this.height);
+      const context = canvas.getContext('2d');
+      context.fillStyle = 'teal';
+      for (let x = 0; x < this.width; x += 8) context.fillRect(x, 0, 4, this.height);
+      return convertToBlob.call(canvas, options);
+    };`;
+  await context.addInitScript(stripes);
+  await context.route('**/encoder-worker', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: stripes + (await response.text()) });
+  });
+  const page = await openTab();
+  const file = [...(await cornersPicture(64, 48))];
+  // Import shows an error's own words only if it has a cause.
+  const refusal = await page.evaluate(
+    (bytes) => adapters.prepareFile(bytes).catch(({ message, cause }) => cause && message),
+    file,
+  );
+  expect(refusal).toMatch(/privacy\.resistFingerprinting/);
+});
+
 test('the password key is PBKDF2-SHA256 at 600,000 rounds, however an accent was typed', async () => {
   const page = await openTab();
   const key = await page.evaluate(async () => {

@@ -1,5 +1,5 @@
 import { capture, chooseShotList, openCapture, prompt, takeShots } from './screens/capture';
-import { button, field, heading, shown } from './screens/controls';
+import { button, field, shown } from './screens/controls';
 import { patientDetail } from './screens/patient-detail';
 import { openPatient } from './screens/patient-list';
 import { stayAway, unlock } from './screens/session';

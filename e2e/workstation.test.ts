@@ -6,6 +6,7 @@ import { button, dialog, field, fill, heading } from './screens/controls';
 import { arrivals } from './screens/just-in';
 import { countPainted, mediaTiles, patientDetail, storedTiles } from './screens/patient-detail';
 import { openPatient, patientList } from './screens/patient-list';
+import { scanBand } from './screens/scanner';
 import { unlock } from './screens/session';
 import { viewer } from './screens/viewer';
 import { accessibilityProblems, expect, generatedPhoto, PASSWORD, PATIENT, seedChart, test } from './support';
@@ -65,10 +66,7 @@ test('the keyboard and a USB scanner run the desk, with WebGL off', async ({ cli
       };
     }
   });
-  const scan = async (payload, ending) => {
-    await keyboard.type(payload);
-    await keyboard.press(ending);
-  };
+  const scan = (payload, ending) => scanBand(page, payload, { ending });
   async function tabTo(control) {
     await control.waitFor();
     for (let presses = 0; !(await control.evaluate((element) => element === document.activeElement)); presses += 1) {

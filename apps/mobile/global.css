@@ -36,3 +36,58 @@ html > body > div[id='root'] {
 html > body > div[id='root'] {
   display: flex;
 }
+
+@media print {
+  /* The list holds other patients. */
+  html [id='side-list'],
+  html body:has(> [data-printout]) > :not([data-printout]) {
+    display: none !important;
+  }
+
+  html:has([data-printout]),
+  html:has([data-printout]) body {
+    height: auto;
+    overflow: visible;
+    color-scheme: light;
+    background: white;
+  }
+
+  html [data-printout] {
+    width: 100%;
+    color: black;
+    font:
+      10pt system-ui,
+      sans-serif;
+  }
+
+  html [data-printout] :is(h1, h2) {
+    margin: 4mm 0 1mm;
+    font-size: 14pt;
+    font-weight: 600;
+    break-after: avoid;
+  }
+
+  html [data-printout] figure {
+    display: inline-block;
+    width: 23%;
+    margin: 2mm 2% 2mm 0;
+    font-size: 8pt;
+    vertical-align: top;
+    overflow-wrap: anywhere;
+    break-inside: avoid;
+  }
+
+  html [data-printout] figure > :first-child {
+    display: grid;
+    width: 100%;
+    aspect-ratio: 1;
+    place-items: center;
+    object-fit: contain;
+  }
+}
+
+@media screen {
+  html [data-printout] {
+    display: none;
+  }
+}

@@ -19,37 +19,48 @@ export interface Question {
   showsWhenLocked?: boolean;
 }
 
-const useOpenQuestion = create<(Question & { resolve: (confirmed: boolean) => void }) | null>(() => null);
+interface Choice extends Omit<Question, 'confirmLabel'> {
+  options: string[];
+}
 
-function answer(confirmed: boolean): void {
-  useOpenQuestion.getState()?.resolve(confirmed);
+/** The index of an option, or null for none. */
+type Answer = number | null;
+
+const useOpenQuestion = create<(Choice & { resolve: (answer: Answer) => void }) | null>(() => null);
+
+function answer(given: Answer): void {
+  useOpenQuestion.getState()?.resolve(given);
   useOpenQuestion.setState(null, true);
 }
 
 export function cancelQuestion(): void {
-  answer(false);
+  answer(null);
 }
 
-export function confirm(question: Question): Promise<boolean> {
+export function choose(choice: Choice): Promise<Answer> {
   cancelQuestion();
-  return new Promise((resolve) => useOpenQuestion.setState({ ...question, resolve }, true));
+  return new Promise((resolve) => useOpenQuestion.setState({ ...choice, resolve }, true));
+}
+
+export async function confirm({ confirmLabel, ...question }: Question): Promise<boolean> {
+  return (await choose({ ...question, options: [confirmLabel] })) !== null;
 }
 
 export function ConfirmHost(): ReactElement | null {
   const question = useOpenQuestion();
-  const [answered, setAnswered] = useState<Question | null>(null);
+  const [answered, setAnswered] = useState<Choice | null>(null);
   const { afterDismissal, onDismiss } = useAfterDismissal();
   const locked = useLocked();
   if (!question || (locked && !question.showsWhenLocked)) return null;
 
   // Whoever asked may go on to leave the screen, or to ask again.
-  function close(confirmed: boolean): void {
+  function close(given: Answer): void {
     setAnswered(question);
-    afterDismissal(() => useOpenQuestion.getState() === question && answer(confirmed));
+    afterDismissal(() => useOpenQuestion.getState() === question && answer(given));
   }
 
   return (
-    <Dialog visible={answered !== question} title={question.title} onClose={() => close(false)} onDismiss={onDismiss}>
+    <Dialog visible={answered !== question} title={question.title} onClose={() => close(null)} onDismiss={onDismiss}>
       <View role="alertdialog" aria-label={question.title} className="gap-2 p-5">
         <Text variant="title3" heading>
           {question.title}
@@ -65,15 +76,18 @@ export function ConfirmHost(): ReactElement | null {
               label={question.cancelLabel ?? 'Cancel'}
               variant="grey"
               className="grow"
-              onPress={() => close(false)}
+              onPress={() => close(null)}
             />
           )}
-          <Button
-            label={question.confirmLabel}
-            variant={question.destructive ? 'destructive' : 'filled'}
-            className="grow"
-            onPress={() => close(true)}
-          />
+          {question.options.map((label, index) => (
+            <Button
+              key={label}
+              label={label}
+              variant={question.destructive ? 'destructive' : 'filled'}
+              className="grow"
+              onPress={() => close(index)}
+            />
+          ))}
         </View>
       </View>
     </Dialog>

@@ -31,6 +31,11 @@ const NOTHING_YET: MediaImage = { uri: null, rendition: null, loading: true, err
 
 const cacheKey = (media: Media, rendition: Rendition): string => `${media.id}/${rendition}`;
 
+/** For use outside a screen. The address stays valid until `signal` aborts. */
+export function holdThumbnail(engine: Engine, media: Media, signal: AbortSignal): Promise<string | null> {
+  return imageCacheOf(engine).hold(cacheKey(media, 'thumbnail'), () => engine.files.read(media, 'thumbnail'), signal);
+}
+
 /** The renditions to read in turn, from the sharpest one that is already in memory. */
 function renditionsToRead(cache: ImageCache, media: Media, upTo: Rendition): Rendition[] {
   const wanted = BY_SHARPNESS.slice(0, BY_SHARPNESS.indexOf(upTo) + 1).filter(

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { ReactElement } from 'react';
 import { setFullScreen, useFullScreen } from '@/components/full-screen';
-import { useCan } from '@/engine';
+import { useCan, useEngine } from '@/engine';
 import { useSideListWidth } from '@/navigation/side-list';
-import { onKeyPress, onPointerPress } from '@/platform/keyboard';
+import { fieldAfter, onKeyPress, onPointerPress } from '@/platform/keyboard';
 import { askForSearch } from '@/screens/patient-list/search-focus';
 import { useUsbScan } from '@/screens/scan/useUsbScan';
 import { KeyRouter } from './key-router';
@@ -14,6 +14,7 @@ import { activeShortcuts, useAppShortcuts } from './shortcuts';
 /** Hears the keyboard and the USB scanner for as long as someone is signed in and unlocked. */
 export function Keyboard({ covered }: { covered: boolean }): ReactElement {
   const navigation = useNavigation();
+  const { records } = useEngine();
   const listInSight = useSideListWidth() > 0 && !covered;
   const onScan = useEffectEvent(useUsbScan());
 
@@ -36,7 +37,10 @@ export function Keyboard({ covered }: { covered: boolean }): ReactElement {
   useEffect(() => {
     const router = new KeyRouter({
       shortcutFor: (key) => (activeShortcuts('screen').get(key) ?? activeShortcuts('app').get(key))?.run,
-      onScan: (payload) => void onScan(payload),
+      run: fieldAfter,
+      isKnownMrn: (mrn) => records.findByMrn(mrn) !== null,
+      // Once a form knows that its field is back as it was, or leaving it would ask about changes.
+      onScan: (scan) => void setTimeout(() => void onScan(scan)),
     });
     const stop = onKeyPress((press) => router.press(press));
     const stopPointer = onPointerPress(() => router.runWaiting());
@@ -45,7 +49,7 @@ export function Keyboard({ covered }: { covered: boolean }): ReactElement {
       stopPointer();
       router.forget();
     };
-  }, []);
+  }, [records]);
 
   return <ShortcutList />;
 }

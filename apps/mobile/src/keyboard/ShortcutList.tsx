@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
+import { Button } from '@/components/Button';
 import { KeyCap } from '@/components/KeyCap';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useCan } from '@/engine';
+import { scannerReading } from '@/platform/keyboard';
 import { activeShortcuts } from './shortcuts';
 import type { Shortcut } from './shortcuts';
 
@@ -13,6 +15,11 @@ const useShown = create<boolean>(() => false);
 
 export const showShortcuts = (): void => useShown.setState(true);
 const hide = (): void => useShown.setState(false);
+
+function forgetScannerLayout(): void {
+  scannerReading.set(null);
+  hide();
+}
 
 function Group({ title, shortcuts }: { title: string; shortcuts: Map<string, Shortcut> }): ReactElement | null {
   const keysByLabel = new Map<string, string[]>();
@@ -50,6 +57,9 @@ export function ShortcutList(): ReactElement | null {
           In the search, ↑ and ↓ choose a patient and Enter opens the chart. The mouse wheel zooms a photo. A USB
           scanner opens a wristband’s patient from any screen.
         </Text>
+      )}
+      {scannerReading.get() !== null && (
+        <Button label="Ask again about the scanner’s layout" variant="plain" onPress={forgetScannerLayout} />
       )}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { setFullScreen } from '@/components/full-screen';
 import { useLocked } from '@/engine/lock';
 import { Keyboard } from '@/keyboard/Keyboard';
+import { PrintedChart } from '@/screens/workstation/PrintedChart';
 import { SideList } from '@/screens/workstation/SideList';
 import { BehindLock } from './lock';
 import { patientOf } from './open-chart';
@@ -32,6 +33,7 @@ export function Shell({ front, covered, children }: ShellProps): ReactElement {
     <View className="flex-1">
       {width > 0 && (
         <View
+          id="side-list"
           className="absolute inset-y-0 left-0 z-10 border-r border-divider bg-page"
           style={{ width, display: listHidden ? 'none' : 'flex' }}
         >
@@ -43,6 +45,7 @@ export function Shell({ front, covered, children }: ShellProps): ReactElement {
         </View>
       )}
       {children}
+      {!listHidden && patientId && <PrintedChart key={patientId} patientId={patientId} />}
       {!locked && <Keyboard covered={covered} />}
     </View>
   );

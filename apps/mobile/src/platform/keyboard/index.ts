@@ -1,10 +1,13 @@
-import type { HoldFocus, OnKeyPress, OnPointerPress } from './types';
-
-export type { KeyPress } from './types';
+import type { FieldAfter, HoldFocus, OnKeyPress, OnPointerPress, Setting } from './types';
 
 // React Native reports keys only to a focused field.
 export const onKeyPress: OnKeyPress = () => () => {};
 export const onPointerPress: OnPointerPress = () => () => {};
+export const fieldAfter: FieldAfter = (action) => {
+  void action();
+  return null;
+};
+export const scannerReading: Setting = { get: () => null, set() {} };
 
 // The native stack moves the focus by itself.
 export const holdFocus: HoldFocus = () => () => {};

@@ -1,19 +1,55 @@
-import type { HoldFocus, KeyPress, OnKeyPress, OnPointerPress } from './types';
-
-export type { KeyPress } from './types';
+import { flushSync } from 'react-dom';
+import type { FieldAfter, HoldFocus, KeyPress, OnKeyPress, OnPointerPress, Setting, TypingField } from './types';
 
 const GROUP_SEPARATOR = '\x1d';
+const SCANNER_READING = 'clinic-photos.scanner-reading';
 
-function focusOf(target: EventTarget | null): KeyPress['focus'] {
-  if (!(target instanceof Element)) return 'page';
-  if (target.matches('[role="slider"], input[type="range"]')) return 'slider';
-  return target.matches('input, textarea, select') ? 'field' : 'page';
+type FieldElement = HTMLInputElement | HTMLTextAreaElement;
+
+function isField(target: EventTarget | null): target is FieldElement {
+  return target instanceof Element && target.matches('input:not([type="range"]), textarea, select');
 }
 
+function write(field: FieldElement, value: string): void {
+  if (field.value === value) return;
+  // React ignores a change that is made through the element's own `value`, which it wraps.
+  Reflect.set(Object.getPrototypeOf(field) as object, 'value', value, field);
+  field.dispatchEvent(new Event('input', { bubbles: true }));
+}
+
+function typingField(field: EventTarget | null): TypingField | null {
+  if (!isField(field)) return null;
+  const { value, selectionStart, selectionEnd } = field;
+  return {
+    asksForMrn: /\bMRN\b/.test(field.getAttribute('aria-label') ?? ''),
+    searches: field.enterKeyHint === 'search',
+    restore() {
+      write(field, value);
+      // A date has no caret.
+      if (typeof selectionStart === 'number') field.setSelectionRange(selectionStart, selectionEnd);
+    },
+    insert: (text) => write(field, value.slice(0, selectionStart ?? 0) + text + value.slice(selectionEnd ?? 0)),
+    // Once React has drawn what was inserted.
+    submit: () =>
+      void setTimeout(() => field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }))),
+  };
+}
+
+export const fieldAfter: FieldAfter = (action) => {
+  void flushSync(action);
+  return typingField(document.activeElement);
+};
+
+export const scannerReading: Setting = {
+  get: () => localStorage.getItem(SCANNER_READING),
+  set: (value) =>
+    value === null ? localStorage.removeItem(SCANNER_READING) : localStorage.setItem(SCANNER_READING, value),
+};
+
 /** Null for the browser's own shortcuts. AltGr, which types characters, reads as Ctrl with Alt. */
-function keyOf({ key, ctrlKey, altKey, metaKey, isComposing }: KeyboardEvent): string | null {
+function keyOf({ key, code, ctrlKey, altKey, metaKey, isComposing }: KeyboardEvent): string | null {
   // How a scanner types the separator between a barcode's fields.
-  if (ctrlKey && !altKey && key === ']') return GROUP_SEPARATOR;
+  if (ctrlKey && !altKey && (key === ']' || code === 'BracketRight')) return GROUP_SEPARATOR;
   // Autofill sends events with no key.
   return metaKey || ctrlKey !== altKey || isComposing || !key ? null : key;
 }
@@ -25,11 +61,16 @@ export const onKeyPress: OnKeyPress = (listener) => {
 
   function onDown(event: KeyboardEvent): void {
     const key = keyOf(event);
-    if (key === null) return;
+    if (key === null || !event.isTrusted) return;
+    const { target } = event;
     const press: KeyPress = {
       key,
       at: event.timeStamp,
-      focus: focusOf(event.target),
+      code: key === GROUP_SEPARATOR ? '' : event.code,
+      shift: event.shiftKey,
+      repeats: event.repeat,
+      field: typingField(target),
+      onSlider: target instanceof Element && target.matches('[role="slider"], input[type="range"]'),
       inDialog: document.querySelector('[aria-modal="true"]') !== null,
       consume() {
         event.preventDefault();
@@ -38,7 +79,7 @@ export const onKeyPress: OnKeyPress = (listener) => {
     };
     if (key !== 'Escape') return listener(press);
     escape = press;
-    if (press.focus === 'field' && !press.inDialog) (event.target as HTMLElement).blur();
+    if (isField(target) && !press.inDialog) target.blur();
   }
 
   // A dialog closes when Esc comes up, so one that Esc opened on the way down would close at once.
@@ -66,8 +107,8 @@ export const holdFocus: HoldFocus = (view) => {
   screen.tabIndex = -1;
   if (!screen.contains(document.activeElement)) {
     const last = lastFocused.get(screen);
-    // A field would swallow the next scan, and raise a touch screen's keyboard.
-    (last?.isConnected && focusOf(last) !== 'field' ? last : screen).focus({ preventScroll: true });
+    // A field would swallow the shortcuts, and raise a touch screen's keyboard.
+    (last?.isConnected && !isField(last) ? last : screen).focus({ preventScroll: true });
   }
   const follow = ({ target }: FocusEvent): void => void lastFocused.set(screen, target as HTMLElement);
   screen.addEventListener('focusin', follow);

@@ -11,12 +11,13 @@ export function Veil({ drawn, children }: VeilProps): ReactElement {
     const content = inner.current as unknown as HTMLElement;
     const { parentElement } = content;
     const scrolled = [...content.querySelectorAll('*')]
-      .map((element) => ({ element, top: element.scrollTop, left: element.scrollLeft }))
-      .filter(({ top, left }) => top !== 0 || left !== 0);
+      .map((element) => ({ element, scrollTop: element.scrollTop, scrollLeft: element.scrollLeft }))
+      .filter(({ scrollTop, scrollLeft }) => scrollTop !== 0 || scrollLeft !== 0);
     content.remove();
     return () => {
       parentElement?.append(content);
-      for (const { element, ...offset } of scrolled) element.scrollTo(offset);
+      // Not `scrollTo`, which a ScrollView replaces with its own.
+      for (const { element, ...offset } of scrolled) Object.assign(element, offset);
     };
   }, [drawn]);
   // React itself only ever moves or removes the outer view.

@@ -46,11 +46,11 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
     return shown ? markAt(items, at, { shown: sizeOnScreen(), reach, strokes: tool === 'stroke' }) : null;
   }
 
-  function tap(onScreen: Point): void {
+  function tap(onScreen: Point, byKey = false): void {
     const at = toStored(onScreen, media);
     const index = find(at, 'tap');
     if (index !== null || tool === 'stroke' || !isOnPicture(at)) editing.select(index);
-    else editing.add({ type: tool, ...storedSpot(at), color });
+    else editing.add({ type: tool, ...storedSpot(at), color }, byKey);
   }
 
   function follow(start: Unfinished, next: (item: AnnotationItem, to: Point) => AnnotationItem): Drag {
@@ -89,7 +89,7 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
     }));
   }
 
-  const aim = useAim(zoom, tap);
+  const aim = useAim(zoom, (at) => tap(at, true));
   useShortcuts(aspectRatio ? aim.shortcuts : {});
 
   function tapByHand(at: Point): void {

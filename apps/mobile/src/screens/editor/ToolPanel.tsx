@@ -99,7 +99,7 @@ export function MarkOptions({ editing }: { editing: Editing }): ReactElement {
           value={item.text ?? ''}
           onChangeText={(text) => editing.change(selected, { text })}
           onSubmitEditing={() => editing.select(null)}
-          autoFocus={isWordless(item)}
+          autoFocus={isWordless(item) || editing.awaitsNote}
           maxLength={MAX_NOTE_LENGTH}
           autoComplete="off"
           returnKeyType="done"

@@ -16,11 +16,13 @@ export interface Editing {
   width: number;
   selected: number | null;
   shown: boolean;
+  /** The selected mark was placed from the keyboard, so what is typed next is its note. */
+  awaitsNote: boolean;
   setTool(tool: Tool): void;
   setPen(pen: { color: string } | { width: number }): void;
   select(index: number | null): void;
   setShown(shown: boolean): void;
-  add(item: AnnotationItem): void;
+  add(item: AnnotationItem, byKey?: boolean): void;
   change(index: number, fields: Partial<AnnotationItem>): void;
   remove(): void;
   undo(): void;
@@ -32,6 +34,7 @@ export function useEditing({ items }: Draft, changeDraft: ChangeDraft): Editing 
   const [pen, setPen] = useState({ color: COLORS.Blue, width: WIDTHS.Medium });
   const [chosen, choose] = useState<number | null>(null);
   const [shown, setShown] = useState(true);
+  const [placedByKey, setPlacedByKey] = useState<AnnotationItem | null>(null);
   const item = chosen === null ? undefined : items[chosen];
   const selected = item ? chosen : null;
 
@@ -48,7 +51,8 @@ export function useEditing({ items }: Draft, changeDraft: ChangeDraft): Editing 
     apply((now) => withItems(now, now.items.map(changed), 'text' in fields ? `text ${index}` : null), index);
   }
 
-  function add(added: AnnotationItem): void {
+  function add(added: AnnotationItem, byKey = false): void {
+    setPlacedByKey(byKey ? added : null);
     setShown(true);
     changeDraft((now) => {
       // A label that was left without words gives way to the next mark.
@@ -71,6 +75,7 @@ export function useEditing({ items }: Draft, changeDraft: ChangeDraft): Editing 
     width: item?.width ?? pen.width,
     selected,
     shown,
+    awaitsNote: item === placedByKey,
     setShown,
     change,
     select: choose,
