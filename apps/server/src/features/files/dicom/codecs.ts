@@ -12,7 +12,7 @@ import codecs from 'dcmjs-codecs';
 
 const { Context, NativeCodecs } = codecs;
 
-const MAX_SAMPLES = 64_000_000;
+const MAX_SAMPLES = 40_000_000;
 /** By what follows 1.2.840.10008.1.2 in the transfer syntax. */
 const DECODERS = {
   decodeRle: ['5'],

@@ -5,7 +5,7 @@ import type { Scope } from '../../../storage/db/schema';
 import { matchesHash } from '../../files/integrity';
 import { getFile, listParts } from '../../files/store';
 import type { FileVault } from '../../files/vault';
-import { inspectPhoto, withoutMetadata } from './location';
+import { withoutLocation } from './location';
 import { type ExportOrder, isExported } from './record';
 import type { ZipContent } from './zip';
 
@@ -19,14 +19,6 @@ export interface Original {
 }
 
 const EXTENSIONS = { dicom: 'dcm', document: 'pdf' } as const;
-
-/** The app strips a location before it hashes a photo, but another program may have sent one that holds it. */
-async function exportablePhoto(photo: Buffer): Promise<Original | Absence> {
-  const { extension, isLocated } = await inspectPhoto(photo);
-  if (!isLocated) return { extension, content: photo };
-  const content = await withoutMetadata(photo);
-  return content ? { extension: 'png', content, isStripped: true } : 'located';
-}
 
 /** A file is checked before any of it is sent, so that a damaged one is named and the rest still goes out. */
 export async function readOriginal(
@@ -45,7 +37,9 @@ export async function readOriginal(
   }
   try {
     const photo = await vault.readWhole(file, parts, media.bytes);
-    return sha256Of(photo) === media.sha256 ? await exportablePhoto(photo) : 'damaged';
+    if (sha256Of(photo) !== media.sha256) return 'damaged';
+    // The app strips a location before it hashes a photo, but another program may have sent one that holds it.
+    return (await withoutLocation(photo)) ?? 'located';
   } catch (error) {
     if (error instanceof DamagedDataError) return 'damaged';
     throw error;
