@@ -6,6 +6,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { allSteps, main, npm, ROOT, run, StepFailed } from './bootstrap/run.js';
+import { NOTICES_FILE } from './build/notices';
 import { setUpClinic } from './clinic/clinic';
 import { ServerProcess } from './clinic/server-process';
 
@@ -29,6 +30,7 @@ async function syncAPhoto(server: ServerProcess): Promise<void> {
   const script = /<script src="([^"]+)"/.exec(page)?.[1];
   assert.ok(script, 'the web app is not served');
   assert.match((await fetch(new URL(script, server.url))).headers.get('content-type') ?? '', /javascript/);
+  assert.match(await (await fetch(new URL(NOTICES_FILE, server.url))).text(), /^heic-to .*LGPL[^]*^react /m);
 
   const { doctor, therapist } = await setUpClinic(server, 'Example Clinic', 'correct horse battery');
   const patient = await doctor.api.addPatient({ mrn: '1', fullName: 'Sample Patient', dob: '1980-01-01', sex: 'F' });
@@ -46,11 +48,15 @@ async function syncAPhoto(server: ServerProcess): Promise<void> {
 async function checkInstall(folder: string, source: string, settings: NodeJS.ProcessEnv): Promise<void> {
   const startedAt = Date.now();
   await mkdir(folder);
-  await writeFile(path.join(folder, 'package.json'), '{}');
+  const [, manifest] =
+    /^echo '(.+)' > package\.json$/m.exec(await readFile(path.join(ROOT, 'docs/install.md'), 'utf8')) ?? [];
+  assert.ok(manifest, 'docs/install.md writes no package.json');
+  await writeFile(path.join(folder, 'package.json'), manifest);
   // `npm run` passes this checkout's settings on in the environment, and a user's install has none of them.
   const own = /^npm_(config_(local_prefix|engine_strict)|package_|lifecycle_)/i;
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !own.test(name)));
   const flags = ['--prefer-offline', '--no-audit', '--no-fund', '--loglevel=error'];
+  if (source.startsWith('git+')) flags.push('--allow-git=root');
   await npm(['install', ...flags, source], { cwd: folder, env: { ...env, ...settings } });
   assert.ok(!existsSync(path.join(folder, 'node_modules', 'expo')), 'the package brought the Expo toolchain');
   const server = await ServerProcess.start([], path.join(folder, 'node_modules', '.bin', 'clinic-photos'));

@@ -2,9 +2,11 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { packagedModelFolder } from '../../apps/server/src/features/files/alignment/face-models';
 import { ROOT } from '../bootstrap/run.js';
 import { exportApp, resolveInApp } from './expo';
 import { type BuildStep, filesUnder } from './inputs';
+import { NOTICES_FILE, noticesFor, takeBundledFiles } from './notices';
 import { listFilesForWorker } from './service-worker';
 import { addVendorFiles } from './vendor';
 
@@ -35,9 +37,10 @@ export const webBuild: BuildStep = {
   output: OUTPUT,
   async build() {
     await reserveStyleSheet();
-    const exported = await exportApp('web', ['--platform', 'web']);
-    await addVendorFiles(exported);
+    const exported = await exportApp('web', ['--platform', 'web', '--source-maps']);
+    const shipped = [...takeBundledFiles(exported), ...(await addVendorFiles(exported)), packagedModelFolder()];
     await listFilesForWorker(exported);
+    await writeFile(path.join(exported, NOTICES_FILE), noticesFor(shipped));
     await Promise.all(
       filesUnder(exported)
         .filter((file) => COMPRESSIBLE.test(file))

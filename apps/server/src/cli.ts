@@ -37,6 +37,11 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (error instanceof StorageUnavailable) program.error(`error: ${error.reason}`);
+  if (/locate the bindings file|NODE_MODULE_VERSION/.test(String(error))) {
+    program.error(
+      'error: SQLite is not built for this Node.js. Where you installed the server, put "allowScripts": { "better-sqlite3-multiple-ciphers": true } in package.json, and run "npm rebuild".',
+    );
+  }
   if (!(error instanceof OperatorError) && !systemCodeOf(error)) throw error;
   program.error(`error: ${(error as Error).message}`);
 }

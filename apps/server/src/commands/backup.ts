@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
 import { findDamagedPreviews } from '../features/files/integrity';
-import { forgetPreview } from '../features/files/previews';
+import { forgetPreview } from '../features/files/store';
 import { Archive } from '../features/oversight/backup/archive';
 import { backUp } from '../features/oversight/backup/back-up';
 import { type AdminRecovery, readmitAdmins, startNewEpoch } from '../features/oversight/backup/new-epoch';
@@ -54,7 +54,8 @@ function runRepair(folder: string, options: StorageOptions): Promise<void> {
     await archive.chooseSnapshot();
     const damaged = await services.damage.survey(showProgress('Checking files'));
     const left = await services.damage.mendFrom(await archive.openObjects(), damaged);
-    for (const preview of await findDamagedPreviews(services)) await forgetPreview(services.db, preview);
+    for (const { clinicId, mediaId } of await findDamagedPreviews(services))
+      await forgetPreview({ db: services.db, clinicId }, mediaId);
     console.log(damaged.length === 0 ? 'No stored file is damaged.' : `Mended files: ${damaged.length - left.length}.`);
     failOnDamage(left, 'This backup has no sound copy of them. Try another, or a device that still holds them.');
   });

@@ -6,7 +6,6 @@ import { setFlagsFromString } from 'node:v8';
 import { DAY_MS, MINUTE_MS } from '@clinic-photos/domain';
 import { Command, InvalidArgumentError } from 'commander';
 import type { FastifyInstance } from 'fastify';
-import { createApp } from '../app';
 import { issueFirstSetupCode } from '../features/accounts/auth/setup';
 import { OperatorError } from '../runtime/errors';
 import { sweepAbandonedParts } from '../features/files/sweep';
@@ -62,6 +61,8 @@ async function serve(options: ServeOptions): Promise<void> {
   const releaseFolder = await claimForServer(storage);
   const services = createServices(await openStorage(storage));
   const reach = await reachOf(services);
+  // Loaded here, so that the other commands start without the web server and the decoders.
+  const { createApp } = await import('../app');
   const app = await createApp(services, { ...reach, webRoot, logLevel: options.logLevel });
   sweepDaily(app, services);
   if (backupTo)

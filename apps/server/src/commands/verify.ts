@@ -8,7 +8,6 @@ import { createKeyring } from '../storage/crypto/keyring';
 import { signingKeyOf } from '../storage/crypto/signing';
 import { findDamagedPages } from '../storage/db/sqlite';
 import { OperatorError } from '../runtime/errors';
-import { checkExport } from '../features/oversight/evidence/check';
 import { Archive } from '../features/oversight/backup/archive';
 import { inTurn } from '../features/oversight/backup/back-up';
 import { checkBackup, replaceCopy } from '../features/oversight/backup/check';
@@ -49,6 +48,7 @@ async function trustedKey({ publicKey, keyFile }: VerifyOptions): Promise<KeyObj
 async function verifyExport(path: string, options: VerifyOptions): Promise<void> {
   const key = await trustedKey(options);
   const passphrase = options.passphrase?.trim().toUpperCase();
+  const { checkExport } = await import('../features/oversight/evidence/check');
   const { problems, filesChecked } = await checkExport(path, key, passphrase);
   if (filesChecked === null) console.log('The export is encrypted. Give --passphrase to check its files one by one.');
   failOn(problems);

@@ -1,13 +1,9 @@
 import type { Media } from '@clinic-photos/domain';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Db, MediaKey, Scope } from '../../storage/db/schema';
+import type { Scope } from '../../storage/db/schema';
 import { reducePicture } from './pictures';
 import { findPreview, getFile, listParts, savePreview } from './store';
 import type { FileVault } from './vault';
-
-export async function forgetPreview(db: Db, { clinicId, mediaId }: MediaKey): Promise<void> {
-  await db.deleteFrom('previews').where('clinicId', '=', clinicId).where('mediaId', '=', mediaId).execute();
-}
 
 /** Screen-size pictures, made when first asked for and then kept. One that is lost is made again. */
 export class Previews {

@@ -107,3 +107,7 @@ export async function savePreview({ db, clinicId }: Scope, mediaId: string, prev
     .onConflict((conflict) => conflict.columns(['clinicId', 'mediaId']).doUpdateSet(preview))
     .execute();
 }
+
+export async function forgetPreview({ db, clinicId }: Scope, mediaId: string): Promise<void> {
+  await db.deleteFrom('previews').where('clinicId', '=', clinicId).where('mediaId', '=', mediaId).execute();
+}
