@@ -107,7 +107,7 @@ function requireRunning(video: HTMLVideoElement | null): asserts video is HTMLVi
   if (track?.readyState !== 'live' || track.muted || video.paused) throw new Error(CAMERA_STOPPED);
 }
 
-export async function grabFrame(video: HTMLVideoElement | null): Promise<WebcamFrame> {
+async function grabFrame(video: HTMLVideoElement): Promise<WebcamFrame> {
   requireRunning(video);
   // A bitmap is converted at once, on this thread, and the shutter waits for it. A frame is only borrowed,
   // but it stays upright only in a browser whose frames know their rotation.
