@@ -11,7 +11,10 @@ export const SIZES = {
 export async function launchOptions(flags: string[] = []): Promise<LaunchOptions> {
   const executablePath = await findBrowser();
   if (!executablePath) throw new Error('No Chromium or Chrome was found. Run npm test once, or set CHROMIUM_PATH.');
-  // No name resolves, so neither the browser nor a faulty app can leave this machine.
-  const loopbackOnly = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'];
+  // No other name resolves, so neither the browser nor a faulty app can leave this machine.
+  const loopbackOnly = [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--no-proxy-server',
+  ];
   return { executablePath, args: [...loopbackOnly, '--disable-quic', '--disable-gpu', ...flags] };
 }

@@ -35,6 +35,8 @@ test('--lan speaks HTTPS under the authority that it hands out, and stops at onc
 
   const [answer] = await once(get({ host: '127.0.0.1', port, path: '/health', servername: hostname, ca }), 'response');
   expect(answer.resume().statusCode).toBe(200);
+  const { lan } = await (await fetch(`http://127.0.0.1:${port}/health`)).json();
+  expect(lan.url).toBe(`https://${hostname}:${port}`);
   // Browsers open connections that they never use.
   await once(connectPlainly(Number(port), '127.0.0.1'), 'connect');
   server.child.kill();

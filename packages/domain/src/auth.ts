@@ -110,5 +110,7 @@ export const healthSchema = z.object({
   status: z.enum(['ok', 'failing']),
   /** True while a setup code is waiting to create the first clinic. */
   needsSetup: z.boolean(),
+  /** Under `--lan`: the address for other devices, and where a new phone starts. */
+  lan: z.object({ url: z.string(), phonePages: z.array(z.string()) }).optional(),
 });
 export type Health = z.infer<typeof healthSchema>;

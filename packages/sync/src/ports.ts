@@ -60,12 +60,20 @@ export interface Crypto {
   cipher(key: Bytes): Promise<Cipher>;
 }
 
+/** Passkeys that give a secret of 32 bytes, always the same one, once the system has checked who holds the device. */
+export interface Passkeys {
+  areAvailable(): Promise<boolean>;
+  /** Replaces any earlier passkey with the same `owner.id`. */
+  create(owner: { id: string; name: string; displayName: string }): Promise<{ id: Bytes; secret: Bytes }>;
+  secretOf(id: Bytes): Promise<Bytes>;
+}
+
 /** How the session and the device key are guarded between launches. */
 export type KeyGuard =
   /** The secret store is safe by itself, and the system checks who holds the device. */
   | { kind: 'keystore'; confirmOwner(): Promise<boolean> }
   /** The secret store is readable, so they are wrapped by a slow hash of the password: 32 bytes. */
-  | { kind: 'password'; deriveKey(password: string, salt: Bytes): Promise<Bytes> };
+  | { kind: 'password'; deriveKey(password: string, salt: Bytes): Promise<Bytes>; passkeys?: Passkeys };
 
 export interface HttpRequest {
   method: string;

@@ -157,6 +157,8 @@ export interface Chart {
   comparisons: readonly Comparison[];
 }
 
+export type PasskeyState = 'unavailable' | 'off' | 'on';
+
 /** Failures reject with `ApiError`, `OfflineError` or `InputError`, whose messages can be shown as they are. */
 export interface SessionApi {
   /** Checks that a Clinic Photo Records server answers at the typed address, and keeps it. */
@@ -173,6 +175,8 @@ export interface SessionApi {
   lock(): void;
   /** Needs no network. A workstation takes the password; a phone asks the system. */
   unlock(password?: string): Promise<void>;
+  /** Lets a phone's browser unlock with no password, until this session ends. */
+  passkey: { state(): Promise<PasskeyState>; add(): Promise<void>; remove(): Promise<void> };
   /** Unsent work stays, and is still sent. Also leaves the `pending` state. */
   signOut(): Promise<void>;
 }

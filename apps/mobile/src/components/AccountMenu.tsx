@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useCan, useEngine, useSessionUser } from '@/engine';
 import { hasDrafts } from '@/engine/resume';
 import { allSaved } from '@/engine/unsaved-work';
+import { usePasskey } from '@/hooks/usePasskey';
 import { showShortcuts } from '@/keyboard/ShortcutList';
 import { host } from '@/platform/host';
 import { useIsWide } from '@/theme';
@@ -68,6 +69,8 @@ export function AccountMenu(): ReactElement {
   const navigation = useNavigation();
   const canRead = useCan('readCharts');
   const wide = useIsWide();
+  const passkey = usePasskey();
+  const turnTo = passkey.state === 'on' ? 'off' : passkey.state === 'off' && 'on';
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -88,6 +91,15 @@ export function AccountMenu(): ReactElement {
             : []),
           ...(wide && host.hearsKeyboard
             ? [{ label: 'Keyboard shortcuts', icon: 'keypad-outline', onPress: showShortcuts } as const]
+            : []),
+          ...(turnTo
+            ? [
+                {
+                  label: `Turn ${turnTo} face or fingerprint unlock`,
+                  icon: 'finger-print-outline',
+                  onPress: () => passkey.turn(turnTo),
+                } as const,
+              ]
             : []),
           { label: 'Lock', icon: 'lock-closed-outline', onPress: () => engine.session.lock() },
           { label: 'Sign out', icon: 'log-out-outline', destructive: true, onPress: () => signOut(engine) },

@@ -1,10 +1,11 @@
 import { normalizePassword } from '@clinic-photos/domain';
 import { decodeJson, encodeJson, fromBase64, toBase64 } from '../bytes';
 import { InputError } from '../errors';
-import type { Cipher, Ports } from '../ports';
-import type { SessionUser } from '../types';
+import type { Bytes, Cipher, Passkeys, Ports } from '../ports';
+import type { PasskeyState, SessionUser } from '../types';
 
 const SESSION_SECRET = 'session';
+const PASSKEY_SECRET = 'passkey';
 
 export interface SessionSecrets {
   refreshToken: string;
@@ -25,9 +26,15 @@ export type SavedSession = SessionOwner & SessionSecrets;
 
 type StoredSession = SessionOwner & ({ secrets: SessionSecrets } | { salt: string; sealed: string });
 
+/** The password's key, sealed by a passkey's secret. Both in base64. */
+interface StoredPasskey {
+  id: string;
+  sealedKey: string;
+}
+
 /** Keeps the session between launches: as it is in a keystore, and wrapped by the password anywhere else. */
 export class SavedSessions {
-  private wrapping: { salt: string; cipher: Cipher } | null = null;
+  private wrapping: { salt: string; key: Bytes; cipher: Cipher } | null = null;
 
   constructor(private readonly ports: Ports) {}
 
@@ -40,6 +47,7 @@ export class SavedSessions {
   }
 
   async create(session: SavedSession, password: string): Promise<void> {
+    await this.removePasskey();
     this.wrapping = await this.wrappingFor(password, toBase64(this.ports.crypto.randomBytes(16)));
     await this.save(session);
   }
@@ -58,7 +66,7 @@ export class SavedSessions {
     await this.ports.secrets.set(SESSION_SECRET, JSON.stringify(stored));
   }
 
-  /** Checks that the saved user is the one at the device. */
+  /** Checks that the saved user is the one at the device: by the password, or with none by asking the system. */
   async unlock(password: string): Promise<SavedSession> {
     const stored = await this.read();
     if (!stored) throw new InputError('The session has ended. Sign in again.');
@@ -69,7 +77,10 @@ export class SavedSessions {
       if (!confirmed) throw new InputError('The device did not confirm who you are. Try again.');
       return { user, sessionId, ...stored.secrets };
     }
-    const wrapping = await this.wrappingFor(password, stored.salt);
+    const passkey = password === '' ? await this.readPasskey() : null;
+    const wrapping = await (passkey
+      ? this.wrappingFrom(passkey, stored.salt)
+      : this.wrappingFor(password, stored.salt));
     const opened = await wrapping?.cipher.open(fromBase64(stored.sealed), SESSION_SECRET).catch(() => null);
     if (!opened) throw new InputError('Wrong password', 'password');
     this.wrapping = wrapping;
@@ -79,6 +90,50 @@ export class SavedSessions {
   async clear(): Promise<void> {
     this.wrapping = null;
     await this.ports.secrets.remove(SESSION_SECRET);
+    await this.removePasskey();
+  }
+
+  async passkeyState(): Promise<PasskeyState> {
+    if (await this.readPasskey()) return 'on';
+    return (await this.passkeys?.areAvailable()) ? 'off' : 'unavailable';
+  }
+
+  async addPasskey({ id: userId, email, displayName }: SessionUser, deviceId: string): Promise<void> {
+    const { wrapping, passkeys, ports } = this;
+    if (!wrapping || !passkeys) throw new InputError('This device cannot unlock with a passkey.');
+    // Passkeys follow their owner to other devices, where one under the same id would replace this one.
+    const ownerId = await ports.crypto.sha256(encodeJson([userId, deviceId]));
+    const { id, secret } = await passkeys.create({ id: ownerId, name: email, displayName });
+    const sealedKey = await (await ports.crypto.cipher(secret)).seal(wrapping.key, wrapping.salt);
+    if (wrapping.salt !== this.wrapping?.salt) throw new InputError('The session has ended. Sign in again.');
+    const stored: StoredPasskey = { id: toBase64(id), sealedKey: toBase64(sealedKey) };
+    await ports.secrets.set(PASSKEY_SECRET, JSON.stringify(stored));
+  }
+
+  removePasskey(): Promise<void> {
+    return this.passkeys ? this.ports.secrets.remove(PASSKEY_SECRET) : Promise.resolve();
+  }
+
+  private get passkeys(): Passkeys | undefined {
+    const { keyGuard } = this.ports;
+    return keyGuard.kind === 'password' ? keyGuard.passkeys : undefined;
+  }
+
+  private async readPasskey(): Promise<StoredPasskey | null> {
+    const saved = this.passkeys && (await this.ports.secrets.get(PASSKEY_SECRET));
+    return saved ? (JSON.parse(saved) as StoredPasskey) : null;
+  }
+
+  private async wrappingFrom({ id, sealedKey }: StoredPasskey, salt: string): Promise<SavedSessions['wrapping']> {
+    const { passkeys, ports } = this;
+    if (!passkeys) return null;
+    try {
+      const opener = await ports.crypto.cipher(await passkeys.secretOf(fromBase64(id)));
+      const key = await opener.open(fromBase64(sealedKey), salt);
+      return { salt, key, cipher: await ports.crypto.cipher(key) };
+    } catch {
+      throw new InputError('The device did not confirm who you are. Try again, or use your password.');
+    }
   }
 
   private async read(): Promise<StoredSession | null> {
@@ -89,9 +144,7 @@ export class SavedSessions {
   private async wrappingFor(password: string, salt: string): Promise<SavedSessions['wrapping']> {
     const { keyGuard, crypto } = this.ports;
     if (keyGuard.kind !== 'password') return null;
-    return {
-      salt,
-      cipher: await crypto.cipher(await keyGuard.deriveKey(normalizePassword(password), fromBase64(salt))),
-    };
+    const key = await keyGuard.deriveKey(normalizePassword(password), fromBase64(salt));
+    return { salt, key, cipher: await crypto.cipher(key) };
   }
 }

@@ -1,12 +1,13 @@
 import type { SignInResult } from '@clinic-photos/domain';
 import pLimit from 'p-limit';
 import type { DeviceState } from '../device-state';
+import { InputError } from '../errors';
 import { type Holder, sessionIdOf } from '../outbox/credentials';
 import { OUTBOX_PREFIX } from '../outbox/outbox';
 import { ROSTER_PREFIX } from '../replica/roster';
 import { Emitter } from '../signals';
 import { deletions } from '../storage/sealed-store';
-import type { SessionState, SignOutReason } from '../types';
+import type { SessionApi, SessionState, SignOutReason } from '../types';
 import type { Identity } from './identity';
 import { deviceKeyOf, LiveSession } from './live-session';
 import { type SavedSession, SavedSessions } from './saved-session';
@@ -82,6 +83,17 @@ export class Sessions {
       this.show({ phase: 'active', user: this.live?.user ?? saved.user, passwordResetAt: null });
     });
   }
+
+  readonly passkey: SessionApi['passkey'] = {
+    state: () => this.saved.passkeyState(),
+    add: async () => {
+      const { state } = this;
+      // Or whoever finds a locked phone could enrol their own.
+      if (state.phase !== 'active') throw new InputError('Unlock the app first.');
+      await this.saved.addPasskey(state.user, this.identity.deviceId);
+    },
+    remove: () => this.saved.removePasskey(),
+  };
 
   showPending(shortCode: string): void {
     this.show({ phase: 'pending', shortCode });

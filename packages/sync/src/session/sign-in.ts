@@ -80,6 +80,7 @@ export function createSignIn(
       recoverAdmin: async (typed) => enter('/auth/recover', parseInput(inviteAcceptanceSchema, typed)),
       lock: () => sessions.lock(),
       unlock: (password = '') => sessions.unlock(password, standing.askBriefly()),
+      passkey: sessions.passkey,
       signOut() {
         waiting = null;
         return sessions.end(null);

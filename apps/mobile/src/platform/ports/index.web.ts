@@ -1,6 +1,7 @@
 import { holdLock } from '../web/tab-lock';
 import { browserCrypto, deriveKey } from '../web/crypto';
 import { describeBrowser } from '../web/device';
+import { browserPasskeys } from '../web/passkeys';
 import { openBrowserStorage } from '../web/storage';
 import { systemClock } from './clock';
 import type { OpenPorts } from './types';
@@ -16,7 +17,7 @@ export const openPorts: OpenPorts = async () => {
   return {
     ...storage,
     crypto: browserCrypto,
-    keyGuard: { kind: 'password', deriveKey },
+    keyGuard: { kind: 'password', deriveKey, passkeys: browserPasskeys },
     // Cookies stay allowed for the sake of a hospital's own proxy. The API sets none.
     fetch: (url, request) => fetch(url, { ...request, redirect: 'error', cache: 'no-store' }),
     clock: systemClock,

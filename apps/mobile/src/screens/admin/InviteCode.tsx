@@ -1,4 +1,5 @@
 import type { InvitedUser } from '@clinic-photos/domain';
+import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,12 +8,16 @@ import { Card } from '@/components/Card';
 import { QrCode } from '@/components/QrCode';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { useStatus } from '@/engine';
+import { useEngine, useStatus } from '@/engine';
 import { formatClockTime } from '@/format/clock-time';
 import { writeInviteQr } from '@/screens/session/invite-qr';
 
 export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: () => void }): ReactElement {
-  const serverUrl = useStatus((status) => status.serverUrl) ?? '';
+  const { session } = useEngine();
+  const ownUrl = useStatus((status) => status.serverUrl) ?? '';
+  // An admin at the server's own computer uses an address that no other device can.
+  const lan = useQuery({ queryKey: ['health', ownUrl], queryFn: () => session.health() }).data?.lan;
+  const serverUrl = lan?.url ?? ownUrl;
 
   async function copy(): Promise<void> {
     if (await setStringAsync(invited.inviteCode)) toast('Code copied');
@@ -27,6 +32,7 @@ export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: 
         </Text>
         <Text variant="subhead" color="secondary" className="text-center">
           They scan it in the phone app, or open {serverUrl} and choose “Use an invite code”.
+          {!!lan?.phonePages[0] && ` A new phone first opens ${lan.phonePages[0]}.`}
         </Text>
       </View>
       <Card className="gap-3 p-5">

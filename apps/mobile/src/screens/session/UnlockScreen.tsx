@@ -1,7 +1,7 @@
 import { credentialsSchema } from '@clinic-photos/domain';
 import type { SessionUser } from '@clinic-photos/sync';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { signOut } from '@/components/AccountMenu';
@@ -12,23 +12,13 @@ import { INPUT_KINDS } from '@/components/input-kinds';
 import { useEngine } from '@/engine';
 import { wasLockedUnasked } from '@/engine/guards';
 import { useRuntime } from '@/engine/runtime';
+import { usePasskey } from '@/hooks/usePasskey';
 import { UnsentNotice } from '@/screens/uploads/UnsentNotice';
 import { SessionLayout } from './SessionLayout';
 
 const passwordOnlySchema = credentialsSchema.pick({ password: true });
 
-function PasswordUnlock(): ReactElement {
-  const { session } = useEngine();
-  const form = useForm({ resolver: zodResolver(passwordOnlySchema), defaultValues: { password: '' } });
-  const submit = useSubmit(form, ({ password }) => session.unlock(password));
-  return (
-    <Form form={form} onSubmit={submit} submitLabel="Unlock">
-      <FormTextField control={form.control} name="password" label="Password" autoFocus {...INPUT_KINDS.password} />
-    </Form>
-  );
-}
-
-function SystemUnlock(): ReactElement {
+function SystemUnlock({ label }: { label: string }): ReactElement {
   const { session } = useEngine();
   const form = useForm();
   const submit = useSubmit(form, () => session.unlock());
@@ -36,7 +26,42 @@ function SystemUnlock(): ReactElement {
   useEffect(() => {
     if (wasLockedUnasked()) void promptAtOnce();
   }, []);
-  return <Form form={form} onSubmit={submit} submitLabel="Unlock" />;
+  return <Form form={form} onSubmit={submit} submitLabel={label} />;
+}
+
+function BrowserUnlock(): ReactElement | null {
+  const { session } = useEngine();
+  const passkey = usePasskey();
+  const [prefersPassword, setPrefersPassword] = useState(false);
+  const form = useForm({ resolver: zodResolver(passwordOnlySchema), defaultValues: { password: '' } });
+  const submit = useSubmit(form, ({ password }) => session.unlock(password));
+  const submitAndTurnOn = useSubmit(form, ({ password }) => session.unlock(password).then(() => passkey.turn('on')));
+
+  // Or a phone would raise its keyboard under the system's prompt.
+  if (passkey.isLoading) return null;
+  if (passkey.state === 'on' && !prefersPassword) {
+    return (
+      <>
+        <SystemUnlock label="Unlock with face or fingerprint" />
+        <Button label="Use password" variant="tinted" className="mt-3" onPress={() => setPrefersPassword(true)} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Form form={form} onSubmit={submit} submitLabel="Unlock">
+        <FormTextField control={form.control} name="password" label="Password" autoFocus {...INPUT_KINDS.password} />
+      </Form>
+      {passkey.state === 'off' && (
+        <Button
+          label="Unlock, and use face or fingerprint next time"
+          variant="tinted"
+          className="mt-3"
+          onPress={submitAndTurnOn}
+        />
+      )}
+    </>
+  );
 }
 
 export function UnlockScreen({ user }: { user: SessionUser }): ReactElement {
@@ -49,7 +74,7 @@ export function UnlockScreen({ user }: { user: SessionUser }): ReactElement {
       message={`${user.displayName} · ${user.clinicName}`}
     >
       <UnsentNotice className="mb-5" />
-      {withPassword ? <PasswordUnlock /> : <SystemUnlock />}
+      {withPassword ? <BrowserUnlock /> : <SystemUnlock label="Unlock" />}
       <Button label="Change user" variant="plain" className="mt-3" onPress={() => signOut(engine)} />
     </SessionLayout>
   );

@@ -84,6 +84,9 @@ export async function openLan(storage: Pick<Storage, 'blobs' | 'keys'>, host: st
     attach(app) {
       alsoSpeakPlainHttp(app);
       servePhonePage(app, authority, () => places(app));
+      app.addHook('preSerialization', async ({ routeOptions }, reply, answer: object) =>
+        routeOptions.url === '/health' && reply.statusCode === 200 ? { ...answer, lan: places(app) } : answer,
+      );
       let stopAnnouncing: (() => void) | undefined;
       app.addHook('onListen', async () => void (stopAnnouncing = announceName(authority.hostname, host, app.log)));
       app.addHook('onClose', async () => stopAnnouncing?.());

@@ -87,7 +87,7 @@ function steps(authority: Authority, { url }: Places): string {
       <p data-when="untrusted" class="wait" hidden>This phone does not trust the certificate yet. Finish step 1 and come back.</p>
       <p data-when="away" class="wait" hidden>The server does not answer. Check that this phone is on the clinic’s Wi-Fi, and that this browser may use the local network.</p>
       <div data-when="nameless" hidden><p class="wait">The certificate is trusted, but this phone cannot find the name ${hostname}. The Wi-Fi may block such names (multicast DNS), and Android needs version 12.</p>
-        <p>You can use the server’s address instead. Have it fixed in the router first: if it changes, the app and its unsent photos are cut off. You then unlock by password only.</p>
+        <p>You can use the server’s address instead. Have it reserved in the router first: if it changes, the app and its unsent photos are cut off. You then unlock by password only.</p>
         <a class="button" id="by-address" href="${url}">Open the app by address</a></div>
       <div data-when="ready" hidden><p class="good">This phone trusts the server.</p>
         <a class="button" id="by-name" href="${url}">Open the app</a></div></div>
