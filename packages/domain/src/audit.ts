@@ -56,5 +56,7 @@ export const auditEventSchema = z.object({
   receivedAt: z.string(),
   /** What its author gave for a deletion, a refile or a merge. */
   reason: z.string().nullish(),
+  /** When its target was captured, where that is a photo or file. It tells which, and shows nothing of it. */
+  capturedAt: z.string().optional(),
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;

@@ -9,6 +9,10 @@ export const evidenceSummarySchema = z.object({
   bytes: z.number(),
   /** Known to the server, but still on a device. */
   awaitedFiles: z.number(),
+  /** In Needs filing, perhaps for this patient. */
+  unfiledFiles: z.number(),
+  /** Their originals were lost in a restore. */
+  lostFiles: z.number(),
 });
 export type EvidenceSummary = z.infer<typeof evidenceSummarySchema>;
 

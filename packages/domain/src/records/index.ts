@@ -41,6 +41,11 @@ const DEFINITIONS = {
 export const RECORDS: Registry = DEFINITIONS;
 export const RECORD_TYPES = Object.keys(RECORDS) as ChangeType[];
 
+/** What the audit log and the evidence call a target of this type, if it is a record. */
+export function recordName(type: string): string | undefined {
+  return RECORD_TYPES.includes(type as ChangeType) ? RECORDS[type as ChangeType].name : undefined;
+}
+
 type Definitions = typeof DEFINITIONS;
 /** The types that a device keeps with their chart. */
 export type ChartType = { [Type in ChangeType]: Definitions[Type]['home'] extends 'chart' ? Type : never }[ChangeType];

@@ -83,7 +83,13 @@ export const newMediaSchema = mediaDetailsSchema
   });
 export type NewMedia = z.infer<typeof newMediaSchema>;
 
-export const fileResendSchema = z.object({ thumbnail: newMediaSchema.shape.thumbnail });
+/** In base64 and with a thumbnail, it still fits in one request. */
+export const MAX_STAND_IN_BYTES = 600_000;
+export const fileResendSchema = z.object({
+  thumbnail: newMediaSchema.shape.thumbnail,
+  /** A screen-size JPEG from a device that lacks the original. It stands in until that arrives. */
+  preview: z.base64().max((MAX_STAND_IN_BYTES / 3) * 4).nullish(),
+});
 
 /** Corrects the filing of photos. Another patient is named with one of their episodes, and needs a reason. */
 export const refileSchema = z
@@ -159,6 +165,11 @@ declare module './definition' {
   interface RecordTypes {
     media: Media;
   }
+}
+
+/** The server once stored its original, lost that in a restore, and has not been sent it again. */
+export function isLost({ recovered, uploadState }: Pick<Media, 'recovered' | 'uploadState'>): boolean {
+  return recovered && uploadState !== 'stored';
 }
 
 /** How a JPEG begins, in base64. A bad thumbnail must not hold back its photo: the server makes another. */
@@ -334,7 +345,9 @@ export const MEDIA = {
     // What was deleted is no reason to open a bundle.
     const staysPut = lost.deleted && holdsEpisode(ledger, chartId, lost.episodeId);
     const patientId = staysPut ? chartId : chartForNewFile(ledger, lost);
-    ledger.save('media', { ...lost, patientId, recovered: true, uploadState: 'queued', hasThumbnail: false });
+    // One that was still on its way is not lost: its device goes on sending it.
+    const recovered = lost.recovered || lost.uploadState === 'stored';
+    ledger.save('media', { ...lost, patientId, recovered, uploadState: 'queued', hasThumbnail: false });
     noteNewMedia(ledger, patientId, datesOf([lost]));
   },
   recoverState(ledger, held, lost) {

@@ -1,4 +1,4 @@
-import { concatBytes, type Media } from '@clinic-photos/domain';
+import { concatBytes, isLost, type Media } from '@clinic-photos/domain';
 import { fromBase64 } from '../bytes';
 import type { Outbox } from '../outbox/outbox';
 import type { Bytes, Crypto } from '../ports';
@@ -41,7 +41,8 @@ export class MediaFiles implements FileReader {
     this.markViewed(media, rendition === 'thumbnail' ? [rendition] : RENDITIONS);
     const local = await this.readLocal(media, rendition);
     if (local) return local;
-    if (media.uploadState !== 'stored' && !(rendition === 'thumbnail' && media.hasThumbnail)) return null;
+    const hasPicture = rendition === 'thumbnail' ? media.hasThumbnail : rendition === 'preview' && isLost(media);
+    if (media.uploadState !== 'stored' && !hasPicture) return null;
     const isSound = async (bytes: Bytes): Promise<boolean> =>
       rendition === 'content' ? (await this.parts.crypto.sha256(bytes)) === media.sha256 : isWholeJpeg(bytes);
     return this.download(media, rendition, isSound).catch(nullIfMissing);

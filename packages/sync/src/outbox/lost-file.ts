@@ -1,14 +1,20 @@
+import { MAX_STAND_IN_BYTES } from '@clinic-photos/domain';
 import { toBase64 } from '../bytes';
 import type { DeviceState } from '../device-state';
+import { type Send, TRANSFER_TIMEOUT_MS } from '../net/transport';
 import type { Bytes } from '../ports';
 import { originalName, partsOf } from '../storage/parts';
 import { DamagedDataError, openSealed } from '../storage/sealed-store';
 import { type Author, envelopeBy } from './writer';
 
-/** Moves this device's copy of a file that the server has lost into the outbox, where it cannot expire. */
+/**
+ * Moves this device's copy of a file that the server has lost into the outbox, where it cannot expire.
+ * With no whole copy, it gives the server the best pictures that it has.
+ */
 export async function queueLostFile(
   { outbox, copies, ports }: DeviceState,
   author: Author,
+  send: Send,
   media: { id: string; bytes: number; patientId: string },
 ): Promise<void> {
   const { id, bytes } = media;
@@ -32,7 +38,9 @@ export async function queueLostFile(
   try {
     await outbox.add(envelope, { kind: 'resendFile', body: { thumbnail } }, author.key, file);
   } catch (error) {
-    // This device has no whole copy. Another may.
     if (!(error instanceof DamagedDataError)) throw error;
+    const fits = ((await copies.sizeOf(`${id}.preview`)) ?? Infinity) <= MAX_STAND_IN_BYTES;
+    const preview = fits ? await readPart(`${id}.preview`, 1).then(toBase64, () => null) : null;
+    if (thumbnail ?? preview) await send({ path: `/media/${id}/resend`, body: { thumbnail, preview }, timeoutMs: TRANSFER_TIMEOUT_MS });
   }
 }

@@ -106,7 +106,7 @@ export class LiveSession {
     this.isResendingLostWork = true;
     try {
       await resendLostRecords(this.charts.replica, send, async (media) => {
-        if (!this.closing.signal.aborted) await queueLostFile(this.device, author, media);
+        if (!this.closing.signal.aborted) await queueLostFile(this.device, author, send, media);
       });
     } finally {
       this.isResendingLostWork = false;

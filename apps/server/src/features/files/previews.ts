@@ -23,6 +23,12 @@ export class Previews {
     return job;
   }
 
+  /** Keeps a device's copy of a photo whose original is lost, unless a larger one is already here. */
+  async keepStandIn(scope: Scope, media: Media, jpeg: Buffer): Promise<void> {
+    if (jpeg.length <= ((await findPreview(scope, media.id))?.bytes ?? 0)) return;
+    await savePreview(scope, media.id, await this.vault.put(await getFile(scope, media.id), [jpeg], jpeg.length));
+  }
+
   private async readOrMake(scope: Scope, media: Media): Promise<Buffer | null> {
     const { vault } = this;
     const file = await getFile(scope, media.id);
@@ -30,6 +36,7 @@ export class Previews {
     const keptJpeg = kept && (await vault.readWhole(file, [{ ...kept, start: 0 }], kept.bytes).catch(() => null));
     if (keptJpeg) return keptJpeg;
 
+    if (media.uploadState !== 'stored') return null;
     const parts = await listParts(scope, media.id);
     const jpeg = await reducePicture('preview', () => vault.readWhole(file, parts, media.bytes));
     if (!jpeg) return null;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { notFound } from '../../runtime/errors';
 import { QUEUED_WRITE, READ_CHARTS } from '../accounts/access';
 import { type Feature, idParamsSchema } from '../api';
-import { CONTENT_TYPES, getShownMedia, getStoredMedia, sendOriginal } from './download';
+import { CONTENT_TYPES, getShownMedia, sendOriginal } from './download';
 import { Previews } from './previews';
 import { findThumbnail } from './store';
 import { acceptUpload } from './upload';
@@ -75,7 +75,7 @@ export const fileRoutes: Feature = (api, { vault }) => {
     '/media/:id/preview',
     { config: READ_CHARTS, schema: { summary: 'A screen-size JPEG', params, response: jpeg } },
     async ({ scope, caller, params }, reply) => {
-      const media = await getStoredMedia({ scope, caller }, params.id);
+      const media = await getShownMedia({ scope, caller }, params.id);
       const preview = media.kind === 'photo' && (await previews.read(scope, media));
       if (!preview) throw notFound('preview');
       return reply.type(CONTENT_TYPES.photo).send(preview);

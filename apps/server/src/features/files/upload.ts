@@ -10,6 +10,7 @@ import { getRecord, saveRecord } from '../../storage/records/store';
 import type { Commit, StaffWrite } from '../../storage/writes/write';
 import { type Attempt, newAttempt, newObjectKey, RESUMABLE_MS } from './object-keys';
 import { describeInPassing, describeOriginal, type Description } from './describe';
+import { forgetPreview } from './previews';
 import { parseContentRange } from './ranges';
 import { addPart, clearParts, findAttempt, getFile, listParts, saveThumbnail } from './store';
 import type { FileVault } from './vault';
@@ -216,8 +217,11 @@ class Arrival {
       settled = { ...settled, ...(await this.keepDescription(write, media, delivery.description ?? {})) };
     }
     if (settled.uploadState !== media.uploadState) await saveRecord(write, 'media', settled);
-    if (settled.uploadState === 'stored')
+    if (settled.uploadState === 'stored') {
       await write.audit('upload', 'media', media.id, { patientId: media.patientId });
+      // What a device gave in place of the lost original was never checked against it.
+      if (media.recovered) await forgetPreview(write.db, { clinicId: write.clinicId, mediaId: media.id });
+    }
     return { progress: progressOf(settled, { ...held, gaps }), fitted, dropped };
   }
 

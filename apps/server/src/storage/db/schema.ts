@@ -118,7 +118,7 @@ export interface FilePart extends StoredObject {
   start: number;
 }
 
-export interface AuditRow extends Omit<AuditEvent, 'mrn' | 'userName' | 'deviceLabel'> {
+export interface AuditRow extends Omit<AuditEvent, 'mrn' | 'userName' | 'deviceLabel' | 'capturedAt'> {
   position: number;
   hash: string;
 }

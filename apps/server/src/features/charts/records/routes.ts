@@ -6,6 +6,7 @@ import {
   holdEdit,
   idSchema,
   type InputOf,
+  isLost,
   isThumbnail,
   type Media,
   type OperationName,
@@ -22,6 +23,7 @@ import { findRecord, getRecord, listRecords, saveRecord } from '../../../storage
 import type { Write } from '../../../storage/writes/write';
 import { type Access, EDIT_CHARTS, NEW_WORK, QUEUED_WRITE, READ_CHARTS } from '../../accounts/access';
 import { type Api, type Feature, idParamsSchema } from '../../api';
+import { Previews } from '../../files/previews';
 import { getFile } from '../../files/store';
 import type { FileVault } from '../../files/vault';
 import { resolveChartId } from './charts';
@@ -93,8 +95,9 @@ async function resumeUpload(
   held: Media,
   thumbnail?: string | null,
 ): Promise<UploadTarget> {
+  const isOwnUpload = held.deviceId === write.actor.deviceId && held.uploadState !== 'stored';
   let media = held;
-  if (held.recovered && !held.hasThumbnail && isThumbnail(thumbnail)) {
+  if ((isLost(held) || isOwnUpload) && !held.hasThumbnail && isThumbnail(thumbnail)) {
     await keepThumbnail(write, vault, held.id, thumbnail);
     media = await saveRecord(write, 'media', { ...held, hasThumbnail: true }, { changedAt: held.changedAt });
   }
@@ -114,6 +117,7 @@ const senderSchema = z.looseObject({
 function addUploadRoutes(api: Api, vault: FileVault): void {
   const { summary, input } = RECORD_OPERATIONS.createMedia;
   const response = { 200: uploadTargetSchema };
+  const previews = new Previews(vault, api.log);
   api.post(
     '/media',
     { config: NEW_WORK, schema: { summary, headers: senderSchema, body: input, response } },
@@ -139,8 +143,11 @@ function addUploadRoutes(api: Api, vault: FileVault): void {
         response,
       },
     },
-    ({ commit, params, body }) =>
-      commit(async (write) => resumeUpload(write, vault, await getRecord(write, 'media', params.id), body.thumbnail)),
+    async ({ scope, commit, params, body: { thumbnail, preview } }) => {
+      const media = await getRecord(scope, 'media', params.id);
+      if (isLost(media) && isThumbnail(preview)) await previews.keepStandIn(scope, media, Buffer.from(preview, 'base64'));
+      return commit(async (write) => resumeUpload(write, vault, await getRecord(write, 'media', params.id), thumbnail));
+    },
   );
 }
 

@@ -10,13 +10,13 @@ import {
 import { z } from 'zod';
 import type { Scope } from '../../../storage/db/schema';
 import { type Page, pageOf, pageQuerySchema } from '../../../storage/db/paging';
-import { getRecord } from '../../../storage/records/store';
+import { getRecord, parseRecord, selectRecords } from '../../../storage/records/store';
 import { chartIdsOf, requireChart } from '../../charts/records/charts';
 import { Refusal } from '../../../runtime/errors';
 import type { Caller } from '../../accounts/auth/caller';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { findPatientIdByMrn } from '../../charts/patients/store';
-import { findEvents } from './store';
+import { findEvents, type PlacedEvent } from './store';
 
 export const auditQuerySchema = pageQuerySchema.extend({
   cursor: z.coerce.number().int().min(1).optional(),
@@ -60,10 +60,18 @@ async function chartIdsFor(scope: Scope, { mrn, patientId }: AuditQuery): Promis
   return !patientId || chartIds.includes(patientId) ? chartIds : [];
 }
 
+async function withCaptureTimes(scope: Scope, events: PlacedEvent[]): Promise<PlacedEvent[]> {
+  const mediaIds = new Set(events.flatMap(({ targetType, targetId }) => (targetType === 'media' ? targetId : [])));
+  if (mediaIds.size === 0) return events;
+  const rows = await selectRecords(scope).select('body').where('type', '=', 'media').where('id', 'in', [...mediaIds]).execute();
+  const times = new Map(rows.map(parseRecord<'media'>).map(({ id, capturedAt }) => [id, capturedAt]));
+  return events.map((event) => ({ ...event, capturedAt: times.get(event.targetId) }));
+}
+
 export async function listAuditEvents(scope: Scope, query: AuditQuery): Promise<Page<AuditEvent>> {
   const { userId, action, cursor, limit } = query;
   const chartIds = await chartIdsFor(scope, query);
   const filter = { chartIds, userId, action, downloads: query.downloads === 'true', before: cursor, limit: limit + 1 };
   const events = chartIds?.length === 0 ? [] : await findEvents(scope, filter);
-  return pageOf(events, limit, (event) => String(event.position));
+  return pageOf(await withCaptureTimes(scope, events), limit, (event) => String(event.position));
 }

@@ -1,4 +1,4 @@
-import { calendarDateOf, type Media } from '@clinic-photos/domain';
+import { calendarDateOf, isLost, type Media } from '@clinic-photos/domain';
 import { recordJson, trailCsv } from './data-files';
 import { indexPage } from './index-page';
 import type { Absence, Original } from './originals';
@@ -15,7 +15,7 @@ export interface FileSources {
 /** What became of each file, annotation and comparison, by its id. */
 export interface Packing {
   paths: Map<string, string>;
-  absences: Map<string, Absence>;
+  absences: Map<string, Absence | 'lost'>;
   stripped: Set<string>;
 }
 
@@ -35,11 +35,14 @@ export async function* contentsOf(record: PatientRecord, sources: FileSources): 
 
   for (const [index, media] of record.media.entries()) {
     const original = await sources.readOriginal(media);
+    const stem = stemOf(record, media, index);
     if (typeof original === 'string') {
-      packing.absences.set(media.id, original);
+      const isGone = original === 'awaited' && isLost(media);
+      packing.absences.set(media.id, isGone ? 'lost' : original);
+      const standIn = isGone && (await sources.readPreview(media));
+      if (standIn) yield entry(media.id, `reduced-copies/${stem}.jpg`, standIn);
       continue;
     }
-    const stem = stemOf(record, media, index);
     if (original.isStripped) packing.stripped.add(media.id);
     packed.set(media.id, media);
     yield entry(media.id, `originals/${stem}.${original.extension}`, original.content);

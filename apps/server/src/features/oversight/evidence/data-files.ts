@@ -1,4 +1,5 @@
 import type { Packing } from './contents';
+import { otherRecords } from './history';
 import type { PatientRecord } from './record';
 import { nameOf } from './wording';
 
@@ -18,10 +19,11 @@ const TRAIL_COLUMNS = [
   'userId',
   'deviceId',
   'id',
+  'reason',
 ] as const;
 
 /** A spreadsheet runs a cell that starts like a formula, quoted or not, unless an apostrophe comes first. */
-function csvCell(value: string | number | null): string {
+function csvCell(value: string | number | null | undefined): string {
   const text = String(value ?? '').replace(/^(?=\s*[=+\-@＝＋－＠])/, "'");
   return `"${text.replaceAll('"', '""')}"`;
 }
@@ -51,6 +53,9 @@ export function recordJson(record: PatientRecord, { paths, absences, stripped }:
     movedAwayMediaIds: record.movedAway.map(({ id }) => id),
     annotations: record.annotations.map(withPath),
     comparisons: record.comparisons.map(withPath),
+    filesInNeedsFiling: record.unfiledCount,
+    /** Merges, conflicts, and every further type of record. */
+    otherRecords: otherRecords(record),
     staff: [...authors].map((id) => ({ id, displayName: nameOf(record, id) })),
   };
   return `${JSON.stringify(contents, null, 2)}\n`;

@@ -35,6 +35,7 @@ export const PAGE_STYLE = new Markup(`<style>
   dl { display: grid; grid-template-columns: 7.5rem 1fr; gap: .2rem 1rem; margin: 0 } dt { color: #5c5c63 } dd { margin: 0 }
   bdi { white-space: pre-line } ul { margin: .25rem 0; padding-left: 1.25rem }
   article { display: grid; grid-template-columns: 18rem 1fr; gap: 1rem 1.5rem; padding: 1.25rem 0; border-top: 1px solid #d8d8dd; break-inside: avoid }
+  section { padding: 1.25rem 0; border-top: 1px solid #d8d8dd; break-inside: avoid }
   article.version { border: 0; padding-top: 0 }
   img { display: block; max-width: 100%; max-height: 22rem; border-radius: 8px }
   .notice { background: #fff3df; color: #6b3a00; border-radius: 12px; padding: .75rem 1rem; margin: 0 0 1rem }

@@ -1,12 +1,14 @@
-import { type Annotation, type Comparison, type Media, notesOf, viewName } from '@clinic-photos/domain';
+import { type Annotation, type Comparison, type Media, MINUTE_MS, notesOf, recordName, viewName } from '@clinic-photos/domain';
 import type { PlacedEvent } from '../audit/store';
 import type { Packing } from './contents';
+import { historyParts } from './history';
 import { type Content, facts, html, type Markup, PAGE_STYLE } from './html';
 import type { Absence } from './originals';
 import type { PatientRecord } from './record';
 import { byline, numberFiles, PHASE_WORDS, serial, timeOf } from './wording';
 
-const ABSENCES: Record<Absence, string> = {
+const ABSENCES: Record<Absence | 'lost', string> = {
+  lost: 'Its original was lost when the server was restored from a backup. A reduced copy is here if a device had one.',
   awaited: 'It has not yet arrived from the device that made it.',
   damaged: 'The server’s copy is damaged. Ask the operator to restore it from a backup.',
   deleted: 'It was deleted. An admin’s export holds it.',
@@ -62,6 +64,7 @@ function filePart(page: Page, media: Media): Markup {
     'Retake of': media.retakeOf && fileLink(page, media.retakeOf),
     Refiled: media.patientChanges.map(({ by, at }) => `Moved between patients by ${byline(page, by, at)}`).join('\n'),
     Deleted: media.deleteReason,
+    'Not filed': page.unfiledIds.has(media.id) && 'It was sent for this patient or MRN, and deleted from Needs filing. No doctor confirmed that it is theirs.',
     File: pathLink(path),
     'SHA-256': html`<code>${media.sha256}</code>`,
   });
@@ -98,7 +101,7 @@ function episodeParts(page: Page): Content {
 function comparisonPart(page: Page, comparison: Comparison, index: number): Markup {
   const [title, path] = [`Comparison ${serial(index)}`, page.paths.get(comparison.id)];
   const why = comparison.withdrawn
-    ? 'Withdrawn: one of its photos was moved to another patient.'
+    ? `Withdrawn: ${comparison.withdrawReason ?? 'one of its photos was moved to another patient.'}`
     : 'No picture could be made from the files in this export.';
   const details = facts({
     Before: fileLink(page, comparison.beforeMediaId),
@@ -116,9 +119,11 @@ function comparisonPart(page: Page, comparison: Comparison, index: number): Mark
   </article>`;
 }
 
-function eventRow(page: Page, { at, action, targetType, targetId, userName, deviceLabel }: PlacedEvent): Markup {
-  const target = targetType === 'media' ? fileLink(page, targetId) : targetType;
-  const cells = [timeOf(at), action, target, userName, deviceLabel];
+function eventRow(page: Page, event: PlacedEvent): Markup {
+  const { at, receivedAt, action, targetType, targetId, userName, deviceLabel, reason } = event;
+  const target = targetType === 'media' ? fileLink(page, targetId) : (recordName(targetType) ?? targetType);
+  const isLate = Date.parse(receivedAt) - Date.parse(at) > MINUTE_MS;
+  const cells = [`${timeOf(at)}${isLate ? `\nreceived ${timeOf(receivedAt)}` : ''}`, action, target, userName, deviceLabel, reason];
   return html`<tr>
     ${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}
   </tr>`;
@@ -134,7 +139,7 @@ function trailPart(page: Page): Markup {
     <div class="scrolls">
       <table>
         <tr>
-          ${['Time', 'Action', 'Of', 'By', 'Device'].map((name) => html`<th scope="col">${name}</th>`)}
+          ${['Time', 'Action', 'Of', 'By', 'Device', 'Reason'].map((name) => html`<th scope="col">${name}</th>`)}
         </tr>
         ${rows}
       </table>
@@ -142,9 +147,10 @@ function trailPart(page: Page): Markup {
 }
 
 function heading(page: Page): Markup {
-  const { patient, order, absences, movedAway } = page;
+  const { patient, order, absences, movedAway, unfiledCount } = page;
   const missing = [...absences].map(([id, absence]) => html`${fileLink(page, id)}: ${ABSENCES[absence]}`);
   if (movedAway.length > 0) missing.push(html`Files that were moved to another patient’s record: ${movedAway.length}.`);
+  if (unfiledCount > 0) missing.push(html`Files that wait in Needs filing, perhaps for this patient: ${unfiledCount}.`);
   const details = facts({
     MRN: patient.mrn,
     'Date of birth': patient.dob,
@@ -154,7 +160,7 @@ function heading(page: Page): Markup {
     Deleted: patient.deleted && patient.deleteReason,
     Clinic: page.clinicName,
     Exported: byline(page, order.by, order.at),
-    Files: `${page.media.length - absences.size} of ${page.media.length}`,
+    Files: `${page.media.length - absences.size} of ${page.media.length + unfiledCount}`,
     Annotations: order.annotations ? 'Every version, drawn on copies' : 'Left out of this export',
   });
   return html`<header>
@@ -196,7 +202,7 @@ export function indexPage(record: PatientRecord, packing: Packing): string {
             comparisons.length > 0 &&
             html`<h2>Comparisons</h2>
               ${comparisons}`
-          }${trailPart(page)}${HOW_TO_CHECK}
+          }${historyParts(page)}${trailPart(page)}${HOW_TO_CHECK}
         </main>
       </body>
     </html>`.source;
