@@ -235,3 +235,32 @@ test('only a few exports are made at once, and one that is given up frees its pl
   const next = await vi.waitUntil(() => start().then((answer) => answer.ok && answer), { timeout: 30_000 });
   await Promise.all([next, ...rest].map(({ body }) => body.cancel()));
 });
+
+test("an export tells of merges, corrections and Needs filing, and an admin's holds what was deleted there", async () => {
+  const { api, admin } = world;
+  const [kept, duplicate] = [await addChart(api, { mrn: 'EV-9' }), await addChart(api, { diagnosisTitle: 'Keloid' })];
+  await api.post(`/patients/${duplicate.patientId}/merge`, { intoPatientId: kept.patientId, reason: 'Entered twice' });
+  await api.patch(`/episodes/${kept.episodeId}`, { title: 'Otoplasty' });
+  const unfiled = await addChart(api, { mrn: 'EV-9', fullName: 'Mistyped', queued: true });
+  const content = await jpeg(405);
+  await addMedia(api, unfiled);
+  await api.post(`/media/${(await addMedia(api, unfiled, content)).id}/delete`, { reason: 'Blurred' });
+  expect(await admin.get('/evidence?mrn=EV-9')).toMatchObject({ files: 1, unfiledFiles: 1 });
+
+  const locked = await exportOf(admin, kept.patientId);
+  const files = await unzip(locked, (await api.get(`/patients/${kept.patientId}/exports`)).items[0].passphrase);
+  expect(files['originals/0001.jpg']).toEqual(content);
+  const words = files['index.html']
+    .toString()
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ');
+  for (const phrase of [
+    'Files 1 of 2',
+    'perhaps for this patient: 1',
+    'Reason Entered twice',
+    'Title Rhinoplasty Otoplasty',
+    'Diagnosis Keloid',
+  ]) {
+    expect(words).toContain(phrase);
+  }
+});

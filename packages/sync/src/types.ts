@@ -63,6 +63,8 @@ export interface OutboxItem {
   media: Media | null;
   /** What it is, such as "New patient". */
   label: string;
+  /** The MRN that it would give its patient. */
+  mrn: string | null;
   patientId: string | null;
   authorId: string;
   state: Exclude<UploadState, 'stored'>;
@@ -124,6 +126,7 @@ export interface Directory {
   shotLists: readonly ShotList[];
   /** Open bundles: the Needs filing list. */
   bundles: readonly Bundle[];
+  deletedBundles: readonly Bundle[];
   /** The open ones. */
   conflicts: readonly Conflict[];
   /** Every record of the other clinic-wide types, in no order. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cp, rm } from 'node:fs/promises';
+import { isLost } from '@clinic-photos/domain';
 import { expect, test } from 'vitest';
 import { indexPatient } from '../../../apps/server/src/features/charts/patients/store';
 import { saveRecord } from '../../../apps/server/src/storage/records/store';
@@ -141,5 +142,27 @@ test('what the server acknowledged and then lost is sent again, though it was ne
   await putBack();
   phone.intercept = null;
   await phone.restart();
+  await expectOnServer(ward, shot);
+});
+
+test('a photo whose original no device holds is lost, and shows the best copy until the original comes back', async () => {
+  const { ward, phone, desk, chart } = await wardWithChart({ embedded: true });
+  const putBack = await copyData(ward);
+  const shot = await shoot(phone, chart);
+  const [, seen] = (await untilChart(desk, chart.patientId, holdsStored(2))).media;
+  const preview = await desk.engine.files.read(seen, 'preview');
+  await phone.untilRetired();
+  await phone.goOffline();
+  await putBack();
+
+  const reader = await ward.signedInDevice('workstation', 'colleague');
+  const [, lost] = (await untilChart(reader, chart.patientId, ({ media }) => media[1]?.hasThumbnail)).media;
+  expect(isLost(lost)).toBe(true);
+  expect(sha256(await reader.engine.files.read(lost, 'preview'))).toBe(sha256(preview));
+  expect(await ward.asAdmin('GET', `/evidence?patientId=${chart.patientId}`)).toMatchObject({
+    lostFiles: 1,
+    awaitedFiles: 0,
+  });
+  phone.goOnline();
   await expectOnServer(ward, shot);
 });

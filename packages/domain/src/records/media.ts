@@ -88,7 +88,10 @@ export const MAX_STAND_IN_BYTES = 600_000;
 export const fileResendSchema = z.object({
   thumbnail: newMediaSchema.shape.thumbnail,
   /** A screen-size JPEG from a device that lacks the original. It stands in until that arrives. */
-  preview: z.base64().max((MAX_STAND_IN_BYTES / 3) * 4).nullish(),
+  preview: z
+    .base64()
+    .max((MAX_STAND_IN_BYTES / 3) * 4)
+    .nullish(),
 });
 
 /** Corrects the filing of photos. Another patient is named with one of their episodes, and needs a reason. */

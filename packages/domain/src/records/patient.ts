@@ -9,7 +9,7 @@ import {
   mediaBySight,
   requireShown,
 } from '../charts/intake';
-import { ANY_ORIGIN, type Ledger } from '../charts/ledger';
+import { ANY_ORIGIN, derivedId, type Ledger } from '../charts/ledger';
 import {
   absorbDetails,
   alreadyMerged,
@@ -116,6 +116,9 @@ function createPatient(ledger: Ledger, { id, queued, corrected, ...typed }: NewP
   ledger.create('patient', id, [origin], () => draftPatient(ledger, id, details));
 }
 
+/** A bundle keeps its id, so the patient that it becomes needs another. */
+const ownChartId = (bundleId: string): string => derivedId(bundleId, 'patient');
+
 /** Corrects what was typed for a patient who became a bundle. Once that clears the obstacle, they get their chart. */
 function editTypedPatient(ledger: Ledger, bundle: Bundle, details: PatientDetails): void {
   const claimant = claimantOf(ledger, details);
@@ -124,7 +127,7 @@ function editTypedPatient(ledger: Ledger, bundle: Bundle, details: PatientDetail
   const corrected = ledger.save('bundle', { ...bundle, typedPatient: detailsOf(details), ...suggested });
   ledger.audit('edit', 'bundle', corrected);
   if (!mayLeave || bundle.status !== 'open' || obstacleTo(details, claimant)) return;
-  const id = ledger.newId('patient');
+  const id = ownChartId(bundle.id);
   const patient = claimant ?? ledger.create('patient', id, [], () => draftPatient(ledger, id, details));
   fileBundleTo(ledger, corrected, patient.id);
 }
@@ -138,7 +141,7 @@ function editPatient(ledger: Ledger, { seen, ...values }: z.infer<typeof patient
   }
   const patient = getPatient(ledger, id);
   const edited = { ...patient, ...values };
-  const isOwnChart = patient.id === id || ledger.find('patientAlias', id)?.merge?.undone;
+  const isOwnChart = [id, ownChartId(id)].includes(patient.id) || ledger.find('patientAlias', id)?.merge?.undone;
   const staysSamePerson = isSamePerson(patient, edited) && mrnKey(patient.mrn) === mrnKey(edited.mrn);
   // Whoever corrected a duplicate did not mean to give another person's name or MRN to the chart that it joined.
   if (!isOwnChart && !staysSamePerson) throw alreadyMerged();

@@ -41,6 +41,7 @@ export async function queueLostFile(
     if (!(error instanceof DamagedDataError)) throw error;
     const fits = ((await copies.sizeOf(`${id}.preview`)) ?? Infinity) <= MAX_STAND_IN_BYTES;
     const preview = fits ? await readPart(`${id}.preview`, 1).then(toBase64, () => null) : null;
-    if (thumbnail ?? preview) await send({ path: `/media/${id}/resend`, body: { thumbnail, preview }, timeoutMs: TRANSFER_TIMEOUT_MS });
+    if (thumbnail ?? preview)
+      await send({ path: `/media/${id}/resend`, body: { thumbnail, preview }, timeoutMs: TRANSFER_TIMEOUT_MS });
   }
 }

@@ -1,4 +1,5 @@
 import {
+  type Bundle,
   type Change,
   type ChangeType,
   CHART_TYPES,
@@ -27,6 +28,7 @@ export const EMPTY_DIRECTORY: Directory = {
   staff: new Map(),
   shotLists: [],
   bundles: [],
+  deletedBundles: [],
   conflicts: [],
   records: listsOf(() => []),
 };
@@ -71,18 +73,18 @@ export class DirectoryView {
     );
     this.overlaidIds = overlaidIds;
 
-    const { staff, bundles, conflicts, records: listed } = this.directory;
+    const { staff, bundles, deletedBundles, conflicts, records: listed } = this.directory;
     const lists = listsOf((type) => unlessSame<object>(listed[type], records.all(type)));
     const staffChanged = !pulled || pulled.some(({ type }) => type === 'user');
+    const bundlesThatAre = (wanted: Bundle['status']): Bundle[] =>
+      records.all('bundle').filter(({ status }) => status === wanted);
     const directory = {
       patients: this.index.listed,
       staff: staffChanged ? new Map(records.all('user').map((user) => [user.id, user])) : staff,
       records: shallow(lists, listed) ? listed : lists,
       shotLists: lists.shotList,
-      bundles: unlessSame(
-        bundles,
-        records.all('bundle').filter(({ status }) => status === 'open'),
-      ),
+      bundles: unlessSame(bundles, bundlesThatAre('open')),
+      deletedBundles: unlessSame(deletedBundles, bundlesThatAre('deleted')),
       conflicts: unlessSame(
         conflicts,
         records.all('conflict').filter(({ status }) => status === 'open'),

@@ -1,3 +1,4 @@
+import { RECORDS } from '@clinic-photos/domain';
 import type { DeviceState } from '../device-state';
 import type { Emitter } from '../signals';
 import { canDiscard, type Entry, isStuck, isUnsent, uploadStateOf } from '../outbox/entry';
@@ -5,12 +6,22 @@ import { OPERATIONS } from '../outbox/operations';
 import type { OutboxItem } from '../types';
 import { unsentMedia } from './unsent-changes';
 
+/** An edit is named with the fields that it changes. */
+function labelOf({ envelope, operation }: Entry): string {
+  const definition = OPERATIONS[envelope.kind];
+  const labels: Record<string, string | undefined> =
+    'target' in definition && definition.target ? RECORDS[definition.target].fields : {};
+  const changed = new Set(Object.keys(operation?.body ?? {}).flatMap((field) => labels[field] ?? []));
+  return changed.size > 0 ? `${definition.label}: ${[...changed].join(', ')}` : definition.label;
+}
+
 function toItem(entry: Entry): OutboxItem {
   const { envelope, operation } = entry;
   return {
     id: envelope.id,
     media: operation?.kind === 'createMedia' ? unsentMedia(entry, operation.body) : null,
-    label: OPERATIONS[envelope.kind].label,
+    label: labelOf(entry),
+    mrn: operation?.kind === 'editPatient' ? (operation.body.mrn ?? null) : null,
     patientId: envelope.kind === 'createPatient' ? envelope.id : (envelope.chartIds[0] ?? null),
     authorId: envelope.authorId,
     state: uploadStateOf(entry),

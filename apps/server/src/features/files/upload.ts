@@ -10,9 +10,8 @@ import { getRecord, saveRecord } from '../../storage/records/store';
 import type { Commit, StaffWrite } from '../../storage/writes/write';
 import { type Attempt, newAttempt, newObjectKey, RESUMABLE_MS } from './object-keys';
 import { describeInPassing, describeOriginal, type Description } from './describe';
-import { forgetPreview } from './previews';
 import { parseContentRange } from './ranges';
-import { addPart, clearParts, findAttempt, getFile, listParts, saveThumbnail } from './store';
+import { addPart, clearParts, findAttempt, forgetPreview, getFile, listParts, saveThumbnail } from './store';
 import type { FileVault } from './vault';
 
 export interface Upload {
@@ -220,7 +219,7 @@ class Arrival {
     if (settled.uploadState === 'stored') {
       await write.audit('upload', 'media', media.id, { patientId: media.patientId });
       // What a device gave in place of the lost original was never checked against it.
-      if (media.recovered) await forgetPreview(write.db, { clinicId: write.clinicId, mediaId: media.id });
+      if (media.recovered) await forgetPreview(write, media.id);
     }
     return { progress: progressOf(settled, { ...held, gaps }), fitted, dropped };
   }

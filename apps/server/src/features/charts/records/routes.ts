@@ -145,7 +145,8 @@ function addUploadRoutes(api: Api, vault: FileVault): void {
     },
     async ({ scope, commit, params, body: { thumbnail, preview } }) => {
       const media = await getRecord(scope, 'media', params.id);
-      if (isLost(media) && isThumbnail(preview)) await previews.keepStandIn(scope, media, Buffer.from(preview, 'base64'));
+      if (isLost(media) && isThumbnail(preview))
+        await previews.keepStandIn(scope, media, Buffer.from(preview, 'base64'));
       return commit(async (write) => resumeUpload(write, vault, await getRecord(write, 'media', params.id), thumbnail));
     },
   );

@@ -63,7 +63,11 @@ async function chartIdsFor(scope: Scope, { mrn, patientId }: AuditQuery): Promis
 async function withCaptureTimes(scope: Scope, events: PlacedEvent[]): Promise<PlacedEvent[]> {
   const mediaIds = new Set(events.flatMap(({ targetType, targetId }) => (targetType === 'media' ? targetId : [])));
   if (mediaIds.size === 0) return events;
-  const rows = await selectRecords(scope).select('body').where('type', '=', 'media').where('id', 'in', [...mediaIds]).execute();
+  const rows = await selectRecords(scope)
+    .select('body')
+    .where('type', '=', 'media')
+    .where('id', 'in', [...mediaIds])
+    .execute();
   const times = new Map(rows.map(parseRecord<'media'>).map(({ id, capturedAt }) => [id, capturedAt]));
   return events.map((event) => ({ ...event, capturedAt: times.get(event.targetId) }));
 }

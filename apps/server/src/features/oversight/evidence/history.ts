@@ -45,7 +45,9 @@ function titleOf<Type extends ChangeType>(type: Type, record: RecordOf<Type>): s
 }
 
 function inWords(ledger: Ledger, type: ChangeType, values: Values): Record<string, string> {
-  return Object.fromEntries([...byLabel(ledger, type, values)].map(([label, group]) => [label, phraseOf(ledger, type, group)]));
+  return Object.fromEntries(
+    [...byLabel(ledger, type, values)].map(([label, group]) => [label, phraseOf(ledger, type, group)]),
+  );
 }
 
 function factsOf(page: PatientRecord, ledger: Ledger, { type, record }: Change): Record<string, Content> {
@@ -53,7 +55,8 @@ function factsOf(page: PatientRecord, ledger: Ledger, { type, record }: Change):
   if (type === 'conflict') {
     const { subject, current, proposed, status, settledBy, settledAt } = record;
     const choice = `${status === 'current' ? 'The first' : 'The second'} was chosen by`;
-    const outcome = settledBy && settledAt ? `${choice} ${byline(page, settledBy, settledAt)}` : 'Open. The first is shown.';
+    const outcome =
+      settledBy && settledAt ? `${choice} ${byline(page, settledBy, settledAt)}` : 'Open. The first is shown.';
     return { Of: subject, First: told(current), Second: told(proposed), Outcome: outcome };
   }
   if (type === 'patientAlias' && record.merge) {
@@ -73,7 +76,9 @@ function correctionRows(page: PatientRecord, ledger: Ledger): Markup[] {
       const earlier = inWords(ledger, type, from);
       return Object.entries(inWords(ledger, type, to)).map(([label, value]) => {
         const cells = [titleOf(type, record), label, earlier[label], value, byline(page, by, at)];
-        return html`<tr>${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}</tr>`;
+        return html`<tr>
+          ${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}
+        </tr>`;
       });
     });
 }
@@ -82,12 +87,27 @@ function correctionRows(page: PatientRecord, ledger: Ledger): Markup[] {
 export function historyParts(page: PatientRecord): Content {
   const ledger = ledgerOf(page);
   const others = otherRecords(page).map(
-    (change) => html`<section><h3><bdi>${titleOf(change.type, change.record)}</bdi></h3>${facts(factsOf(page, ledger, change))}</section>`,
+    (change) =>
+      html`<section>
+        <h3><bdi>${titleOf(change.type, change.record)}</bdi></h3>
+        ${facts(factsOf(page, ledger, change))}
+      </section>`,
   );
   const rows = correctionRows(page, ledger);
   const heads = ['Of', 'Field', 'Was', 'Became', 'By'].map((name) => html`<th scope="col">${name}</th>`);
   return [
-    others.length > 0 && html`<h2>Other records</h2>${others}`,
-    rows.length > 0 && html`<h2>Corrections</h2><div class="scrolls"><table><tr>${heads}</tr>${rows}</table></div>`,
+    others.length > 0 &&
+      html`<h2>Other records</h2>
+        ${others}`,
+    rows.length > 0 &&
+      html`<h2>Corrections</h2>
+        <div class="scrolls">
+          <table>
+            <tr>
+              ${heads}
+            </tr>
+            ${rows}
+          </table>
+        </div>`,
   ];
 }

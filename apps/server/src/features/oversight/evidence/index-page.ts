@@ -1,4 +1,12 @@
-import { type Annotation, type Comparison, type Media, MINUTE_MS, notesOf, recordName, viewName } from '@clinic-photos/domain';
+import {
+  type Annotation,
+  type Comparison,
+  type Media,
+  MINUTE_MS,
+  notesOf,
+  recordName,
+  viewName,
+} from '@clinic-photos/domain';
 import type { PlacedEvent } from '../audit/store';
 import type { Packing } from './contents';
 import { historyParts } from './history';
@@ -64,7 +72,9 @@ function filePart(page: Page, media: Media): Markup {
     'Retake of': media.retakeOf && fileLink(page, media.retakeOf),
     Refiled: media.patientChanges.map(({ by, at }) => `Moved between patients by ${byline(page, by, at)}`).join('\n'),
     Deleted: media.deleteReason,
-    'Not filed': page.unfiledIds.has(media.id) && 'It was sent for this patient or MRN, and deleted from Needs filing. No doctor confirmed that it is theirs.',
+    'Not filed':
+      page.unfiledIds.has(media.id) &&
+      'It was sent for this patient or MRN, and deleted from Needs filing. No doctor confirmed that it is theirs.',
     File: pathLink(path),
     'SHA-256': html`<code>${media.sha256}</code>`,
   });
@@ -123,7 +133,14 @@ function eventRow(page: Page, event: PlacedEvent): Markup {
   const { at, receivedAt, action, targetType, targetId, userName, deviceLabel, reason } = event;
   const target = targetType === 'media' ? fileLink(page, targetId) : (recordName(targetType) ?? targetType);
   const isLate = Date.parse(receivedAt) - Date.parse(at) > MINUTE_MS;
-  const cells = [`${timeOf(at)}${isLate ? `\nreceived ${timeOf(receivedAt)}` : ''}`, action, target, userName, deviceLabel, reason];
+  const cells = [
+    `${timeOf(at)}${isLate ? `\nreceived ${timeOf(receivedAt)}` : ''}`,
+    action,
+    target,
+    userName,
+    deviceLabel,
+    reason,
+  ];
   return html`<tr>
     ${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}
   </tr>`;
