@@ -1,60 +1,46 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, UPLOAD_PART_BYTES } from '@clinic-photos/domain';
-import { sha256 } from '../support/memory-ports';
+import { DAY_MS } from '@clinic-photos/domain';
+import { CHOICES, operate } from './deeds';
 
-export const CHOICES = 24;
-
-/** Three people share two MRNs, so devices race both to the same patient and to a taken number. */
-async function shoot({ records, write, status }, choice, shots) {
-  const fullName = choice % 6 === 0 ? 'Bo Other' : 'Al Sample';
-  const person = { mrn: `M-${choice % 2}`, fullName, dob: '1980-02-03', sex: 'F' };
-  const patient = records.findByMrn(person.mrn) ?? { ...person, id: await write.createPatient(person) };
-  const [episode] = (await records.readChart(patient.id)).episodes;
-  const episodeId =
-    episode?.id ?? (await write.createEpisode(patient.id, { title: 'Course', procedureDate: '2025-03-01' }));
-
-  const content = new Uint8Array(randomBytes(choice === CHOICES - 1 ? 2 * UPLOAD_PART_BYTES + 9 : 40));
-  const picture = { kind: 'photo', phase: 'pre', capturedAt: new Date().toISOString(), width: 4, height: 3 };
-  const details = { ...picture, patientId: patient.id, episodeId };
-  const shot = { hash: sha256(content), bytes: content.length, patient, authorId: status.getState().session.user?.id };
-  shots.push(shot);
-  Object.assign(shot, {
-    id: await write.addFile({ details, content, thumbnail: Uint8Array.of(0xff, 0xd8, 0xff, 0xd9) }),
-  });
-}
-
-async function annotate({ records, write }, choice, { shots, annotationIds }) {
-  if (shots.length === 0) return;
-  const [media] = (await records.readChart(shots[choice % shots.length].patient.id)).media;
-  if (media) annotationIds.push(await write.annotate(media, { items: [], visibleDefault: true }));
-}
-
-/** What can happen in a history. Each gets the world, the clinic, one of its devices and a number below `CHOICES`. */
+/** What can happen in a history. Each gets the world, the clinic, one of its devices, an operation and a number below `CHOICES`. */
 export const ACTIONS = {
-  shoot: ({ device, choice, clinic }) => device.use((engine) => shoot(engine, choice, clinic.shots)),
-  annotate: ({ device, choice, clinic }) => device.use((engine) => annotate(engine, choice, clinic)),
+  shoot: ({ clinic, device, choice }) => operate(clinic, device, 'createMedia', choice),
+  annotate: ({ clinic, device, choice }) => operate(clinic, device, 'annotate', choice),
+  operate: ({ clinic, device, operation, choice }) => operate(clinic, device, operation, choice),
+  /** Two doctors do the same to one record, each without sight of the other. */
+  async clash({ clinic, device, operation, choice }) {
+    await operate(clinic, device, operation, choice);
+    await operate(clinic, clinic.devices[(clinic.devices.indexOf(device) + 1) % 3], operation, choice);
+  },
   signOut: ({ device, choice }) => choice % 2 === 0 && device.use(({ session }) => session.signOut()),
+  async changeUser({ clinic, device, choice }) {
+    if (clinic.revoked.has(device)) return;
+    if (choice % 3) await device.use(({ session }) => session.signOut());
+    await device.signIn(clinic.staff[choice % clinic.staff.length]);
+  },
+  invite: ({ clinic }) => clinic.tryAsAdmin('POST', '/users', clinic.newUser('therapist')),
   toggleNetwork: ({ device }) => (device.offline = !device.offline),
   crashDevice: ({ device, choice }) => device.life.doom(choice >> 1),
   crashServer({ world, choice }) {
     world.downtimeMs = choice * 1000;
-    return world.server.crashAfter(2 * choice);
+    return choice % 3 ? world.server.crashAfter(2 * choice) : (world.server.diesInCommit = true);
   },
   toggleFullDisk({ world, device, choice }) {
     if (choice % 3 === 0) world.server.diskIsFull = !world.server.diskIsFull;
     else device.disk.full = !device.disk.full;
+    device.hasBeenFull ||= device.disk.full;
   },
   skewClock: ({ device, choice }) => (device.clockLeadMs = (choice - CHOICES / 2) * 30 * DAY_MS),
-  async revoke({ device, clinic }) {
-    if (device === clinic.devices[0] || clinic.revoked.has(device)) return;
+  async revoke({ device, clinic, choice }) {
+    if (device === clinic.devices[0] || clinic.revoked.has(device) || choice % 2) return;
     clinic.revoked.add(device);
     await revoke(clinic, device);
   },
   /** A faulty client sends other bytes for a file that is stored. */
   async overwrite({ clinic, choice }) {
-    const stored = clinic.shots.filter(({ id }) => clinic.stored.has(id));
-    const shot = stored[choice % stored.length];
-    if (shot) await clinic.tryAsDoctor('PUT', `/media/${shot.id}/content`, randomBytes(shot.bytes));
+    const stored = clinic.deeds.filter(({ created }) => clinic.stored.has(created?.id));
+    const { created, shot } = stored[choice % stored.length] ?? {};
+    if (shot) await clinic.tryAsDoctor('PUT', `/media/${created.id}/content`, randomBytes(shot.bytes));
   },
   wait: ({ world }) => world.run(30_000),
 };

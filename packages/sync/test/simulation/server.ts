@@ -1,7 +1,18 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { vi } from 'vitest';
 import { createApp } from '../../../../apps/server/src/app';
 import { createServices } from '../../../../apps/server/src/features/services';
 
+vi.mock('../../../../apps/server/src/features/accounts/auth/passwords', () => ({
+  hashPassword: async (password) => password,
+  passwordMatches: async (hash, password) => hash === password,
+}));
+// It runs on the real clock, and would move the point at which a server dies.
+vi.mock('../../../../apps/server/src/features/oversight/audit/keep-signed', () => ({ keepHeadsSigned: () => {} }));
+
 const TOKEN_SECONDS = 24 * 60 * 60;
+/** Long enough for an answer that did not wait for the commit to get out. */
+const FLUSH_TURNS = 20;
 
 /** One run of a process. It can be doomed to die after some more operations, in the middle of whatever it is doing. */
 export class Life {
@@ -22,16 +33,26 @@ export class Life {
     }
     return !this.over;
   }
+
+  end() {
+    this.doom(0);
+    this.survives();
+  }
 }
 
 /** The real app. A crash cuts it off from its storage and its callers, and the next call meets a new app with new services. */
 export class SimulatedServer {
   diskIsFull = false;
+  /** It dies while it flushes its next commit. */
+  diesInCommit = false;
   /** What a living server did that it never should. */
   misdeeds: string[] = [];
+  now = () => Date.now();
   onAnnounce = () => {};
   onCrash = () => {};
   private process;
+  /** The objects that have been written since the backup, while there is one. */
+  private sinceBackup: Set<string> | null = null;
 
   constructor(readonly storage) {}
 
@@ -40,6 +61,7 @@ export class SimulatedServer {
   }
 
   async spare() {
+    this.diskIsFull = this.diesInCommit = false;
     await this.crashAfter(Infinity);
   }
 
@@ -50,6 +72,31 @@ export class SimulatedServer {
     if (!life.survives()) return null;
     if (reply.statusCode === 500) this.misdeeds.push(`500 from ${request.method} ${request.url}`);
     return reply;
+  }
+
+  /** Copies one clinic, and returns a function that stops the server and puts the copy back. Call both while it is idle. */
+  async backUp(clinicId) {
+    const { db, blobs } = this.storage;
+    const tables = await Promise.all(
+      (await db.introspection.getTables())
+        .map(({ name, columns }) => ({ name, columns, owner: name === 'clinics' ? 'id' : 'clinicId' }))
+        .filter(({ columns, owner }) => columns.some(({ name }) => name === owner))
+        .map(async ({ name, owner }) => ({
+          name,
+          owner,
+          rows: await db.selectFrom(name).selectAll().where(owner, '=', clinicId).execute(),
+        })),
+    );
+    const written = (this.sinceBackup = new Set());
+    return async () => {
+      (await this.process)?.life.end();
+      this.sinceBackup = null;
+      for (const key of written) await blobs.remove(key);
+      for (const { name, owner, rows } of tables) {
+        await db.deleteFrom(name).where(owner, '=', clinicId).execute();
+        if (rows.length > 0) await db.insertInto(name).values(rows).execute();
+      }
+    };
   }
 
   async close() {
@@ -65,9 +112,12 @@ export class SimulatedServer {
     const life = new Life(() => {
       this.process = undefined;
       this.onCrash();
+      // Its timers would keep all of it in memory.
+      void nextTurn().then(() => app.close());
     });
-    const services = createServices(this.fencedStorage(life), { accessTokenSeconds: TOKEN_SECONDS });
-    return { life, app: await createApp(services, { logLevel: 'silent' }) };
+    const settings = { accessTokenSeconds: TOKEN_SECONDS, now: () => this.now() };
+    const app = await createApp(createServices(this.fencedStorage(life), settings), { logLevel: 'silent' });
+    return { life, app };
   }
 
   private fencedStorage(life) {
@@ -76,17 +126,34 @@ export class SimulatedServer {
       if (!life.survives()) throw new Error('The server has crashed');
       return value;
     };
-    const put = async (key, ...rest) => {
-      if (this.diskIsFull) throw Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
-      await blobs.put(alive(key), ...rest);
+    const own = {
+      put: async (key, ...rest) => {
+        if (this.diskIsFull) throw Object.assign(new Error('The disk is full'), { code: 'ENOSPC' });
+        this.sinceBackup?.add(key);
+        await blobs.put(alive(key), ...rest);
+      },
+      remove: async (key) => (alive(this.sinceBackup)?.has(key) === false ? undefined : blobs.remove(key)),
     };
-    const fencedBlobs = new Proxy(blobs, {
-      get: (_, name) => (name === 'put' ? put : (...args) => blobs[name](...alive(args))),
+    const fencedBlobs = new Proxy(blobs, { get: (_, name) => own[name] ?? ((...args) => blobs[name](...alive(args))) });
+
+    // A transaction that is cut short rolls back, as it would when its connection died.
+    const fencedDb = db.withPlugin({
+      transformQuery: ({ node }) => (life.over ? alive() : node),
+      transformResult: async ({ result }) => alive(result),
     });
+    const begin = fencedDb.transaction.bind(fencedDb);
+    const flush = async () => {
+      if (this.diesInCommit && !life.over) {
+        this.diesInCommit = false;
+        for (let turn = 0; turn < FLUSH_TURNS; turn++) await nextTurn();
+        life.end();
+      }
+      alive();
+    };
+    fencedDb.transaction = () => ({ execute: (work) => begin().execute((open) => work(open).finally(flush)) });
     return {
       ...this.storage,
-      // A transaction that is cut short rolls back, as it would when its connection died.
-      db: db.withPlugin({ transformQuery: ({ node }) => alive(node), transformResult: async ({ result }) => result }),
+      db: fencedDb,
       blobs: fencedBlobs,
       relay: { publish: () => this.onAnnounce(), listen: () => undefined },
     };

@@ -20,12 +20,22 @@ export class World {
   private announcements = 0;
   private heldCalls = new Set<() => void>();
 
-  constructor(readonly server) {
+  constructor(
+    readonly server,
+    private readonly tamper = (request) => request,
+  ) {
+    // No two of the server's writes happen at one instant.
+    let latest = 0;
+    server.now = () => (latest = Math.max(latest + 1, this.now));
     server.onAnnounce = () => this.wakeHeldCalls();
     server.onCrash = () => {
       this.downUntil = this.now + this.downtimeMs;
       this.wakeHeldCalls();
     };
+  }
+
+  trace(...what) {
+    if (process.env.SIMULATION_PATH) console.log(...what.map((part) => (typeof part === 'string' ? part : JSON.stringify(part))));
   }
 
   after(delayMs, run) {
@@ -62,7 +72,7 @@ export class World {
     if (this.now < this.downUntil) return null;
     this.busy++;
     try {
-      const reply = await this.server.inject(request);
+      const reply = await this.server.inject(this.tamper(request));
       if (reply) await this.onReply(request, reply);
       return reply;
     } finally {
@@ -71,17 +81,22 @@ export class World {
   }
 
   /** One device's way to the server. A held `/sync` call waits here, in virtual time, until the server announces a change. */
-  link(onCursor) {
+  link(device) {
     let heard = -1;
     return async (url, { method, headers, body, signal }) => {
       const path = url.replace(/^http:..[^/]+/, '');
-      if (path.includes('since=')) onCursor(Number(path.split('.')[2]));
+      if (path.includes('since=')) device.pulledUpTo = Number(path.split('.')[2]);
       const holdMs = Number(/wait=(\d+)/.exec(path)?.[1] ?? 0) * 1000;
       if (holdMs > 0 && heard === this.announcements) await this.sleep(holdMs, signal, this.heldCalls);
       if (holdMs > 0) await this.sleep(WAKING_MS, signal);
       if (path.startsWith('/sync?')) heard = this.announcements;
       const request = { method, url: path.replace(/wait=\d+/, 'wait=0'), headers, payload: body && Buffer.from(body) };
       const reply = await this.carry(request, signal);
+      if (method !== 'GET' && [400, 403, 404, 409, 422].includes(reply.statusCode)) device.wasRefused = true;
+      if (!/thumbnail|preview|health|device-status|receipts/.test(path) && (method !== 'GET' || reply.statusCode !== 200)) {
+        const sent = method === 'PUT' || headers['sealed-as'] ? '' : String(request.payload ?? '').slice(0, 500);
+        this.trace(device.name, method, path, sent, reply.statusCode, reply.statusCode === 200 ? '' : reply.body);
+      }
       return {
         status: reply.statusCode,
         headers: { get: (name) => reply.headers[name]?.toString() ?? null },

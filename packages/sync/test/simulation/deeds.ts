@@ -1,0 +1,148 @@
+import { randomBytes } from 'node:crypto';
+import { CHART_TYPES, chartIdOf, RECORD_OPERATIONS, UPLOAD_PART_BYTES } from '@clinic-photos/domain';
+import { sha256 } from '../support/memory-ports';
+import type { Fact, Sight } from './sight';
+
+export const CHOICES = 24;
+export const OPERATION_NAMES = Object.keys(RECORD_OPERATIONS);
+
+/** What a doctor did on a device, as that device showed it. One that a crash cut short is not confirmed, and may yet arrive. */
+export interface Deed {
+  name: string;
+  device;
+  authorId: string;
+  confirmed: boolean;
+  /** Its outbox items. */
+  itemIds: string[];
+  created?: { type: string; id: string };
+  saved: Fact[];
+  /** What the doctor saw and changed. */
+  replaced: Fact[];
+  /** Records that went to another chart, and charts that came to lead to another. */
+  moved: { type: string; id: string; from: string | null; to: string }[];
+  joined: { id: string; from: string; to: string }[];
+  shot?: { hash: string; bytes: number };
+}
+
+/** Few records, and the oldest first, so that devices often choose the same one. */
+function pick(records, choice, { ages }) {
+  for (const { id } of records) if (!ages.has(id)) ages.set(id, ages.size);
+  return records.toSorted((first, second) => ages.get(first.id) - ages.get(second.id))[choice % records.length];
+}
+
+/** An operation's target and input, from what the registry says of it. Null where the device shows nothing to do it to. */
+function planFor(name, sight: Sight, choice, clinic) {
+  const { creates, target, refers = {}, alters = [], input: schema, example } = RECORD_OPERATIONS[name];
+  const patients = sight.all('patient').filter(({ deleted }) => !deleted);
+  const isTarget = ({ deleted }) => deleted === undefined || deleted === name.startsWith('restore');
+  const aimedAt = target && pick(sight.all(target).filter(isTarget), choice, clinic);
+  if (target && !aimedAt) return null;
+  const homeId = aimedAt ? chartIdOf(target, aimedAt) : pick([...patients, ...sight.all('bundle')], choice, clinic)?.id;
+
+  const isRequired = (field) => !schema.shape[field].safeParse(undefined).success;
+  const links = Object.entries(refers).filter(([field]) => isRequired(field) || alters.includes(field) || choice % 3);
+  const goesElsewhere = !creates && links.some(([, type]) => type === 'patient');
+  const others = patients.filter(({ id }) => id !== homeId);
+  const destinationId = goesElsewhere ? pick(others, choice >> 1, clinic)?.id : homeId;
+
+  const input = example(clinic.nextNumber++);
+  const shown = aimedAt ? [aimedAt] : [];
+  for (const [index, [field, named]] of links.entries()) {
+    const [type] = [named].flat();
+    const chartId = alters.includes(field) ? homeId : destinationId;
+    const pool = CHART_TYPES.includes(type) ? sight.inChart(type, chartId) : sight.all(type);
+    const candidates = pool.filter((each) => !each.deleted && each !== aimedAt);
+    const record = type === 'patient' ? chartId && { id: chartId } : pick(candidates, (choice >> 2) + index, clinic);
+    if (!record && isRequired(field)) return null;
+    if (record) input[field] = Array.isArray(named) ? [record.id] : record.id;
+    if (record && alters.includes(field)) shown.push(record);
+  }
+  return { input, shown };
+}
+
+/** The operations that the app does not pass straight to `write.run`. */
+const AS_THE_APP_DOES = {
+  /** Two people share two MRNs, so devices race both to the same patient and to a taken number. */
+  createPatient({ write, input, choice, clinic }) {
+    const shared = { mrn: `M-${choice % 2}`, fullName: choice % 3 ? 'Al Sample' : 'Bo Other' };
+    Object.assign(input, choice % 8 < 6 && shared, choice % 4 < 2 && { diagnosisTitle: `Finding ${clinic.nextNumber++}` });
+    return write.createPatient(input);
+  },
+  editPatient: ({ write, input, shown, choice }) =>
+    write.editPatient(shown[0].id, choice % 5 ? input : { ...input, mrn: `M-${choice % 3}` }),
+  deletePatient: ({ write, input, shown }) => write.deletePatient(shown[0].id, input.reason),
+  deleteBundle: ({ write, input, shown }) => write.deleteBundle(shown[0].id, input.reason),
+  createMedia({ write, input, choice, deed }) {
+    const content = new Uint8Array(randomBytes(choice === CHOICES - 1 ? 2 * UPLOAD_PART_BYTES + 9 : 40));
+    deed.shot = { hash: sha256(content), bytes: content.length };
+    const details = { ...input, width: 4, height: 3 };
+    return write.addFile({ details, content, thumbnail: Uint8Array.of(0xff, 0xd8, 0xff, 0xd9) });
+  },
+  /** Adds a mark to those that are shown, or rewords or removes the first of them. */
+  annotate({ write, input, shown: [media], choice, sight }) {
+    const base = sight.shownAnnotation(media.id);
+    const [first, ...rest] = base?.items ?? [];
+    const [mark] = input.items;
+    const edits = first ? [[first, ...rest, mark], [{ ...first, text: mark.text }, ...rest], rest] : [[mark]];
+    return write.annotate(media, { items: edits[(choice >> 1) % 5] ?? edits[0], visibleDefault: true }, base ?? null);
+  },
+};
+
+function without(facts: Fact[], others: Fact[]) {
+  const keys = new Set(others.map((fact) => JSON.stringify(fact)));
+  return facts.filter((fact) => !keys.has(JSON.stringify(fact)));
+}
+
+/** What a deed meant, read off the device's screens before and after it. */
+function meaningOf(before: Sight, after: Sight, { input, shown }, createdId) {
+  const ownIds = new Set([createdId, ...shown.flatMap(({ id, targetId }) => [id, targetId])]);
+  const [earlier, later] = [before.facts(), after.facts()];
+  const isMeant = ({ id, field }) => ownIds.has(id) && (id !== createdId || field in input);
+  const moved = CHART_TYPES.flatMap((type) =>
+    after.all(type).map(({ id, patientId: to }) => ({ type, id, from: before.find(type, id)?.patientId ?? null, to })),
+  );
+  const joined = [...before.leadsTo].map(([id, from]) => ({ id, from, to: after.leadsTo.get(id) ?? from }));
+  return {
+    saved: without(later, earlier).filter(isMeant),
+    replaced: without(earlier, later).filter(({ type, id }) => after.find(type, id) ?? after.find('bundle', id)),
+    moved: moved.filter(({ id, from, to }) => ownIds.has(id) && from !== to),
+    joined: joined.filter(({ id, from, to }) => ownIds.has(id) && from !== to),
+  };
+}
+
+/** Does the named operation, or else the next one of the registry that the device has something to do to. */
+export async function operate(clinic, device, first: string, choice) {
+  if (!device.showsCharts || device.status.session.user.role !== 'doctor') return;
+  const start = OPERATION_NAMES.indexOf(first);
+  // Nothing here waits for the network, so no pull comes between the two looks at the screens.
+  const sight = await device.look(clinic.chartIds);
+  for (const name of [...OPERATION_NAMES.slice(start), ...OPERATION_NAMES.slice(0, start)]) {
+    const plan = planFor(name, sight, choice, clinic);
+    if (plan) return perform(clinic, device, name, sight, plan, choice);
+  }
+}
+
+async function perform(clinic, device, name, sight, plan, choice) {
+  const nothing = { itemIds: [], saved: [], replaced: [], moved: [], joined: [] };
+  const deed: Deed = { name, device, authorId: device.status.session.user.id, confirmed: false, ...nothing };
+  const { creates } = RECORD_OPERATIONS[name];
+  const queuedBefore = new Set(device.queued().map(({ id }) => id));
+  const asTheAppDoes = AS_THE_APP_DOES[name] ?? (({ write }) => write.run(name, plan.input, plan.shown));
+  let answer;
+  clinic.deeds.push(deed);
+  try {
+    await device.use(async ({ write }) => {
+      answer = await asTheAppDoes({ write, ...plan, choice, sight, clinic, deed });
+      deed.confirmed = true;
+    });
+  } finally {
+    // A crash or a full disk may have come after it was queued, or between two of its items.
+    deed.itemIds = device.queued().flatMap(({ id }) => (queuedBefore.has(id) ? [] : id));
+    if (deed.itemIds.length > 0) {
+      const id = creates && (answer ?? deed.itemIds[0]);
+      if (creates) deed.created = { type: creates, id };
+      if (creates === 'patient' || creates === 'bundle') clinic.chartIds.add(id);
+      Object.assign(deed, meaningOf(sight, await device.look(clinic.chartIds), plan, id));
+    }
+  }
+}
