@@ -127,7 +127,8 @@ export class Clinic {
   }
 
   private async signInAtDesk() {
-    const signIn = async (account) => (await this.call('', 'POST', '/auth/login', { ...account, ...this.desk })).accessToken;
+    const signIn = async (account) =>
+      (await this.call('', 'POST', '/auth/login', { ...account, ...this.desk })).accessToken;
     this.tokens = { admin: await signIn(this.admin), doctor: await signIn(this.staff[0]) };
   }
 

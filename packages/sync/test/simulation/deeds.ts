@@ -65,7 +65,11 @@ const AS_THE_APP_DOES = {
   /** Two people share two MRNs, so devices race both to the same patient and to a taken number. */
   createPatient({ write, input, choice, clinic }) {
     const shared = { mrn: `M-${choice % 2}`, fullName: choice % 3 ? 'Al Sample' : 'Bo Other' };
-    Object.assign(input, choice % 8 < 6 && shared, choice % 4 < 2 && { diagnosisTitle: `Finding ${clinic.nextNumber++}` });
+    Object.assign(
+      input,
+      choice % 8 < 6 && shared,
+      choice % 4 < 2 && { diagnosisTitle: `Finding ${clinic.nextNumber++}` },
+    );
     return write.createPatient(input);
   },
   editPatient: ({ write, input, shown, choice }) =>
@@ -110,16 +114,24 @@ function meaningOf(before: Sight, after: Sight, { input, shown }, createdId) {
   };
 }
 
-/** Does the named operation, or else the next one of the registry that the device has something to do to. */
-export async function operate(clinic, device, first: string, choice) {
+/** Does the operation, after making a record for it where the device shows none. */
+export async function operate(clinic, device, name: string, choice, mayPrepare = true) {
   if (!device.showsCharts || device.status.session.user.role !== 'doctor') return;
-  const start = OPERATION_NAMES.indexOf(first);
   // Nothing here waits for the network, so no pull comes between the two looks at the screens.
   const sight = await device.look(clinic.chartIds);
-  for (const name of [...OPERATION_NAMES.slice(start), ...OPERATION_NAMES.slice(0, start)]) {
-    const plan = planFor(name, sight, choice, clinic);
-    if (plan) return perform(clinic, device, name, sight, plan, choice);
-  }
+  const plan = planFor(name, sight, choice, clinic);
+  if (plan) return perform(clinic, device, name, sight, plan, choice);
+  if (!mayPrepare) return;
+  await operate(clinic, device, preparationFor(name), choice, false);
+  await operate(clinic, device, name, choice, false);
+}
+
+function preparationFor(name) {
+  const { target, refers = {} } = RECORD_OPERATIONS[name];
+  const lacking = target ?? Object.values(refers).flat().at(-1);
+  if (name.startsWith('restore')) return name.replace('restore', 'delete');
+  if (lacking === 'patientAlias') return 'mergePatient';
+  return OPERATION_NAMES.find((other) => RECORD_OPERATIONS[other].creates === lacking) ?? 'editEpisode';
 }
 
 async function perform(clinic, device, name, sight, plan, choice) {

@@ -79,7 +79,9 @@ export class SimulatedDevice {
   }
 
   private stored(prefix) {
-    return [...this.disk.store].flatMap(([key, bytes]) => (key.startsWith(prefix) ? JSON.parse(Buffer.from(bytes).toString()) : []));
+    return [...this.disk.store].flatMap(([key, bytes]) =>
+      key.startsWith(prefix) ? JSON.parse(Buffer.from(bytes).toString()) : [],
+    );
   }
 
   /** The same in a replay, since order can depend on ids. */

@@ -60,7 +60,8 @@ async function settle(world, clinic) {
   const isEmpty = (device) => (revoked.has(device) ? device.disk.store.size === 0 : device.queued().length === 0);
   let head;
   const isAtRest = (device) =>
-    isEmpty(device) && (revoked.has(device) || (device.showsCharts && device.pulledUpTo === head && device.readableTokens() < 2));
+    isEmpty(device) &&
+    (revoked.has(device) || (device.showsCharts && device.pulledUpTo === head && device.readableTokens() < 2));
   for (let round = 0; round < 16; round++) {
     await world.run(round < 2 ? 3000 : MINUTE_MS, () => round > 0 && devices.every(isAtRest));
     await world.quieten();
@@ -68,21 +69,26 @@ async function settle(world, clinic) {
     if (devices.every(isAtRest)) return;
     for (const device of staying) await tend(world, clinic, device, round > 2);
   }
-  const states = devices.map((device) => isAtRest(device) || [device.status.session, device.pulledUpTo, head, device.queued()]);
+  const states = devices.map(
+    (device) => isAtRest(device) || [device.status.session, device.pulledUpTo, head, device.queued()],
+  );
   expect(states, 'queues drain, wipes end and devices catch up').toEqual([true, true, true]);
 }
 
 async function play(world, { salt, steps, restore }) {
   const clinic = new Clinic(world, salt);
   const putBackAt = restore && Math.min(restore.backUpAt + restore.lostSteps, steps.length - 1);
+  let index = 0;
   try {
     await clinic.open();
-    for (const [index, { action, device, faults, pauseMs, ...choices }] of steps.entries()) {
+    for (const { action, device, faults, pauseMs, ...choices } of Array.isArray(steps) ? steps : steps(clinic)) {
       if (index === restore?.backUpAt) await clinic.backUp();
       if (index === putBackAt) await clinic.restore(restore.byCommand);
       world.faults.push(...faults);
-      world.trace(`step ${index}: ${action} on device ${device}`, choices);
-      await Promise.resolve(ACTIONS[action]({ world, clinic, device: clinic.devices[device], ...choices })).catch(allowRefusal);
+      world.trace(`step ${index++}: ${action} on device ${device}`, choices);
+      await Promise.resolve(ACTIONS[action]({ world, clinic, device: clinic.devices[device], ...choices })).catch(
+        allowRefusal,
+      );
       if (pauseMs !== null) await world.run(pauseMs);
     }
     await settle(world, clinic);
@@ -92,6 +98,23 @@ async function play(world, { salt, steps, restore }) {
     await world.server.spare();
     await world.run(0);
   }
+}
+
+/** A history without faults that tries each operation until two doctors have done it at once. Answers with those that took effect. */
+export async function tourOperations(): Promise<string[]> {
+  function* steps({ deeds }) {
+    for (const choice of [1, 6, 3, 8, 5, 10]) {
+      for (const operation of OPERATION_NAMES.toSorted(
+        (first, second) => +/delete|merge/.test(first) - +/delete|merge/.test(second),
+      )) {
+        const isDone = deeds.some(({ name, confirmed }) => name === operation && confirmed);
+        if (!isDone) yield { action: 'clash', device: 0, operation, choice, faults: [], pauseMs: 3000 };
+      }
+    }
+  }
+  const server = new SimulatedServer(await openTestStorage());
+  const kept = await play(new World(server), { salt: 0, steps, restore: null }).finally(() => server.close());
+  return kept.map(({ name }) => name);
 }
 
 interface Settings {
@@ -104,14 +127,13 @@ interface Settings {
   tamper?: (request) => object;
 }
 
-/** Rejects at the first history that breaks an invariant. Answers with the operations that took effect. */
-export async function simulate({ histories, seed, path = '', restoreOneIn = 3, tamper }: Settings): Promise<Set<string>> {
+/** Rejects at the first history that breaks an invariant. */
+export async function simulate({ histories, seed, path = '', restoreOneIn = 3, tamper }: Settings) {
   const history = fc.record({
     salt: fc.nat(),
     steps: fc.array(step, { minLength: 10, maxLength: MOST_STEPS, size: 'max' }),
     restore: fc.oneof({ arbitrary: restore, weight: 1 }, { arbitrary: fc.constant(null), weight: restoreOneIn - 1 }),
   });
-  const effective = new Set<string>();
   let server;
   let played = 0;
   const holds = fc.asyncProperty(history, async (chosen) => {
@@ -119,15 +141,20 @@ export async function simulate({ histories, seed, path = '', restoreOneIn = 3, t
       await server?.close();
       server = new SimulatedServer(await openTestStorage());
     }
-    for (const { name } of await play(new World(server, tamper), chosen)) effective.add(name);
+    await play(new World(server, tamper), chosen);
   });
   try {
-    const { failed, errorInstance, counterexamplePath } = await fc.check(holds, { seed, path, numRuns: histories, endOnFailure: true, unbiased: true });
+    const { failed, errorInstance, counterexamplePath } = await fc.check(holds, {
+      seed,
+      path,
+      numRuns: histories,
+      endOnFailure: true,
+      unbiased: true,
+    });
     if (failed) {
       const replay = `SIMULATION_SEED=${seed} SIMULATION_PATH=${counterexamplePath} SIMULATION_HISTORIES=1`;
       throw Object.assign(errorInstance, { message: `${errorInstance.message}\nReplay with ${replay}` });
     }
-    return effective;
   } finally {
     await server?.close();
   }

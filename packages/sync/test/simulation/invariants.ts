@@ -39,9 +39,7 @@ function checkValues(server: Sight, clinic: Clinic, areKin) {
     ['current', 'proposed']
       .filter((side) => side !== status)
       .map((side) => conflict[side].values)
-      .flatMap((values) =>
-        values.mark ? marksOf(targetId, [values.mark]) : factsOf(targetType, targetId, values),
-      ),
+      .flatMap((values) => (values.mark ? marksOf(targetId, [values.mark]) : factsOf(targetType, targetId, values))),
   );
   const held = server.all('annotation').filter(({ version }) => version === HELD_VERSION);
   // A merge keeps one name, number and date of birth, and shows the duplicate's beside them.
@@ -60,7 +58,8 @@ function checkValues(server: Sight, clinic: Clinic, areKin) {
   const isKept = (fact: Fact) =>
     (fact.field === 'deleted' && server.find('bundle', fact.id)) ||
     accountedFor.some(
-      ({ id, field, value }) => field === fact.field && value === fact.value && (isTypedOnce(fact) || areKin(id, fact.id)),
+      ({ id, field, value }) =>
+        field === fact.field && value === fact.value && (isTypedOnce(fact) || areKin(id, fact.id)),
     );
   const vanished = promised(server, clinic).flatMap(({ name, saved }) =>
     saved.filter((fact) => !isKept(fact)).map((fact) => ({ name, ...fact })),
@@ -86,7 +85,8 @@ function checkRecords(server: Sight, clinic: Clinic) {
     for (const { id, from, to } of joined) {
       const { merge } = server.find('patientAlias', id) ?? {};
       const wasUndone = [id, to].some((each) => server.find('patientAlias', each)?.merge?.undone);
-      const holds = from === id ? chartOf(id) === chartOf(to) || chartOf(id) !== id || wasUndone : !merge || merge.undone;
+      const holds =
+        from === id ? chartOf(id) === chartOf(to) || chartOf(id) !== id || wasUndone : !merge || merge.undone;
       expect(Boolean(holds) || conflictsAbout(server, id).length > 0, `${name} of ${id} holds`).toBe(true);
     }
   }
@@ -96,13 +96,15 @@ function checkRecords(server: Sight, clinic: Clinic) {
 function checkMerges(server: Sight, { deeds }: Clinic) {
   const facts = deeds.flatMap(({ saved, replaced }) => [...saved, ...replaced]);
   const byDoctor = new Set(deeds.flatMap(({ joined }) => joined.map(({ id }) => id)));
-  const namesOf = (ids) => facts.flatMap(({ id, field, value }) => (field === 'fullName' && ids.includes(id) ? value : []));
+  const namesOf = (ids) =>
+    facts.flatMap(({ id, field, value }) => (field === 'fullName' && ids.includes(id) ? value : []));
   for (const { id, patientId, merge } of server.all('patientAlias')) {
     if (byDoctor.has(id) || !merge || merge.undone) continue;
     const others = server.all('patientAlias').filter((alias) => alias.patientId === patientId && alias.id !== id);
     const names = [...namesOf([patientId, ...others.map((alias) => alias.id)])];
     const wasParted = others.some((alias) => alias.merge?.undone || !alias.merge);
-    if (!wasParted) expect(names, 'only namesakes merge by themselves').toContain(JSON.stringify(merge.duplicate.fullName));
+    if (!wasParted)
+      expect(names, 'only namesakes merge by themselves').toContain(JSON.stringify(merge.duplicate.fullName));
   }
 }
 
@@ -116,9 +118,13 @@ async function checkShots(server: Sight, clinic: Clinic, areKin) {
 
   for (const deed of queued.filter(({ created }) => server.find('media', created.id))) {
     const media = server.find('media', deed.created.id);
-    expect(media, 'a shot keeps its author and its hash').toMatchObject({ capturedBy: deed.authorId, sha256: deed.shot.hash });
+    expect(media, 'a shot keeps its author and its hash').toMatchObject({
+      capturedBy: deed.authorId,
+      sha256: deed.shot.hash,
+    });
     // After a restore, only a device's copy is left: a full disk gives that up, and so does a deletion.
-    const wasDeleted = media.deleted || media.edits?.some(({ to }) => to.deleted) || conflictsAbout(server, media.id).length > 0;
+    const wasDeleted =
+      media.deleted || media.edits?.some(({ to }) => to.deleted) || conflictsAbout(server, media.id).length > 0;
     const mayBeLost = pulledBeforeRestore && (!kept.has(deed) || deed.device.hasBeenFull || wasDeleted);
     if (media.uploadState === 'stored' || !mayBeLost) {
       expect(media.uploadState, `${media.id} is stored`).toBe('stored');
@@ -126,7 +132,9 @@ async function checkShots(server: Sight, clinic: Clinic, areKin) {
     }
 
     const own = moves.filter(({ id }) => id === media.id);
-    const wentWithEpisode = moves.some(({ type, from }) => type === 'episode' && own.some(({ to }) => from && areKin(from, to)));
+    const wentWithEpisode = moves.some(
+      ({ type, from }) => type === 'episode' && own.some(({ to }) => from && areKin(from, to)),
+    );
     const isWhere = ({ to }) => areKin(to, media.patientId);
     expect(wentWithEpisode || own.some(isWhere), `${media.id} is with a patient whom a doctor chose`).toBe(true);
     const bundle = server.find('bundle', media.patientId);
@@ -141,7 +149,8 @@ async function checkShots(server: Sight, clinic: Clinic, areKin) {
 
 async function checkReplica(server: Sight, { chartIds }: Clinic, device) {
   const sight = await device.look(chartIds);
-  const isBorrowed = ({ id, patientId }) => server.find('bundle', patientId)?.borrowedEpisodes.some((each) => each.id === id);
+  const isBorrowed = ({ id, patientId }) =>
+    server.find('bundle', patientId)?.borrowedEpisodes.some((each) => each.id === id);
   const isShown = (type, record) =>
     type === 'conflict'
       ? record.status === 'open'
@@ -168,7 +177,8 @@ export async function checkInvariants(world, clinic: Clinic) {
   checkMerges(server, clinic);
   await checkShots(server, clinic, areKin);
   for (const device of clinic.devices) {
-    if (clinic.revoked.has(device)) expect(device.disk.store.size + device.disk.cache.size, 'a wipe leaves nothing').toBe(0);
+    if (clinic.revoked.has(device))
+      expect(device.disk.store.size + device.disk.cache.size, 'a wipe leaves nothing').toBe(0);
     else await checkReplica(server, clinic, device);
   }
   return promised(server, clinic);

@@ -4,7 +4,9 @@ export const FAULTS = ['dropped request', 'dropped reply', 'doubled', 'doubled l
 const LATE_MS = 40_000;
 const WAKING_MS = 1000;
 /** Faults are kept for the calls that carry work. */
-const SPARED = /\/(health|thumbnail|preview)$/;
+const SPARED = /\/(health|thumbnail)$/;
+/** The simulated files are no pictures, and having the server find that out is costly. */
+const NO_PREVIEW = { code: 'not_found', message: 'There is no such preview' };
 
 /** Virtual time, and a network whose next requests meet the listed faults. Time moves only while the server is idle. */
 export class World {
@@ -35,7 +37,8 @@ export class World {
   }
 
   trace(...what) {
-    if (process.env.SIMULATION_PATH) console.log(...what.map((part) => (typeof part === 'string' ? part : JSON.stringify(part))));
+    if (process.env.SIMULATION_PATH)
+      console.log(...what.map((part) => (typeof part === 'string' ? part : JSON.stringify(part))));
   }
 
   after(delayMs, run) {
@@ -85,6 +88,7 @@ export class World {
     let heard = -1;
     return async (url, { method, headers, body, signal }) => {
       const path = url.replace(/^http:..[^/]+/, '');
+      if (path.endsWith('/preview')) return Response.json(NO_PREVIEW, { status: 404 });
       if (path.includes('since=')) device.pulledUpTo = Number(path.split('.')[2]);
       const holdMs = Number(/wait=(\d+)/.exec(path)?.[1] ?? 0) * 1000;
       if (holdMs > 0 && heard === this.announcements) await this.sleep(holdMs, signal, this.heldCalls);
@@ -93,7 +97,7 @@ export class World {
       const request = { method, url: path.replace(/wait=\d+/, 'wait=0'), headers, payload: body && Buffer.from(body) };
       const reply = await this.carry(request, signal);
       if (method !== 'GET' && [400, 403, 404, 409, 422].includes(reply.statusCode)) device.wasRefused = true;
-      if (!/thumbnail|preview|health|device-status|receipts/.test(path) && (method !== 'GET' || reply.statusCode !== 200)) {
+      if (!/thumbnail|health|device-status|receipts/.test(path) && (method !== 'GET' || reply.statusCode !== 200)) {
         const sent = method === 'PUT' || headers['sealed-as'] ? '' : String(request.payload ?? '').slice(0, 500);
         this.trace(device.name, method, path, sent, reply.statusCode, reply.statusCode === 200 ? '' : reply.body);
       }
