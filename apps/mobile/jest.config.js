@@ -14,7 +14,6 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   'p-limit',
   'yocto-queue',
-  'uuid',
 ];
 
 function phoneProject(system) {

@@ -37,6 +37,16 @@ export function paragraphSchema(label: string, min: number, max: number): z.ZodS
   return boundedText((text) => text.trim(), min, max, lengthMessage(label, min, max));
 }
 
+export const PHASES = ['pre', 'intra', 'post', 'followup'] as const;
+export const phaseSchema = z.enum(PHASES, 'Phase must be pre, intra, post or followup');
+export type Phase = z.infer<typeof phaseSchema>;
+
+export const sideSchema = z.enum(['left', 'right'], 'Side must be left or right');
+export type Side = z.infer<typeof sideSchema>;
+
+const FRACTION_RULE = 'Coordinates are fractions of the picture, from 0 to 1';
+export const fractionSchema = z.number(FRACTION_RULE).min(0, FRACTION_RULE).max(1, FRACTION_RULE);
+
 export const reasonSchema = paragraphSchema('A reason', 1, 500);
 
 /** Some of a record's fields, by name. */

@@ -1,4 +1,4 @@
-import type { Side } from './records/media';
+import type { Side } from './fields';
 import type { ShotList, ShotView } from './records/shot-list';
 
 /** What the built-in lists and a clinic's own have in common. */

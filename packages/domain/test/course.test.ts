@@ -95,7 +95,7 @@ describe('rows', () => {
     const rounds = (media) => courseOf({ media }, 'E').visits.map(({ round }) => round);
     expect(rounds([photo('a', '01T08:00', wound), photo('b', '01T19:00', wound)])).toEqual([1, 2]);
     expect(
-      rounds([photo('a', '01T08:00', { ...wound, setId: 'x' }), photo('b', '01T08:05', { ...wound, setId: 'y' })]),
+      rounds([photo('a', '01T08:00', { ...wound, setKey: 'x' }), photo('b', '01T08:05', { ...wound, setKey: 'y' })]),
     ).toEqual([1, 2]);
     expect(rounds([photo('a', '01T08:00', wound), photo('b', '01T19:00', { ...wound, bodySite: 'Shin' })])).toEqual([
       1,

@@ -219,7 +219,7 @@ export interface RecordWriter {
    */
   run<Name extends OperationName>(
     name: Name,
-    input: Omit<InputOf<Name>, 'id'>,
+    input: Omit<InputOf<Name>, 'id'> & { id?: string },
     shown?: Shown | readonly Shown[],
   ): Promise<string>;
   /** During the first sync, it first asks the server briefly whether the MRN is taken. */

@@ -29,6 +29,12 @@ export const marks = {
   items: [{ type: 'label', x: 0.5, y: 0.5, text: SECRETS.note, color: 'red' }],
   visibleDefault: true,
 };
+export const tracing = {
+  aspectRatio: 4 / 3,
+  ruler: { from: { x: 0, y: 1 }, to: { x: 1, y: 1 }, millimetres: 50 },
+  length: null,
+  outline: null,
+};
 export const shotList = { name: 'Scars', views: [{ id: 'scar', name: 'Scar', instruction: '' }] };
 
 /** A clinic that holds one record of every kind, so that no refusal is for want of a record. */
@@ -64,6 +70,11 @@ export async function addScene(world: World) {
     comparisonId: await add('/comparisons', { ...pair, note: SECRETS.note }),
     bundleId: await add('/bundles'),
     shotListId: await add('/shot-lists', shotList),
+    measurementId: await add('/measurements', { mediaId, ...tracing }),
+    visitNoteId: await add('/visit-notes', { episodeId: chart.episodeId, date: '2025-03-01', text: SECRETS.note }),
+    addEpisode: () =>
+      add('/episodes', { patientId: chart.patientId, title: SECRETS.episode, procedureDate: '2025-03-01' }),
+    addSite: () => add('/sites', { patientId: chart.patientId, name: randomUUID() }),
     addPhoto,
     addPatient: async () => (await addPatient()).patientId,
     addBundle: () => add('/bundles'),

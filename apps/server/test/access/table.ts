@@ -3,7 +3,7 @@ import { issueRecoveryCode } from '../../src/features/accounts/auth/password-cod
 import { newMedia, newPatient } from '../fixtures';
 import { newDevice, TEST_PASSWORD as password } from '../support';
 import type { CallerName, Standing } from './callers';
-import { marks, type Scene, shotList } from './scene';
+import { marks, type Scene, shotList, tracing } from './scene';
 
 interface Call {
   /** Fills `{id}` in the path. */
@@ -130,6 +130,30 @@ export const ROWS: Record<string, Row> = {
   ),
   'GET /episodes/{id}': ours(READERS, ({ episodeId }) => ({ id: episodeId })),
   'PATCH /episodes/{id}': ours(DOCTOR, ({ episodeId }) => ({ id: episodeId, body: { procedureDate: '2025-03-02' } })),
+  'POST /episodes/{id}/delete': ours(DOCTOR, async ({ addEpisode }) => ({ id: await addEpisode(), body: reason })),
+  'POST /episodes/{id}/merge': ours(DOCTOR, async ({ addEpisode, episodeId }) => ({
+    id: await addEpisode(),
+    body: { intoEpisodeId: episodeId },
+  })),
+  'POST /episodes/{id}/move': ours(DOCTOR, async ({ addEpisode, addPatient }) => ({
+    id: await addEpisode(),
+    body: { patientId: await addPatient(), ...reason },
+  })),
+  'GET /sites': own(READERS, ({ patientId }) => ({ query: { patientId } })),
+  'POST /sites': ours(SENDERS, ({ patientId }) => create({ patientId, name: 'Heel' }), KEPT_BY_SENDER),
+  'GET /sites/{id}': ours(READERS, async ({ addSite }) => ({ id: await addSite() })),
+  'PATCH /sites/{id}': ours(DOCTOR, async ({ addSite }) => ({ id: await addSite(), body: { closed: true } })),
+  'POST /sites/{id}/merge': ours(DOCTOR, async ({ addSite }) => ({
+    id: await addSite(),
+    body: { intoSiteId: await addSite() },
+  })),
+  'GET /measurements': own(READERS, ({ mediaId }) => ({ query: { mediaId } })),
+  'POST /measurements': ours(SENDERS, ({ mediaId }) => create({ mediaId, ...tracing })),
+  'GET /measurements/{id}': ours(READERS, ({ measurementId }) => ({ id: measurementId })),
+  'GET /visit-notes': own(READERS, ({ patientId }) => ({ query: { patientId } })),
+  'POST /visit-notes': ours(SENDERS, ({ episodeId }) => create({ episodeId, date: '2025-03-01', text: 'Dry' })),
+  'GET /visit-notes/{id}': ours(READERS, ({ visitNoteId }) => ({ id: visitNoteId })),
+  'PATCH /visit-notes/{id}': ours(DOCTOR, ({ visitNoteId }) => ({ id: visitNoteId, body: { text: 'Moist' } })),
 
   'GET /media': own(READERS, ({ patientId }) => ({ query: { patientId } })),
   'POST /media': ours(SENDERS, ({ chart, photo }) => ({ body: newMedia(chart, photo) }), KEPT_BY_SENDER),
@@ -163,7 +187,8 @@ export const ROWS: Record<string, Row> = {
     body: reason,
   })),
   'GET /shot-lists': own(READERS),
-  'POST /shot-lists': own(SENDERS, () => create(shotList)),
+  'POST /shot-lists': own(SENDERS, () => create({ ...shotList, name: randomUUID() })),
+  'PATCH /shot-lists/{id}': ours(DOCTOR, ({ shotListId }) => ({ id: shotListId, body: { retired: false } })),
   'GET /shot-lists/{id}': ours(READERS, ({ shotListId }) => ({ id: shotListId })),
 
   'GET /bundles': own(READERS),

@@ -20,7 +20,8 @@ export const ANY_ORIGIN = '*';
 /** The records as they were before an operation: the server's database, or a device's replica. */
 export interface RecordSource {
   find<Type extends ChangeType>(type: Type, id: string): RecordOf<Type> | undefined;
-  inChart<Type extends ChangeType>(type: Type, chartId: string): RecordOf<Type>[];
+  /** With null, those that belong to the whole clinic. */
+  inChart<Type extends ChangeType>(type: Type, chartId: string | null): RecordOf<Type>[];
   /** What the record's first create said, which tells a repeat from a reused id. */
   originOf(type: ChangeType, id: string): string;
   /** The patient who holds an MRN, or else a merged one who had it. Only the server knows. */
@@ -128,7 +129,7 @@ export class Ledger implements RecordSource {
     return record;
   }
 
-  inChart<Type extends ChangeType>(type: Type, chartId: string): RecordOf<Type>[] {
+  inChart<Type extends ChangeType>(type: Type, chartId: string | null): RecordOf<Type>[] {
     const unchanged = this.before.inChart(type, chartId).filter(({ id }) => !this.written.has(`${type} ${id}`));
     const changed = this.saved.filter((saved) => saved.type === type && chartIdOf(type, saved.record) === chartId);
     return [...unchanged, ...changed.map(({ record }) => record as RecordOf<Type>)];

@@ -1,9 +1,11 @@
 import { calendarDateOf } from '../dates';
 import type { Episode } from '../records/episode';
+import { PHASES } from '../fields';
 import { MINUTE_MS } from '../limits';
-import { type Media, PHASES } from '../records/media';
+import type { Media } from '../records/media';
+import type { Site } from '../records/site';
 import { sideOfView } from '../views';
-import { type ChartSite, isSameName, siteFinder, type SiteLabel, type SiteRecord } from './sites';
+import { type ChartSite, isSameName, siteFinder, type SiteLabel } from './sites';
 
 /** After a longer pause, the same view again is a second round. */
 export const SITTING_MS = 60 * MINUTE_MS;
@@ -14,7 +16,7 @@ export interface ChartPhotos {
   /** These still link the photos that were taken before and after them. */
   deletedMedia?: readonly Media[];
   movedMedia?: readonly Media[];
-  sites?: readonly SiteRecord[];
+  records?: { site: readonly Site[] };
 }
 
 export interface ChartCourse extends ChartPhotos {
@@ -30,9 +32,11 @@ export interface Shot {
   site: ChartSite;
   /** A list's view; or, for a free shot that has been followed up, the id of the first of its series; or null. */
   view: string | null;
+  /** What `view` is, or would be once the shot is followed up. */
+  series: string;
   /** Equal for the same site and view. */
   rowKey: string;
-  setId: string;
+  setKey: string;
   /** A retake has taken its place. */
   replaced: boolean;
 }
@@ -47,8 +51,6 @@ export interface Catalogue {
   /** Those with a photo in order of their first, then those that are only pinned so far. */
   sites: readonly ChartSite[];
 }
-
-type Filed = Media & { siteId?: string | null; setId?: string | null };
 
 export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, [Item, ...Item[]]> {
   const groups = new Map<string, [Item, ...Item[]]>();
@@ -86,9 +88,9 @@ const sittingOf = ({ episodeId, phase, capturedAt }: Media): string =>
   `${episodeId} ${phase} ${calendarDateOf(capturedAt)}`;
 
 /** A left profile is marked left whatever its site's side, which the other views of its set tell. */
-function siteLabels(photos: readonly Filed[]): (photo: Filed) => SiteLabel {
+function siteLabels(photos: readonly Media[]): (photo: Media) => SiteLabel {
   const isSided = ({ view }: Media): boolean => !!view && !!sideOfView(view);
-  const setOf = (photo: Filed): string => photo.setId ?? `${sittingOf(photo)} ${photo.shotListId}`;
+  const setOf = (photo: Media): string => photo.setKey ?? `${sittingOf(photo)} ${photo.shotListId}`;
   const plainViews = photos.filter((photo) => photo.view && !isSided(photo));
   const bySet = groupBy(plainViews, setOf);
   const byList = groupBy(plainViews, ({ shotListId }) => shotListId ?? '');
@@ -109,20 +111,21 @@ function siteLabels(photos: readonly Filed[]): (photo: Filed) => SiteLabel {
 function inferSets(shots: readonly Shot[]): void {
   const open = new Map<string, { id: string; views: Set<string | null>; lastTime: number }>();
   for (const shot of shots) {
-    const { id, view, retakeOf, setId } = shot.photo as Filed;
+    const { id, view, retakeOf, setKey } = shot.photo;
     const sitting = `${sittingOf(shot.photo)} ${shot.site.key}`;
     const last = open.get(sitting);
     const isNewRound = !last || (view && !retakeOf && last.views.has(view) && shot.time - last.lastTime > SITTING_MS);
-    const isLast = last && (setId ? setId === last.id : !isNewRound);
-    const set = isLast ? last : { id: setId ?? id, views: new Set<string | null>(), lastTime: 0 };
+    const isLast = last && (setKey ? setKey === last.id : !isNewRound);
+    const set = isLast ? last : { id: setKey ?? id, views: new Set<string | null>(), lastTime: 0 };
     set.views.add(view);
     set.lastTime = shot.time;
     open.set(sitting, set);
-    shot.setId = set.id;
+    shot.setKey = set.id;
   }
 }
 
-function build({ media, deletedMedia = [], movedMedia = [], sites = [] }: ChartPhotos): Catalogue {
+function build({ media, deletedMedia = [], movedMedia = [], ...chart }: ChartPhotos): Catalogue {
+  const sites = chart.records?.site ?? [];
   const photos = media.filter(({ kind }) => kind === 'photo');
   const records = new Map([...movedMedia, ...deletedMedia, ...photos].map((photo) => [photo.id, photo]));
   const siteOf = siteFinder(sites);
@@ -136,7 +139,7 @@ function build({ media, deletedMedia = [], movedMedia = [], sites = [] }: ChartP
     return keys && (keys.includes('') || keys[0] === keys[1]) ? earlier : undefined;
   });
   const firstAttempt = chainStarts((photo) => records.get(photo.retakeOf ?? ''));
-  const overviews = new Set(sites.map(({ pin }) => pin?.mediaId));
+  const overviews = new Set(sites.map(({ overviewId }) => overviewId));
   const followed = new Set(
     photos
       .filter((photo) => overviews.has(photo.id) || (photo.afterOf && seriesStart(photo) !== photo))
@@ -149,7 +152,16 @@ function build({ media, deletedMedia = [], movedMedia = [], sites = [] }: ChartP
       const site = ownSite(photo).key ? ownSite(photo) : ownSite(start);
       const view = start.view ?? (followed.has(start) ? start.id : null);
       const when = { time: Date.parse(photo.capturedAt), date: calendarDateOf(photo.capturedAt) };
-      return { photo, ...when, site, view, rowKey: `${site.key}\n${view ?? ''}`, setId: '', replaced: false };
+      return {
+        photo,
+        ...when,
+        site,
+        view,
+        series: start.view ?? start.id,
+        rowKey: `${site.key}\n${view ?? ''}`,
+        setKey: '',
+        replaced: false,
+      };
     })
     .sort(byCapture);
   inferSets(shots);
@@ -163,7 +175,9 @@ function build({ media, deletedMedia = [], movedMedia = [], sites = [] }: ChartP
   }
 
   const byId = new Map(shots.map((shot) => [shot.photo.id, shot]));
-  const pinned = sites.filter(({ pin, closed }) => pin && !closed && byId.has(pin.mediaId));
+  const pinned = sites.filter(
+    ({ overviewId, closed, mergedIntoId }) => !closed && !mergedIntoId && byId.has(overviewId ?? ''),
+  );
   return {
     shots,
     current: shots.filter(({ replaced }) => !replaced),
@@ -179,9 +193,10 @@ const built = new WeakMap<readonly Media[], { chart: ChartPhotos; catalogue: Cat
 /** Says what each photo of a chart is of. Everything that pairs, lists or overlays photos reads it from here. */
 export function catalogueOf(chart: ChartPhotos): Catalogue {
   const known = built.get(chart.media);
-  const isCurrent = (['deletedMedia', 'movedMedia', 'sites'] as const).every(
-    (list) => known?.chart[list] === chart[list],
-  );
+  const isCurrent =
+    known?.chart.deletedMedia === chart.deletedMedia &&
+    known?.chart.movedMedia === chart.movedMedia &&
+    known?.chart.records?.site === chart.records?.site;
   if (known && isCurrent) return known.catalogue;
   const catalogue = build(chart);
   built.set(chart.media, { chart, catalogue });

@@ -1,33 +1,36 @@
-import { v5 as nameBasedId } from 'uuid';
+import { derivedId } from '../charts/ledger';
 import { calendarDateOf, daysBetween } from '../dates';
-import type { Episode } from '../records/episode';
-import type { Phase } from '../records/media';
+import type { Phase } from '../fields';
+import type { Episode, EpisodeDetails, EpisodeKind } from '../records/episode';
+import type { Media } from '../records/media';
 import { catalogueOf, type ChartCourse, type Shot } from './catalogue';
 import type { SiteLabel } from './sites';
 
-export const EPISODE_KINDS = ['procedure', 'planned', 'monitoring'] as const;
-export type EpisodeKind = (typeof EPISODE_KINDS)[number];
-
 /** For a planned or monitoring episode, `procedureDate` is the day that it began. */
-export type Dated = Pick<Episode, 'procedureDate'> & { kind?: EpisodeKind };
+export type Dated = Pick<Episode, 'procedureDate' | 'kind'>;
 
 /** Long enough for a review at one year that comes late. */
 const LAPSES_AFTER_DAYS = 400;
 /** Surgery counts 30 days as the post-operative period. */
 const POST_OPERATIVE_DAYS = 30;
 const DAYS_PER_YEAR = 365.25;
-const VISIT_NAMESPACE = '6f1c2a0e-5b7d-4c39-9a41-0d8e3f27b6c5';
 
 export const kindOf = ({ kind }: Dated): EpisodeKind => kind ?? 'procedure';
 
 /** The episode that the camera starts. Its id follows from the chart and the day, so two devices start the same one. */
-export function visitEpisode(chartId: string, date: string): Required<Dated> & { id: string; title: string } {
-  return {
-    id: nameBasedId(`${chartId} ${date}`, VISIT_NAMESPACE),
-    title: 'Visit',
-    kind: 'monitoring',
-    procedureDate: date,
-  };
+export function visitEpisode(
+  chartId: string,
+  date: string,
+  { movedMedia = [], records }: { movedMedia?: readonly Media[]; records?: { episode: readonly Episode[] } } = {},
+): EpisodeDetails & { id: string } {
+  // The day's first may have been moved to another patient, or merged into another episode.
+  const gone = new Set([
+    ...movedMedia.map(({ episodeId }) => episodeId),
+    ...(records?.episode ?? []).flatMap(({ id, mergedIntoId }) => (mergedIntoId ? id : [])),
+  ]);
+  let id = derivedId('visit', chartId, date);
+  while (gone.has(id)) id = derivedId(id);
+  return { id, title: 'Visit', kind: 'monitoring', procedureDate: date };
 }
 
 /** The episode with the procedure, photo or creation nearest to the date, unless all of those are long past. */

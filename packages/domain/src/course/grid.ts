@@ -1,4 +1,5 @@
-import { type Media, type Phase, PHASES } from '../records/media';
+import { type Phase, PHASES } from '../fields';
+import type { Media } from '../records/media';
 import { catalogueOf, type ChartPhotos, groupBy, type Shot } from './catalogue';
 import type { ChartSite } from './sites';
 
@@ -39,7 +40,7 @@ function visitsOfShots(shots: readonly Shot[]): Map<Shot, CourseVisit> {
     const { date, photo } = day[0];
     let round = 1;
     const taken = new Set<string | null>();
-    for (const set of groupBy(day, ({ setId }) => setId).values()) {
+    for (const set of groupBy(day, ({ setKey }) => setKey).values()) {
       if (set.some(({ view }) => view && taken.has(view))) {
         round += 1;
         taken.clear();
@@ -96,7 +97,7 @@ export function baselineOf(photos: readonly Media[]): Media | undefined {
 export function followedSites(chart: ChartPhotos, episodeId: string | null): ChartSite[] {
   const { current, sites, shotOf } = catalogueOf(chart);
   const shown = new Set(current.filter(({ photo }) => photo.episodeId === episodeId).map(({ site }) => site));
-  const isPinnedHere = ({ record }: ChartSite): boolean => shotOf(record?.pin?.mediaId)?.photo.episodeId === episodeId;
+  const isPinnedHere = ({ record }: ChartSite): boolean => shotOf(record?.overviewId)?.photo.episodeId === episodeId;
   return sites
     .filter((site) => site.key && !site.record?.closed && (shown.has(site) || isPinnedHere(site)))
     .sort(byPin);

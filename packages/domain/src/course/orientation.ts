@@ -9,13 +9,10 @@ export type Rotation = (typeof ROTATIONS)[number];
  * How a photo is shown: mirrored left to right if flipped, and then turned clockwise. Whatever is stored about a photo
  * (marks, pins, measurements, alignments) stays in fractions of the original.
  */
-export interface Orientation {
-  rotation?: Rotation;
-  flipped?: boolean;
+export interface Oriented {
+  rotation?: Rotation | null;
+  flipped?: boolean | null;
 }
-
-/** A photo's record, which holds these once a doctor has turned it. */
-export type Oriented = Orientation & { id?: string };
 
 const TURNS: Record<Rotation, Matrix> = {
   0: [1, 0, 0, 0, 1, 0],
@@ -33,16 +30,18 @@ function compose([a, b, c, d, e, f]: Matrix, [g, h, i, j, k, l]: Matrix): Matrix
 const apply = ([a, b, c, d, e, f]: Matrix, { x, y }: Point): Point => ({ x: a * x + b * y + c, y: d * x + e * y + f });
 const turned = (degrees: number): Rotation => ((degrees + 360) % 360) as Rotation;
 
-function showing({ rotation = 0, flipped }: Oriented): Matrix {
-  return flipped ? compose(TURNS[rotation], MIRROR) : TURNS[rotation];
+function showing({ rotation, flipped }: Oriented): Matrix {
+  const turn = TURNS[rotation ?? 0];
+  return flipped ? compose(turn, MIRROR) : turn;
 }
 
-function storing({ rotation = 0, flipped }: Oriented): Matrix {
-  return flipped ? compose(MIRROR, TURNS[turned(-rotation)]) : TURNS[turned(-rotation)];
+function storing({ rotation, flipped }: Oriented): Matrix {
+  const turnBack = TURNS[turned(-(rotation ?? 0))];
+  return flipped ? compose(MIRROR, turnBack) : turnBack;
 }
 
 export const isAsTaken = ({ rotation, flipped }: Oriented): boolean => !rotation && !flipped;
-export const isSideways = ({ rotation = 0 }: Oriented): boolean => rotation % 180 !== 0;
+export const isSideways = ({ rotation }: Oriented): boolean => rotation === 90 || rotation === 270;
 
 export const toShown = (stored: Point, photo: Oriented): Point => apply(showing(photo), stored);
 export const toStored = (shown: Point, photo: Oriented): Point => apply(storing(photo), shown);
@@ -59,13 +58,13 @@ export function shownShape(photo: Oriented & { width: number | null; height: num
 }
 
 /** Turns what is shown a quarter clockwise, or with -1 the other way. */
-export function afterTurn({ rotation = 0, flipped = false }: Oriented, quarters = 1): Required<Orientation> {
-  return { rotation: turned(rotation + 90 * quarters), flipped };
+export function afterTurn({ rotation, flipped }: Oriented, quarters = 1): { rotation: Rotation; flipped: boolean } {
+  return { rotation: turned((rotation ?? 0) + 90 * quarters), flipped: !!flipped };
 }
 
 /** Mirrors what is shown from left to right, however it has been turned. */
-export function afterFlip({ rotation = 0, flipped = false }: Oriented): Required<Orientation> {
-  return { rotation: turned(-rotation), flipped: !flipped };
+export function afterFlip({ rotation, flipped }: Oriented): { rotation: Rotation; flipped: boolean } {
+  return { rotation: turned(-(rotation ?? 0)), flipped: !flipped };
 }
 
 export function shownItems(items: readonly AnnotationItem[], photo: Oriented): readonly AnnotationItem[] {

@@ -1,24 +1,5 @@
-import type { Side } from '../records/media';
-
-export interface Pin {
-  /** The overview photo. */
-  mediaId: string;
-  x: number;
-  y: number;
-  number: number;
-}
-
-/** What is stored of a site that has been pinned, renamed or closed. */
-export interface SiteRecord {
-  id: string;
-  name: string;
-  side: Side | null;
-  pin: Pin | null;
-  /** Photos that a colleague took offline under one of these still belong here. */
-  formerNames: { name: string; side: Side | null }[];
-  closed: boolean;
-  mergedInto: string | null;
-}
+import type { Side } from '../fields';
+import type { Site } from '../records/site';
 
 /** How a photo, or the camera, names its site. */
 export interface SiteLabel {
@@ -27,55 +8,55 @@ export interface SiteLabel {
   siteId?: string | null;
 }
 
-/** A place on one patient's body. Naming it on a photo is enough to make it one. */
+/** A place on one patient's body, whether or not it has a record. */
 export interface ChartSite {
   /** Equal for the same site. Empty where no site was recorded. */
   key: string;
   name: string;
   side: Side | null;
-  record: SiteRecord | null;
+  record: Site | null;
 }
 
+type Named = Pick<ChartSite, 'name' | 'side'>;
+
 const plain = (name: string): string => name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+const nameKey = ({ name, side }: Named): string => (plain(name) || side ? `${side ?? ''}/${plain(name)}` : '');
+const namedBy = ({ bodySite, side }: SiteLabel): Named => ({ name: bodySite ?? '', side: side ?? null });
 
 export const isSameName = (first: string, second: string): boolean => plain(first) === plain(second);
 
-function nameKey({ name, side }: Pick<ChartSite, 'name' | 'side'>): string {
-  return plain(name) || side ? `${side ?? ''}/${plain(name)}` : '';
+/** Such as "Lower leg (left)"; empty where nothing was recorded. */
+export function describeSite({ name, side }: Named): string {
+  if (!side) return name;
+  return name ? `${name} (${side})` : side === 'left' ? 'Left' : 'Right';
 }
 
-export const labelOf = ({ name, side, record }: ChartSite): Required<SiteLabel> => ({
-  bodySite: name || null,
-  side,
-  siteId: record?.id ?? null,
-});
-
-/** Finds the site that a label means among a chart's site records, following renames and merges. */
-export function siteFinder(records: readonly SiteRecord[]): (label: SiteLabel) => ChartSite {
+/** Finds the site that a label means among a chart's site records, following merges. */
+export function siteFinder(records: readonly Site[]): (label: SiteLabel) => ChartSite {
   const byId = new Map(records.map((record) => [record.id, record]));
-  const byName = new Map([
-    ...records.flatMap((record) => record.formerNames.map((former) => [nameKey(former), record] as const)),
-    ...records.filter(({ mergedInto }) => mergedInto).map((record) => [nameKey(record), record] as const),
-    ...records.filter(({ mergedInto }) => !mergedInto).map((record) => [nameKey(record), record] as const),
-  ]);
+  const standing = records.filter(({ mergedIntoId }) => !mergedIntoId);
+  // Two doctors may each have made a record of the left heel. Every device picks the same one.
+  standing.sort((first, second) => +!!first.pin - +!!second.pin || (first.id < second.id ? -1 : 1));
+  const byName = new Map(standing.map((record) => [nameKey(record), record]));
   const known = new Map<string, ChartSite>();
 
-  return ({ bodySite, side, siteId }) => {
-    const typed = { name: bodySite ?? '', side: side ?? null };
-    const named = byId.get(siteId ?? '') ?? byName.get(nameKey(typed));
-    const kept = byId.get(named?.mergedInto ?? '') ?? named;
-    // Two doctors may each have made a record of the left heel. Two pins are two lesions, whatever their names.
-    const record = (kept?.pin ? kept : kept && byName.get(nameKey(kept))) ?? null;
-    const { name, side: ownSide } = record ?? typed;
-    const key = record?.pin ? record.id : nameKey({ name, side: ownSide });
-    const site = known.get(key) ?? { key, name, side: ownSide, record };
+  return (label) => {
+    let named = byId.get(label.siteId ?? '');
+    for (let steps = records.length; named?.mergedIntoId && steps > 0; steps--) named = byId.get(named.mergedIntoId);
+    // Two pins are two lesions, whatever their names.
+    const record = (named?.pin ? named : byName.get(nameKey(named ?? namedBy(label)))) ?? null;
+    const { name, side } = record ?? namedBy(label);
+    const key = record?.pin ? record.id : nameKey({ name, side });
+    const site = known.get(key) ?? { key, name, side, record };
     known.set(key, site);
     return site;
   };
 }
 
-/** The next pin's number and name, which no site of the chart has had. */
-export function nextPinned(records: readonly SiteRecord[]): { number: number; name: string } {
-  const number = records.reduce((highest, { pin }) => Math.max(highest, pin?.number ?? 0), 0) + 1;
-  return { number, name: `Lesion ${number}` };
+/** The site that had this name until after `time`, when a colleague who was offline could not yet know of the change. */
+export function siteFormerlyNamed(records: readonly Site[], label: SiteLabel, time: number): Site | undefined {
+  const key = nameKey(namedBy(label));
+  return records.find(({ edits = [] }) =>
+    edits.some(({ from, at }) => 'name' in from && nameKey(from as Named) === key && Date.parse(at) > time),
+  );
 }

@@ -3,7 +3,7 @@ import { openConflict } from '../charts/conflicts';
 import { chartForAddition } from '../charts/intake';
 import { derivedId, type Ledger } from '../charts/ledger';
 import { markKey, mergeMarks } from '../charts/merge-marks';
-import { authoredFields, idSchema, paragraphSchema, syncedFields } from '../fields';
+import { authoredFields, fractionSchema, idSchema, paragraphSchema, syncedFields } from '../fields';
 import type { Conflict } from './conflict';
 import { defineOperation, type Draft, type RecordDefinition } from './definition';
 
@@ -12,9 +12,6 @@ export const MAX_STROKE_POINTS = 5000;
 export const MAX_NOTE_LENGTH = 500;
 /** The version of an annotation that waits in a bundle while its photo is in a chart. Filing gives it the next number. */
 export const HELD_VERSION = 0;
-
-const FRACTION_RULE = 'Coordinates are fractions of the picture, from 0 to 1';
-const fractionSchema = z.number(FRACTION_RULE).min(0, FRACTION_RULE).max(1, FRACTION_RULE);
 
 export const annotationItemSchema = z.object({
   type: z.enum(['point', 'stroke', 'label']),

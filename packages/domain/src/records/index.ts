@@ -7,11 +7,14 @@ import { COMPARISON } from './comparison';
 import { CONFLICT } from './conflict';
 import type { AnyOperation, Change, ChangeType } from './definition';
 import { EPISODE } from './episode';
+import { MEASUREMENT } from './measurement';
 import { MEDIA } from './media';
 import { PATIENT } from './patient';
 import { PATIENT_ALIAS } from './patient-alias';
 import { SHOT_LIST } from './shot-list';
+import { SITE } from './site';
 import { USER } from './user';
+import { VISIT_NOTE } from './visit-note';
 
 export * from './annotation';
 export * from './bundle';
@@ -19,10 +22,13 @@ export * from './comparison';
 export * from './conflict';
 export * from './definition';
 export * from './episode';
+export * from './measurement';
 export * from './media';
 export * from './patient';
 export * from './patient-alias';
 export * from './shot-list';
+export * from './site';
+export * from './visit-note';
 
 /** Every type of record. One that follows another to a new chart is listed after it. */
 const DEFINITIONS = {
@@ -32,7 +38,10 @@ const DEFINITIONS = {
   bundle: BUNDLE,
   patientAlias: PATIENT_ALIAS,
   episode: EPISODE,
+  visitNote: VISIT_NOTE,
   media: MEDIA,
+  site: SITE,
+  measurement: MEASUREMENT,
   annotation: ANNOTATION,
   comparison: COMPARISON,
   conflict: CONFLICT,

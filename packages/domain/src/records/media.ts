@@ -1,38 +1,40 @@
 import { z } from 'zod';
 import { edit } from '../charts/conflicts';
-import { chartForNewFile, holdsEpisode, reopened, requireEpisodeIn, requireShown } from '../charts/intake';
+import { chartForNewFile, holdsEpisode, isBoundFor, reopened, requireEpisodeIn, requireShown } from '../charts/intake';
 import type { Ledger } from '../charts/ledger';
-import { datesOf, noteNewMedia, recountLastMedia } from '../charts/moves';
+import { change, datesOf, noteNewMedia, recountLastMedia } from '../charts/moves';
+import { ROTATIONS } from '../course/orientation';
+import { siteFinder, siteFormerlyNamed } from '../course/sites';
 import { idConflict, invalidInput } from '../errors';
 import {
   deletionSchema,
   idSchema,
   instantSchema,
   lineSchema,
+  phaseSchema,
   reasonSchema,
   seenField,
   sha256Schema,
+  sideSchema,
   syncedFields,
+  type Values,
   valuesSchema,
 } from '../fields';
-import { CLOCK_SKEW_TOLERANCE_MS, fileSizeProblem, MAX_THUMBNAIL_BYTES } from '../limits';
+import { CLOCK_SKEW_TOLERANCE_MS, DAY_MS, fileSizeProblem, MAX_THUMBNAIL_BYTES } from '../limits';
+import { sideOfView } from '../views';
 import { defineOperation, type Draft, type RecordDefinition } from './definition';
-
-export const PHASES = ['pre', 'intra', 'post', 'followup'] as const;
-export const phaseSchema = z.enum(PHASES, 'Phase must be pre, intra, post or followup');
-export type Phase = z.infer<typeof phaseSchema>;
+import { episodeForNewWork } from './episode';
 
 export const mediaKindSchema = z.enum(['photo', 'dicom', 'document'], 'Kind must be photo, dicom or document');
 export type MediaKind = z.infer<typeof mediaKindSchema>;
-
-export const sideSchema = z.enum(['left', 'right'], 'Side must be left or right');
-export type Side = z.infer<typeof sideSchema>;
 
 export const uploadStateSchema = z.enum(['queued', 'uploading', 'stored', 'failed']);
 export type UploadState = z.infer<typeof uploadStateSchema>;
 
 export const bodySiteSchema = lineSchema('A body site', 0, 100);
 export const viewIdSchema = lineSchema('A view', 1, 100);
+
+const rotationSchema = z.literal(ROTATIONS, 'Rotation must be 0, 90, 180 or 270');
 
 export const MAX_DICOM_TAGS = 64;
 const dicomTagsSchema = z
@@ -49,6 +51,10 @@ export const mediaDetailsSchema = z.object({
   capturedAt: instantSchema,
   bodySite: bodySiteSchema.nullish(),
   side: sideSchema.nullish(),
+  /** The site's record, where it has one. */
+  siteId: idSchema.nullish(),
+  /** Any text that is the same for one sitting's shots of one site with one list. */
+  setKey: lineSchema('A set’s key', 1, 100).nullish(),
   view: viewIdSchema.nullish(),
   shotListId: lineSchema('A shot list id', 1, 100).nullish(),
   /** The camera's zoom, which means something only on the device that took the photo. */
@@ -94,22 +100,27 @@ export const fileResendSchema = z.object({
     .nullish(),
 });
 
-/** Corrects the filing of photos. Another patient is named with one of their episodes, and needs a reason. */
-export const refileSchema = z
-  .object({
-    ...seenField,
-    /** What the author saw of each photo, by its id, where they differ. */
-    seenEach: z.record(z.string(), valuesSchema).optional(),
-    mediaIds: z.array(idSchema).min(1).max(1000),
-    patientId: idSchema.optional(),
-    episodeId: idSchema.optional(),
-    phase: phaseSchema.optional(),
-    view: viewIdSchema.nullish(),
-    side: sideSchema.nullish(),
-    bodySite: bodySiteSchema.nullish(),
-    reason: reasonSchema.optional(),
-  })
-  .refine(({ patientId, episodeId }) => !patientId || episodeId, { path: ['episodeId'], error: 'Choose an episode' });
+/** Corrects the filing of photos. Another patient needs a reason, and without an episode gets the photos' own. */
+export const refileSchema = z.object({
+  ...seenField,
+  /** What the author saw of each photo, by its id, where they differ. */
+  seenEach: z.record(z.string(), valuesSchema).optional(),
+  mediaIds: z.array(idSchema).min(1).max(1000),
+  patientId: idSchema.optional(),
+  episodeId: idSchema.optional(),
+  phase: phaseSchema.optional(),
+  view: viewIdSchema.nullish(),
+  side: sideSchema.nullish(),
+  bodySite: bodySiteSchema.nullish(),
+  siteId: idSchema.nullish(),
+  capturedAt: instantSchema
+    .refine((instant) => instant >= '1900', 'A capture date cannot be before 1900')
+    .refine((instant) => Date.parse(instant) <= Date.now() + DAY_MS, 'A capture date cannot be in the future')
+    .optional(),
+  rotation: rotationSchema.optional(),
+  flipped: z.boolean().optional(),
+  reason: reasonSchema.optional(),
+});
 export type Refile = z.infer<typeof refileSchema>;
 
 /** One change of patient. It stays on the photo, so that both charts can show it. */
@@ -119,6 +130,8 @@ export const patientChangeSchema = z.object({
   reason: z.string(),
   by: z.string(),
   at: z.string(),
+  /** It had no patient before, and so was never under a wrong one. */
+  wasUnidentified: z.boolean().optional(),
 });
 export type PatientChange = z.infer<typeof patientChangeSchema>;
 
@@ -130,6 +143,11 @@ export const mediaSchema = z.object({
   phase: phaseSchema,
   bodySite: z.string().nullable(),
   side: sideSchema.nullable(),
+  siteId: z.string().nullish(),
+  setKey: z.string().nullish(),
+  /** How it is shown: mirrored if flipped, then turned clockwise. The original never changes. */
+  rotation: rotationSchema.nullish(),
+  flipped: z.boolean().nullish(),
   view: z.string().nullable(),
   shotListId: z.string().nullable(),
   zoom: z.number().nullable(),
@@ -175,6 +193,12 @@ export function isLost({ recovered, uploadState }: Pick<Media, 'recovered' | 'up
   return recovered && uploadState !== 'stored';
 }
 
+/** The date that a file came with, where a doctor has since corrected it. */
+export function firstCapturedAt({ edits, capturedAt }: Media): string | null {
+  const first = edits?.find(({ from }) => 'capturedAt' in from)?.from.capturedAt;
+  return typeof first === 'string' && first !== capturedAt ? first : null;
+}
+
 /** How a JPEG begins, in base64. A bad thumbnail must not hold back its photo: the server makes another. */
 export function isThumbnail(base64: string | null | undefined): base64 is string {
   return base64?.startsWith('/9j/') ?? false;
@@ -195,6 +219,8 @@ export function draftMedia(
     ...{ id, episodeId, patientId, kind, phase, capturedAt, sha256, bytes },
     bodySite: input.bodySite || null,
     side: input.side ?? null,
+    ...(input.siteId && { siteId: input.siteId }),
+    ...(input.setKey && { setKey: input.setKey }),
     view: input.view ?? null,
     shotListId: input.shotListId ?? null,
     zoom: input.zoom ?? null,
@@ -229,34 +255,104 @@ function place(ledger: Ledger, input: NewMedia): NewMedia {
   return { ...refiled, patientId: chartForNewFile(ledger, refiled, unconfirmed) };
 }
 
+/** While the photo waited on its device, its site may have been numbered, renamed or merged. */
+function siteNow(ledger: Ledger, input: NewMedia): Partial<NewMedia> {
+  if (!input.bodySite && !input.siteId) return {};
+  const sites = ledger.inChart('site', input.patientId);
+  const isSided = !!sideOfView(input.view ?? '');
+  const label = { ...input, side: isSided ? null : input.side };
+  const { intake, madeAt, at } = ledger.occasion;
+  // An app of 0.1.0 tells its clock, but not when it queued its work.
+  const filedAt = Date.parse(intake.deviceTime && madeAt === at ? input.capturedAt : madeAt);
+  const siteId = input.siteId ?? siteFormerlyNamed(sites, label, filedAt)?.id;
+  const { record } = siteFinder(sites)({ ...label, siteId });
+  return record ? { siteId: record.id, bodySite: record.name, side: isSided ? input.side : record.side } : {};
+}
+
 function createMedia(ledger: Ledger, input: NewMedia): void {
   const media = ledger.create('media', input.id, [input.patientId, input.sha256, String(input.bytes)], () => {
-    const draft = draftMedia(ledger.occasion, place(ledger, input));
+    const placed = place(ledger, input);
+    const episodeId = episodeForNewWork(ledger, placed.patientId, placed.episodeId);
+    const draft = draftMedia(ledger.occasion, { ...placed, ...siteNow(ledger, placed), episodeId });
     noteNewMedia(ledger, draft.patientId, datesOf([draft]));
     return draft;
   });
   if (media.sha256 !== input.sha256) throw idConflict();
 }
 
+/** Takes the files' episodes to the patient: the episode itself where all of its files go, and otherwise a copy. */
+function takeEpisodesAlong(
+  ledger: Ledger,
+  files: readonly Media[],
+  patientId: string,
+  reason?: string,
+): Map<string, string> {
+  const going = new Set(files.map(({ id }) => id));
+  const taken = new Map<string, string>();
+  for (const { episodeId, patientId: fromId } of files) {
+    if (fromId === patientId || taken.has(episodeId)) continue;
+    const episode = ledger.get('episode', episodeId);
+    const staying = ledger
+      .inChart('media', fromId)
+      .filter((file) => file.episodeId === episodeId && !going.has(file.id));
+    // A bundle's episode stays, for the photos that its camera may still send.
+    const goesWhole =
+      episode.patientId === fromId && ledger.find('patient', fromId) && staying.every(({ deleted }) => deleted);
+    const id = goesWhole ? episodeId : ledger.newId('episode', episodeId);
+    const { title, procedureDate, kind } = episode;
+    if (goesWhole) change(ledger, 'episode', episode, { patientId }, reason);
+    else
+      ledger.create('episode', id, [patientId], () => ({
+        id,
+        patientId,
+        title,
+        procedureDate,
+        kind,
+        ...ledger.authorship,
+      }));
+    taken.set(episodeId, id);
+  }
+  return taken;
+}
+
 /** Corrects all of the named media, or none. */
 function refile(ledger: Ledger, { mediaIds, reason, seen, seenEach, ...correction }: Refile): void {
   ledger.expect('media', mediaIds);
   if (correction.bodySite === '') correction.bodySite = null;
-  for (const id of new Set(mediaIds)) {
-    const own = seenEach?.[id];
-    edit(ledger, 'media', ledger.get('media', id), correction, { seen: own ? { ...seen, ...own } : seen, reason });
+  const files = [...new Set(mediaIds)].map((id) => ledger.get('media', id));
+  const sightOf = ({ id }: Media): Values | undefined => (seenEach?.[id] ? { ...seen, ...seenEach[id] } : seen);
+  const isAsSeen = (file: Media): boolean =>
+    isBoundFor(ledger, file.patientId, (sightOf(file)?.patientId ?? file.patientId) as string);
+  const toId = correction.patientId && !correction.episodeId && ledger.resolveChartId(correction.patientId);
+  const episodes = toId ? takeEpisodesAlong(ledger, files.filter(isAsSeen), toId, reason) : null;
+  for (const file of files) {
+    const values = { episodeId: episodes?.get(file.episodeId), ...correction };
+    // A site's side is not that of a left profile.
+    if (values.siteId !== undefined && values.view === undefined && sideOfView(file.view ?? '')) delete values.side;
+    edit(ledger, 'media', file, values, { seen: sightOf(file), reason });
   }
 }
 
-function changeMedia(ledger: Ledger, media: Media, values: Partial<Media>, reason?: string): void {
+function changeMedia(ledger: Ledger, media: Media, wanted: Partial<Media>, reason?: string): void {
+  // A site's record would otherwise outweigh the new name.
+  const leavesSite = media.siteId && (wanted.bodySite !== undefined || (wanted.side !== undefined && !wanted.view));
+  const values = leavesSite ? { siteId: null, ...wanted } : { ...wanted };
   const { patientId, episodeId, deleted } = { ...media, ...values };
   const changesChart = patientId !== media.patientId;
   if (changesChart || 'episodeId' in values) requireEpisodeIn(ledger, patientId, episodeId);
+  if (!deleted && (values.episodeId || media.deleted)) {
+    const keptId = episodeForNewWork(ledger, patientId, episodeId);
+    if (keptId !== episodeId) values.episodeId = keptId;
+  }
   let { patientChanges } = media;
   if (changesChart) {
     if (!reason) throw invalidInput('A change of patient needs a reason', 'reason');
     const { userId: by, madeAt: at } = ledger.occasion;
-    patientChanges = [...patientChanges, { fromPatientId: media.patientId, toPatientId: patientId, reason, by, at }];
+    const origin = ledger.find('bundle', media.patientId)?.reason === 'unidentified' && { wasUnidentified: true };
+    patientChanges = [
+      ...patientChanges,
+      { fromPatientId: media.patientId, toPatientId: patientId, reason, by, at, ...origin },
+    ];
   }
   if (changesChart || (media.deleted && !deleted)) {
     requireShown(ledger.find('patient', patientId));
@@ -330,6 +426,7 @@ export const MEDIA = {
   references: {
     episodeId: { type: 'episode', whenItLeaves: 'follow' },
     shotListId: { type: 'shotList', whenItLeaves: 'stay' },
+    siteId: { type: 'site', whenItLeaves: { siteId: null } },
   },
   fields: {
     episodeId: 'Episode',
@@ -337,10 +434,16 @@ export const MEDIA = {
     view: 'View',
     side: 'Side',
     bodySite: 'Body site',
+    siteId: 'Body site',
+    capturedAt: 'Capture date',
+    rotation: 'Rotation',
+    flipped: 'Rotation',
     deleted: 'Deletion',
     deleteReason: 'Deletion',
   },
   describe: ({ capturedAt }) => `taken ${capturedAt.slice(0, 19).replace('T', ' ')}`,
+  phrase: ({ rotation, flipped }) =>
+    rotation === undefined ? undefined : `Turned ${rotation ?? 0}°${flipped ? ' and flipped' : ''}`,
   operations,
   change: changeMedia,
   recoverMissing(ledger, lost) {

@@ -121,7 +121,7 @@ export function createWriter(parts: WriterParts): RecordWriter {
     shown: readonly Shown[],
     file?: FileSource,
   ): Promise<string> {
-    const id = crypto.randomUuid();
+    const id = (given.id as string | undefined) ?? crypto.randomUuid();
     const queuedAt = clock.now();
     const { creates, input: schema } = RECORD_OPERATIONS[name];
     const stamp = { [creates ? 'id' : 'changeId']: id, madeAt: localInstant(queuedAt) };

@@ -64,12 +64,15 @@ export async function buildChart(chartId: string, replica: ChartSource, entries:
     ) as unknown as Chart['records'],
     conflicts: records.all('conflict').filter(({ status, patientId }) => status === 'open' && isHere(patientId ?? '')),
     merges: records.all('patientAlias').filter(({ merge, patientId }) => merge && !merge.undone && isHere(patientId)),
-    episodes: inChart(records.all('episode')).sort(
-      (first, second) =>
-        second.procedureDate.localeCompare(first.procedureDate) ||
-        Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
-        first.id.localeCompare(second.id),
-    ),
+    // A recovery can put a photo back into an episode that was removed without it.
+    episodes: inChart(records.all('episode'))
+      .filter((episode) => !episode.deleted || media.some((file) => file.episodeId === episode.id && !file.deleted))
+      .sort(
+        (first, second) =>
+          second.procedureDate.localeCompare(first.procedureDate) ||
+          Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+          first.id.localeCompare(second.id),
+      ),
     media: media.filter((item) => !item.deleted),
     deletedMedia: media.filter((item) => item.deleted),
     movedMedia: allMedia.filter(

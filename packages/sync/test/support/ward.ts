@@ -66,9 +66,9 @@ async function noisePhoto(side = 64) {
   return new Uint8Array(await picture.jpeg({ quality: 98 }).toBuffer());
 }
 
-export async function shoot({ engine }: TestDevice, chart, { side = 64, ...details } = {}) {
+export async function shoot({ engine }: TestDevice, chart, { side = 64, labels = {}, ...details } = {}) {
   const [content, thumbnail] = await Promise.all([noisePhoto(side), noisePhoto(16)]);
-  const shot = { ...chart, kind: 'photo', phase: 'pre', capturedAt: new Date().toISOString(), ...details };
+  const shot = { ...chart, kind: 'photo', phase: 'pre', capturedAt: new Date().toISOString(), ...details, ...labels };
   return { id: await engine.write.addFile({ details: shot, content, thumbnail }), content, thumbnail };
 }
 

@@ -38,7 +38,7 @@ export function retakenIds(chart: ChartPhotos): ReadonlySet<string> {
 export function marksOf(media: Media, retaken: boolean): Mark[] {
   return [
     retaken && MARKS.retaken,
-    media.patientChanges.length > 0 && MARKS.refiled,
+    media.patientChanges.some(({ wasUnidentified }) => !wasUnidentified) && MARKS.refiled,
     media.recovered && MARKS.recovered,
     media.clockSkewed && MARKS.clock,
   ].filter((mark) => mark !== false);

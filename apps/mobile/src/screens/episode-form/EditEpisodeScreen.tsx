@@ -21,7 +21,7 @@ export function EditEpisodeScreen({ route }: ScreenProps<'EditEpisode'>): ReactE
         return episode ? (
           <EpisodeForm
             patient={patient}
-            initial={episode}
+            initial={{ ...episode, kind: episode.kind ?? undefined }}
             onSave={(details, opened) => save(episode, changedFields(opened, details))}
           />
         ) : (

@@ -62,10 +62,18 @@ class LoadedRecords implements RecordSource {
     this.stopFor(async () => this.keep(type, await this.select(type).where('id', 'in', missing).execute(), missing));
   }
 
-  inChart<Type extends ChangeType>(type: Type, chartId: string): RecordOf<Type>[] {
+  inChart<Type extends ChangeType>(type: Type, chartId: string | null): RecordOf<Type>[] {
     const key = `${type} ${chartId}`;
     const load = async (): Promise<unknown> =>
-      this.charts.set(key, this.keep(type, await this.select(type).where('chartId', '=', chartId).execute()));
+      this.charts.set(
+        key,
+        this.keep(
+          type,
+          await this.select(type)
+            .where('chartId', chartId ? '=' : 'is', chartId)
+            .execute(),
+        ),
+      );
     return (this.charts.get(key) ?? this.stopFor(load)) as RecordOf<Type>[];
   }
 
