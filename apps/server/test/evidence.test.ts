@@ -119,6 +119,8 @@ test("an admin's export tells an admin nothing, and a doctor's passphrase opens 
     files: 4,
     bytes: expect.any(Number),
     awaitedFiles: 1,
+    unfiledFiles: 0,
+    lostFiles: 0,
   });
   expect(await admin.call('GET', '/evidence?mrn=EV-2')).toMatchObject(refusal(404, 'not_found'));
   const order = { id: randomUUID(), patientId: chart.patientId, annotations: true };

@@ -1,6 +1,7 @@
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { PressableProps } from 'react-native';
+import type { GestureResponderEvent, PressableProps } from 'react-native';
 import { cx, useColors } from '@/theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -26,6 +27,16 @@ export interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'
   loading?: boolean;
 }
 
+const DOUBLE_TAP_MS = 500;
+const BOUNCE_MS = 50;
+
+/** A browser counts the clicks of a double click. A phone does not, so there the pause tells. */
+function isSecondPress(event: GestureResponderEvent | undefined, pauseMs: number): boolean {
+  const detail = (event?.nativeEvent as { detail?: number } | undefined)?.detail;
+  return detail === undefined ? pauseMs < DOUBLE_TAP_MS : detail > 1 || pauseMs < BOUNCE_MS;
+}
+
+/** One press of a main action counts once, however it is repeated before `loading` can show. */
 export function Button({
   label,
   onPress,
@@ -39,10 +50,19 @@ export function Button({
   const [ground, color] = VARIANTS[variant];
   const colors = useColors();
   const small = size === 'small';
+  const lastPressAt = useRef(-Infinity);
+
+  function press(event: GestureResponderEvent): void {
+    const isMainAction = variant === 'filled' || variant === 'destructive';
+    if (isMainAction && isSecondPress(event, performance.now() - lastPressAt.current)) return;
+    lastPressAt.current = performance.now();
+    onPress();
+  }
+
   return (
     <Touchable
       // A loading button stays enabled, so that it keeps the keyboard's focus.
-      onPress={loading ? undefined : () => void onPress()}
+      onPress={loading ? undefined : press}
       aria-busy={loading}
       className={cx(
         'flex-row items-center justify-center gap-2 py-2',

@@ -7,6 +7,7 @@ import { keepPlace, useResume } from '@/engine/resume';
 import { SessionScope } from '@/engine/SessionScope';
 import { PendingScreen } from '@/screens/session/PendingScreen';
 import { usePasswordResetNotice } from '@/screens/session/usePasswordResetNotice';
+import { useRefusalToasts } from '@/screens/uploads/useRefusalToasts';
 import { Frame } from './Frame';
 import { LOCK_IS_IN_FRONT_SCREEN, LockCover } from './lock';
 import { Navigator } from './Navigator';
@@ -15,6 +16,7 @@ import { Navigator } from './Navigator';
 function SignedIn({ user, locked }: { user: SessionUser; locked: boolean }): ReactElement {
   const [opened, setOpened] = useState(!locked);
   if (!locked && !opened) setOpened(true);
+  useRefusalToasts(user.id);
   return (
     <SessionScope user={user}>
       {opened && <Navigator role={user.role} initialState={useResume.getState().place} onStateChange={keepPlace} />}

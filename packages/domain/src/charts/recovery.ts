@@ -70,11 +70,13 @@ function recoverChanges(ledger: Ledger, type: ChangeType, before: AnyRecord, los
   replayEdits(ledger, type, before, lost, report);
   const held = ledger.get(type, lost.id);
   const values = unexplained(ledger, type, held, lost, lost.edits ?? []);
-  if (Object.keys(values).length > 0 && (lost.changedAt ?? '') > (before.changedAt ?? '')) {
-    const wait = (): void => leaveToDoctor(ledger, type, held, values);
-    if (values.deleted) wait();
-    else attempt(ledger, (tried) => change(tried, type, held, values), wait);
-  }
+  // A deletion that is no edit is a merge's, and comes back with its alias.
+  if (Object.keys(values).length === 0 || values.deleted || (lost.changedAt ?? '') <= (before.changedAt ?? '')) return;
+  attempt(
+    ledger,
+    (tried) => change(tried, type, held, values),
+    () => leaveToDoctor(ledger, type, held, values),
+  );
 }
 
 /** It goes where the record that it follows is now, unless it still waits in Needs filing. */

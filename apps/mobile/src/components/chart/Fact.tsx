@@ -5,12 +5,14 @@ import { Text } from '@/components/Text';
 interface FactProps {
   label: string;
   value: string;
+  /** Why the value may not be relied on. */
+  warning?: string;
   className?: string;
   testID?: string;
 }
 
 /** A named value that can be selected and copied. */
-export function Fact({ label, value, className, testID }: FactProps): ReactElement {
+export function Fact({ label, value, warning, className, testID }: FactProps): ReactElement {
   return (
     <View className={className}>
       <Text variant="footnote" color="secondary">
@@ -19,6 +21,11 @@ export function Fact({ label, value, className, testID }: FactProps): ReactEleme
       <Text variant="callout" selectable testID={testID}>
         {value}
       </Text>
+      {!!warning && (
+        <Text variant="footnote" weight="semibold" color="warning">
+          {warning}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { shownShape } from '@clinic-photos/domain';
+import { isLost, shownShape } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -33,6 +33,7 @@ interface ZoomablePhotoProps extends PhotoProps, Pick<ZoomViewProps, 'onTap' | '
 
 function whyMissing(media: Media, error: unknown): string | undefined {
   if (error) return errorMessage(error);
+  if (isLost(media)) return 'The original was lost when the server was restored, and no device has sent it again.';
   return media.uploadState === 'stored' ? undefined : 'The file has not reached the server yet.';
 }
 

@@ -1,3 +1,4 @@
+import { isLost } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { useStatus } from '@/engine';
 
@@ -7,13 +8,17 @@ export const UPLOAD_LOOKS = {
   stored: { label: 'Stored', tone: 'success', icon: 'cloud-done-outline' },
   failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
   elsewhere: { label: 'Still uploading', tone: 'accent', icon: 'cloud-upload-outline' },
+  lost: { label: 'Original lost', tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 
 export type UploadLook = (typeof UPLOAD_LOOKS)[keyof typeof UPLOAD_LOOKS];
 
 /** How to show a file's upload state. Of another device's queue, only that it is unfinished is known. */
-export function useUploadLook({ deviceId, uploadState }: Media): UploadLook {
+export function useUploadLook(media: Media): UploadLook {
+  const { deviceId, uploadState } = media;
   const fromHere = useStatus((status) => status.deviceId === deviceId);
+  const isResending = useStatus(({ outbox }) => isLost(media) && outbox.some(({ id }) => id === media.id));
+  if (isLost(media) && !isResending && uploadState !== 'uploading') return UPLOAD_LOOKS.lost;
   const unfinished = uploadState === 'queued' || uploadState === 'uploading';
   return UPLOAD_LOOKS[unfinished && !fromHere ? 'elsewhere' : uploadState];
 }

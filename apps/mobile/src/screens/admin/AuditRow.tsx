@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { formatClockTime } from '@/format/clock-time';
+import { formatCaptureTime } from '@/format/dates';
 import { cx } from '@/theme';
 import { AUDIT_WORDING, describeActor, describeEvent } from './audit-wording';
 import type { Names } from './audit-wording';
@@ -26,6 +27,10 @@ export function AuditRow({
   divider: boolean;
 }): ReactElement {
   const { icon, tone } = AUDIT_WORDING[event.action];
+  const details = [
+    event.capturedAt && `Taken ${formatCaptureTime(event.capturedAt)} · file ${event.targetId.slice(0, 8)}`,
+    event.reason && `Reason: ${event.reason}`,
+  ].filter(Boolean);
   return (
     <View testID="audit-event" className={cx('flex-row gap-3 px-4 py-3', divider && 'border-b border-divider/60')}>
       <IconTile icon={icon} tone={tone} />
@@ -36,6 +41,11 @@ export function AuditRow({
           </Text>
           {event.mrn !== null && <Badge label={`MRN ${event.mrn}`} />}
         </View>
+        {details.length > 0 && (
+          <Text variant="footnote" selectable>
+            {details.join('\n')}
+          </Text>
+        )}
         <Text variant="footnote" color="secondary">
           {`${describeActor(event, names)}\n${describeTime(event)}`}
         </Text>

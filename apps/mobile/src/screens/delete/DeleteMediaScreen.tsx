@@ -57,7 +57,7 @@ function MediaDeletion({ chart, patient, ids }: { chart: Chart; patient: Patient
     <DeletionForm
       patient={patient}
       subject={formatMediaCount(media)}
-      consequence="A deleted file leaves the chart on every device, and cannot be put back. The server keeps it with your reason, for an admin’s evidence export."
+      consequence="A deleted file leaves the chart on every device. The server keeps it, and a doctor can bring it back from Deleted files, at the end of the chart."
       sampleReason="out of focus"
       onDelete={deleteAll}
     >

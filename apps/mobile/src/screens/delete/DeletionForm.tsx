@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { PatientSummary } from '@/components/chart/PatientPicker';
 import { FormTextField, useSubmit } from '@/components/form';
 import { FormScreen } from '@/components/FormScreen';
+import { REASON_HINT } from '@/components/ReasonDialog';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useOpenChart } from '@/navigation/open-chart';
@@ -44,7 +45,13 @@ export function DeletionForm(props: DeletionFormProps): ReactElement {
         <Text variant="subhead" color="secondary" className="py-4">
           {consequence}
         </Text>
-        <FormTextField control={form.control} name="reason" label="Reason" placeholder={`Such as ${sampleReason}`} />
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label="Reason"
+          hint={REASON_HINT}
+          placeholder={`Such as ${sampleReason}`}
+        />
       </FormScreen>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { RouteTable } from '@/navigation/routes';
+import { DeletedFilesScreen } from './DeletedFilesScreen';
 import { DeleteMediaScreen } from './DeleteMediaScreen';
 import { DeletePatientScreen } from './DeletePatientScreen';
 
@@ -7,10 +8,18 @@ declare module '@/navigation/routes' {
     /** `mediaIds` is comma-separated. */
     DeleteMedia: { patientId: string; mediaIds: string };
     DeletePatient: { patientId: string };
+    /** A patient's id, or a bundle's. */
+    DeletedFiles: { patientId: string };
   }
 }
 
-export const routes: RouteTable<'DeleteMedia' | 'DeletePatient'> = {
+export const routes: RouteTable<'DeleteMedia' | 'DeletePatient' | 'DeletedFiles'> = {
+  DeletedFiles: {
+    component: DeletedFilesScreen,
+    path: 'patients/:patientId/deleted-files',
+    permission: 'writeCharts',
+    options: { title: 'Deleted files' },
+  },
   DeleteMedia: {
     component: DeleteMediaScreen,
     path: 'patients/:patientId/delete-files',

@@ -105,7 +105,7 @@ export function Editor({ patient, media, latest, draft, saving, onDraft, onSave,
         <Notice
           tone="warning"
           className="mx-3 mb-2"
-          message={`Another version was saved meanwhile (${latestByline}). It is kept, but yours will not hold its changes.`}
+          message={`Another version was saved meanwhile (${latestByline}). Saving keeps its changes and yours.`}
         />
       )}
       {!!saving.error && (

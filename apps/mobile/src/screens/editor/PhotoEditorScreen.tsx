@@ -17,7 +17,7 @@ import { untilSaved } from '@/engine/unsaved-work';
 import type { ScreenProps } from '@/navigation/routes';
 import { haptic } from '@/platform/haptics';
 import { draftFrom, isChanged, sizeProblem } from './draft';
-import type { Marks } from './draft';
+import type { Draft } from './draft';
 import { Editor } from './Editor';
 import { useDraft } from './useDraft';
 
@@ -29,15 +29,15 @@ export function PhotoEditorScreen({ navigation, route }: ScreenProps<'PhotoEdito
   const [top, setTop] = useState(0);
   const [draft, changeFrom] = useDraft();
 
-  async function save(media: Media, { items, visibleDefault }: Marks): Promise<void> {
+  async function save(media: Media, { items, visibleDefault, base }: Draft): Promise<void> {
     const problem = sizeProblem(items);
     if (problem) throw new Error(problem);
-    await write.annotate(media, { items, visibleDefault });
+    await write.annotate(media, { items, visibleDefault }, base);
     keepDraft(route.key, {});
   }
 
   const saving = useMutation({
-    mutationFn: ({ media, marks }: { media: Media; marks: Marks }) => untilSaved(save(media, marks)),
+    mutationFn: ({ media, marks }: { media: Media; marks: Draft }) => untilSaved(save(media, marks)),
   });
   useDiscardQuestion(draft !== null && isChanged(draft), 'Your marks have not been saved.');
 

@@ -52,6 +52,12 @@ export function ExportForm({ summary, afterwards }: ExportFormProps): ReactEleme
     },
   });
 
+  const gaps = Object.entries({
+    'Still to arrive from a device': summary.awaitedFiles,
+    'Waiting in Needs filing': summary.unfiledFiles,
+    'Lost in a restore': summary.lostFiles,
+  }).flatMap(([why, count]) => (count > 0 ? `${why}: ${formatCount(count, 'file')}.` : []));
+
   function cancel(): void {
     running.current?.abort();
     saving.reset();
@@ -59,12 +65,7 @@ export function ExportForm({ summary, afterwards }: ExportFormProps): ReactEleme
 
   return (
     <View className="gap-3">
-      {summary.awaitedFiles > 0 && (
-        <Notice
-          tone="warning"
-          message={`Still to arrive from a device: ${formatCount(summary.awaitedFiles, 'file')}. The export names what it lacks.`}
-        />
-      )}
+      {gaps.length > 0 && <Notice tone="warning" message={`${gaps.join(' ')} The export names what it lacks.`} />}
       <Field label="Annotations" hint={ANNOTATION_HINTS[annotations]}>
         <SegmentedControl
           label="Annotations"

@@ -1,4 +1,4 @@
-import { reasonSchema } from '@clinic-photos/domain';
+import { detailsOf, differingDetails, phraseDetails, reasonSchema } from '@clinic-photos/domain';
 import type { Patient } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -16,15 +16,22 @@ import { Field } from '@/components/Field';
 import { FormTextField, useSubmit } from '@/components/form';
 import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
+import { REASON_HINT } from '@/components/ReasonDialog';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { toast } from '@/components/toast';
 import { useEngine } from '@/engine';
+import { formatDate } from '@/format/dates';
 import { formatMediaCount } from '@/format/media';
 import { formatCount } from '@/format/numbers';
 import { usePatientSearch } from '@/hooks/usePatientSearch';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
 import { haptic } from '@/platform/haptics';
 
-const mergeSchema = z.object({ intoId: z.string().min(1, 'Choose the patient to keep'), reason: reasonSchema });
+const mergeSchema = z.object({
+  intoId: z.string().min(1, 'Choose the patient to keep'),
+  reason: reasonSchema,
+  choices: z.record(z.string(), z.enum(['kept', 'duplicate'])),
+});
 
 /** Those with the same name, then those with the same date of birth. */
 function useLookalikes({ fullName, dob }: Patient): readonly Patient[] {
@@ -38,25 +45,36 @@ function useLookalikes({ fullName, dob }: Patient): readonly Patient[] {
   );
 }
 
+function inWords(values: Partial<Patient>): string {
+  return values.dob ? formatDate(values.dob) : phraseDetails(values);
+}
+
 function MergeForm({ chart, duplicate }: { chart: Chart; duplicate: Patient }): ReactElement {
   const { write, records } = useEngine();
   const navigation = useNavigation<Navigation>();
   const lookalikes = useLookalikes(duplicate);
-  const form = useForm({ resolver: zodResolver(mergeSchema), defaultValues: { intoId: '', reason: '' } });
+  const form = useForm({ resolver: zodResolver(mergeSchema), defaultValues: { intoId: '', reason: '', choices: {} } });
   const { field, fieldState } = useController({ control: form.control, name: 'intoId' });
   const kept = records.findPatient(field.value);
+  const differences = kept ? differingDetails(kept, duplicate) : [];
+  const { field: chosen } = useController({ control: form.control, name: 'choices' });
   const contents = `${formatCount(chart.episodes.length, 'episode')} and ${formatMediaCount(chart.media)}`;
 
-  const submit = useSubmit(form, async ({ reason }) => {
+  const submit = useSubmit(form, async ({ reason, choices }) => {
     if (!kept) return;
     const confirmed = await confirm({
       title: `Merge into ${kept.fullName}?`,
-      message: `${contents} will move from MRN ${duplicate.mrn} to MRN ${kept.mrn}. A merge cannot be undone.`,
+      message: `${contents} will move from MRN ${duplicate.mrn} to MRN ${kept.mrn}.`,
       confirmLabel: 'Merge',
       destructive: true,
     });
     if (!confirmed) return;
-    await write.mergePatient(duplicate.id, kept.id, reason);
+    const take = differences.map(({ label }) => label).filter((label) => choices[label] === 'duplicate');
+    await write.mergePatient(duplicate.id, kept.id, reason, {
+      kept: detailsOf(kept),
+      duplicate: detailsOf(duplicate),
+      take,
+    });
     haptic('success');
     toast(`Merged into ${kept.fullName}`);
     navigation.popTo('PatientDetail', { patientId: kept.id });
@@ -71,9 +89,12 @@ function MergeForm({ chart, duplicate }: { chart: Chart; duplicate: Patient }): 
       </Field>
       <PatientPicker
         label="Patient to keep"
-        hint="Their name, MRN and other details stay as they are."
+        hint="Their MRN stays, and the duplicate’s leads to them. Their empty details are filled from the duplicate."
         patientId={field.value}
-        onChange={field.onChange}
+        onChange={(id) => {
+          field.onChange(id);
+          chosen.onChange({});
+        }}
         suggestions={lookalikes}
         excludedId={duplicate.id}
         error={fieldState.error?.message}
@@ -81,7 +102,26 @@ function MergeForm({ chart, duplicate }: { chart: Chart; duplicate: Patient }): 
       {kept && kept.dob !== duplicate.dob && (
         <Notice tone="warning" message="The dates of birth differ. Check that this is one person." className="mb-4" />
       )}
-      <FormTextField control={form.control} name="reason" label="Reason" placeholder="Such as MRN mistyped" />
+      {differences.map(({ label, kept: own, values }) => (
+        <Field key={label} label={`${label} to keep`}>
+          <SegmentedControl
+            label={`${label} to keep`}
+            options={[
+              { value: 'kept', label: inWords(own) },
+              { value: 'duplicate', label: inWords(values) },
+            ]}
+            value={chosen.value[label] ?? 'kept'}
+            onChange={(choice) => chosen.onChange({ ...chosen.value, [label]: choice })}
+          />
+        </Field>
+      ))}
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint={REASON_HINT}
+        placeholder="Such as MRN mistyped"
+      />
     </FormScreen>
   );
 }

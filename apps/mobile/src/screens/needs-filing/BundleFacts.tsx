@@ -26,6 +26,9 @@ export function BundleFacts({ chart, bundle }: { chart: Chart; bundle: Bundle })
           value={`${inlineName(typed.fullName)}\nMRN ${typed.mrn} · DOB ${formatDate(typed.dob)} · ${SEX_NAMES[typed.sex]}`}
         />
       )}
+      {!!(typed?.diagnosisTitle ?? typed?.diagnosisCode) && (
+        <Fact label="Diagnosis" value={[typed?.diagnosisCode, typed?.diagnosisTitle].filter(Boolean).join(' ')} />
+      )}
       <Fact label="Holds" value={[contentsOf(chart, bundle), ...episodes].join('\n')} />
       <Fact label="From" value={`${inlineName(author)}, ${formatClockTime(bundle.createdAt)}`} />
       {changes.length > 0 && (

@@ -7,10 +7,10 @@ import { ListRow } from '@/components/ListRow';
 import { useCan } from '@/engine';
 import { useDirectory } from '@/hooks/useDirectory';
 
-/** Tells a doctor how much work is in no chart; nothing at zero. */
+/** Tells a doctor how much work is in no chart or in conflict; nothing at zero. */
 export function NeedsFilingRow({ className }: { className?: string }): ReactElement | null {
   const navigation = useNavigation();
-  const count = useDirectory(({ bundles }) => bundles.length);
+  const count = useDirectory(({ bundles, conflicts }) => bundles.length + conflicts.length);
   if (!useCan('writeCharts') || count === 0) return null;
   return (
     <Card className={className}>

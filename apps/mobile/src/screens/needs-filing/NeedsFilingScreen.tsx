@@ -1,7 +1,9 @@
-import type { Bundle } from '@clinic-photos/domain';
+import type { Bundle, Conflict } from '@clinic-photos/domain';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
@@ -13,6 +15,8 @@ import { formatClockTime } from '@/format/clock-time';
 import { useChart } from '@/hooks/useChart';
 import { useDirectory } from '@/hooks/useDirectory';
 import type { ScreenProps } from '@/navigation/routes';
+import { ConflictCard } from '@/screens/conflicts/ConflictCard';
+import { DeletedFilesRow } from '@/screens/delete/DeletedFilesScreen';
 import { contentsOf } from './bundle-contents';
 import { BUNDLE_REASONS } from './bundle-reasons';
 
@@ -43,25 +47,56 @@ function BundleRow({ bundle, onOpen }: { bundle: Bundle; onOpen: () => void }): 
   );
 }
 
+function DeletedBundleRow({ bundle }: { bundle: Bundle }): ReactElement {
+  const { chart } = useChart(bundle.id);
+  const name = bundle.typedPatient?.fullName ?? BUNDLE_REASONS[bundle.reason].title;
+  return (
+    <View className="mx-4">
+      {chart && <DeletedFilesRow chart={chart} title={`Deleted: ${name}, ${formatClockTime(bundle.createdAt)}`} />}
+    </View>
+  );
+}
+
+function newestFirst<Item extends { createdAt: string }>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+}
+
 export function NeedsFilingScreen({ navigation }: ScreenProps<'NeedsFiling'>): ReactElement {
   const bundles = useDirectory((directory) => directory.bundles);
+  const conflicts = useDirectory((directory) => directory.conflicts);
+  const deleted = useDirectory((directory) => directory.deletedBundles);
+  const [showsDeleted, setShowsDeleted] = useState(false);
   const { bottom } = useSafeAreaInsets();
+
+  function row(item: Bundle | Conflict): ReactElement {
+    if ('targetId' in item) return <ConflictCard conflict={item} inChart={false} className="mx-4 mb-2" />;
+    if (item.status === 'deleted') return <DeletedBundleRow bundle={item} />;
+    return <BundleRow bundle={item} onOpen={() => navigation.navigate('FileBundle', { bundleId: item.id })} />;
+  }
+
   return (
     <View testID="needs-filing" className="flex-1">
       <Screen>
         <FlatList
-          data={[...bundles].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))}
+          data={[...newestFirst(bundles), ...newestFirst(conflicts), ...(showsDeleted ? newestFirst(deleted) : [])]}
           contentContainerStyle={{ flexGrow: 1, paddingTop: 8, paddingBottom: bottom + 16 }}
           ListEmptyComponent={
             <EmptyState
               icon="file-tray-outline"
               title="Nothing needs filing"
-              message="Photos that are safe, but in no patient’s chart, wait here."
+              message="Photos that are in no patient’s chart wait here, and so do edits that clash."
             />
           }
-          renderItem={({ item }) => (
-            <BundleRow bundle={item} onOpen={() => navigation.navigate('FileBundle', { bundleId: item.id })} />
-          )}
+          ListFooterComponent={
+            deleted.length > 0 ? (
+              <Button
+                label={showsDeleted ? 'Hide deleted photos' : 'Show deleted photos'}
+                variant="plain"
+                onPress={() => setShowsDeleted(!showsDeleted)}
+              />
+            ) : null
+          }
+          renderItem={({ item }) => row(item)}
         />
       </Screen>
     </View>

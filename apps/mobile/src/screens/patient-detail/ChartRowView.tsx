@@ -5,6 +5,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import { useCan } from '@/engine';
 import { FiledComparisonRow } from '@/screens/compare/FiledComparisonRow';
+import { DeletedFilesRow } from '@/screens/delete/DeletedFilesScreen';
+import { MergeNote } from '@/screens/merge/MergeNote';
 import type { ChartRow } from './chart-rows';
 import type { ChartView } from './chart-view';
 import { EpisodeHeading } from './EpisodeHeading';
@@ -63,6 +65,15 @@ export const ChartRowView = memo(function ChartRowView({
             </Text>
           )}
         </View>
+      );
+    case 'waysBack':
+      return (
+        <>
+          {view.chart.merges.map((alias) => (
+            <MergeNote key={alias.id} alias={alias} kept={view.patient} />
+          ))}
+          <DeletedFilesRow chart={view.chart} />
+        </>
       );
     case 'movedAway':
       return <MovedAwayNote change={row.change} media={row.media} />;

@@ -1,3 +1,4 @@
+import { DETAIL_LABELS } from '@clinic-photos/domain';
 import type { Patient } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -5,27 +6,51 @@ import { Card } from '@/components/Card';
 import { Fact } from '@/components/chart/Fact';
 import { formatDate } from '@/format/dates';
 import { SEX_NAMES } from '@/format/patient';
+import { useDirectory } from '@/hooks/useDirectory';
+import { ConflictCard } from '@/screens/conflicts/ConflictCard';
 import { cx } from '@/theme';
 
 const COLUMN = 'flex-1 px-4';
 const LATER_COLUMN = `${COLUMN} border-l border-fill`;
 
+/** The patient's details. The chart's open conflicts follow at once, and a detail that has one says so. */
 export function FactsCard({ patient, oneLine }: { patient: Patient; oneLine: boolean }): ReactElement {
   const diagnosis = [patient.diagnosisCode, patient.diagnosisTitle].filter(Boolean).join(' ');
+  const conflicts = useDirectory((directory) => directory.conflicts).filter(
+    ({ patientId }) => patientId === patient.id,
+  );
+  const flag = (label: string): string | undefined =>
+    conflicts.some((each) => each.targetType === 'patient' && each.label === label) ? 'In conflict' : undefined;
   return (
-    <Card className={cx(oneLine && 'flex-row')}>
-      <View className={cx('flex-row py-2.5', oneLine ? 'flex-[2]' : 'border-b border-fill')}>
-        <Fact label="MRN" value={patient.mrn} className={COLUMN} />
-        <Fact label="Date of birth" value={formatDate(patient.dob)} className={LATER_COLUMN} />
-      </View>
-      <View className={cx('flex-row py-2.5', oneLine && 'flex-[3]')}>
-        <Fact label="Sex" value={SEX_NAMES[patient.sex]} className={oneLine ? LATER_COLUMN : COLUMN} />
-        <Fact
-          label="Diagnosis"
-          value={diagnosis || 'None recorded'}
-          className={cx('border-l border-fill px-4', oneLine ? 'flex-[3]' : 'flex-1')}
-        />
-      </View>
-    </Card>
+    <>
+      <Card className={cx(oneLine && 'flex-row')}>
+        <View className={cx('flex-row py-2.5', oneLine ? 'flex-[2]' : 'border-b border-fill')}>
+          <Fact label="MRN" warning={flag(DETAIL_LABELS.mrn)} value={patient.mrn} className={COLUMN} />
+          <Fact
+            label="Date of birth"
+            warning={flag(DETAIL_LABELS.dob)}
+            value={formatDate(patient.dob)}
+            className={LATER_COLUMN}
+          />
+        </View>
+        <View className={cx('flex-row py-2.5', oneLine && 'flex-[3]')}>
+          <Fact
+            label="Sex"
+            warning={flag(DETAIL_LABELS.sex)}
+            value={SEX_NAMES[patient.sex]}
+            className={oneLine ? LATER_COLUMN : COLUMN}
+          />
+          <Fact
+            label="Diagnosis"
+            warning={flag(DETAIL_LABELS.diagnosisTitle)}
+            value={diagnosis || 'None recorded'}
+            className={cx('border-l border-fill px-4', oneLine ? 'flex-[3]' : 'flex-1')}
+          />
+        </View>
+      </Card>
+      {conflicts.map((conflict) => (
+        <ConflictCard key={conflict.id} conflict={conflict} inChart />
+      ))}
+    </>
   );
 }

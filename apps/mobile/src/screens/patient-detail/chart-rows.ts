@@ -7,6 +7,7 @@ import type { Visit } from '@/components/chart/visits';
 export type ChartRow = { key: string } & (
   | { type: 'summary' }
   | { type: 'empty' }
+  | { type: 'waysBack' }
   | { type: 'episode'; episode: Episode }
   | { type: 'timeline'; episode: Episode; visits: readonly CourseVisit[] }
   | { type: 'visit'; episode: Episode; visit: Visit }
@@ -57,5 +58,6 @@ export function chartRows(chart: Chart, columns: number): ChartRow[] {
     rows.push({ type: 'episodeEnd', key: `${episode.id}/end`, empty: visits.length === 0 });
   }
   if (chart.episodes.length === 0) rows.push({ type: 'empty', key: 'empty' });
+  if (chart.merges.length + chart.deletedMedia.length > 0) rows.push({ type: 'waysBack', key: 'waysBack' });
   return [...rows, ...movedAwayRows(chart)];
 }

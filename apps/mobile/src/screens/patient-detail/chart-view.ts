@@ -50,6 +50,7 @@ const USUAL_HEIGHTS = {
   comparison: 80,
   episodeEnd: 30,
   movedAway: 90,
+  waysBack: 90,
 } as const;
 
 export function usualHeight({ type }: ChartRow, shape: ChartShape): number {

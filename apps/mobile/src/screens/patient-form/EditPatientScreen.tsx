@@ -21,11 +21,12 @@ export function EditPatientScreen({ navigation, route }: ScreenProps<'EditPatien
 
 function PatientEditor({ patient, onSaved }: { patient: Patient; onSaved: () => void }): ReactElement {
   const { write } = useEngine();
-  const [opened] = useState(() => toValues(patient));
+  // A colleague's change that arrives while the form is open has not been seen.
+  const [shown] = useState(patient);
+  const opened = toValues(shown);
 
   async function save(details: PatientDetails): Promise<void> {
-    const changed = patientChanges(toDetails(opened), details);
-    if (Object.keys(changed).length > 0) await write.editPatient(patient.id, changed);
+    await write.editPatient(shown.id, patientChanges(toDetails(opened), details), shown);
     haptic('success');
     onSaved();
   }

@@ -1,4 +1,4 @@
-import { MAX_UPLOAD_TRIES } from '@clinic-photos/domain';
+import { DUPLICATE_MRN_MESSAGE, MAX_UPLOAD_TRIES } from '@clinic-photos/domain';
 import type { OutboxItem } from '@clinic-photos/sync';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -30,6 +30,17 @@ function useOwnerName({ patientId }: OutboxItem): string | null {
   });
 }
 
+/** Says whose MRN a refused edit asked for. */
+function useClash({ mrn, patientId, state }: OutboxItem): string | null {
+  const { records } = useEngine();
+  return useDirectory(() => {
+    const holder = mrn && state === 'failed' && records.findByMrn(mrn);
+    return holder && holder.id !== patientId
+      ? `${DUPLICATE_MRN_MESSAGE}: MRN ${mrn} belongs to ${inlineName(holder.fullName)}`
+      : null;
+  });
+}
+
 function problemOf({ problem, state, tries }: OutboxItem): string | null {
   if (!problem || tries === 0) return problem;
   return `${problem} (${state === 'failed' ? `tried ${tries} times` : `try ${tries} of ${MAX_UPLOAD_TRIES}`})`;
@@ -44,7 +55,8 @@ export function UploadRow({ item }: { item: OutboxItem }): ReactElement {
   const mayDiscard = (useCan('writeCharts') || !byAnother) && item.canDiscard;
   const what = media ? `${mediaTitle(media)}, ${formatCaptureTime(media.capturedAt)}` : item.label;
   const size = totalBytes > 0 && `${sentBytes > 0 ? `${formatBytes(sentBytes)} of ` : ''}${formatBytes(totalBytes)}`;
-  const problem = problemOf(item);
+  const clash = useClash(item);
+  const problem = clash ?? problemOf(item);
   const look = UPLOAD_LOOKS[state];
 
   return (
