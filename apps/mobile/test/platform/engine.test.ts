@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { localInstant } from '@clinic-photos/domain';
 import { createEngine, type Engine } from '@clinic-photos/sync';
 import { waitFor } from '@testing-library/react-native';
@@ -85,3 +87,16 @@ test('a photo taken while the server is down outlives a restart and a move of th
     await engine.stop();
   }
 }, 120_000);
+
+test('the cause of a failed first connection comes through Expo’s fetch', async () => {
+  const gone = createServer().listen(0, '127.0.0.1');
+  await once(gone, 'listening');
+  const { port } = gone.address();
+  await once(gone.close(), 'close');
+  await launch();
+  try {
+    await expect(engine.session.useServer(`127.0.0.1:${port}`)).rejects.toThrow('No server is running at this address');
+  } finally {
+    await engine.stop();
+  }
+});

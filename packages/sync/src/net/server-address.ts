@@ -26,7 +26,7 @@ export function whyUnreachable(origin: string, error: unknown): string {
   const cause = error instanceof OfflineError ? error.cause : undefined;
   if (!cause)
     return 'Something answers at this address, but no working Clinic Photo Records server. Check the address, and whether the Wi-Fi wants a sign-in.';
-  const said = (words: RegExp): boolean => words.test(String(cause));
+  const said = (words: RegExp): boolean => cause instanceof Error && words.test(cause.message);
   const isLocal = LOCAL_ADDRESS.test(origin);
 
   // First, since these quote the host's name, which may hold any of the words below.

@@ -12,6 +12,7 @@ export function readServerQr(text: string): { server: string; code?: string } {
   try {
     return inviteQrSchema.parse(JSON.parse(text));
   } catch {
-    return { server: text };
+    // The code that the server prints leads to its one unencrypted page.
+    return { server: text.replace(/^http(:\/\/[^/]+)\/phone$/, 'https$1') };
   }
 }

@@ -42,7 +42,7 @@ function renewing(authority: Authority, host: string, now: Clock): CertificateSo
  */
 function alsoSpeakPlainHttp(app: FastifyInstance): void {
   const { server } = app;
-  const startTls = server.listeners('connection');
+  const startTls = server.listeners('connection') as ((socket: Socket) => void)[];
   const silent = new Set<Socket>();
   server.removeAllListeners('connection').on('connection', (socket: Socket) => {
     const drop = (): void => void socket.destroy();
