@@ -16,18 +16,18 @@ beforeAll(async () => {
 
 async function prepare(route: string, row: Row) {
   const [method = '', template = ''] = route.split(' ');
-  const { id = '', query = {}, body } = (await row.call?.(scene)) ?? {};
+  const { id = '', query = {}, body, headers } = (await row.call?.(scene)) ?? {};
   const path = `${template.replace('{id}', id)}?${new URLSearchParams(query).toString()}`;
-  return (api: ApiClient) => api.call(method, path, body);
+  return (api: ApiClient) => api.call(method, path, body, headers);
 }
 
-function expectedStatus({ who, namesOurs, except }: Row, name: CallerName) {
+function expectedStatus({ who, namesOurs, except, status = 200 }: Row, name: CallerName) {
   const { standing, foreign } = callers[name];
   if (except?.[name]) return except[name];
   if (who === 'anyone') return 200;
   if (!standing) return 401;
   if (!who.includes(standing)) return 403;
-  return foreign && namesOurs ? 404 : 200;
+  return foreign && namesOurs ? 404 : status;
 }
 
 const clinicHead = () =>

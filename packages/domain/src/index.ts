@@ -24,6 +24,7 @@ export * from './icd';
 export * from './importing';
 export * from './limits';
 export * from './mrn';
+export * from './parcel';
 export * from './patient-details';
 export * from './records';
 export * from './retries';

@@ -9,6 +9,7 @@ import { healthRoutes } from './oversight/health/routes';
 import type { Feature } from './api';
 import { icdRoutes } from './charts/icd/routes';
 import { lookupRoutes } from './accounts/lookup';
+import { parcelRoutes } from './files/parcels/routes';
 import { patientRoutes } from './charts/patients/routes';
 import { recordRoutes } from './charts/records/routes';
 import { staffRoutes } from './accounts/staff/routes';
@@ -25,6 +26,7 @@ export const FEATURES: Feature[] = [
   healthRoutes,
   icdRoutes,
   lookupRoutes,
+  parcelRoutes,
   patientRoutes,
   recordRoutes,
   staffRoutes,

@@ -10,6 +10,7 @@ interface Call {
   id?: string;
   query?: Record<string, string>;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 export interface Row {
@@ -18,6 +19,8 @@ export interface Row {
   call?: (scene: Scene) => Call | Promise<Call>;
   /** The call names something of our clinic, so another clinic gets 404. */
   namesOurs?: boolean;
+  /** What an admitted caller gets, if not 200. */
+  status?: number;
   /** Callers whose status is not the usual one. */
   except?: Partial<Record<CallerName, number>>;
 }
@@ -163,6 +166,15 @@ export const ROWS: Record<string, Row> = {
     async ({ api, chart, photo }) => ({ id: (await api.post('/media', newMedia(chart, photo))).id, body: photo }),
     { foreignTherapist: 404 },
   ),
+  // Held here. Its own call is checked when it is delivered.
+  'POST /parcels': {
+    who: READERS_AND_SENDERS,
+    status: 204,
+    call: () => ({
+      headers: { 'parcel-label': JSON.stringify({ name: 'b', after: 'a', method: 'POST', path: '/patients' }) },
+      body: Buffer.alloc(40),
+    }),
+  },
   'POST /media/{id}/resend': ours(READERS_AND_SENDERS, ({ mediaId }) => ({ id: mediaId, body: {} })),
   'GET /media/{id}': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
   'GET /media/{id}/content': ours(READERS, ({ dicomId }) => ({ id: dicomId })),

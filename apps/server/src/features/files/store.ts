@@ -6,7 +6,7 @@ import { type Attempt, parseObjectKey } from './object-keys';
 type OfMedia = Pick<FileRow, 'mediaId'>;
 
 const insertFile = prepared(({ db, clinicId }, file: Pick<FileRow, 'mediaId' | 'wrappedKey'>) =>
-  db.insertInto('files').values({ ...file, clinicId, heldBytes: 0, revision: 0 }),
+  db.insertInto('files').values({ ...file, clinicId, heldBytes: 0 }),
 );
 
 export async function createFile(scope: Scope, mediaId: string, wrappedKey: Buffer): Promise<void> {
@@ -36,11 +36,7 @@ export function listParts({ db, clinicId }: Scope, mediaId: string, from = 0): P
 }
 
 const setHeldBytes = prepared(({ db, clinicId }, { mediaId, heldBytes }: Pick<FileRow, 'mediaId' | 'heldBytes'>) =>
-  db
-    .updateTable('files')
-    .set((row) => ({ heldBytes, revision: row('revision', '+', 1) }))
-    .where('clinicId', '=', clinicId)
-    .where('mediaId', '=', mediaId),
+  db.updateTable('files').set({ heldBytes }).where('clinicId', '=', clinicId).where('mediaId', '=', mediaId),
 );
 
 const insertPart = prepared(({ db, clinicId }, part: OfMedia & FilePart) =>

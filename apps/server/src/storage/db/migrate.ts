@@ -6,6 +6,7 @@ import * as installation from './migrations/0002-installation';
 import * as oversight from './migrations/0003-oversight';
 import * as damage from './migrations/0004-damage';
 import * as corrections from './migrations/0005-corrections';
+import * as parcels from './migrations/0006-parcels';
 import type { Db } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0003-oversight': oversight,
   '0004-damage': damage,
   '0005-corrections': corrections,
+  '0006-parcels': parcels,
 };
 
 const MIGRATION_TABLE = 'kysely_migration';

@@ -105,8 +105,21 @@ export interface MediaKey {
 export interface FileRow extends MediaKey {
   wrappedKey: Buffer;
   heldBytes: number;
-  /** Rises whenever the list of parts changes. */
-  revision: number;
+}
+
+export interface ParcelKey {
+  clinicId: string;
+  deviceId: string;
+  /** The name that its body is sealed under. */
+  id: string;
+  expiresAt: number;
+}
+
+export interface HeldParcelRow extends ParcelKey {
+  afterId: string;
+  bytes: number;
+  sealedCall: Buffer;
+  body: Buffer;
 }
 
 export interface StoredObject {
@@ -140,6 +153,8 @@ export interface Tables {
   /** A random mark for each sequence number, which tells this history from one that a restored copy has replaced. */
   history: { clinicId: string; seq: number; mark: string };
   /** What each device has added under upload tokens on its latest day of doing so. */
+  heldParcels: HeldParcelRow;
+  passedParcels: ParcelKey;
   uploadQuotas: { clinicId: string; deviceId: string; day: string; items: number; kibibytes: number };
   users: UserRow;
   devices: DeviceRow;

@@ -3,7 +3,7 @@ import { Refusal } from '../../../runtime/errors';
 import type { StaffWrite } from '../../../storage/writes/write';
 
 /** What one device may add in a day under upload tokens: several times a long day in theatre. */
-const DAILY_QUOTA = { items: 10_000, kibibytes: 5 * 1024 * 1024 };
+export const DAILY_QUOTA = { items: 10_000, kibibytes: 5 * 1024 * 1024 };
 
 export async function chargeQuota({ db, clinicId, actor: { deviceId }, at }: StaffWrite, bytes: number): Promise<void> {
   const day = calendarDateOf(at);

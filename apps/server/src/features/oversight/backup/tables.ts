@@ -6,8 +6,8 @@ import { forEachAtOnce } from '../../../runtime/at-once';
 import { type Archive, type Ledger, type Row, segmentsOf, type Snapshot } from './archive';
 import type { Progress } from './progress';
 
-/** The first two tie a database to where it stands, and the last two list objects that are made or sent again. */
-const NOT_COPIED = ['installation', MARKS_TABLE, 'previews', 'spareParts'];
+/** The first two tie a database to where it stands, and the others hold what is made or sent again. */
+const NOT_COPIED = ['installation', MARKS_TABLE, 'previews', 'spareParts', 'heldParcels', 'passedParcels'];
 
 type AnyTables = Kysely<Record<string, Row>>;
 
