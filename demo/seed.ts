@@ -15,8 +15,8 @@ async function diagnosisOf(api: ApiClient, code: string): Promise<Partial<Patien
 async function fileComparison(api: ApiClient, photos: Media[], note: string): Promise<void> {
   const [before, after] = [photos[0], photos.at(-1)];
   if (!before || !after) throw new Error('The course has no photo of the view to compare');
-  const { matrix } = await api.get<{ matrix: unknown }>(`/media/${after.id}/alignment?to=${before.id}`);
-  const pair = { beforeMediaId: before.id, afterMediaId: after.id, alignment: matrix };
+  const { matrix, sizing } = await api.get<Record<string, unknown>>(`/media/${after.id}/alignment?to=${before.id}`);
+  const pair = { beforeMediaId: before.id, afterMediaId: after.id, alignment: matrix, sizing };
   await api.post('/comparisons', { id: randomUUID(), episodeId: after.episodeId, ...pair, note });
 }
 

@@ -126,7 +126,7 @@ test('acceptance check 5: two points and a label are saved as version 1, and the
   expect(await isRed(await exportPair('Annotations on'), 856, 1016)).toBe(true);
   expect(await isRed(await exportPair('Annotations off'), 856, 1016)).toBe(false);
   await annotationSwitch(compareScreen(page)).click();
-  await compareScreen(page).getByText('Before · annotations hidden').waitFor();
+  await compareScreen(page).getByText('annotations hidden').waitFor();
   expect(await drawnPins(compareScreen(page))).toEqual([]);
 });
 

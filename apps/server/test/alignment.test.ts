@@ -43,8 +43,8 @@ test('a known change is recovered for a therapist too, while syncing goes on, an
   expect(alignmentError(matrix, changed, scene)).toBeLessThan(0.005);
   expect(alignmentProblem(matrix, changed, scene)).toBeNull();
   expect(await matrixOf(after, before)).toEqual(matrix);
-  expect(enlargementOf(matrix, changed, scene)).not.toBeCloseTo(1, 1);
-  expect(enlargementOf(await matrixOf(after, before, ''), changed, scene)).toBeCloseTo(1, 6);
+  expect(enlargementOf(matrix, { before, after })).not.toBeCloseTo(1, 1);
+  expect(enlargementOf(await matrixOf(after, before, ''), { before, after })).toBeCloseTo(1, 6);
 });
 
 test('there is no answer for another scene, a mirror image, a shared ruler, a blank or a file that is no picture', async () => {
@@ -124,8 +124,8 @@ test('a lesion that has grown is scaled back only on request', async ({ skip }) 
       await addShared(chart, `photos/${name}.jpg`),
       await addShared(chart, `field/${name}-grown.jpg`),
     ];
-    expect(enlargementOf(await matrixOf(grown, before, ''), grown, before)).toBeCloseTo(1, 6);
-    expect(enlargementOf(await matrixOf(grown, before), grown, before)).toBeLessThan(0.85);
+    expect(enlargementOf(await matrixOf(grown, before, ''), { before, after: grown })).toBeCloseTo(1, 6);
+    expect(enlargementOf(await matrixOf(grown, before), { before, after: grown })).toBeLessThan(0.85);
     expect(await world.api.get(`/media/${grown.id}/eyes`)).toEqual({ eyes: null });
   }
 });

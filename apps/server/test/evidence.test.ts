@@ -266,3 +266,23 @@ test("an export tells of merges, corrections and Needs filing, and an admin's ho
     expect(words).toContain(phrase);
   }
 });
+
+test('an export holds each consent with its wording and signature, and its withdrawal', async () => {
+  const { api } = world;
+  const { patientId } = await addChart(api);
+  const entry = () => ({ id: randomUUID(), patientId, purposes: ['teaching'] });
+  const signer = { signerName: MARKUP, signerRole: 'guardian' };
+  const signature = [[[0.5, 0.5]]];
+  const strangers = await addMedia(api, await addChart(api));
+  const give = (fields) => api.call('POST', '/consents', { ...entry(), ...signer, ...fields });
+  expect(await give({})).toMatchObject(refusal(400, 'invalid_input'));
+  expect(await give({ signature })).toMatchObject(refusal(400, 'invalid_input'));
+  expect(await give({ paperId: strangers.id })).toMatchObject(refusal(422, 'wrong_patient'));
+  await give({ signature, wording: { teaching: 'For lectures', publication: 'Never ticked' } });
+  await api.post('/consents/withdrawals', { ...entry(), reason: 'Asked by phone' });
+
+  const page = String((await unzip(await exportOf(api, patientId))).get('index.html'));
+  for (const part of ['For lectures', '(guardian)', '<path d="M140.0 58.3', 'withdrawn for teaching', 'Asked by phone'])
+    expect(page).toContain(part);
+  expect(page).not.toMatch(/Never ticked|<img src=x/);
+});

@@ -34,6 +34,8 @@ export const deviceEventSchema = z.object({
   targetId: idSchema,
   patientId: idSchema,
   at: instantSchema,
+  /** What an export was for, where that was not care. */
+  reason: z.enum(['teaching', 'publication']).optional(),
 });
 export type DeviceEvent = z.infer<typeof deviceEventSchema>;
 
@@ -54,7 +56,7 @@ export const auditEventSchema = z.object({
   at: z.string(),
   /** The server's clock; later than `at` for what happened offline. */
   receivedAt: z.string(),
-  /** What its author gave for a deletion, a refile or a merge. */
+  /** What its author gave for a deletion, a refile or a merge, or what an export was for. */
   reason: z.string().nullish(),
   /** When its target was captured, where that is a photo or file. It tells which, and shows nothing of it. */
   capturedAt: z.string().optional(),

@@ -1,24 +1,27 @@
 import { type Aligned, describeAlignment } from './alignment';
 import type { AnnotationItem } from './records/annotation';
-import { drawAnnotation, exportedPinSize } from './annotation-look';
-import type { Matrix } from './records/comparison';
-import { type Box, type Drawing, type Mark, setLines, wrapText } from './drawing';
+import type { CompareMode } from './records/comparison';
+import { type Box, type Drawing, type Mark, onPaper, setParagraph } from './drawing';
+import { drawPane, framePair, longEdgeOf, type PairOf, type Pictured, zoomedPane } from './framing';
 import { PREVIEW_LONG_EDGE } from './limits';
-import { type PixelSize, type Similarity, toSimilarity } from './similarity';
+import type { PixelSize } from './similarity';
 
 export interface CaptionedPhoto {
-  mediaId: string;
-  size: PixelSize;
+  photo: Pictured;
   title: string;
   subtitle: string;
   /** The annotation to draw on it. */
   items?: readonly AnnotationItem[];
 }
 
-export interface ComparisonPicture {
-  before: CaptionedPhoto;
-  after: CaptionedPhoto;
+export interface ComparisonPicture extends PairOf<CaptionedPhoto> {
   alignment: Aligned | null;
+  wholePhotos?: boolean;
+  mode?: CompareMode;
+  /** From 0 to 1: the after photo's opacity, or the dividing line's place. */
+  position?: number;
+  /** The part of each pane that a zoom shows, in its fractions. */
+  windows?: PairOf<Box>;
   /** Above the photos. Null leaves the patient out. */
   patient: { name: string; identifiers: string } | null;
   /** Paragraphs below the photos. */
@@ -27,66 +30,79 @@ export interface ComparisonPicture {
 
 const MARGIN = 56;
 const GAP = 16;
-const MIN_PANE_WIDTH = 800;
+const DIVIDER = 4;
+const MIN_CAPTION_WIDTH = 800;
 const STYLES = {
   name: { size: 60, bold: true, color: '#000000' },
   title: { size: 48, bold: true, color: '#000000' },
   detail: { size: 40, bold: false, color: '#4A4A50' },
 } as const;
 
-/** From a photo's pixels to a frame's: through the alignment, or else whole and centred. Screens and exports share it. */
-export function placePhoto(photo: PixelSize, frame: PixelSize, alignment: Matrix | null): Similarity {
-  if (alignment) return toSimilarity(alignment, photo, frame);
-  const scale = Math.min(frame.width / photo.width, frame.height / photo.height);
-  return { a: scale, b: 0, x: (frame.width - photo.width * scale) / 2, y: (frame.height - photo.height * scale) / 2 };
-}
+/** The two photos as Compare shows them, with their captions. An aligned picture always says so. */
+export function drawComparison(picture: ComparisonPicture): Drawing {
+  const {
+    before,
+    after,
+    alignment,
+    patient,
+    windows,
+    mode = 'sideBySide',
+    position = 0.5,
+    wholePhotos = false,
+  } = picture;
+  const overlaid = mode !== 'sideBySide';
+  const pair = { before: before.photo, after: after.photo };
+  const framed = framePair(pair, { alignment: alignment?.matrix ?? null, overlaid, wholePhotos });
+  const panes = { before: zoomedPane(framed.before, windows?.before), after: zoomedPane(framed.after, windows?.after) };
 
-/** The two photos side by side with their captions. An aligned picture always says so. */
-export function drawComparison({ before, after, alignment, patient, remarks }: ComparisonPicture): Drawing {
-  const reduction = PREVIEW_LONG_EDGE / Math.max(before.size.width, before.size.height);
-  const frame = {
-    width: Math.round(before.size.width * reduction),
-    height: Math.round(before.size.height * reduction),
-  };
-  const column = Math.max(frame.width, MIN_PANE_WIDTH);
-  const width = 2 * column + GAP + 2 * MARGIN;
+  // Both are as high as each other, and neither has an edge longer than a preview's.
+  const tallest = ({ frame }: { frame: PixelSize }): number => (PREVIEW_LONG_EDGE * frame.height) / longEdgeOf(frame);
+  const height = Math.round(Math.min(tallest(panes.before), tallest(panes.after)));
+  const widthOf = ({ frame }: { frame: PixelSize }): number => (height * frame.width) / frame.height;
+  const columns = [panes.before, panes.after].map((pane) =>
+    Math.max(MIN_CAPTION_WIDTH, Math.round(overlaid ? (widthOf(pane) - GAP) / 2 : widthOf(pane))),
+  ) as [number, number];
+  const inner = columns[0] + GAP + columns[1];
   const marks: Mark[] = [];
 
   /** Returns where the text ends. */
-  function write(text: string, style: keyof typeof STYLES, { x, y, width: room }: Omit<Box, 'height'>): number {
-    const block = setLines(wrapText(text, room / STYLES[style].size), STYLES[style], { x, y });
+  function write(text: string, style: keyof typeof STYLES, y: number, x = MARGIN, width = inner): number {
+    const block = setParagraph(text, STYLES[style], { x, y, width });
     marks.push(...block.marks);
     return block.bottom;
   }
 
-  function drawPane(
-    { mediaId, size, title, subtitle, items = [] }: CaptionedPhoto,
-    x: number,
-    y: number,
-    through: Matrix | null,
-  ): number {
-    const clip = { x, y, ...frame };
-    const inFrame = placePhoto(size, frame, through);
-    const placement = { ...inFrame, x: x + inFrame.x, y: y + inFrame.y };
-    const overlay = drawAnnotation(items, { size, placement, frame: clip, pinSize: exportedPinSize(frame) });
-    marks.push({ kind: 'box', ...clip, color: '#000000' }, { kind: 'photo', mediaId, size, placement, clip, overlay });
-    const belowTitle = write(title, 'title', { x, y: y + frame.height + 1.5 * GAP, width: column });
-    return write(subtitle, 'detail', { x, y: belowTitle, width: column });
+  const top = patient ? write(patient.identifiers, 'detail', write(patient.name, 'name', MARGIN)) + 2 * GAP : MARGIN;
+  const second = MARGIN + columns[0] + GAP;
+  const boxOf = (role: keyof typeof panes, x: number): Box => {
+    const width = widthOf(panes[role]);
+    return { x: overlaid ? MARGIN + (inner - width) / 2 : x, y: top, width, height };
+  };
+  const first = drawPane(before.photo, panes.before, boxOf('before', MARGIN), before.items);
+  const last = drawPane(after.photo, panes.after, boxOf('after', second), after.items);
+  const ground = (box: Box): Mark => ({ kind: 'box', ...box, color: '#000000' });
+  if (mode === 'wipe') {
+    const left = { ...first.clip, width: first.clip.width * position };
+    const divider = { ...left, x: left.x + left.width - DIVIDER / 2, width: DIVIDER };
+    marks.push(
+      ground(last.clip),
+      last,
+      ground(left),
+      { ...first, clip: left },
+      { kind: 'box', ...divider, color: '#FFFFFF' },
+    );
+  } else {
+    marks.push(ground(first.clip), ground(last.clip), first, overlaid ? { ...last, opacity: position } : last);
   }
 
-  const across = (y: number): Omit<Box, 'height'> => ({ x: MARGIN, y, width: width - 2 * MARGIN });
-  const top = patient
-    ? write(patient.identifiers, 'detail', across(write(patient.name, 'name', across(MARGIN)))) + 2 * GAP
-    : MARGIN;
-  let bottom = Math.max(
-    drawPane(before, MARGIN, top, null),
-    drawPane(after, MARGIN + column + GAP, top, alignment?.matrix ?? null),
-  );
-  const aligned = alignment ? [`Aligned for display. ${describeAlignment(alignment, after.size, before.size)}`] : [];
-  // A note of many short lines would make the picture taller than a device can paint.
-  const paragraphs = remarks.map((remark) => remark.replace(/\s+/g, ' '));
-  for (const remark of [...paragraphs, ...aligned]) bottom = write(remark, 'detail', across(bottom + GAP));
-
-  const height = Math.ceil(bottom + MARGIN);
-  return { width, height, marks: [{ kind: 'box', x: 0, y: 0, width, height, color: '#FFFFFF' }, ...marks] };
+  const caption = ({ title, subtitle }: CaptionedPhoto, x: number, width: number): number =>
+    write(subtitle, 'detail', write(title, 'title', top + height + 1.5 * GAP, x, width), x, width);
+  let bottom = Math.max(caption(before, MARGIN, columns[0]), caption(after, second, columns[1]));
+  const remarks = [
+    ...picture.remarks,
+    mode === 'opacity' && `The after photo lies over the before photo at ${Math.round(100 * position)}% opacity.`,
+    alignment && `Aligned for display. ${describeAlignment(alignment, pair)}`,
+  ];
+  for (const remark of remarks) if (remark) bottom = write(remark, 'detail', bottom + GAP);
+  return onPaper({ width: inner + 2 * MARGIN, height: Math.ceil(bottom + MARGIN) }, marks);
 }

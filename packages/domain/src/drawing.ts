@@ -14,6 +14,7 @@ export interface PhotoMark {
   clip: Box;
   /** Drawn over the photo, in the drawing's pixels, and cut off with it. */
   overlay?: InkMark[];
+  opacity?: number;
 }
 
 /** The size at which to paint the original, and the transform from there to the shown photo. */
@@ -120,6 +121,15 @@ export function setLines(
   };
 }
 
+/** Text on as many lines as `width` needs. Its own line breaks go, as many would make a picture too tall to paint. */
+export function setParagraph(text: string, style: TextStyle, at: Omit<Box, 'height'>): ReturnType<typeof setLines> {
+  return setLines(wrapText(text.replace(/\s+/g, ' '), at.width / style.size), style, at);
+}
+
+export function onPaper(size: PixelSize, marks: readonly Mark[]): Drawing {
+  return { ...size, marks: [{ kind: 'box', x: 0, y: 0, ...size, color: '#FFFFFF' }, ...marks] };
+}
+
 /** XML has no way to write most control characters. */
 function escapeXml(text: string): string {
   return text.replace(/[\p{Cc}\ufffe\uffff]/gu, ' ').replace(/[<>&"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
@@ -127,7 +137,7 @@ function escapeXml(text: string): string {
 
 const boxAttributes = ({ x, y, width, height }: Box): string => `x="${x}" y="${y}" width="${width}" height="${height}"`;
 
-function markAsSvg(mark: Mark, index: number, addressOf: (mediaId: string) => string): string {
+function markAsSvg(mark: Mark, id: string, addressOf: (mediaId: string) => string): string {
   switch (mark.kind) {
     case 'box':
       return `<rect ${boxAttributes(mark)} fill="${escapeXml(mark.color)}"/>`;
@@ -146,17 +156,24 @@ function markAsSvg(mark: Mark, index: number, addressOf: (mediaId: string) => st
       const { original, turn } = originalOf(mark);
       const transform = `matrix(${[a, b, -b, a, x, y].join(' ')}) matrix(${turn.join(' ')})`;
       const place = `${boxAttributes({ x: 0, y: 0, ...original })} transform="${transform}"`;
-      const clip = `<clipPath id="clip${index}"><rect ${boxAttributes(mark.clip)}/></clipPath>`;
+      const clip = `<clipPath id="clip${id}"><rect ${boxAttributes(mark.clip)}/></clipPath>`;
       const image = `<image ${place} href="${escapeXml(addressOf(mark.mediaId))}"/>`;
-      const overlay = (mark.overlay ?? []).map((ink) => markAsSvg(ink, index, addressOf)).join('');
-      return `${clip}<g clip-path="url(#clip${index})">${image}${overlay}</g>`;
+      const overlay = (mark.overlay ?? []).map((ink) => markAsSvg(ink, id, addressOf)).join('');
+      return `${clip}<g clip-path="url(#clip${id})" opacity="${mark.opacity ?? 1}">${image}${overlay}</g>`;
     }
   }
 }
 
-/** Text stays text, so a server needs no fonts. `addressOf` gives each photo's data URL or relative path. */
-export function drawingAsSvg({ width, height, marks }: Drawing, addressOf: (mediaId: string) => string): string {
+/**
+ * Text stays text, so a server needs no fonts. `addressOf` gives each photo's data URL or relative path. Drawings that
+ * share a page need each its own `name`.
+ */
+export function drawingAsSvg(
+  { width, height, marks }: Drawing,
+  addressOf: (mediaId: string) => string,
+  name = '',
+): string {
   const frame = `width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"`;
-  const body = marks.map((mark, index) => markAsSvg(mark, index, addressOf)).join('');
+  const body = marks.map((mark, index) => markAsSvg(mark, `${name}${index}`, addressOf)).join('');
   return `<svg xmlns="http://www.w3.org/2000/svg" ${frame} font-family="${escapeXml(DRAWING_FONTS)}">${body}</svg>`;
 }

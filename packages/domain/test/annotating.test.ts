@@ -15,16 +15,21 @@ const textsOf = (marks: InkMark[] = []) => marks.filter((each) => each.kind === 
 
 test('points are numbered among themselves, and follow an alignment', () => {
   const items = [mark('stroke', 0, 0), mark('point', 0.25, 0.5), mark('label', 0.5, 0.5), mark('point', 0.5, 0.5)];
-  const photo = { mediaId: 'm', size: SIZE, title: '', subtitle: '', items };
+  const photo = { photo: { id: 'm', ...SIZE }, title: '', subtitle: '', items };
   const { marks } = drawComparison({
     before: photo,
     after: photo,
-    alignment: [1, 0, 0.1, 0, 1, 0],
+    alignment: { matrix: [1, 0, 0.1, 0, 1, 0], sizing: 'unscaled' },
+    wholePhotos: true,
     patient: null,
     remarks: [],
   });
   const pins = marks.flatMap((each) =>
-    each.kind === 'photo' ? textsOf(each.overlay).map(({ text, x }) => `${text} at ${x - each.clip.x}`) : [],
+    each.kind === 'photo'
+      ? textsOf(each.overlay).map(
+          ({ text, x }) => `${text} at ${Math.round(((x - each.clip.x) / each.clip.width) * 1760)}`,
+        )
+      : [],
   );
   expect(pins).toEqual(['1 at 400', '2 at 800', '1 at 560', '2 at 960']);
 });
@@ -45,7 +50,7 @@ test('an annotated copy keeps markup as text, and a height that can be painted',
   const items = Array.from({ length: 500 }, (_item, at) =>
     mark(at ? 'point' : 'label', 0.5, 0.5, '<script>&'.repeat(55)),
   );
-  const drawing = drawAnnotatedPhoto({ mediaId: 'm', size: SIZE, items, caption: '<i>Dr' });
+  const drawing = drawAnnotatedPhoto({ photo: { id: 'm', ...SIZE }, items, caption: '<i>Dr' });
   const svg = drawingAsSvg(drawing, () => 'photo.jpg');
   expect(svg).not.toMatch(/<script|<i>/);
   expect(svg).toContain('The record holds the other notes');

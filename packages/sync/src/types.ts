@@ -246,7 +246,7 @@ export interface RecordWriter {
   fileComparison(
     before: Media,
     after: Media,
-    options: Pick<NewComparison, 'note' | 'mode' | 'alignment'>,
+    options: Pick<NewComparison, 'note' | 'mode' | 'alignment' | 'sizing' | 'shown'>,
   ): Promise<string>;
   createShotList(list: Omit<NewShotList, 'id'>): Promise<string>;
   /** A stand-in for a patient who is not yet known. Use its id as the `patientId` of an episode and its shots. */

@@ -1,6 +1,7 @@
 import { routes as admin } from '@/screens/admin/routes';
 import { routes as capture } from '@/screens/capture/routes';
 import { routes as compare } from '@/screens/compare/routes';
+import { routes as consent } from '@/screens/consent/routes';
 import { routes as deletion } from '@/screens/delete/routes';
 import { routes as editor } from '@/screens/editor/routes';
 import { routes as episodeForm } from '@/screens/episode-form/routes';
@@ -24,6 +25,7 @@ export const ROUTES: RouteTable<RouteName> = {
   ...admin,
   ...capture,
   ...compare,
+  ...consent,
   ...deletion,
   ...editor,
   ...episodeForm,

@@ -128,18 +128,23 @@ test('on a phone, Skia draws the marks in the editor, the viewer, Compare and bo
     await press('Compare');
     await layOut('compare-room');
     await screen.findByLabelText(/^After: Post photo/);
-    for (const name of ['Opacity', 'Wipe']) {
+    for (const name of ['Opacity', 'Split']) {
       fireEvent.press(screen.getByRole('radio', { name }));
-      await screen.findByLabelText(name === 'Wipe' ? name : 'Opacity of the after photo');
+      await screen.findByLabelText(name === 'Split' ? 'Dividing line' : 'Opacity of the after photo');
       await screen.findByLabelText('Annotations: 1 point, 1 stroke');
     }
+    fireEvent.press(screen.getByRole('radio', { name: 'Side by side' }));
     const pair = await exported('Export picture');
     const spots = [colourAt(pair, 856, 956), colourAt(pair, 856, 656), colourAt(pair, 2472, 956)];
     expect(await Promise.all(spots)).toEqual([RED, GREY, GREEN]);
+    fireEvent.press(screen.getByRole('radio', { name: 'Opacity' }));
+    const faded = await colourAt(await exported('Export picture'), 856, 656);
+    expect(faded).not.toEqual(GREY);
+    expect(faded).not.toEqual(GREEN);
     await press('File comparison');
     await screen.findByLabelText('Note');
     await pressLast('File');
-    await waitFor(() => expect(seen.chart?.comparisons).toMatchObject([{ mode: 'wipe' }]));
+    await waitFor(() => expect(seen.chart?.comparisons).toMatchObject([{ mode: 'opacity' }]));
   } finally {
     await act(() => engine.stop());
     await clinic.stop();

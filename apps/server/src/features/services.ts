@@ -11,6 +11,8 @@ import { Writer } from '../storage/writes/writer';
 export interface ServiceSettings {
   now?: Clock;
   accessTokenSeconds?: number;
+  /** Whether pairs are aligned in the background as their photos arrive, and not only when asked for. */
+  alignsOnArrival?: boolean;
 }
 
 /** The long-lived parts of one server process. A function picks the ones that it needs. */
@@ -23,11 +25,12 @@ export interface Services extends Storage {
   presence: Presence;
   vault: FileVault;
   damage: Damage;
+  alignsOnArrival: boolean;
 }
 
 export function createServices(
   storage: Storage,
-  { now = Date.now, accessTokenSeconds = 15 * 60 }: ServiceSettings = {},
+  { now = Date.now, accessTokenSeconds = 15 * 60, alignsOnArrival = false }: ServiceSettings = {},
 ): Services {
   const { db, blobs, keys } = storage;
   const feed = new ChangeFeed(storage.relay);
@@ -39,6 +42,7 @@ export function createServices(
     feed,
     writer,
     damage,
+    alignsOnArrival,
     auditHeads: new AuditHeads(storage, now),
     tokens: new Tokens(keys.tokens, now, accessTokenSeconds),
     presence: new Presence(db, now),

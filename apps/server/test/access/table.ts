@@ -1,3 +1,4 @@
+import { RECORD_OPERATIONS } from '@clinic-photos/domain';
 import { randomUUID } from 'node:crypto';
 import { issueRecoveryCode } from '../../src/features/accounts/auth/password-codes';
 import { newMedia, newPatient } from '../fixtures';
@@ -47,6 +48,8 @@ const KEPT_BY_SENDER = { foreignUploadToken: 200 };
 
 const create = (fields = {}) => ({ body: { id: randomUUID(), ...fields } });
 const newUser = (role = 'doctor') => ({ email: `${randomUUID()}@clinic.example`, displayName: 'New', role });
+const wording = () => create(RECORD_OPERATIONS.wordConsent.example(1));
+const consent = (patientId) => create({ patientId, ...RECORD_OPERATIONS.giveConsent.example(1) });
 const reason = { reason: 'A reason' };
 
 async function pendingDeviceId({ anonymous, doctor }: Scene) {
@@ -190,6 +193,22 @@ export const ROWS: Record<string, Row> = {
   'GET /annotations': own(READERS, ({ mediaId }) => ({ query: { mediaId } })),
   'POST /annotations': ours(SENDERS, ({ mediaId }) => create({ mediaId, ...marks })),
   'GET /annotations/{id}': ours(READERS, ({ annotationId }) => ({ id: annotationId })),
+  'GET /consents': own(READERS, ({ patientId }) => ({ query: { patientId } })),
+  'POST /consents': ours(SENDERS, ({ patientId }) => consent(patientId), KEPT_BY_SENDER),
+  'GET /consents/{id}': ours(READERS, async ({ api, patientId }) => ({
+    id: (await api.post('/consents', consent(patientId).body)).id,
+  })),
+  'POST /consents/withdrawals': ours(
+    SENDERS,
+    ({ patientId }) => create({ patientId, purposes: ['care'], ...reason }),
+    KEPT_BY_SENDER,
+  ),
+  'GET /consent-wordings': own(READERS),
+  'POST /consent-wordings': own(SENDERS, wording),
+  'GET /consent-wordings/{id}': ours(READERS, async ({ api }) => ({
+    id: (await api.post('/consent-wordings', wording().body)).id,
+  })),
+
   'GET /comparisons': own(READERS, ({ patientId }) => ({ query: { patientId } })),
   'POST /comparisons': ours(SENDERS, ({ pair }) => create(pair)),
   'GET /comparisons/{id}': ours(READERS, ({ comparisonId }) => ({ id: comparisonId })),

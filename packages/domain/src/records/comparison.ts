@@ -5,6 +5,7 @@ import type { Ledger } from '../charts/ledger';
 import { Refusal, wrongPatient } from '../errors';
 import { authoredFields, idSchema, paragraphSchema, reasonSchema, seenField, syncedFields } from '../fields';
 import { alignmentProblem, pixelSizeOf } from '../similarity';
+import { type Annotation, versionsOf } from './annotation';
 import { defineOperation, type Draft, type RecordDefinition } from './definition';
 import type { Media } from './media';
 
@@ -15,8 +16,19 @@ export type CompareMode = z.infer<typeof compareModeSchema>;
 export const matrixSchema = z.tuple([z.number(), z.number(), z.number(), z.number(), z.number(), z.number()]);
 export type Matrix = z.infer<typeof matrixSchema>;
 
-/** The matrix is null where there is no trustworthy match. */
-export const alignmentSchema = z.object({ matrix: matrixSchema.nullable() });
+/** Where an alignment's scale came from. `matched` is the one that can hide a change of size. */
+export const sizingSchema = z.enum(['unscaled', 'face', 'ruler', 'matched']);
+export type Sizing = z.infer<typeof sizingSchema>;
+
+/** How the screen showed a pair when it was filed. */
+const shownSchema = z.object({
+  wholePhotos: z.boolean(),
+  /** Of the dividing line, or the opacity. */
+  position: z.number().min(0).max(1),
+  zoom: z.object({ scale: z.number().min(1).max(8), x: z.number().min(-8).max(8), y: z.number().min(-8).max(8) }),
+  /** The annotation versions that were in sight. */
+  annotationIds: z.array(idSchema).max(2),
+});
 
 export const comparisonNoteSchema = paragraphSchema('A note', 0, 1000);
 
@@ -33,6 +45,8 @@ export const newComparisonSchema = z
       .optional(),
     /** From the after photo to the before photo. */
     alignment: matrixSchema.nullish(),
+    sizing: sizingSchema.nullish(),
+    shown: shownSchema.nullish(),
   })
   .refine((pair) => pair.beforeMediaId !== pair.afterMediaId, {
     path: ['afterMediaId'],
@@ -50,11 +64,28 @@ export const comparisonSchema = z.object({
   note: z.string().nullable(),
   mode: compareModeSchema,
   alignment: matrixSchema.nullable(),
+  sizing: sizingSchema.nullish(),
+  shown: shownSchema.nullish(),
   /** By a doctor, who gave a reason, or because one of its photos was refiled to another patient. */
   withdrawn: z.boolean(),
   withdrawReason: z.string().nullish(),
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
+
+/** A photo's marks in a comparison, and whether they start in sight. A filed one never gains marks that came later. */
+export function comparedMarks(
+  annotations: readonly Annotation[],
+  mediaId: string,
+  filed: Comparison | null,
+): { annotation: Annotation; shown: boolean } | null {
+  const versions = versionsOf(annotations, mediaId);
+  const filedWith = versions.find(({ id }) => filed?.shown?.annotationIds.includes(id));
+  if (filedWith) return { annotation: filedWith, shown: true };
+  const annotation = versions
+    .filter(({ createdAt }) => !filed || Date.parse(createdAt) <= Date.parse(filed.createdAt))
+    .at(-1);
+  return annotation?.items.length ? { annotation, shown: annotation.visibleDefault && !filed?.shown } : null;
+}
 
 declare module './definition' {
   interface RecordTypes {

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { Ledger, type Occasion, type RecordSource, type Registry } from '../charts/ledger';
 import { idSchema, instantSchema, type Values } from '../fields';
+import { ALIGNMENT } from './alignment';
 import { ANNOTATION } from './annotation';
 import { BUNDLE } from './bundle';
 import { COMPARISON } from './comparison';
 import { CONFLICT } from './conflict';
+import { CONSENT, CONSENT_WORDING } from './consent';
 import type { AnyOperation, Change, ChangeType } from './definition';
 import { EPISODE } from './episode';
 import { MEASUREMENT } from './measurement';
@@ -16,10 +18,12 @@ import { SITE } from './site';
 import { USER } from './user';
 import { VISIT_NOTE } from './visit-note';
 
+export * from './alignment';
 export * from './annotation';
 export * from './bundle';
 export * from './comparison';
 export * from './conflict';
+export * from './consent';
 export * from './definition';
 export * from './episode';
 export * from './measurement';
@@ -34,6 +38,7 @@ export * from './visit-note';
 const DEFINITIONS = {
   user: USER,
   shotList: SHOT_LIST,
+  consentWording: CONSENT_WORDING,
   patient: PATIENT,
   bundle: BUNDLE,
   patientAlias: PATIENT_ALIAS,
@@ -44,6 +49,8 @@ const DEFINITIONS = {
   measurement: MEASUREMENT,
   annotation: ANNOTATION,
   comparison: COMPARISON,
+  alignment: ALIGNMENT,
+  consent: CONSENT,
   conflict: CONFLICT,
 };
 
@@ -77,10 +84,14 @@ const stampFields = {
 };
 type Stamp = z.infer<z.ZodObject<typeof stampFields>>;
 
-export type InputOf<Name extends OperationName> = Stamp &
-  {
-    [Type in ChangeType]: OperationsOf<Type> extends Record<Name, { input: infer Schema }> ? z.output<Schema> : never;
-  }[ChangeType];
+// Worked out for each name beforehand: left generic, it is too large a union for the compiler.
+type Inputs = {
+  [Name in OperationName]: Stamp &
+    {
+      [Type in ChangeType]: OperationsOf<Type> extends Record<Name, { input: infer Schema }> ? z.output<Schema> : never;
+    }[ChangeType];
+};
+export type InputOf<Name extends OperationName> = Inputs[Name];
 
 /** Every operation by its name, with the fields that all of them take added to its input. */
 export const RECORD_OPERATIONS = Object.fromEntries(

@@ -52,6 +52,13 @@ export function fractionAt(point: Point, pose: ZoomPose, layout: ZoomLayout): Po
   };
 }
 
+/** The part of the picture that is in sight, in its fractions. */
+export function windowOf(pose: ZoomPose, layout: ZoomLayout): Point & Size {
+  const from = insidePicture(fractionAt({ x: 0, y: 0 }, pose, layout));
+  const to = insidePicture(fractionAt({ x: layout.frame.width, y: layout.frame.height }, pose, layout));
+  return { ...from, width: to.x - from.x, height: to.y - from.y };
+}
+
 export function limitedScale(scale: number): number {
   'worklet';
   return within(scale, 1, MAX_SCALE);

@@ -1,6 +1,6 @@
 export { AIM_HINT, Crosshair, useAim } from './aim';
 export type { Drag } from './drag';
-export { fitInside, isOnPicture } from './geometry';
+export { fitInside, isOnPicture, windowOf } from './geometry';
 export { useMagnification } from './magnification';
 export { Steady } from './Steady';
 export { useZoom, zoomShortcuts } from './useZoom';

@@ -36,8 +36,8 @@ export function zoomShortcuts({ zoomBy, reset }: Zoom): Shortcuts {
 }
 
 /** One zoom, which every ZoomView that is given it follows. */
-export function useZoom(): Zoom {
-  const pose = useSharedValue(AT_REST);
+export function useZoom(start = AT_REST): Zoom {
+  const pose = useSharedValue(start);
   const [zoomed, setZoomed] = useState(false);
 
   useAnimatedReaction(

@@ -1,4 +1,4 @@
-import { DRAWING_FONTS, originalOf, placePhoto } from '@clinic-photos/domain';
+import { DRAWING_FONTS, originalOf, centredIn } from '@clinic-photos/domain';
 import type { InkMark, PhotoMark } from '@clinic-photos/domain';
 import type { Bytes } from '@clinic-photos/sync';
 import { PHOTO_QUALITY } from '../photo/sizing';
@@ -32,8 +32,9 @@ async function paintPhoto(context: OffscreenCanvasRenderingContext2D, photo: Pho
     overlay = [],
   } = photo;
   const { original, turn } = originalOf(photo);
-  const fitted = placePhoto(bitmap, original, null);
+  const fitted = centredIn(bitmap, original);
   context.save();
+  context.globalAlpha = photo.opacity ?? 1;
   context.beginPath();
   context.rect(clip.x, clip.y, clip.width, clip.height);
   context.clip();

@@ -1,4 +1,4 @@
-import { originalOf, placePhoto } from '@clinic-photos/domain';
+import { originalOf, centredIn } from '@clinic-photos/domain';
 import type { PhotoMark } from '@clinic-photos/domain';
 import type { Bytes } from '@clinic-photos/sync';
 import { ClipOp, FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
@@ -16,9 +16,12 @@ function paintPhoto(canvas: SkCanvas, photo: PhotoMark, jpeg: Bytes): void {
     overlay = [],
   } = photo;
   const { original, turn } = originalOf(photo);
-  const fitted = placePhoto({ width: image.width(), height: image.height() }, original, null);
-  canvas.save();
-  canvas.clipRect(Skia.XYWHRect(clip.x, clip.y, clip.width, clip.height), ClipOp.Intersect, false);
+  const fitted = centredIn({ width: image.width(), height: image.height() }, original);
+  const [bounds, layer] = [Skia.XYWHRect(clip.x, clip.y, clip.width, clip.height), Skia.Paint()];
+  layer.setAlphaf(photo.opacity ?? 1);
+  if (photo.opacity === undefined) canvas.save();
+  else canvas.saveLayer(layer, bounds);
+  canvas.clipRect(bounds, ClipOp.Intersect, false);
   canvas.save();
   canvas.concat(Skia.Matrix([a, -b, x, b, a, y, 0, 0, 1]));
   canvas.concat(Skia.Matrix([turn[0], turn[2], turn[4], turn[1], turn[3], turn[5], 0, 0, 1]));

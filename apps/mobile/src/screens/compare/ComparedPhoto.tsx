@@ -1,22 +1,26 @@
-import { movePoint, placePhoto, scaleOf, turnOf } from '@clinic-photos/domain';
-import type { AnnotationItem, Matrix, Media, PixelSize } from '@clinic-photos/domain';
+import { movePoint, placementIn, scaleOf, turnOf } from '@clinic-photos/domain';
+import type { AnnotationItem, Media, Pane, PixelSize } from '@clinic-photos/domain';
+import type { Chart } from '@clinic-photos/sync';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AnnotationOverlay } from '@/components/annotations/AnnotationOverlay';
+import { Icon } from '@/components/Icon';
 import { Picture } from '@/components/media/Picture';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatCaptureDate } from '@/format/dates';
 import { describeMedia } from '@/format/media';
 import { useMediaImage } from '@/hooks/useMediaImage';
 import { useViewLog } from '@/hooks/useViewLog';
 import { cx } from '@/theme';
-import { ROLE_NAMES } from './captions';
+import { ROLE_NAMES, stageOf } from './captions';
 import type { Role } from './captions';
-import { sizeOf } from './geometry';
 import type { ComparedAnnotations } from './useComparedAnnotations';
 
 export interface ShownPhoto {
   media: Media;
   role: Role;
+  stage: string;
   uri: string | null;
   /** Nothing sharper than a thumbnail could be had. */
   reduced: boolean;
@@ -27,28 +31,37 @@ export interface ShownPhoto {
 
 /** Held above the panes, so that a change of mode neither reads a photo again nor logs another view. */
 export function useShownPhoto(
+  chart: Chart,
   media: Media,
   role: Role,
   zoomed: boolean,
-  { latest, shown }: ComparedAnnotations,
+  { all, visible }: ComparedAnnotations,
 ): ShownPhoto {
   const { uri, rendition, loading } = useMediaImage(media, zoomed ? 'content' : 'preview');
   useViewLog({ targetType: 'media', targetId: media.id, patientId: media.patientId }, uri !== null);
-  const items = latest[role] && (shown[role] ? latest[role].items : 'hidden');
-  return { media, role, uri, loading, items, reduced: !loading && rendition === 'thumbnail' };
+  const items = all[role] && (visible[role]?.items ?? 'hidden');
+  return {
+    media,
+    role,
+    stage: stageOf(media, chart),
+    uri,
+    loading,
+    items,
+    reduced: !loading && rendition === 'thumbnail',
+  };
 }
 
 interface ComparedPhotoProps {
   photo: ShownPhoto;
   box: PixelSize;
-  alignment?: Matrix | null;
+  pane: Pane;
 }
 
 /** Every mode draws its photos here. The overlay is not turned with the photo, so that its words stay upright. */
-export function ComparedPhoto({ photo, box, alignment = null }: ComparedPhotoProps): ReactElement {
+export function ComparedPhoto({ photo, box, pane }: ComparedPhotoProps): ReactElement {
   const { media, role, uri, loading, items } = photo;
-  const size = sizeOf(media);
-  const placement = placePhoto(size, box, alignment);
+  const { size } = pane;
+  const placement = placementIn(pane, box);
   const [width, height] = [size.width * scaleOf(placement), size.height * scaleOf(placement)];
   const centre = movePoint(placement, { x: size.width / 2, y: size.height / 2 });
   const transform = [
@@ -81,18 +94,45 @@ export function ComparedPhoto({ photo, box, alignment = null }: ComparedPhotoPro
   );
 }
 
-/** Names a photo from a corner of its frame. */
-export function RoleTag({ photo, corner = 'left' }: { photo: ShownPhoto; corner?: 'left' | 'right' }): ReactElement {
-  return (
-    <View
-      pointerEvents="none"
-      className={cx('absolute top-2 rounded-thumb bg-black/75 px-2 py-1', corner === 'left' ? 'left-2' : 'right-2')}
+/** Names a photo, with its date and phase. */
+export function PhotoTag({ photo, onChoose }: { photo: ShownPhoto; onChoose?: (role: Role) => void }): ReactElement {
+  const { media, role, stage, reduced, items } = photo;
+  const details = [
+    onChoose && stage,
+    reduced && 'reduced copy',
+    onChoose && items === 'hidden' && 'annotations hidden',
+  ];
+  const tag = (
+    <View className="shrink flex-row items-center gap-1 rounded-thumb bg-black/75 px-2 py-0.5">
+      <View className="shrink">
+        <Text variant="caption" weight="semibold" color="on-fill">
+          <Text variant="caption" weight="bold" color={role === 'after' ? 'accent' : 'on-fill'}>
+            {ROLE_NAMES[role]}
+          </Text>
+          {`  ${formatCaptureDate(media.capturedAt)}`}
+        </Text>
+        {details.some(Boolean) && (
+          <Text variant="caption2" color="on-fill">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </View>
+      {onChoose && <Icon name="chevron-down" size={12} color="on-fill" />}
+    </View>
+  );
+  const frame = 'min-h-11 max-w-full shrink flex-row items-center px-1';
+  return onChoose ? (
+    <Touchable
+      testID={`${role}-caption`}
+      accessibilityHint={`Chooses another ${role} photo`}
+      onPress={() => onChoose(role)}
+      className={frame}
     >
-      <Text variant="caption" weight="semibold" color="on-fill">
-        {[ROLE_NAMES[photo.role], photo.reduced && 'reduced copy', photo.items === 'hidden' && 'annotations hidden']
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
+      {tag}
+    </Touchable>
+  ) : (
+    <View pointerEvents="none" className={frame}>
+      {tag}
     </View>
   );
 }

@@ -1,51 +1,70 @@
-import { orderWarning, shownAlignment } from '@clinic-photos/domain';
+import { framePair, orderWarning } from '@clinic-photos/domain';
 import type { CompareMode, Comparison, Fit, Pair, Patient } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { AnnotationSwitch } from '@/components/annotations/switches';
-import { Button } from '@/components/Button';
+import { useWindowDimensions, View } from 'react-native';
+import { PatientIdentity } from '@/components/chart/PatientIdentity';
+import { FullScreenButton } from '@/components/full-screen';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
 import { useZoom } from '@/components/zoom';
 import { useCan } from '@/engine';
+import { inlineName } from '@/format/names';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useShortcuts } from '@/keyboard/shortcuts';
-import { cx, useIsWide } from '@/theme';
-import { AlignmentControl, toggleAlignment } from './AlignmentControl';
-import { pairKey } from './captions';
+import { cx } from '@/theme';
+import { useExportDialog } from '../export/ExportDialog';
+import { comparisonJob } from '../export/jobs';
+import { intervalOf, pairKey, ROLES } from './captions';
 import type { Role } from './captions';
+import { alignmentWords, CompareBar, MoreSheet, sizeWarning } from './CompareBar';
+import type { CompareControls } from './CompareBar';
 import { useShownPhoto } from './ComparedPhoto';
-import { CompareHeader } from './CompareHeader';
-import { ComparisonExportSheet } from './ComparisonExportSheet';
-import { FileDialog } from './FileDialog';
-import { LandmarkEditor } from './LandmarkEditor';
+import { FileButton, filedFor, FiledNote, Filing } from './Filing';
+import type { FilingTask } from './Filing';
+import { isCut, whatShows } from './geometry';
+import { HandAligner } from './HandAligner';
 import { OpacitySlider } from './OpacitySlider';
-import { PairCaptions } from './PairCaptions';
-import { PairStrip } from './PairStrip';
+import { PairStrip, usePairSteps } from './PairStrip';
 import { PhotoChooser } from './PhotoChooser';
-import { FiledNote, Warning } from './Remarks';
-import { MODES, viewingShortcuts } from './shortcuts';
+import { compareShortcuts } from './shortcuts';
+import { SplitStage } from './SplitStage';
 import { OpacityStage, SideBySideStage } from './stages';
 import { useAlignment } from './useAlignment';
 import { useComparedAnnotations } from './useComparedAnnotations';
-import { usePairSteps } from './usePairSteps';
 import { useSlider } from './useSlider';
-import { VisitStepper } from './VisitStepper';
-import { WipeStage } from './WipeStage';
 
-const STAGES = { sideBySide: SideBySideStage, opacity: OpacityStage, wipe: WipeStage };
-/** Of an upright screen's height, so that a small phone keeps room for the photos. */
-const MOST_FOR_CONTROLS = 0.43;
+const STAGES = { sideBySide: SideBySideStage, opacity: OpacityStage, wipe: SplitStage };
+/** A phone held sideways has no height to spare, so its controls stand at the two ends. */
+const SIDEWAYS_BELOW_HEIGHT = 500;
 
-interface ComparerProps {
+function Warning({ message }: { message: string }): ReactElement {
+  return (
+    <View
+      role="alert"
+      className="mx-3 my-0.5 flex-row items-center gap-1.5 self-center rounded-card bg-warning-tint px-3 py-1"
+    >
+      <Icon name="alert-circle" size={16} color="warning" />
+      <Text variant="footnote" color="warning" className="shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+export interface ComparerProps {
   chart: Chart;
   patient: Patient;
   pair: Pair;
-  filed: Comparison | null;
+  /** The filed comparison that the screen was opened on. */
+  opened: Comparison | null;
   notice: string | null;
+  /** Leaves out notes, marks, filing and export. */
+  forPatient: boolean;
   onPair: (pair: Pair) => void;
+  onOpen: (filed: Comparison) => void;
   onClose: () => void;
 }
 
@@ -53,40 +72,40 @@ export function Comparer({
   chart,
   patient,
   pair,
-  filed: opened,
+  opened,
   notice,
+  forPatient,
   onClose,
   ...route
 }: ComparerProps): ReactElement {
   const window = useWindowDimensions();
-  const sidePanel = window.width > window.height;
-  const wide = useIsWide();
-  const [canFile, canExport] = [useCan('writeCharts'), useCan('exportPictures')];
+  const sideways = window.width > window.height && window.height < SIDEWAYS_BELOW_HEIGHT;
+  const canExport = useCan('exportPictures') && !forPatient;
   const [room, onLayout] = useLayoutSize();
   const [mode, setMode] = useState<CompareMode>(opened?.mode ?? 'sideBySide');
-  const [task, setTask] = useState<Role | 'landmarks' | 'file' | 'export' | null>(null);
-  const [filedId, setFiledId] = useState<string>();
-  const zoom = useZoom();
-  const slider = useSlider();
-  const alignment = useAlignment(pair, opened);
-  const { views, visits } = usePairSteps(chart, pair);
-  const annotations = useComparedAnnotations(chart.annotations, pair);
-  const sharp = zoom.zoomed || task === 'landmarks';
+  const [wholePhotos, setWholePhotos] = useState(opened ? (opened.shown?.wholePhotos ?? true) : false);
+  const [bare, setBare] = useState(false);
+  const toggleBare = useCallback(() => setBare((was) => !was), []);
+  const [task, setTask] = useState<Role | 'hand' | 'more' | null>(null);
+  const [filingTask, setFilingTask] = useState<FilingTask | null>(null);
+  const [exportDialog, openExport] = useExportDialog(chart);
+  const zoom = useZoom(opened?.shown?.zoom);
+  const slider = useSlider(opened?.shown?.position);
+  const alignment = useAlignment(chart, pair, opened);
+  const steps = usePairSteps(chart, pair);
+  const annotations = useComparedAnnotations(forPatient ? [] : chart.annotations, pair, opened);
+  const sharp = zoom.zoomed || task === 'hand';
   const photos = {
-    before: useShownPhoto(pair.before, 'before', sharp, annotations),
-    after: useShownPhoto(pair.after, 'after', sharp, annotations),
+    before: useShownPhoto(chart, pair.before, 'before', sharp, annotations),
+    after: useShownPhoto(chart, pair.after, 'after', sharp, annotations),
   };
-
-  const matrix = alignment.aligned?.matrix ?? null;
-  const justFiled = chart.comparisons.find(
-    ({ id, beforeMediaId, afterMediaId }) =>
-      id === filedId && beforeMediaId === pair.before.id && afterMediaId === pair.after.id,
+  const { aligned } = alignment;
+  const panes = useMemo(
+    () => framePair(pair, { alignment: aligned?.matrix ?? null, overlaid: mode !== 'sideBySide', wholePhotos }),
+    [pair, aligned, mode, wholePhotos],
   );
-  const filed = justFiled ?? opened;
-  const asFiled = filed?.mode === mode && String(filed.alignment) === String(matrix);
+  const filed = forPatient ? null : filedFor(chart, pair, opened);
   const endTask = (): void => setTask(null);
-  const startLandmarks = (): void => setTask('landmarks');
-  const swap = (): void => route.onPair({ before: pair.after, after: pair.before });
 
   /** The zoom holds while stepping through visits, to follow one spot over time. */
   function onPair(next: Pair): void {
@@ -99,123 +118,148 @@ export function Comparer({
     endTask();
   }
 
+  function startExport(): void {
+    const showing = room && whatShows(room, panes, mode, zoom.pose.get(), slider.live.get());
+    openExport(
+      comparisonJob(
+        { chart, patient, pair, filed, annotations },
+        { alignment: aligned, mode, wholePhotos, ...showing },
+      ),
+    );
+  }
+
+  const controls: CompareControls = {
+    mode,
+    setMode,
+    alignment,
+    alignByHand: () => setTask('hand'),
+    wholePhotos: aligned || isCut(panes) || (wholePhotos && mode !== 'sideBySide') ? wholePhotos : null,
+    setWholePhotos,
+    annotations,
+    swap: () => onPair({ before: pair.after, after: pair.before }),
+  };
   useShortcuts(
-    task
+    task === 'hand'
       ? {}
       : {
-          ...viewingShortcuts({ mode, setMode, zoom, slider, views, visits, onPair }),
-          a: { label: 'Alignment on or off', run: () => toggleAlignment(alignment, startLandmarks) },
-          h: annotations.any && { label: 'Annotations on or off', run: () => annotations.setOn(!annotations.on) },
-          s: { label: 'Swap the photos', run: swap },
-          e: canExport && { label: 'Export picture', run: () => setTask('export') },
+          ...compareShortcuts(controls, { zoom, slider, steps, onPair }),
+          c: { label: 'Hide or show the controls', run: toggleBare },
+          e: canExport && { label: 'Export picture', run: startExport },
         },
   );
 
-  // It keeps its key and parent in both layouts, so a half-typed note outlasts a visit to the landmarks.
-  const fileDialog = canFile && (
-    <FileDialog
+  // It keeps its key and parent in both layouts, so a half-typed note outlasts aligning by hand.
+  const filing = !forPatient && (
+    <Filing
       key={pairKey(pair)}
-      visible={task === 'file'}
       chart={chart}
       pair={pair}
-      mode={mode}
-      alignment={matrix}
-      onFiled={setFiledId}
-      onClose={endTask}
+      filed={filed}
+      task={filingTask}
+      onTask={setFilingTask}
+      onOpen={(comparison) => (comparison ? route.onOpen(comparison) : route.onPair(pair))}
+      shownNow={() => ({
+        mode,
+        alignment: aligned?.matrix ?? null,
+        sizing: aligned?.sizing ?? null,
+        shown: {
+          wholePhotos,
+          position: slider.live.get(),
+          zoom: zoom.pose.get(),
+          annotationIds: ROLES.flatMap((role) => annotations.visible[role]?.id ?? []),
+        },
+      })}
     />
   );
 
-  if (task === 'landmarks') {
+  if (task === 'hand') {
     const onAutomatic = alignment.isByHand ? () => alignBy(null) : null;
     return (
       <>
-        <CompareHeader patient={patient} onClose={endTask} />
-        <LandmarkEditor photos={photos} onAlign={alignBy} onAutomatic={onAutomatic} onCancel={endTask} />
-        {fileDialog}
+        <HandAligner photos={photos} onAlign={alignBy} onAutomatic={onAutomatic} onCancel={endTask} />
+        {filing}
       </>
     );
   }
 
   const Stage = STAGES[mode];
-  const warnings = [orderWarning(pair), notice].flatMap((warning) => warning ?? []);
-  const controls = (
-    <View className="w-full max-w-form gap-2 self-center px-3">
-      {filed && <FiledNote filed={filed} />}
-      <VisitStepper chart={chart} visits={visits} onPair={onPair} />
-      <SegmentedControl label="Mode" options={MODES} value={mode} onChange={setMode} />
-      <AlignmentControl alignment={alignment} pair={pair} onLandmarks={startLandmarks}>
-        {annotations.any && <AnnotationSwitch on={annotations.on} onChange={annotations.setOn} />}
-      </AlignmentControl>
-    </View>
+  const warnings = [sizeWarning(alignment), orderWarning(pair), !forPatient && notice].filter((warning) => !!warning);
+  const status = [sideways && inlineName(patient.fullName), intervalOf(pair), alignmentWords(alignment)];
+  const close = <IconButton icon="close" label="Close" variant="glass" onPress={onClose} />;
+  const actions = (
+    <>
+      {canExport && <IconButton icon="share-outline" label="Export picture" variant="glass" onPress={startExport} />}
+      {!forPatient && <FileButton filed={!!filed} iconOnly={sideways} onTask={setFilingTask} />}
+    </>
   );
-  const strip = <PairStrip views={views} upright={sidePanel} onPair={onPair} />;
+  const strip = <PairStrip chart={chart} steps={steps} upright={sideways} onPair={onPair} />;
+  const bar = <CompareBar controls={controls} upright={sideways} onMore={() => setTask('more')} />;
 
   return (
     <>
-      <CompareHeader patient={patient} onClose={onClose}>
-        {canExport && (
-          <IconButton icon="share-outline" label="Export picture" variant="glass" onPress={() => setTask('export')} />
+      <View className={cx('flex-1', sideways && 'flex-row')}>
+        {!bare && sideways && (
+          <View className="gap-1.5 p-1.5">
+            {close}
+            {actions}
+            {strip}
+          </View>
         )}
-        {canFile && (
-          <Button
-            label={asFiled ? 'Filed' : wide ? 'File comparison' : 'File'}
-            aria-label={asFiled ? 'Filed' : 'File comparison'}
-            variant={asFiled ? 'grey' : 'filled'}
-            size="small"
-            disabled={asFiled}
-            onPress={() => setTask('file')}
-          />
+        {!bare && !sideways && (
+          <View className="flex-row items-center gap-2 px-3 py-1.5">
+            {close}
+            <PatientIdentity patient={patient} className="flex-1" />
+            {!forPatient && <FullScreenButton variant="glass" />}
+            {actions}
+          </View>
         )}
-      </CompareHeader>
-      <View className={cx('flex-1 gap-2', sidePanel && 'flex-row')}>
         <View className="flex-1">
-          <PairCaptions pair={pair} onChoose={setTask} onSwap={swap} />
-          {warnings.map((message) => (
-            <Warning key={message} message={message} />
-          ))}
           <View testID="compare-room" className="flex-1" onLayout={onLayout}>
             {room && (
               <Stage
                 room={room}
                 photos={photos}
-                alignment={shownAlignment(matrix, pair.after, pair.before)}
+                panes={panes}
                 zoom={zoom}
                 slider={slider}
+                onTap={toggleBare}
+                onChoose={bare ? undefined : setTask}
               />
             )}
           </View>
           {mode === 'opacity' && <OpacitySlider slider={slider} />}
+          {warnings.map((message) => (
+            <Warning key={`${message}`} message={`${message}`} />
+          ))}
+          {!bare && opened && !forPatient && <FiledNote filed={opened} brief />}
+          {!bare && (
+            <Text role="status" variant="caption" color="secondary" numberOfLines={1} className="px-3 py-1 text-center">
+              {status.filter(Boolean).join(' · ')}
+            </Text>
+          )}
         </View>
-        {sidePanel ? (
-          <View className="w-[360px] gap-3">
-            <ScrollView style={{ flexGrow: 0, flexShrink: 0, maxHeight: '75%' }}>{controls}</ScrollView>
-            {strip}
+        {!bare && (
+          <View className={cx(sideways ? 'justify-center px-1.5' : 'gap-1 pb-2')}>
+            {!sideways && strip}
+            {bar}
           </View>
-        ) : (
-          <ScrollView
-            style={{ flexGrow: 0, maxHeight: window.height * MOST_FOR_CONTROLS }}
-            contentContainerStyle={{ gap: 8 }}
-          >
-            {strip}
-            {controls}
-          </ScrollView>
+        )}
+        {bare && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Show controls"
+            variant="glass"
+            className="absolute right-2 top-2"
+            onPress={toggleBare}
+          />
         )}
       </View>
       {(task === 'before' || task === 'after') && (
         <PhotoChooser chart={chart} pair={pair} role={task} onPair={onPair} onClose={endTask} />
       )}
-      {task === 'export' && (
-        <ComparisonExportSheet
-          annotations={annotations}
-          chart={chart}
-          patient={patient}
-          pair={pair}
-          alignment={alignment.aligned}
-          filed={filed}
-          onClose={endTask}
-        />
-      )}
-      {fileDialog}
+      <MoreSheet visible={task === 'more'} controls={controls} pair={pair} onClose={endTask} />
+      {exportDialog}
+      {filing}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { filedAlignment } from '@clinic-photos/domain';
 import type { Comparison, Pair } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useNavigation } from '@react-navigation/native';
@@ -10,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { formatCaptureDate } from '@/format/dates';
 import type { Navigation } from '@/navigation/routes';
 import { intervalOf } from './captions';
-import { filedState } from './filed';
+import { filedState } from './opening';
 
 const ROW = 'flex-row items-center gap-3 rounded-card bg-surface p-2 pr-3';
 
@@ -60,7 +61,8 @@ export function FiledComparisonRow({ comparison, chart }: { comparison: Comparis
 
   const [from, to] = [pair.before.capturedAt, pair.after.capturedAt];
   const facts = ['Comparison', intervalOf(pair)];
-  if (comparison.alignment) facts.push('Aligned');
+  const sizing = filedAlignment(comparison, pair)?.sizing;
+  if (sizing) facts.push(sizing === 'matched' ? 'Scaled: sizes cannot be compared' : 'Aligned');
   return (
     <Touchable
       testID="filed-comparison"

@@ -1,18 +1,26 @@
 import type { RouteTable } from '@/navigation/routes';
 import { CompareScreen } from './CompareScreen';
+import type { Wanted } from './opening';
+import { ShowPatientScreen } from './ShowPatientScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    /** Opens a filed comparison, or the given photos. With one photo or none, the best pair is found. */
-    Compare: { patientId: string; beforeId?: string; afterId?: string; comparisonId?: string };
+    Compare: { patientId: string } & Wanted;
+    ShowPatient: { patientId: string };
   }
 }
 
-export const routes: RouteTable<'Compare'> = {
+export const routes: RouteTable<'Compare' | 'ShowPatient'> = {
   Compare: {
     component: CompareScreen,
     path: 'patients/:patientId/compare',
     permission: 'readCharts',
     options: { title: 'Compare', headerShown: false, presentation: 'fullScreenModal' },
+  },
+  ShowPatient: {
+    component: ShowPatientScreen,
+    path: 'patients/:patientId/show',
+    permission: 'readCharts',
+    options: { title: 'Show patient', headerShown: false, presentation: 'fullScreenModal', gestureEnabled: false },
   },
 };

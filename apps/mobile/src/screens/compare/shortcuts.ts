@@ -1,30 +1,26 @@
-import type { CompareMode, Pair } from '@clinic-photos/domain';
+import type { Pair } from '@clinic-photos/domain';
 import { zoomShortcuts } from '@/components/zoom';
 import type { Zoom } from '@/components/zoom';
 import type { Shortcut, Shortcuts } from '@/keyboard/shortcuts';
-import type { Steps } from './usePairSteps';
+import { MODES } from './captions';
+import { toggleAlignment } from './CompareBar';
+import type { CompareControls } from './CompareBar';
+import type { PairSteps, Steps } from './PairStrip';
 import type { Slider } from './useSlider';
 
 const PAN_STEP = 0.15;
 
-export const MODES: readonly { value: CompareMode; label: string }[] = [
-  { value: 'sideBySide', label: 'Side by side' },
-  { value: 'opacity', label: 'Opacity' },
-  { value: 'wipe', label: 'Wipe' },
-];
-
-interface Controls {
-  mode: CompareMode;
-  setMode: (mode: CompareMode) => void;
+interface Looking {
   zoom: Zoom;
   slider: Slider;
-  views: Steps;
-  visits: Steps;
+  steps: PairSteps;
   onPair: (pair: Pair) => void;
 }
 
-/** The keys for looking. The arrows do what is nearest to hand: the slider, then panning, then stepping. */
-export function viewingShortcuts({ mode, setMode, zoom, slider, views, visits, onPair }: Controls): Shortcuts {
+/** The arrows do what is nearest to hand: the slider, then panning, then stepping. */
+export function compareShortcuts(controls: CompareControls, { zoom, slider, steps, onPair }: Looking): Shortcuts {
+  const { mode, setMode, alignment, alignByHand, wholePhotos, setWholePhotos, annotations, swap } = controls;
+  const { views, visits } = steps;
   const step = (label: string, { pairs, index }: Steps, by: number): Shortcut => ({
     label,
     run: () => {
@@ -39,7 +35,7 @@ export function viewingShortcuts({ mode, setMode, zoom, slider, views, visits, o
   const visit = (by: number): Shortcut => step('Earlier or later visit', visits, by);
   const across = (by: 1 | -1): Shortcut => {
     if (mode === 'sideBySide') return zoom.zoomed ? pan(by, 0) : visit(by);
-    return { label: mode === 'wipe' ? 'Move the wipe' : 'Change the opacity', run: () => slider.step(by) };
+    return { label: mode === 'wipe' ? 'Move the dividing line' : 'Change the opacity', run: () => slider.step(by) };
   };
   const down = (by: number): Shortcut => (zoom.zoomed ? pan(0, by) : step('Previous or next view', views, by));
 
@@ -52,5 +48,9 @@ export function viewingShortcuts({ mode, setMode, zoom, slider, views, visits, o
     ',': visit(-1),
     '.': visit(1),
     ...zoomShortcuts(zoom),
+    a: { label: 'Alignment on or off', run: () => toggleAlignment(alignment, alignByHand) },
+    w: wholePhotos !== null && { label: 'Whole photos, or what they share', run: () => setWholePhotos(!wholePhotos) },
+    h: annotations.any && { label: 'Annotations on or off', run: () => annotations.setOn(!annotations.on) },
+    s: { label: 'Swap the photos', run: swap },
   };
 }

@@ -1,11 +1,19 @@
-import { applyFit, filedAlignment, foundAlignmentSchema, pixelSizeOf, shownAlignment } from '@clinic-photos/domain';
+import {
+  applyFit,
+  filedAlignment,
+  foundAlignmentSchema,
+  pixelSizeOf,
+  rulerWidths,
+  storedFitOf,
+  turnKeyOf,
+} from '@clinic-photos/domain';
 import type { Aligned, Comparison, Fit, Pair } from '@clinic-photos/domain';
 import { OfflineError } from '@clinic-photos/sync';
+import type { Chart } from '@clinic-photos/sync';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useEngine, useStatus } from '@/engine';
 import { pairKey } from './captions';
-import { originalSize } from './geometry';
 
 export type AlignmentState = 'on' | 'off' | 'searching' | 'noMatch' | 'offline' | 'uploading' | 'failed';
 
@@ -26,46 +34,55 @@ interface Choice {
   on: boolean;
   byHand: Fit | null;
   matchSizes: boolean;
-  /** Wins over any fit, until the doctor changes the alignment. */
-  asFiled: Aligned | null;
+  /** The filed alignment wins over any fit, until the doctor changes it. */
+  asFiled: boolean;
 }
 
 const MIDDLE = { x: 0.5, y: 0.5 };
 
 /** Each pair keeps its choice while the screen is open. A filed comparison starts exactly as it was filed. */
-export function useAlignment(pair: Pair, filed: Comparison | null): Alignment {
+export function useAlignment(chart: Chart, pair: Pair, filed: Comparison | null): Alignment {
   const { files } = useEngine();
   const online = useStatus((status) => status.online);
   const [choices, setChoices] = useState<Record<string, Choice>>({});
   const { before, after } = pair;
   const key = `${pairKey(pair)}/${filed?.id}`;
-  const asFiled = filed && filedAlignment(filed, originalSize(after), originalSize(before));
-  const choice = choices[key] ?? { on: !filed || !!asFiled, byHand: null, matchSizes: false, asFiled };
+  const choice = choices[key] ?? {
+    on: !filed || !!filed.alignment,
+    byHand: null,
+    matchSizes: false,
+    asFiled: !!filed?.alignment,
+  };
+  const { byHand, matchSizes, asFiled } = choice;
   const choose = (changes: Partial<Choice>): void => setChoices({ ...choices, [key]: { ...choice, ...changes } });
   const possible = !!pixelSizeOf(before) && !!pixelSizeOf(after);
   const stored = before.uploadState === 'stored' && after.uploadState === 'stored';
-  const wanted = choice.on && !choice.byHand && !choice.asFiled;
+  const synced = storedFitOf(chart.records.alignment, pair);
+  const wanted = choice.on && !byHand && !asFiled && synced === undefined;
 
-  const found = useQuery({
-    queryKey: ['alignment', pairKey(pair)],
-    queryFn: async () => {
-      const answer = await files.readDerived(after, `alignment?to=${before.id}&scale=any`);
-      return foundAlignmentSchema.parse(JSON.parse(new TextDecoder().decode(answer))).fit;
-    },
+  const path = `alignment?to=${before.id}&turned=${turnKeyOf(before, after)}`;
+  const asked = useQuery({
+    queryKey: ['alignment', after.id, path],
+    queryFn: async () =>
+      foundAlignmentSchema.parse(JSON.parse(new TextDecoder().decode(await files.readDerived(after, path)))).fit,
     // An answer may be on the device, so it is tried once offline, and again when the server is back.
     enabled: (query) => wanted && stored && possible && (online || !query.state.error),
     staleTime: Infinity,
   });
-  const fit = choice.byHand ?? found.data;
-  const aligned = choice.asFiled ?? (fit ? applyFit(fit, originalSize(after), originalSize(before), choice) : null);
+  const fit = byHand ?? (synced === undefined ? asked.data : synced);
+  const measurements = chart.records.measurement;
+  const aligned = useMemo(() => {
+    if (filed && asFiled) return filedAlignment(filed, pair);
+    return fit ? applyFit(fit, pair, { matchSizes, millimetres: rulerWidths(measurements, pair) }) : null;
+  }, [filed, asFiled, fit, pair, matchSizes, measurements]);
 
   function stateOf(): AlignmentState {
     if (!choice.on) return 'off';
-    if (possible && aligned && shownAlignment(aligned.matrix, after, before)) return 'on';
-    if (aligned || found.data === null || (stored && !possible)) return 'noMatch';
+    if (possible && aligned) return 'on';
+    if (asFiled || fit !== undefined || (stored && !possible)) return 'noMatch';
     if (!stored) return online ? 'uploading' : 'offline';
-    if (found.isFetching || !found.error) return 'searching';
-    return found.error instanceof OfflineError || !online ? 'offline' : 'failed';
+    if (asked.isFetching || !asked.error) return 'searching';
+    return asked.error instanceof OfflineError || !online ? 'offline' : 'failed';
   }
 
   const state = stateOf();
@@ -73,16 +90,17 @@ export function useAlignment(pair: Pair, filed: Comparison | null): Alignment {
     aligned: state === 'on' ? aligned : null,
     state,
     possible,
-    isByHand: !!(choice.byHand ?? choice.asFiled),
+    isByHand: !!byHand || asFiled,
     setOn(on) {
       choose({ on });
-      if (on && state === 'failed') void found.refetch();
+      if (on && state === 'failed') void asked.refetch();
     },
-    setByHand: (byHand) => choose({ on: true, byHand, asFiled: null }),
-    setMatchSizes(matchSizes) {
+    setByHand: (own) => choose({ on: true, byHand: own, asFiled: false }),
+    setMatchSizes(match) {
       // A filed scale can be taken out of its own matrix, but only a fresh fit can put one in.
-      const unscaled: Fit | null = choice.asFiled && { matrix: choice.asFiled.matrix, basis: 'hand', anchor: MIDDLE };
-      choose({ matchSizes, asFiled: null, byHand: choice.byHand ?? (matchSizes ? null : unscaled) });
+      const own =
+        asFiled && aligned && !match ? ({ matrix: aligned.matrix, basis: 'hand', anchor: MIDDLE } as const) : byHand;
+      choose({ matchSizes: match, asFiled: false, byHand: own });
     },
   };
 }

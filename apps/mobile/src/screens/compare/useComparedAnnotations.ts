@@ -1,32 +1,31 @@
-import { versionsOf } from '@clinic-photos/domain';
-import type { Annotation, Pair } from '@clinic-photos/domain';
+import { comparedMarks } from '@clinic-photos/domain';
+import type { Annotation, Comparison, Pair } from '@clinic-photos/domain';
 import { useState } from 'react';
 import { ROLES } from './captions';
 import type { Role } from './captions';
 
 export interface ComparedAnnotations {
-  /** Each photo's latest version, where that has any marks. */
-  latest: Partial<Record<Role, Annotation>>;
+  /** Each photo's marks, where it has any. */
+  all: Partial<Record<Role, Annotation>>;
   /** Those of them that the screen shows. */
   visible: Partial<Record<Role, Annotation>>;
   any: boolean;
-  shown: Record<Role, boolean>;
   on: boolean;
   setOn: (on: boolean) => void;
 }
 
-/** Each photo follows its own `visibleDefault` until the switch decides for both. */
-export function useComparedAnnotations(annotations: readonly Annotation[], pair: Pair): ComparedAnnotations {
+/** Each photo's marks start shown or hidden by themselves, until the switch decides for both. */
+export function useComparedAnnotations(
+  annotations: readonly Annotation[],
+  pair: Pair,
+  filed: Comparison | null,
+): ComparedAnnotations {
   const [chosen, setOn] = useState<boolean>();
-  const latest: ComparedAnnotations['latest'] = {};
-  const visible: ComparedAnnotations['visible'] = {};
-  const shown = { before: false, after: false };
+  const [all, visible]: [ComparedAnnotations['all'], ComparedAnnotations['all']] = [{}, {}];
   for (const role of ROLES) {
-    const annotation = versionsOf(annotations, pair[role].id).at(-1);
-    if (!annotation?.items.length) continue;
-    latest[role] = annotation;
-    shown[role] = chosen ?? annotation.visibleDefault;
-    if (shown[role]) visible[role] = annotation;
+    const marks = comparedMarks(annotations, pair[role].id, filed);
+    all[role] = marks?.annotation;
+    if (chosen ?? marks?.shown) visible[role] = marks?.annotation;
   }
-  return { latest, visible, any: ROLES.some((role) => latest[role]), shown, on: shown.before || shown.after, setOn };
+  return { all, visible, any: !!(all.before ?? all.after), on: !!(visible.before ?? visible.after), setOn };
 }

@@ -13,7 +13,7 @@ const STEPS_BY_KEY: Record<string, number> = {
   End: 1 / STEP,
 };
 
-/** A position from 0 to 1, for the wipe or the opacity. A drag writes `live` alone, and calls `settle` at its end. */
+/** A position from 0 to 1, for the split or the opacity. A drag writes `live` alone, and calls `settle` at its end. */
 export interface Slider {
   live: SharedValue<number>;
   settled: number;
@@ -26,9 +26,9 @@ export function withinUnit(value: number): number {
   return Math.min(1, Math.max(0, value));
 }
 
-export function useSlider(): Slider {
-  const live = useSharedValue(0.5);
-  const [settled, settle] = useState(0.5);
+export function useSlider(start = 0.5): Slider {
+  const live = useSharedValue(start);
+  const [settled, settle] = useState(start);
   function step(steps: number): void {
     const value = withinUnit(live.get() + steps * STEP);
     live.set(value);

@@ -13,6 +13,7 @@ import { inlineName } from '@/format/names';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useViewLog } from '@/hooks/useViewLog';
 import type { ScreenProps } from '@/navigation/routes';
+import { CourseSheetButton } from '../export/buttons';
 import { CourseGrid } from './CourseGrid';
 
 export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
@@ -60,6 +61,7 @@ function EpisodeCourse({ chart, patient, episode, width }: EpisodeCourseProps): 
         <Text variant="footnote" color="secondary">
           {`${inlineName(patient.fullName)} · Procedure date ${formatDate(episode.procedureDate)}`}
         </Text>
+        <CourseSheetButton chart={chart} patient={patient} episode={episode} />
       </View>
       {course.rows.length > 0 ? (
         <CourseGrid course={course} episode={episode} width={width} />

@@ -4,6 +4,7 @@ import { ActionButton } from '@/components/chart/ActionButton';
 import { IconButton } from '@/components/IconButton';
 import { FloatingPill } from '@/components/Pill';
 import { Text } from '@/components/Text';
+import { ExportSelectionButton } from '../export/buttons';
 import { useSelectionActions } from './chart-actions';
 import type { Selection } from './useSelection';
 
@@ -15,8 +16,9 @@ export function SelectionBar({ chart, selection }: { chart: Chart; selection: Se
       <Text variant="subhead" weight="semibold" numberOfLines={1} aria-live="polite" className="shrink px-1">
         {`${selection.media.length.toLocaleString('en')} selected`}
       </Text>
+      <ExportSelectionButton chart={chart} media={selection.media} />
       {actions.map((action) => (
-        <ActionButton key={action.label} action={action} className="min-w-14 rounded-full px-1.5" />
+        <ActionButton key={action.label} action={action} className="min-w-12 rounded-full px-1" />
       ))}
     </FloatingPill>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cx } from '@/theme';
+import { ConsentRow } from '../consent/ConsentScreen';
 import { AdminExportsNote } from '../evidence/AdminExportsNote';
 import { ActionCard } from './ActionCard';
 import { useChartActions } from './chart-actions';
@@ -17,6 +18,7 @@ export function Summary({ view: { chart, patient, shape, scrolled } }: { view: C
         {actions.length > 0 && <ActionCard actions={actions} beside={shape.roomy} />}
       </View>
       <FactsCard patient={patient} oneLine={shape.roomy} />
+      <ConsentRow chart={chart} />
       <AdminExportsNote patientId={patient.id} />
     </View>
   );

@@ -20,7 +20,7 @@ export function useChartActions({ id: patientId, media }: Chart): Action[] {
     canWrite && { label: 'Import', icon: 'download-outline', onPress: () => navigate('Import', { patientId }) },
     (canWrite || comparable) && {
       label: 'Compare',
-      icon: 'git-compare-outline',
+      icon: 'compare',
       onPress: () => navigate('Compare', { patientId }),
     },
   ]);
@@ -31,6 +31,11 @@ export function useChartMenu({ id: patientId, media }: Chart, selection: Selecti
   const { navigate } = useNavigation();
   const canWrite = useCan('writeCharts');
   return offered([
+    media.length > 0 && {
+      label: 'Show patient',
+      icon: 'tv-outline',
+      onPress: () => navigate('ShowPatient', { patientId }),
+    },
     canWrite &&
       media.length > 0 && { label: 'Select photos', icon: 'checkmark-circle-outline', onPress: selection.start },
     canWrite && {
@@ -61,7 +66,7 @@ export function useSelectionActions({ id: patientId }: Chart, { media }: Selecti
   return offered([
     pair && {
       label: 'Compare',
-      icon: 'git-compare-outline',
+      icon: 'compare',
       onPress: () => navigate('Compare', { patientId, beforeId: before.id, afterId: after.id }),
     },
     media.length > 0 && {

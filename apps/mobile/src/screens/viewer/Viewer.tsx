@@ -1,9 +1,11 @@
+import { shownShape } from '@clinic-photos/domain';
 import type { Media, Patient } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useByline } from '@/components/annotations/words';
 import { Button } from '@/components/Button';
 import { PatientIdentity } from '@/components/chart/PatientIdentity';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,8 +13,11 @@ import { FullScreenButton } from '@/components/full-screen';
 import { IconButton } from '@/components/IconButton';
 import { marksOf, retakenIds } from '@/components/media/marks';
 import { Sheet } from '@/components/Sheet';
-import { useZoom } from '@/components/zoom';
+import { fitInside, useZoom, windowOf } from '@/components/zoom';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { cx, useIsWide } from '@/theme';
+import { useExportDialog } from '../export/ExportDialog';
+import { filesJob } from '../export/jobs';
 import { ActionBar } from './ActionBar';
 import { AnnotationPanel } from './AnnotationPanel';
 import { Filmstrip } from './Filmstrip';
@@ -21,7 +26,6 @@ import { MediaFacts } from './MediaFacts';
 import { MediaPager } from './MediaPager';
 import { pagesOf } from './paging';
 import type { Paging } from './paging';
-import { PhotoExportSheet } from './PhotoExportSheet';
 import { OverlayContext, useOverlays } from './useOverlays';
 import { useViewerKeys } from './useViewerKeys';
 import { useViewerActions } from './viewer-actions';
@@ -82,14 +86,25 @@ function OpenViewer({ chart, patient, media, retaken, paging, onClose }: OpenVie
   const [barsAway, setBarsAway] = useState(false);
   const toggleBars = useCallback(() => setBarsAway((away) => !away), []);
   const openDetails = (): void => setDetailsOpen(true);
-  const [exporting, setExporting] = useState(false);
-  const actions = useViewerActions(chart, media, () => setExporting(true));
+  const [exportDialog, openExport] = useExportDialog(chart);
+  const [room, onLayout] = useLayoutSize();
+  const actions = useViewerActions(chart, media, startExport);
   const overlayOf = useOverlays(chart.annotations);
   const overlay = media.kind === 'photo' ? overlayOf(media.id) : null;
   const zoom = useZoom();
   const { reset: resetZoom } = zoom;
   useLayoutEffect(() => resetZoom(), [resetZoom, media.id]);
   useViewerKeys(paging, zoom, overlay, openDetails);
+
+  const byline = useByline(overlay?.annotation);
+
+  function startExport(): void {
+    const shape = shownShape(media);
+    const inSight =
+      zoom.zoomed && room && shape && windowOf(zoom.pose.get(), { frame: room, box: fitInside(room, shape) });
+    const marks = overlay?.annotation.items.length ? { ...overlay, byline } : undefined;
+    openExport(filesJob(chart, [{ media, marks, window: inSight || undefined }]));
+  }
 
   const shown = {
     media,
@@ -112,7 +127,9 @@ function OpenViewer({ chart, patient, media, retaken, paging, onClose }: OpenVie
       )}
       <View className={cx('flex-1', landscape && 'flex-row')}>
         <OverlayContext value={overlayOf}>
-          <MediaPager paging={paging} zoom={zoom} onTap={toggleBars} onClose={onClose} />
+          <View className="flex-1" onLayout={onLayout}>
+            <MediaPager paging={paging} zoom={zoom} onTap={toggleBars} onClose={onClose} />
+          </View>
         </OverlayContext>
         {bars && overlay && (
           <View
@@ -146,7 +163,7 @@ function OpenViewer({ chart, patient, media, retaken, paging, onClose }: OpenVie
           onPress={toggleBars}
         />
       )}
-      {exporting && <PhotoExportSheet media={media} overlay={overlay} onClose={() => setExporting(false)} />}
+      {exportDialog}
       <Sheet visible={detailsOpen} title="Details" onClose={() => setDetailsOpen(false)}>
         <MediaFacts shown={shown} />
       </Sheet>

@@ -29,7 +29,7 @@ export function useViewerActions(chart: Chart, media: Media, onExport: () => voi
       },
     hasPartner && {
       label: 'Compare',
-      icon: 'git-compare-outline',
+      icon: 'compare',
       onPress: () => navigate('Compare', { patientId, afterId: id }),
     },
     canWrite &&
@@ -49,7 +49,7 @@ export function useViewerActions(chart: Chart, media: Media, onExport: () => voi
       icon: 'folder-open-outline',
       onPress: () => navigate('Refile', { patientId, mediaIds: id }),
     },
-    canExport && photo && { label: 'Export', icon: 'share-outline', onPress: onExport },
+    canExport && { label: 'Export', icon: 'share-outline', onPress: onExport },
     canWrite && {
       label: 'Delete',
       icon: 'trash-outline',

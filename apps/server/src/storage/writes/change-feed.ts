@@ -9,14 +9,15 @@ export interface ChangeRelay {
 /** Tells held `/sync` calls to look again. It carries no data, so a spare signal does no harm. */
 export class ChangeFeed {
   private readonly clinics = new EventEmitter().setMaxListeners(0);
+  private readonly ofAll = new Set<(clinicId: string) => void>();
   closed = false;
 
   constructor(private readonly relay?: ChangeRelay) {
-    relay?.listen((clinicId) => this.clinics.emit(clinicId));
+    relay?.listen((clinicId) => this.tell(clinicId));
   }
 
   announce(clinicId: string): void {
-    this.clinics.emit(clinicId);
+    this.tell(clinicId);
     this.relay?.publish(clinicId);
   }
 
@@ -26,6 +27,11 @@ export class ChangeFeed {
     return () => this.clinics.off(clinicId, listener);
   }
 
+  subscribeToAll(listener: (clinicId: string) => void): () => void {
+    this.ofAll.add(listener);
+    return () => this.ofAll.delete(listener);
+  }
+
   listenerCount(clinicId: string): number {
     return this.clinics.listenerCount(clinicId);
   }
@@ -33,5 +39,10 @@ export class ChangeFeed {
   close(): void {
     this.closed = true;
     for (const clinicId of this.clinics.eventNames()) this.clinics.emit(clinicId);
+  }
+
+  private tell(clinicId: string): void {
+    this.clinics.emit(clinicId);
+    for (const listener of this.ofAll) listener(clinicId);
   }
 }

@@ -3,7 +3,12 @@ import {
   type Box,
   type Fit,
   type Media,
-  pixelSizeOf,
+  boxAround,
+  cornersOf,
+  shownSizeOf,
+  storedAlignment,
+  toStored,
+  turnKeyOf,
   toMatrix,
   toSimilarity,
 } from '@clinic-photos/domain';
@@ -32,7 +37,7 @@ export class Aligner {
   constructor(private readonly previews: Previews) {}
 
   align(scope: Scope, from: Media, to: Media): Promise<Fit | null> {
-    const key = `${scope.clinicId}/${from.id}/${to.id}`;
+    const key = `${scope.clinicId}/${from.id}/${to.id}/${turnKeyOf(from, to)}`;
     const known = this.found.get(key);
     if (known) return known;
     const job = this.find(scope, from, to);
@@ -42,7 +47,8 @@ export class Aligner {
   }
 
   async findEyes(scope: Scope, media: Media): Promise<Box | null> {
-    return (await this.pool.run(async () => ({ source: await this.read(scope, media) }))).eyes ?? null;
+    const { eyes } = await this.pool.run(async () => ({ source: await this.read(scope, media) }));
+    return eyes ? boxAround(cornersOf(eyes).map((corner) => toStored(corner, media))) : null;
   }
 
   close(): Promise<void> {
@@ -58,16 +64,20 @@ export class Aligner {
     if (!fit) return null;
     // Reducing rounds a picture's shape. Going through the originals' sizes makes the matrix exact for them.
     const matrix = toMatrix(fit.similarity, task.source, task.target);
-    const sizes = [pixelSizeOf(from) ?? task.source, pixelSizeOf(to) ?? task.target] as const;
+    const sizes = [shownSizeOf(from), shownSizeOf(to)] as const;
     if (alignmentProblem(matrix, ...sizes)) return null;
     const anchor = { x: fit.anchor.x / task.source.width, y: fit.anchor.y / task.source.height };
-    return { matrix: toMatrix(toSimilarity(matrix, ...sizes), ...sizes), basis: fit.basis, anchor };
+    const exact = toMatrix(toSimilarity(matrix, ...sizes), ...sizes);
+    return { matrix: storedAlignment(exact, from, to), basis: fit.basis, anchor: toStored(anchor, from) };
   }
 
+  /** As a doctor has turned it, since a face is found only the right way up. */
   private async read(scope: Scope, media: Media): Promise<Picture> {
     const preview = await this.previews.read(scope, media);
     if (!preview) return BLANK;
     const { data, info } = await sharp(preview)
+      .flop(media.flipped ?? false)
+      .rotate(media.rotation ?? 0)
       .resize(WORKING_EDGE, WORKING_EDGE, { fit: 'inside' })
       .toColourspace('srgb')
       .raw()

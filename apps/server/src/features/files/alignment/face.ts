@@ -69,8 +69,8 @@ function run(model: typeof detector, square: Uint8Array, edge: number, black: nu
 }
 
 /** The likeliest face within a square of the picture: the mean of the guesses that agree with the best one. */
-function detect(picture: Picture, around: Point, across: number, turn: number): Guess | null {
-  const place = squareAt(around, across, turn, DETECTOR_EDGE);
+function detect(picture: Picture, around: Point, across: number): Guess | null {
+  const place = squareAt(around, across, 0, DETECTOR_EDGE);
   const outputs = run(detector, cutSquare(picture, place, DETECTOR_EDGE), DETECTOR_EDGE, -1);
   const guessed = DETECTOR_GRIDS.flatMap(({ cells, guesses }) => {
     const count = cells * cells * guesses;
@@ -128,21 +128,21 @@ function readMesh(picture: Picture, around: Point, size: number, turn: number): 
   return { mesh, centre, size: distance(top, chin), turn: Math.atan2(top.x - chin.x, chin.y - top.y) };
 }
 
-/** The picture's main face, where one is confirmed. `turn` is how far clockwise its top leans, in radians. */
-export function findFace(picture: Picture, turn = 0): Face | null {
+/** The picture's main face, where one is confirmed. */
+export function findFace(picture: Picture): Face | null {
   const { width, height } = picture;
-  const first = detect(picture, { x: width / 2, y: height / 2 }, Math.max(width, height), turn);
+  const first = detect(picture, { x: width / 2, y: height / 2 }, Math.max(width, height));
   if (!first) return null;
-  const looks = CLOSER_LOOKS.flatMap((faces) => detect(picture, first.centre, first.size * faces, turn) ?? []);
+  const looks = CLOSER_LOOKS.flatMap((faces) => detect(picture, first.centre, first.size * faces) ?? []);
   if (looks.length < CLOSER_LOOKS.length) return null;
   const guess = meanOf(looks);
 
-  const rough = readMesh(picture, guess.centre, guess.size, turn);
+  const rough = readMesh(picture, guess.centre, guess.size, 0);
   const exact = rough && readMesh(picture, rough.centre, rough.size, rough.turn);
   if (exact && guess.score >= MIN_FACE_SCORE) return { ...guess, ...exact };
   const { nose, ears } = partsOf(guess);
   const isProfile = guess.score >= MIN_PROFILE_SCORE && distance(nose, ears) >= MIN_PROFILE_DEPTH * guess.size;
-  return isProfile ? { ...guess, mesh: null, turn } : null;
+  return isProfile ? { ...guess, mesh: null, turn: 0 } : null;
 }
 
 /** The points that a mask must cover to hide the eyes. */

@@ -4,24 +4,27 @@ import {
   foundEyesSchema,
   idSchema,
   type Media,
-  pixelSizeOf,
+  rulerWidths,
 } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { Refusal, wrongPatient } from '../../../runtime/errors';
+import { chartRecords } from '../../../storage/records/store';
 import { getStoredMedia } from '../download';
 import { Previews } from '../previews';
 import { READ_CHARTS } from '../../accounts/access';
 import { type Feature, idParamsSchema } from '../../api';
 import { Aligner } from './aligner';
+import { alignArrivals } from './arrivals';
 
 function requirePhoto(media: Media): Media {
   if (media.kind !== 'photo') throw new Refusal(422, 'not_a_photo', 'Only photos can be aligned or masked');
   return media;
 }
 
-export const alignmentRoutes: Feature = (api, { vault }) => {
-  const aligner = new Aligner(new Previews(vault, api.log));
-  api.addHook('onClose', () => aligner.close());
+export const alignmentRoutes: Feature = (api, services) => {
+  const aligner = new Aligner(new Previews(services.vault, api.log));
+  const stop = services.alignsOnArrival ? alignArrivals(services, aligner, api.log) : null;
+  api.addHook('onClose', () => Promise.all([stop?.(), aligner.close()]));
 
   api.get(
     '/media/:id/alignment',
@@ -40,9 +43,10 @@ export const alignmentRoutes: Feature = (api, { vault }) => {
       if (from.patientId !== to.patientId)
         throw wrongPatient('Alignment requires two photos of the same patient', 'to');
       const fit = await aligner.align(scope, requirePhoto(from), requirePhoto(to));
-      const [source, target] = [pixelSizeOf(from), pixelSizeOf(to)];
-      if (!fit || !source || !target) return { matrix: null, fit: null };
-      return { matrix: applyFit(fit, source, target, { matchSizes: query.scale === 'any' }).matrix, fit };
+      const pair = { before: to, after: from };
+      const millimetres = rulerWidths(await chartRecords(scope, 'measurement', from.patientId), pair);
+      const aligned = fit && applyFit(fit, pair, { matchSizes: query.scale === 'any', millimetres });
+      return { matrix: aligned?.matrix ?? null, sizing: aligned?.sizing ?? null, fit };
     },
   );
 

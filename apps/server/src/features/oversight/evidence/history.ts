@@ -4,24 +4,32 @@ import {
   type Change,
   type ChangeType,
   type ConflictSide,
+  type Consent,
+  drawingAsSvg,
+  drawSignature,
   type Ledger,
   makerOf,
   openLedger,
   phraseOf,
+  PURPOSE_NAMES,
   type RecordOf,
   RECORDS,
   type Values,
   valuesOf,
 } from '@clinic-photos/domain';
-import { type Content, facts, html, type Markup } from './html';
+import { type Content, facts, html, Markup } from './html';
 import type { PatientRecord } from './record';
 import { byline } from './wording';
 
 /** These have parts of their own in an export. Any other type is written out from its definition. */
 const LAID_OUT: readonly ChangeType[] = ['patient', 'episode', 'media', 'annotation', 'comparison'];
 
+const SIGNATURE_WIDTH = 280;
+
 export function otherRecords({ changes }: PatientRecord): Change[] {
-  return changes.filter(({ type, record }) => !LAID_OUT.includes(type) && (type !== 'patientAlias' || record.merge));
+  // An alignment is only the server's working, and no part of the record.
+  const others = changes.filter(({ type }) => !LAID_OUT.includes(type) && type !== 'alignment');
+  return others.filter(({ type, record }) => type !== 'patientAlias' || record.merge);
 }
 
 /** Only reads, to put the records that a value names into words. */
@@ -50,8 +58,23 @@ function inWords(ledger: Ledger, type: ChangeType, values: Values): Record<strin
   );
 }
 
+function consentFacts(page: PatientRecord, consent: Consent): Record<string, Content> {
+  const { purposes, given, withdrawal, paperId, createdBy, createdAt } = consent;
+  const paper = page.media.find(({ id }) => id === paperId);
+  return {
+    ...Object.fromEntries(purposes.map((purpose) => [PURPOSE_NAMES[purpose], given?.wording[purpose]])),
+    'Signed by': given && `${given.signerName} (${given.signerRole})`,
+    // `drawingAsSvg` escapes every string.
+    Signature: given?.signature && new Markup(drawingAsSvg(drawSignature(given.signature, SIGNATURE_WIDTH), () => '')),
+    'Signed paper': paperId && (paper ? `The file with SHA-256 ${paper.sha256}` : 'No longer in this record'),
+    Reason: withdrawal?.reason,
+    Recorded: byline(page, createdBy, createdAt),
+  };
+}
+
 function factsOf(page: PatientRecord, ledger: Ledger, { type, record }: Change): Record<string, Content> {
   const told = ({ text, by, at }: ConflictSide): string => `${text}\n${byline(page, by, at)}`;
+  if (type === 'consent') return consentFacts(page, record);
   if (type === 'conflict') {
     const { subject, current, proposed, status, settledBy, settledAt } = record;
     const choice = `${status === 'current' ? 'The first' : 'The second'} was chosen by`;

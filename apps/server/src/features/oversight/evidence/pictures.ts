@@ -1,6 +1,7 @@
 import {
   type Annotation,
   type CaptionedPhoto,
+  comparedMarks,
   type Comparison,
   drawAnnotatedPhoto,
   drawComparison,
@@ -34,28 +35,27 @@ export async function annotatedPicture(
   { items, version, createdBy, createdAt }: Annotation,
   readPreview: ReadPreview,
 ): Promise<Buffer | null> {
-  const size = pixelSizeOf(photo);
   const caption = `Annotated copy, version ${version} · ${byline(record, createdBy, createdAt)}`;
-  return size && paint(drawAnnotatedPhoto({ mediaId: photo.id, size, items, caption }), [photo], readPreview);
-}
-
-function captioned(photo: Media): CaptionedPhoto | null {
-  const size = pixelSizeOf(photo);
-  return size && { mediaId: photo.id, size, title: PHASE_WORDS[photo.phase], subtitle: timeOf(photo.capturedAt) };
+  return pixelSizeOf(photo) && paint(drawAnnotatedPhoto({ photo, items, caption }), [photo], readPreview);
 }
 
 export async function comparisonPicture(
-  { patient }: PatientRecord,
+  { patient, annotations }: PatientRecord,
   comparison: Comparison,
   pair: { before: Media; after: Media },
   readPreview: ReadPreview,
 ): Promise<Buffer | null> {
-  const [before, after] = [captioned(pair.before), captioned(pair.after)];
-  if (!before || !after) return null;
+  if (!pixelSizeOf(pair.before) || !pixelSizeOf(pair.after)) return null;
+  const captioned = (photo: Media): CaptionedPhoto => {
+    const marks = comparedMarks(annotations, photo.id, comparison);
+    const items = marks?.shown ? marks.annotation.items : [];
+    return { photo, title: PHASE_WORDS[photo.phase], subtitle: timeOf(photo.capturedAt), items };
+  };
   const drawing = drawComparison({
-    before,
-    after,
-    alignment: filedAlignment(comparison, after.size, before.size),
+    before: captioned(pair.before),
+    after: captioned(pair.after),
+    wholePhotos: comparison.shown?.wholePhotos ?? true,
+    alignment: filedAlignment(comparison, pair),
     patient: { name: patient.fullName, identifiers: `MRN ${patient.mrn} · DOB ${patient.dob}` },
     remarks: [orderWarning(pair), comparison.note].flatMap((remark) => remark || []),
   });

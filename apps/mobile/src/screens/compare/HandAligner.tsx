@@ -1,3 +1,4 @@
+import { wholePane } from '@clinic-photos/domain';
 import type { Fit, Point } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -35,13 +36,13 @@ function Landmark({ at, number }: { at: Point; number: number }): ReactElement {
 }
 
 function nextStep({ before, after }: Landmarks): string {
-  if (before.length > after.length) return `Tap landmark ${after.length + 1} on the after photo`;
-  if (before.length < after.length) return `Tap landmark ${before.length + 1} on the before photo`;
-  if (before.length === 0) return 'Tap a landmark on the before photo';
-  return before.length === 1 ? 'Tap a second landmark, far from the first' : 'Tap near a landmark to move it';
+  if (before.length > after.length) return `Tap spot ${after.length + 1} on the after photo`;
+  if (before.length < after.length) return `Tap spot ${before.length + 1} on the before photo`;
+  if (before.length === 0) return 'Tap a spot on the before photo';
+  return before.length === 1 ? 'Tap a second spot, far from the first' : 'Tap near a spot to move it';
 }
 
-interface LandmarkEditorProps {
+interface HandAlignerProps {
   photos: Record<Role, ShownPhoto>;
   onAlign: (fit: Fit) => void;
   /** Offered where an alignment by hand is in place. */
@@ -49,11 +50,12 @@ interface LandmarkEditorProps {
   onCancel: () => void;
 }
 
-export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: LandmarkEditorProps): ReactElement {
+export function HandAligner({ photos, onAlign, onAutomatic, onCancel }: HandAlignerProps): ReactElement {
   const [room, onLayout] = useLayoutSize();
   const [history, setHistory] = useState<readonly Landmarks[]>([]);
   // The photos do not match yet, so each zooms by itself.
   const zooms = { before: useZoom(), after: useZoom() };
+  const panes = { before: wholePane(photos.before.media), after: wholePane(photos.after.media) };
   const landmarks = history.at(-1) ?? NONE;
   const { fit, problem } = alignByLandmarks(landmarks, { before: photos.before.media, after: photos.after.media });
   const undo = (): void => setHistory(history.slice(0, -1));
@@ -79,11 +81,11 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
     s: { label: 'Crosshair to the other photo', run: changePhoto },
     a: !!fit && { label: 'Align', run: () => onAlign(fit) },
     z: { label: 'Undo', run: undo },
-    Escape: { label: 'Cancel landmarks', run: onCancel },
+    Escape: { label: 'Cancel', run: onCancel },
   });
 
   return (
-    <View className="flex-1 gap-2">
+    <View className="flex-1 gap-2 py-2">
       <View aria-live="polite" className="min-h-16 justify-center px-4">
         <Text variant="headline" color={problem ? 'warning' : 'label'} className="text-center">
           {problem ?? nextStep(landmarks)}
@@ -91,15 +93,15 @@ export function LandmarkEditor({ photos, onAlign, onAutomatic, onCancel }: Landm
         <Text variant="footnote" color="secondary" className="text-center">
           {aim.at
             ? `${AIM_HINT} S changes the photo.`
-            : 'Choose spots that the treatment does not move, such as the corners of the eyes. Zoom in to be exact.'}
+            : 'Choose ones that the treatment does not move, such as the corners of the eyes. Zoom in to be exact.'}
         </Text>
       </View>
       <View testID="landmark-room" className="flex-1" onLayout={onLayout}>
         {room && (
-          <TwoPanes room={room} photos={photos} alignment={null} zooms={zooms} onTap={place}>
+          <TwoPanes room={room} photos={photos} panes={panes} zooms={zooms} doubleTap={false} onTap={place}>
             {(role, box) => (
               <>
-                <ComparedPhoto photo={{ ...photos[role], items: undefined }} box={box} />
+                <ComparedPhoto photo={{ ...photos[role], items: undefined }} pane={panes[role]} box={box} />
                 {landmarks[role].map((at, index) => (
                   <Landmark key={index} at={at} number={index + 1} />
                 ))}
