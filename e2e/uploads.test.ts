@@ -69,7 +69,7 @@ test('a refused change is discarded after a question, and an unreadable record s
   await device.goOnline();
 
   const uploads = await openUploads(page);
-  await uploadRows(page).getByText('Patient already exists').waitFor();
+  await uploadRows(page).getByText('MRN B-2 belongs to Bram Fictional').waitFor();
   await page.route(
     '**/sync?*',
     async (route) => {

@@ -1,4 +1,4 @@
-import { catalogueOf } from '@clinic-photos/domain';
+import { catalogueOf, isLost } from '@clinic-photos/domain';
 import type { ChartPhotos, Media } from '@clinic-photos/domain';
 
 const MARKS = {
@@ -39,7 +39,7 @@ export function marksOf(media: Media, retaken: boolean): Mark[] {
   return [
     retaken && MARKS.retaken,
     media.patientChanges.some(({ wasUnidentified }) => !wasUnidentified) && MARKS.refiled,
-    media.recovered && MARKS.recovered,
+    media.recovered && !isLost(media) && MARKS.recovered,
     media.clockSkewed && MARKS.clock,
   ].filter((mark) => mark !== false);
 }

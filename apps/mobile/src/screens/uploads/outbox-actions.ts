@@ -12,7 +12,7 @@ export function retry(engine: Engine, item?: OutboxItem): Promise<void> {
 
 export async function offerDiscard(engine: Engine, item: OutboxItem, owner: string | null): Promise<void> {
   const confirmed = await confirm({
-    title: `Discard this ${item.label.toLowerCase()}?`,
+    title: `Discard this ${item.label.replace(/:.*/, '').toLowerCase()}?`,
     message: `${owner ? `It is for ${owner}. ` : ''}It is only on this device, and will be gone for good. No photo is removed.`,
     confirmLabel: 'Discard',
     cancelLabel: 'Keep',
