@@ -142,6 +142,7 @@ test('a merge fills empty fields, asks about the rest, keeps the old MRN, and ca
   const { patientId } = await api.post(`/patients/${duplicate.patientId}/unmerge`, { reason: 'Two people' });
   expect((await api.get('/patients?mrn=kept-l')).items).toMatchObject([{ id: patientId, ...details }]);
   expect(await api.get(`/patients/${kept.patientId}`)).toMatchObject({ sex: 'unknown', diagnosisTitle: null });
+  expect(await conflictsOf(kept.patientId)).toMatchObject([{ status: 'current' }]);
   expect((await api.get(`/media?patientId=${kept.patientId}`)).items).toMatchObject([{ id: own.id }]);
   expect((await api.get(`/media?patientId=${duplicate.patientId}`)).items).toHaveLength(2);
   expect(await versionsOf(before.id)).toMatchObject([{ patientId }]);

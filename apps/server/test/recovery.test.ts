@@ -63,7 +63,7 @@ test("a therapist's device changes nothing that it cannot prove, and its merges 
 
   const stamp = { clinicId: later.clinicId, seq: 1, changedAt: '2999-01-01T00:00:00.000Z' };
   await resend([
-    { type: 'patient', record: { ...recordOf(first.patientId), ...stamp, fullName: 'Forged' } },
+    { type: 'patient', record: { ...recordOf(first.patientId), ...stamp, fullName: 'Forged', dob: 'soon' } },
     { type: 'patient', record: { ...later, ...stamp, deleted: true, deleteReason: 'Forged' } },
     { type: 'patientAlias', record: { ...stamp, id: later.id, patientId: first.patientId } },
     { type: 'annotation', record: { ...recordOf(annotationId), id: randomUUID(), createdBy: doctor.user.id } },
@@ -71,6 +71,7 @@ test("a therapist's device changes nothing that it cannot prove, and its merges 
   expect(await api.get(`/patients/${later.id}`)).toEqual(later);
   expect((await api.get(`/patients/${first.patientId}`)).fullName).toBe('Sample Patient');
   expect((await api.get(`/annotations?mediaId=${photo.id}`)).items).toEqual([]);
+  expect((await openConflicts()).map(({ label }) => label).sort()).toEqual(['Deletion', 'Merge', 'Name']);
   for (const { id } of await openConflicts()) await api.post(`/conflicts/${id}/settle`, { keep: 'current' });
 
   await resend();

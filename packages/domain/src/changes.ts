@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { valuesSchema } from './fields';
 import { changeSchema } from './records';
 import { roleSchema } from './roles';
 
@@ -22,7 +23,7 @@ export const MAX_LOST_RECORDS = 200;
 /** The records that a device holds from a history that the server has lost, exactly as it was sent them. */
 export const lostRecordsSchema = z.object({
   cursor: z.string().max(200),
-  changes: z.array(z.object({ type: z.string(), record: z.looseObject({ id: z.guid() }) })).max(MAX_LOST_RECORDS),
+  changes: z.array(z.object({ type: z.string(), record: valuesSchema })).max(MAX_LOST_RECORDS),
 });
 export const missingFilesSchema = z.object({ missingFiles: z.array(z.string()) });
 

@@ -49,8 +49,17 @@ export const fractionSchema = z.number(FRACTION_RULE).min(0, FRACTION_RULE).max(
 
 export const reasonSchema = paragraphSchema('A reason', 1, 500);
 
+const MAX_NESTING = 16;
+
+function isShallow(value: unknown, levels = MAX_NESTING): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return levels > 0 && Object.values(value).every((part) => isShallow(part, levels - 1));
+}
+
 /** Some of a record's fields, by name. */
-export const valuesSchema = z.record(z.string(), z.unknown());
+export const valuesSchema = z
+  .record(z.string(), z.unknown())
+  .refine((values) => isShallow(values), `Values can be nested ${MAX_NESTING} deep`);
 export type Values = z.infer<typeof valuesSchema>;
 
 /** What an edit's author saw in the fields that they change. Where one has changed since, a conflict opens. */

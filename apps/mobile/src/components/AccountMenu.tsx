@@ -68,6 +68,7 @@ export function AccountMenu(): ReactElement {
   const user = useSessionUser();
   const navigation = useNavigation();
   const canRead = useCan('readCharts');
+  const canFile = useCan('writeCharts');
   const wide = useIsWide();
   const passkey = usePasskey();
   const turnTo = passkey.state === 'on' ? 'off' : passkey.state === 'off' && 'on';
@@ -89,6 +90,7 @@ export function AccountMenu(): ReactElement {
                 } as const,
               ]
             : []),
+          ...(canFile ? [{ label: 'Needs filing', icon: 'file-tray-outline', onPress: () => navigation.navigate('NeedsFiling') } as const] : []),
           ...(wide && host.hearsKeyboard
             ? [{ label: 'Keyboard shortcuts', icon: 'keypad-outline', onPress: showShortcuts } as const]
             : []),

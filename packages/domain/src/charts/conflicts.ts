@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { isSameValue, type Values, valuesOf } from '../fields';
 import type { ConflictSide } from '../records/conflict';
 import { type AnyRecord, type ChangeType, chartIdOf, type RecordOf } from '../records/definition';
@@ -88,6 +89,15 @@ export function differs(record: object, values: Values): boolean {
   return Object.entries(values).some(([field, value]) => !isSameValue((record as Values)[field], value));
 }
 
+/** For values that came from outside, but not as an operation's input: whether every operation would take them. */
+export function areValid(ledger: Ledger, type: ChangeType, record: object, values: Values): boolean {
+  const { schema, operations } = ledger.definitionOf(type);
+  const shapes = Object.values(operations).map(({ input }) => input.shape as Record<string, z.ZodType | undefined>);
+  const isTaken = ([field, value]: [string, unknown]): boolean =>
+    value === null || shapes.every((shape) => shape[field]?.safeParse(value).success ?? true);
+  return Object.entries(values).every(isTaken) && schema.safeParse({ ...record, ...values }).success;
+}
+
 /** A reference means something only in the chart where its author chose it, so that chart goes with it. */
 export function withChart(ledger: Ledger, type: ChangeType, values: Values, chartId: string): Values {
   return linksOf(ledger, type, values).length > 0 ? { patientId: ledger.resolveChartId(chartId), ...values } : values;
@@ -128,7 +138,7 @@ export function edit<Type extends ChangeType>(
     const hasChanged = (field: string): boolean =>
       field in seen && [seen, group].every((other) => !isSameValue((record as Values)[field], other[field]));
     if (goesWithChart || !Object.keys(group).some(hasChanged)) Object.assign(fresh, given);
-    else openConflict(ledger, type, record, label, { values: group, reason });
+    else openConflict(ledger, type, record, label, { values: areValid(ledger, type, record, group) ? group : given, reason });
   }
   if (Object.keys(fresh).length > 0) change(ledger, type, record, fresh as typeof wanted, reason);
 }

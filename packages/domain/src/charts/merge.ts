@@ -135,7 +135,7 @@ export function undoMerge(ledger: Ledger, alias: PatientAlias, newMrn: string | 
   const id = ledger.newId('patient');
   ledger.create('patient', id, [mrnKey(mrn)], () => draftPatient(ledger, id, { ...merge.duplicate, mrn }));
 
-  const undone = { reason, by: ledger.occasion.userId, at: ledger.occasion.madeAt };
+  const undone = { patientId: id, reason, by: ledger.occasion.userId, at: ledger.occasion.madeAt };
   ledger.save('patientAlias', { ...alias, patientId: id, merge: { ...merge, undone } });
   for (const { type, record } of contentsOf(ledger, kept.id)) {
     const follows = Object.values(
@@ -144,6 +144,13 @@ export function undoMerge(ledger: Ledger, alias: PatientAlias, newMrn: string | 
     if (!follows && record.formerChartIds?.includes(alias.id)) change(ledger, type, record, { patientId: id }, reason);
   }
 
+  for (const conflict of ledger.inChart('conflict', kept.id)) {
+    // What the merge asked about was another person's, and they have it again.
+    const isFromMerge = conflict.status === 'open' && conflict.createdAt === merge.at && conflict.createdBy === merge.by;
+    const closed = { status: 'current', settledBy: undone.by, settledAt: undone.at } as const;
+    if (conflict.targetId === alias.id) ledger.save('conflict', { ...conflict, patientId: id });
+    else if (isFromMerge) ledger.save('conflict', { ...conflict, ...closed });
+  }
   const filled = kept.edits?.find((made) => made.id === merge.changeId);
   if (filled && !differs(kept, filled.to)) change(ledger, 'patient', kept, filled.from, reason);
   ledger.audits.push({ action: 'restore', targetType: 'patientAlias', targetId: alias.id, patientId: kept.id, reason });

@@ -9,7 +9,7 @@ import {
   RECORD_OPERATIONS,
   type Report,
 } from '../records';
-import { byLabel, differs, edit, makerOf, openConflict, PATIENT_LABEL, withChart } from './conflicts';
+import { areValid, byLabel, differs, edit, makerOf, openConflict, PATIENT_LABEL, withChart } from './conflicts';
 import { chartExists, chartForNewWork } from './intake';
 import { derivedId, type Ledger } from './ledger';
 import { arrive, change, cutLooseEnds, linksOf } from './moves';
@@ -27,7 +27,7 @@ function attempt(ledger: Ledger, work: (ledger: Ledger) => void, instead: () => 
 function leaveToDoctor(ledger: Ledger, type: ChangeType, held: AnyRecord, values: Values, reason?: string): void {
   const groups = 'patientId' in values ? new Map([[PATIENT_LABEL, values]]) : byLabel(ledger, type, values);
   for (const [label, group] of groups) {
-    if (differs(held, group)) openConflict(ledger, type, held, label, { values: group, reason });
+    if (differs(held, group) && areValid(ledger, type, held, group)) openConflict(ledger, type, held, label, { values: group, reason });
   }
 }
 

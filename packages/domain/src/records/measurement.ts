@@ -102,7 +102,7 @@ export const MEASUREMENT = {
   home: 'chart',
   references: { mediaId: { type: 'media', whenItLeaves: 'follow' } },
   fields: {},
-  describe: ({ version }) => `version ${version}`,
+  describe: (measurement) => `${inWords(measurement)}, version ${measurement.version}`,
   operations: {
     measure: defineOperation({
       label: 'Measurement',

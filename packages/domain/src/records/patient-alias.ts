@@ -18,7 +18,7 @@ export const patientAliasSchema = z.object({
       ...deedFields,
       changeId: z.string(),
       duplicate: storedDetailsSchema,
-      undone: z.object(deedFields).optional(),
+      undone: z.object({ ...deedFields, patientId: z.string() }).optional(),
     })
     .optional(),
 });

@@ -3,11 +3,13 @@ import {
   changeSchema,
   chartIdOf,
   ERROR_CODES,
+  idSchema,
   newUserSchema,
   recover,
   type Report,
   roleCan,
   type User,
+  type Values,
 } from '@clinic-photos/domain';
 import { isoTime } from '../../../runtime/clock';
 import { Refusal } from '../../../runtime/errors';
@@ -87,13 +89,13 @@ export async function recoverRecords(
   vault: FileVault,
   { role }: Caller,
   cursor: Cursor & Issue,
-  sent: { type: string; record: { id: string; proof?: unknown } }[],
+  sent: { type: string; record: Values }[],
 ): Promise<string[]> {
   await requireLoss(write, cursor);
   const missingFiles: string[] = [];
   for (const raw of sent) {
     const change = changeSchema.safeParse(raw).data;
-    if (change?.record.clinicId !== write.clinicId) continue;
+    if (change?.record.clinicId !== write.clinicId || !idSchema.safeParse(change.record.id).success) continue;
     const { type, record } = change;
     const isProven = raw.record.proof === write.proofOf(type, raw.record);
     const report = { isProven, isByDoctor: roleCan(role, 'writeCharts') };

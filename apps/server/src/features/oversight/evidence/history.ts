@@ -19,7 +19,7 @@ import {
 } from '@clinic-photos/domain';
 import { type Content, facts, html, Markup } from './html';
 import type { PatientRecord } from './record';
-import { byline } from './wording';
+import { byline, numberFiles } from './wording';
 
 /** These have parts of their own in an export. Any other type is written out from its definition. */
 const LAID_OUT: readonly ChangeType[] = ['patient', 'episode', 'media', 'annotation', 'comparison'];
@@ -88,7 +88,9 @@ function factsOf(page: PatientRecord, ledger: Ledger, { type, record }: Change):
     return { ...inWords(ledger, 'patient', duplicate), Merged: byline(page, by, at), Reason: reason, Undone: undoing };
   }
   const { by, at } = makerOf(record);
-  return { ...inWords(ledger, type, valuesOf(record, Object.keys(RECORDS[type].fields))), Made: byline(page, by, at) };
+  const file = 'mediaId' in record && numberFiles(page.media).get(record.mediaId);
+  const values = inWords(ledger, type, valuesOf(record, Object.keys(RECORDS[type].fields)));
+  return { Of: file && html`<a href="#file-${file}">File ${file}</a>`, ...values, Made: byline(page, by, at) };
 }
 
 function correctionRows(page: PatientRecord, ledger: Ledger): Markup[] {

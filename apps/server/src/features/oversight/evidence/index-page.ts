@@ -1,6 +1,6 @@
 import {
   type Annotation,
-  type Comparison,
+  type Comparison, describeEpisodeDate, firstCapturedAt,
   type Media,
   MINUTE_MS,
   notesOf,
@@ -61,11 +61,14 @@ function annotationPart(page: Page, { id, mediaId, version, items, createdBy, cr
 function filePart(page: Page, media: Media): Markup {
   const [number, path, absence] = [page.numbers.get(media.id), page.paths.get(media.id), page.absences.get(media.id)];
   const title = `File ${number} · ${PHASE_WORDS[media.phase]}`;
+  const firstDate = firstCapturedAt(media);
   const details = facts({
     View: media.view && viewName(media.view, page.shotLists),
     'Body site': [media.bodySite, media.side].filter(Boolean).join(', '),
     'File name': media.fileName,
     Captured: byline(page, media.capturedBy, media.capturedAt),
+    'First dated': firstDate && timeOf(firstDate),
+    Shown: [media.flipped && 'mirrored', media.rotation && `turned ${media.rotation}°`].filter(Boolean).join(', '),
     Received: media.receivedAt && timeOf(media.receivedAt),
     Clock: media.clockSkewed && 'The device’s clock was wrong, so the time of capture is in doubt.',
     Recovered: media.recovered && 'A device sent it again after the server was restored.',
@@ -94,10 +97,11 @@ function filePart(page: Page, media: Media): Markup {
 function episodeParts(page: Page): Content {
   const known = new Set(page.episodes.map(({ id }) => id));
   const others = page.media.filter(({ episodeId }) => !known.has(episodeId));
-  const episodes = page.episodes.map(({ id, title, procedureDate }) => {
+  const episodes = page.episodes.map((episode) => {
+    const { id, title, procedureDate, deleted } = episode;
     const files = page.media.filter(({ episodeId }) => episodeId === id).map((media) => filePart(page, media));
     return html`<h2><bdi>${title}</bdi></h2>
-      <p>Procedure date ${procedureDate}</p>
+      <p>${describeEpisodeDate(episode)} ${procedureDate}${deleted && '. It was removed, or merged into another.'}</p>
       ${files}`;
   });
   return [
