@@ -6,7 +6,10 @@ import { patientForm } from './screens/patient-form';
 import { openPatient, patientRows, searchPatients } from './screens/patient-list';
 import { accessibilityProblems, expect, PATIENT, screenshot, seedChart, test } from './support';
 
-test('an edit that meets a colleague’s is a conflict, which a therapist sees and a doctor settles', async ({ clinic, openDevice }) => {
+test('an edit that meets a colleague’s is a conflict, which a therapist sees and a doctor settles', async ({
+  clinic,
+  openDevice,
+}) => {
   const { api } = clinic.doctor;
   const { patient, photos } = await seedChart(clinic, { photos: [{ phase: 'pre' }] });
   const [{ page }, desk] = await Promise.all([openDevice({ size: 'phone' }), openDevice({ role: 'therapist' })]);
@@ -14,7 +17,10 @@ test('an edit that meets a colleague’s is a conflict, which a therapist sees a
   await button(page, 'Edit patient').click();
   await fill(patientForm(page), { 'Date of birth': '1980-06-01' });
   await api.send('PATCH', `/patients/${patient.id}`, JSON.stringify({ dob: '1981-01-06' }));
-  await api.post(`/media/${photos[0].id}/delete`, { reason: 'Wrong patient', seen: { patientId: photos[0].episodeId } });
+  await api.post(`/media/${photos[0].id}/delete`, {
+    reason: 'Wrong patient',
+    seen: { patientId: photos[0].episodeId },
+  });
   await openPatient(desk.page, PATIENT.fullName);
   await shown(desk.page, 'conflict').waitFor();
   await button(patientForm(page), 'Save').dblclick();
@@ -29,6 +35,7 @@ test('an edit that meets a colleague’s is a conflict, which a therapist sees a
   await button(page, 'Back').click();
   await shown(page, 'needs-filing-row').click();
   await shown(page, 'conflict').getByText(PATIENT.mrn).waitFor();
+  await page.getByText('Conflict settled').waitFor({ state: 'hidden' });
   await screenshot(page, 'conflict-list');
   await button(shown(page, 'conflict'), /^Use /).click();
   await page.getByText('Nothing needs filing').waitFor();
@@ -74,6 +81,8 @@ test('a merge and a deletion are both undone, and the admin reads their reasons'
   await expect.poll(async () => (await api.get('/patients?mrn=TW-2')).items).toMatchObject([twin]);
 
   await openTab(admin.page, 'Audit Log');
-  await auditEvents(admin.page).getByText(/^Taken .*\sReason: Thought it was blurred/).waitFor();
+  await auditEvents(admin.page)
+    .getByText(/^Taken .*\sReason: Thought it was blurred/)
+    .waitFor();
   await screenshot(admin.page, 'audit-reasons');
 });

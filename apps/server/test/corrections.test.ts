@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
-import { addChart, addMedia, newPatient, refusal, useWorld } from './fixtures';
+import { addChart, addMedia, newMedia, newPatient, refusal, useWorld } from './fixtures';
 
 const world = useWorld();
 let colleague;
@@ -179,4 +179,21 @@ test('a patient in Needs filing gets their chart once their MRN is corrected to 
     id: patient.id,
     fullName: 'Al Renamed',
   });
+});
+
+test('a stale correction of many photos opens one conflict for each, and a repeat opens no more', async () => {
+  const { api } = world;
+  const chart = await addChart(api);
+  const media = await Promise.all(
+    Array.from({ length: 30 }, () => api.post('/media', newMedia(chart, Buffer.from('x')))),
+  );
+  const correction = {
+    changeId: randomUUID(),
+    mediaIds: media.map(({ id }) => id),
+    phase: 'post',
+    seen: { phase: 'intra' },
+  };
+  await api.post('/media/refile', correction);
+  expect((await api.post('/media/refile', correction)).items.map(({ phase }) => phase)).toEqual(media.map(() => 'pre'));
+  expect(await conflictsOf(chart.patientId)).toHaveLength(30);
 });

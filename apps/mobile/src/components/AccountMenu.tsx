@@ -90,7 +90,15 @@ export function AccountMenu(): ReactElement {
                 } as const,
               ]
             : []),
-          ...(canFile ? [{ label: 'Needs filing', icon: 'file-tray-outline', onPress: () => navigation.navigate('NeedsFiling') } as const] : []),
+          ...(canFile
+            ? [
+                {
+                  label: 'Needs filing',
+                  icon: 'file-tray-outline',
+                  onPress: () => navigation.navigate('NeedsFiling'),
+                } as const,
+              ]
+            : []),
           ...(wide && host.hearsKeyboard
             ? [{ label: 'Keyboard shortcuts', icon: 'keypad-outline', onPress: showShortcuts } as const]
             : []),

@@ -138,7 +138,11 @@ export function edit<Type extends ChangeType>(
     const hasChanged = (field: string): boolean =>
       field in seen && [seen, group].every((other) => !isSameValue((record as Values)[field], other[field]));
     if (goesWithChart || !Object.keys(group).some(hasChanged)) Object.assign(fresh, given);
-    else openConflict(ledger, type, record, label, { values: areValid(ledger, type, record, group) ? group : given, reason });
+    else
+      openConflict(ledger, type, record, label, {
+        values: areValid(ledger, type, record, group) ? group : given,
+        reason,
+      });
   }
   if (Object.keys(fresh).length > 0) change(ledger, type, record, fresh as typeof wanted, reason);
 }

@@ -146,7 +146,8 @@ export function undoMerge(ledger: Ledger, alias: PatientAlias, newMrn: string | 
 
   for (const conflict of ledger.inChart('conflict', kept.id)) {
     // What the merge asked about was another person's, and they have it again.
-    const isFromMerge = conflict.status === 'open' && conflict.createdAt === merge.at && conflict.createdBy === merge.by;
+    const isFromMerge =
+      conflict.status === 'open' && conflict.createdAt === merge.at && conflict.createdBy === merge.by;
     const closed = { status: 'current', settledBy: undone.by, settledAt: undone.at } as const;
     if (conflict.targetId === alias.id) ledger.save('conflict', { ...conflict, patientId: id });
     else if (isFromMerge) ledger.save('conflict', { ...conflict, ...closed });

@@ -27,7 +27,8 @@ function attempt(ledger: Ledger, work: (ledger: Ledger) => void, instead: () => 
 function leaveToDoctor(ledger: Ledger, type: ChangeType, held: AnyRecord, values: Values, reason?: string): void {
   const groups = 'patientId' in values ? new Map([[PATIENT_LABEL, values]]) : byLabel(ledger, type, values);
   for (const [label, group] of groups) {
-    if (differs(held, group) && areValid(ledger, type, held, group)) openConflict(ledger, type, held, label, { values: group, reason });
+    if (differs(held, group) && areValid(ledger, type, held, group))
+      openConflict(ledger, type, held, label, { values: group, reason });
   }
 }
 

@@ -141,7 +141,9 @@ function editPatient(ledger: Ledger, { seen, ...values }: z.infer<typeof patient
   }
   const patient = getPatient(ledger, id);
   const edited = { ...patient, ...values };
-  const isOwnChart = [id, ownChartId(id), ledger.find('patientAlias', id)?.merge?.undone?.patientId].includes(patient.id);
+  const isOwnChart = [id, ownChartId(id), ledger.find('patientAlias', id)?.merge?.undone?.patientId].includes(
+    patient.id,
+  );
   const staysSamePerson = isSamePerson(patient, edited) && mrnKey(patient.mrn) === mrnKey(edited.mrn);
   // Whoever corrected a duplicate did not mean to give another person's name or MRN to the chart that it joined.
   if (!isOwnChart && !staysSamePerson) throw alreadyMerged();

@@ -1,4 +1,4 @@
-import { recordName } from '@clinic-photos/domain';
+import { PATIENT_LABEL, recordName } from '@clinic-photos/domain';
 import type { Conflict, ConflictSide, Media } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useMutation } from '@tanstack/react-query';
@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { errorMessage } from '@/components/error-message';
 import { Icon } from '@/components/Icon';
 import { Thumbnail } from '@/components/media/Thumbnail';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useCan, useEngine } from '@/engine';
@@ -16,9 +17,21 @@ import { formatClockTime } from '@/format/clock-time';
 import { formatDate } from '@/format/dates';
 import { describeMedia, PHASE_NAMES } from '@/format/media';
 import { inlineName } from '@/format/names';
+import { formatCount } from '@/format/numbers';
 import { useChart } from '@/hooks/useChart';
 import { useDirectory, useStaffName } from '@/hooks/useDirectory';
 import { cx } from '@/theme';
+
+const MOST_IN_CHART = 3;
+/** The next card slides under the finger, and the second half of a double tap must not settle it. */
+const PAUSE_MS = 600;
+let lastChoiceAt = -Infinity;
+
+function isDeliberate(): boolean {
+  const isTooSoon = performance.now() - lastChoiceAt < PAUSE_MS;
+  if (!isTooSoon) lastChoiceAt = performance.now();
+  return !isTooSoon;
+}
 
 /** The photo that a conflict is about, itself or through its marks. */
 function photoOf({ targetId }: Conflict, chart: Chart | null | undefined): Media | undefined {
@@ -94,6 +107,7 @@ export function ConflictCard({ conflict, inChart, className }: ConflictCardProps
   const facts = [
     owner,
     photo ? describeMedia(photo) : record,
+    conflict.label === PATIENT_LABEL && 'The second change was made without seeing it in this chart.',
     !canSettle && 'A doctor will choose between them.',
   ].filter(Boolean);
   return (
@@ -121,9 +135,24 @@ export function ConflictCard({ conflict, inChart, className }: ConflictCardProps
           side={conflict[keep]}
           words={wordsOf(conflict[keep], inChart ? patientId : null)}
           isCurrent={keep === 'current'}
-          onChoose={canSettle ? () => !isPending && settle(keep) : null}
+          onChoose={canSettle ? () => !isPending && isDeliberate() && settle(keep) : null}
         />
       ))}
     </Card>
+  );
+}
+
+/** A chart's first few conflicts, beginning with those about the details that they stand under. */
+export function ChartConflicts({ conflicts }: { conflicts: readonly Conflict[] }): ReactElement {
+  const place = ({ targetType }: Conflict): number => (targetType === 'patient' ? 0 : 1);
+  const shown = [...conflicts].sort((first, second) => place(first) - place(second)).slice(0, MOST_IN_CHART);
+  const more = conflicts.length - shown.length;
+  return (
+    <>
+      {shown.map((conflict) => (
+        <ConflictCard key={conflict.id} conflict={conflict} inChart />
+      ))}
+      {more > 0 && <Notice tone="warning" message={`This chart has ${formatCount(more, 'more conflict')}.`} />}
+    </>
   );
 }

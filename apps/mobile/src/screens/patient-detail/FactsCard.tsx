@@ -7,7 +7,7 @@ import { Fact } from '@/components/chart/Fact';
 import { formatDate } from '@/format/dates';
 import { SEX_NAMES } from '@/format/patient';
 import { useDirectory } from '@/hooks/useDirectory';
-import { ConflictCard } from '@/screens/conflicts/ConflictCard';
+import { ChartConflicts } from '@/screens/conflicts/ConflictCard';
 import { cx } from '@/theme';
 
 const COLUMN = 'flex-1 px-4';
@@ -48,9 +48,7 @@ export function FactsCard({ patient, oneLine }: { patient: Patient; oneLine: boo
           />
         </View>
       </Card>
-      {conflicts.map((conflict) => (
-        <ConflictCard key={conflict.id} conflict={conflict} inChart />
-      ))}
+      <ChartConflicts conflicts={conflicts} />
     </>
   );
 }

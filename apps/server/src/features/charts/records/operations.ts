@@ -29,30 +29,38 @@ export type AuthoredWrite = Write<Actor & { userId: string }>;
 
 type Row = Pick<RecordRow, 'id' | 'body' | 'origin'>;
 const NOT_LOADED = new Error('A record has yet to be loaded');
+/** Past this many, a run goes on as if unloaded records were absent, and they are then loaded together. */
+const MOST_STOPS = 12;
 
 /** Operations are pure and never wait. One that asks for what is not loaded is stopped, and run again once that is. */
 class LoadedRecords implements RecordSource {
   private readonly records = new Map<string, { record: AnyRecord; origin: string } | null>();
   private readonly charts = new Map<string, AnyRecord[]>();
   private readonly mrns = new Map<string, string | undefined>();
-  private nextLoad: () => Promise<unknown> = () => Promise.resolve();
+  private readonly loads: (() => Promise<unknown>)[] = [];
+  private stops = 0;
 
   constructor(private readonly scope: Scope) {}
 
   async run<Result>(work: () => Result): Promise<Result> {
     for (;;) {
       try {
-        return work();
+        const result = work();
+        if (this.loads.length === 0) return result;
       } catch (error) {
-        if (error !== NOT_LOADED) throw error;
-        await this.nextLoad();
+        if (this.loads.length === 0) throw error;
       }
+      this.stops++;
+      for (const load of this.loads.splice(0)) await load();
     }
   }
 
   find<Type extends ChangeType>(type: Type, id: string): RecordOf<Type> | undefined {
     const held = this.records.get(`${type} ${id}`);
-    if (held === undefined) this.stopFor(async () => this.keep(type, await selectRow(this.scope, { type, id }), [id]));
+    if (held === undefined) {
+      this.loads.push(async () => this.keep(type, await selectRow(this.scope, { type, id }), [id]));
+      if (this.stops < MOST_STOPS) throw NOT_LOADED;
+    }
     return held?.record as RecordOf<Type> | undefined;
   }
 
@@ -105,7 +113,7 @@ class LoadedRecords implements RecordSource {
   }
 
   private stopFor(load: () => Promise<unknown>): never {
-    this.nextLoad = load;
+    this.loads.push(load);
     throw NOT_LOADED;
   }
 }

@@ -1,6 +1,8 @@
 import {
   type Annotation,
-  type Comparison, describeEpisodeDate, firstCapturedAt,
+  type Comparison,
+  describeEpisodeDate,
+  firstCapturedAt,
   type Media,
   MINUTE_MS,
   notesOf,
