@@ -1,9 +1,9 @@
-import { CHART_TYPES, HELD_VERSION, type Media } from '@clinic-photos/domain';
+import { type Change, CHART_TYPES, HELD_VERSION, type Media } from '@clinic-photos/domain';
 import type { Entry } from '../outbox/entry';
 import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
 import type { Chart } from '../types';
-import { applyUnsent } from './unsent-changes';
+import { Overlay } from './unsent-changes';
 
 /** The chart, and every other that an unsent refile, merge or filing moves records to or from. */
 export function linkedChartIds(chartId: string, directory: RecordSet, entries: readonly Entry[]): Set<string> {
@@ -23,6 +23,19 @@ function byCapture(first: Media, second: Media): number {
 
 type ChartSource = Pick<Replica, 'directory' | 'readCharts' | 'bookmark'>;
 
+/** A watched chart reads the same array until the replica changes, and so keeps its overlay. */
+const overlays = new WeakMap<Change[], Overlay>();
+
+function overlayOn(directory: RecordSet, stored: Change[]): Overlay {
+  const known = overlays.get(stored);
+  if (known) return known;
+  const synced = new RecordSet(directory);
+  for (const change of stored) synced.putIfNewer(change);
+  const overlay = new Overlay(synced);
+  overlays.set(stored, overlay);
+  return overlay;
+}
+
 /** The directory and these charts, with the outbox laid over them. */
 export async function readRecords(
   ids: readonly string[],
@@ -30,14 +43,11 @@ export async function readRecords(
   entries: readonly Entry[],
 ): Promise<RecordSet> {
   const { directory, bookmark } = replica;
-  const synced = new RecordSet(directory);
   const chartIds = new Set(ids.flatMap((id) => [...linkedChartIds(id, directory, entries)]));
-  for (const change of await replica.readCharts([...chartIds])) synced.putIfNewer(change);
-  const records = new RecordSet(synced);
+  const overlay = overlayOn(directory, await replica.readCharts([...chartIds]));
   const showsHere = ({ envelope }: Entry): boolean =>
     envelope.chartIds.length === 0 || envelope.chartIds.some((id) => chartIds.has(directory.resolvePatientId(id)));
-  applyUnsent(records, entries.filter(showsHere), bookmark.position);
-  return records;
+  return new RecordSet(overlay.lay(entries.filter(showsHere), bookmark.position));
 }
 
 export async function buildChart(chartId: string, replica: ChartSource, entries: readonly Entry[]): Promise<Chart> {

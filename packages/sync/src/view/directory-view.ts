@@ -14,7 +14,7 @@ import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
 import type { Directory, ListedType } from '../types';
 import { PatientIndex } from './patient-index';
-import { applyUnsent } from './unsent-changes';
+import { Overlay } from './unsent-changes';
 
 const UNLISTED: readonly ChangeType[] = [...CHART_TYPES, 'patient', 'patientAlias', 'bundle', 'conflict', 'user'];
 const LISTED_TYPES = RECORD_TYPES.filter((type) => !UNLISTED.includes(type)) as ListedType[];
@@ -48,6 +48,7 @@ export class DirectoryView {
   directory = EMPTY_DIRECTORY;
   records = new RecordSet();
   index = new PatientIndex();
+  private overlay: Overlay | null = null;
   private overlaidIds: string[] = [];
 
   constructor(
@@ -59,8 +60,8 @@ export class DirectoryView {
 
   /** `pulled` is what changed in the replica, or null where anything may have. */
   refresh(pulled: readonly Change[] | null): void {
-    const records = new RecordSet(this.replica.directory);
-    applyUnsent(records, this.outbox.entries, this.replica.bookmark.position);
+    if (!this.overlay || pulled?.length !== 0) this.overlay = new Overlay(this.replica.directory);
+    const records = this.overlay.lay(this.outbox.entries, this.replica.bookmark.position);
     this.records = records;
 
     const overlaidIds = patientsAndAliasesOf(records).map(({ id }) => id);

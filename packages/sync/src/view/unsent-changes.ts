@@ -13,7 +13,8 @@ import {
   Refusal,
 } from '@clinic-photos/domain';
 import { type Entry, type Envelope, isStuck, isUnsent, uploadStateOf } from '../outbox/entry';
-import type { RecordSet } from '../replica/record-set';
+import type { Operation } from '../outbox/operations';
+import { RecordSet } from '../replica/record-set';
 
 type Maker = Pick<Envelope, 'id' | 'clinicId' | 'authorId' | 'deviceId' | 'queuedAt'>;
 
@@ -51,24 +52,50 @@ export function unsentMedia(entry: Entry, body: NewMedia): Media {
   return { ...draftMedia(occasionOf(envelope), body), ...stamp };
 }
 
-/** Lays the outbox over records from a replica that has pulled as far as `position`. */
-export function applyUnsent(records: RecordSet, entries: readonly Entry[], position: number): void {
-  for (const entry of entries) {
-    const { envelope, operation, receipt } = entry;
-    if (!operation || operation.kind === 'logEvent' || operation.kind === 'resendFile') continue;
-    // A stuck edit must not pass for the truth. A stuck create still shows, since it exists nowhere else.
-    const isPulled = receipt !== null && receipt.position <= position;
-    if (!envelope.creates && (isPulled || isStuck(entry))) continue;
+/** A stuck edit must not pass for the truth. A stuck create still shows, since it exists nowhere else. */
+function shows(entry: Entry, position: number): boolean {
+  const isPulled = entry.receipt !== null && entry.receipt.position <= position;
+  return entry.operation !== null && (entry.envelope.creates !== null || !(isPulled || isStuck(entry)));
+}
+
+/** The outbox, laid over records from the replica. While the queue only grows, only its new items are applied. */
+export class Overlay {
+  private records: RecordSet;
+  private laid: (Operation | null)[] = [];
+
+  /** A change of `synced` needs a new overlay. */
+  constructor(private readonly synced: RecordSet) {
+    this.records = new RecordSet(synced);
+  }
+
+  /** `position` is how far the replica has pulled. A later call may add to the result. */
+  lay(entries: readonly Entry[], position: number): RecordSet {
+    const shown = entries.filter((entry) => shows(entry, position));
+    if (this.laid.some((operation, at) => operation !== shown[at]?.operation)) {
+      [this.records, this.laid] = [new RecordSet(this.synced), []];
+    }
+    for (const entry of shown.slice(this.laid.length)) {
+      this.apply(entry);
+      this.laid.push(entry.operation);
+    }
+    for (const entry of shown) {
+      // This device knows better than the server how its own upload is going.
+      const media = entry.envelope.fileBytes !== null && this.records.get('media', entry.envelope.id);
+      const uploadState = uploadStateHere(entry);
+      if (!media || media.uploadState === uploadState || this.synced.get('media', media.id)?.uploadState === 'stored') continue;
+      this.records.put('media', { ...media, uploadState });
+    }
+    return this.records;
+  }
+
+  private apply({ envelope, operation }: Entry): void {
+    if (!operation || operation.kind === 'logEvent' || operation.kind === 'resendFile') return;
     try {
       const deed = { name: operation.kind, input: operation.body, targetId: envelope.alters[0] ?? '' };
-      for (const { type, record } of foresee(records, envelope, deed).saved) records.put(type, record);
+      for (const { type, record } of foresee(this.records, envelope, deed).saved) this.records.put(type, record);
     } catch (error) {
       // Its records are in another chart, or it is about to be refused.
       if (!(error instanceof Refusal)) throw error;
     }
-    // This device knows better than the server how its own upload is going.
-    const media = operation.kind === 'createMedia' && records.get('media', envelope.id);
-    if (media && media.uploadState !== 'stored')
-      records.put('media', { ...media, uploadState: uploadStateHere(entry) });
   }
 }
