@@ -16,6 +16,7 @@ const RETRY_MS = 10_000;
 export class Retirement {
   private readonly oneAtATime = pLimit(1);
   private hasPulled = false;
+  private hasTokensToCheck = false;
   private awaitsRetry = false;
 
   constructor(
@@ -24,9 +25,10 @@ export class Retirement {
     private readonly sessions: Sessions,
   ) {
     const { outbox, connection } = device;
-    outbox.changed.on(({ progressOnly }) => progressOnly || this.run());
+    outbox.changed.on(({ entry, progressOnly }) => progressOnly || entry.state === 'ready' || this.run());
+    outbox.addsEnded.on(() => this.hasTokensToCheck && this.run());
     sessions.pulled.on(() => (this.hasPulled = true));
-    for (const news of [sessions.pulled, sessions.changed, outbox.addsEnded, connection.changed]) news.on(this.run);
+    for (const news of [sessions.pulled, sessions.changed, connection.changed]) news.on(this.run);
   }
 
   idle(): Promise<void> {
@@ -60,7 +62,8 @@ export class Retirement {
     try {
       if (charts && connection.online) await this.retireShown(charts, live.tokens.send);
     } finally {
-      if (outbox.addsUnderWay === 0)
+      this.hasTokensToCheck = outbox.addsUnderWay > 0;
+      if (!this.hasTokensToCheck)
         await credentials.endSpent(this.sessions.holder, outbox.entries, charts?.key ?? null);
     }
   }

@@ -19,8 +19,8 @@ export class RecordSet {
 
   all<Type extends ChangeType>(type: Type): RecordOf<Type>[] {
     const shadowing = this.tables.get(type);
-    const inherited = this.base?.all(type).filter(({ id }) => !shadowing?.has(id)) ?? [];
-    return [...inherited, ...this.own(type)];
+    const inherited = this.base?.all(type) ?? [];
+    return shadowing ? inherited.filter(({ id }) => !shadowing.has(id)).concat(this.own(type)) : inherited;
   }
 
   put<Type extends ChangeType>(type: Type, record: RecordOf<Type>): void {
@@ -46,6 +46,7 @@ export class RecordSet {
 
   /** The patient that an id means now, after any merges and filings. */
   resolvePatientId(id: string): string {
+    if (!this.get('patientAlias', id)) return id;
     const visited = new Set<string>();
     let current = id;
     while (!visited.has(current)) {

@@ -11,8 +11,11 @@ function reuseUnchanged(previous: Chart | null, next: Chart): Chart {
   const isSame = (first: unknown, second: unknown): boolean =>
     first === second || JSON.stringify(first) === JSON.stringify(second);
   function reuse<Item extends { id: string }>(before: readonly Item[], after: readonly Item[]): readonly Item[] {
-    const known = new Map(before.map((item) => [item.id, item]));
-    const items = after.map((item) => (isSame(known.get(item.id), item) && known.get(item.id)) || item);
+    const known = new Map(before.filter((item, at) => item !== after[at]).map((item) => [item.id, item]));
+    const items = after.map((item) => {
+      const held = known.get(item.id);
+      return held && isSame(held, item) ? held : item;
+    });
     return items.length === before.length && items.every((item, index) => item === before[index]) ? before : items;
   }
   function reuseParts<Parts extends object>(before: Parts, after: Parts): Parts {

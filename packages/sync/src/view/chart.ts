@@ -3,7 +3,7 @@ import type { Entry } from '../outbox/entry';
 import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
 import type { Chart } from '../types';
-import { Overlay } from './unsent-changes';
+import { Overlay, showUploads } from './unsent-changes';
 
 /** The chart, and every other that an unsent refile, merge or filing moves records to or from. */
 export function linkedChartIds(chartId: string, directory: RecordSet, entries: readonly Entry[]): Set<string> {
@@ -17,8 +17,11 @@ export function linkedChartIds(chartId: string, directory: RecordSet, entries: r
   return linked;
 }
 
-function byCapture(first: Media, second: Media): number {
-  return Date.parse(first.capturedAt) - Date.parse(second.capturedAt) || (first.id < second.id ? -1 : 1);
+function inOrderOfCapture(all: readonly Media[]): Media[] {
+  return all
+    .map((media) => ({ media, at: Date.parse(media.capturedAt) }))
+    .sort((first, second) => first.at - second.at || (first.media.id < second.media.id ? -1 : 1))
+    .map(({ media }) => media);
 }
 
 type ChartSource = Pick<Replica, 'directory' | 'readCharts' | 'bookmark'>;
@@ -46,8 +49,11 @@ export async function readRecords(
   const chartIds = new Set(ids.flatMap((id) => [...linkedChartIds(id, directory, entries)]));
   const overlay = overlayOn(directory, await replica.readCharts([...chartIds]));
   const showsHere = ({ envelope }: Entry): boolean =>
-    envelope.chartIds.length === 0 || envelope.chartIds.some((id) => chartIds.has(directory.resolvePatientId(id)));
-  return new RecordSet(overlay.lay(entries.filter(showsHere), bookmark.position));
+    envelope.chartIds.length === 0 || envelope.chartIds.some((id) => chartIds.has(id) || chartIds.has(directory.resolvePatientId(id)));
+  const shown = entries.filter(showsHere);
+  const records = new RecordSet(overlay.lay(shown, bookmark.position));
+  showUploads(records, shown);
+  return records;
 }
 
 export async function buildChart(chartId: string, replica: ChartSource, entries: readonly Entry[]): Promise<Chart> {
@@ -56,13 +62,13 @@ export async function buildChart(chartId: string, replica: ChartSource, entries:
   for (const episode of records.get('bundle', id)?.borrowedEpisodes ?? []) {
     if (records.get('episode', episode.id)?.patientId !== id) records.put('episode', { ...episode, patientId: id });
   }
-  const isHere = (patientId: string): boolean => records.resolvePatientId(patientId) === id;
+  const isHere = (patientId: string): boolean => patientId === id || records.resolvePatientId(patientId) === id;
   const inChart = <Item extends { patientId: string }>(items: Item[]): Item[] =>
     items
       .filter((item) => isHere(item.patientId))
       .map((item) => (item.patientId === id ? item : { ...item, patientId: id }));
 
-  const allMedia = records.all('media').sort(byCapture);
+  const allMedia = inOrderOfCapture(records.all('media'));
   const media = inChart(allMedia);
   const mediaIds = new Set(media.map((item) => item.id));
   return {

@@ -78,13 +78,6 @@ export class Overlay {
       this.apply(entry);
       this.laid.push(entry.operation);
     }
-    for (const entry of shown) {
-      // This device knows better than the server how its own upload is going.
-      const media = entry.envelope.fileBytes !== null && this.records.get('media', entry.envelope.id);
-      const uploadState = uploadStateHere(entry);
-      if (!media || media.uploadState === uploadState || this.synced.get('media', media.id)?.uploadState === 'stored') continue;
-      this.records.put('media', { ...media, uploadState });
-    }
     return this.records;
   }
 
@@ -97,5 +90,16 @@ export class Overlay {
       // Its records are in another chart, or it is about to be refused.
       if (!(error instanceof Refusal)) throw error;
     }
+  }
+}
+
+/** This device knows better than the server how its own uploads are going. */
+export function showUploads(records: RecordSet, entries: readonly Entry[]): void {
+  for (const entry of entries) {
+    const uploadState = uploadStateHere(entry);
+    // The server has no other word for what it has not been sent.
+    if (entry.envelope.kind !== 'createMedia' || (uploadState === 'queued' && !entry.recordSent)) continue;
+    const media = records.get('media', entry.envelope.id);
+    if (media && media.uploadState !== 'stored' && media.uploadState !== uploadState) records.put('media', { ...media, uploadState });
   }
 }
