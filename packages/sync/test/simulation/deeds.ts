@@ -24,40 +24,48 @@ export interface Deed {
   shot?: { hash: string; bytes: number };
 }
 
-/** Few records, and the oldest first, so that devices often choose the same one. */
-function pick(records, choice, { ages }) {
+/** The same records, beginning with a chosen one. There are few, and the oldest count first, so devices often choose alike. */
+function startingAt(choice, records, { ages }) {
   for (const { id } of records) if (!ages.has(id)) ages.set(id, ages.size);
-  return records.toSorted((first, second) => ages.get(first.id) - ages.get(second.id))[choice % records.length];
+  const sorted = records.toSorted((first, second) => ages.get(first.id) - ages.get(second.id));
+  return [...sorted.splice(choice % sorted.length), ...sorted];
 }
 
-/** An operation's target and input, from what the registry says of it. Null where the device shows nothing to do it to. */
+/** An operation's target and input, from what the registry says of it. Undefined where the device shows nothing to do it to. */
 function planFor(name, sight: Sight, choice, clinic) {
   const { creates, target, refers = {}, alters = [], input: schema, example } = RECORD_OPERATIONS[name];
   const patients = sight.all('patient').filter(({ deleted }) => !deleted);
-  const isTarget = ({ deleted }) => deleted === undefined || deleted === name.startsWith('restore');
-  const aimedAt = target && pick(sight.all(target).filter(isTarget), choice, clinic);
-  if (target && !aimedAt) return null;
-  const homeId = aimedAt ? chartIdOf(target, aimedAt) : pick([...patients, ...sight.all('bundle')], choice, clinic)?.id;
-
   const isRequired = (field) => !schema.shape[field].safeParse(undefined).success;
   const links = Object.entries(refers).filter(([field]) => isRequired(field) || alters.includes(field) || choice % 3);
   const goesElsewhere = !creates && links.some(([, type]) => type === 'patient');
-  const others = patients.filter(({ id }) => id !== homeId);
-  const destinationId = goesElsewhere ? pick(others, choice >> 1, clinic)?.id : homeId;
 
-  const input = example(clinic.nextNumber++);
-  const shown = aimedAt ? [aimedAt] : [];
-  for (const [index, [field, named]] of links.entries()) {
-    const [type] = [named].flat();
-    const chartId = alters.includes(field) ? homeId : destinationId;
-    const pool = CHART_TYPES.includes(type) ? sight.inChart(type, chartId) : sight.all(type);
-    const candidates = pool.filter((each) => !each.deleted && each !== aimedAt);
-    const record = type === 'patient' ? chartId && { id: chartId } : pick(candidates, (choice >> 2) + index, clinic);
-    if (!record && isRequired(field)) return null;
-    if (record) input[field] = Array.isArray(named) ? [record.id] : record.id;
-    if (record && alters.includes(field)) shown.push(record);
+  function planIn(homeId, aimedAt?) {
+    const others = patients.filter(({ id }) => id !== homeId);
+    const destinationId = goesElsewhere ? startingAt(choice >> 1, others, clinic)[0]?.id : homeId;
+    const input = example(clinic.nextNumber++);
+    const named = aimedAt ? [aimedAt] : [];
+    const shown = [...named];
+    for (const [field, typeOrList] of links) {
+      const [type] = [typeOrList].flat();
+      const chartId = alters.includes(field) ? homeId : destinationId;
+      const pool = CHART_TYPES.includes(type) ? sight.inChart(type, chartId) : sight.all(type);
+      const candidates = pool.filter((each) => !each.deleted && !named.includes(each));
+      const record = type === 'patient' ? chartId && { id: chartId } : startingAt(choice >> 2, candidates, clinic)[0];
+      if (!record) return undefined;
+      input[field] = Array.isArray(typeOrList) ? [record.id] : record.id;
+      named.push(record);
+      if (alters.includes(field)) shown.push(record);
+    }
+    return { input, shown };
   }
-  return { input, shown };
+
+  if (!target && links.length === 0) return planIn(null);
+  const isTarget = ({ deleted = false }) => deleted === name.startsWith('restore');
+  const candidates = target ? sight.all(target).filter(isTarget) : [...patients, ...sight.all('bundle')];
+  for (const record of startingAt(choice, candidates, clinic)) {
+    const plan = target ? planIn(chartIdOf(target, record), record) : planIn(record.id);
+    if (plan) return plan;
+  }
 }
 
 /** The operations that the app does not pass straight to `write.run`. */

@@ -103,7 +103,7 @@ async function play(world, { salt, steps, restore }) {
 /** A history without faults that tries each operation until two doctors have done it at once. Answers with those that took effect. */
 export async function tourOperations(): Promise<string[]> {
   function* steps({ deeds }) {
-    for (const choice of [1, 6, 3, 8, 5, 10]) {
+    for (let choice = 1; choice < CHOICES; choice++) {
       for (const operation of OPERATION_NAMES.toSorted(
         (first, second) => +/delete|merge/.test(first) - +/delete|merge/.test(second),
       )) {

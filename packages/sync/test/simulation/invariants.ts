@@ -54,7 +54,7 @@ function checkValues(server: Sight, clinic: Clinic, areKin) {
     ...held.flatMap(({ mediaId, items }) => marksOf(mediaId, items)),
     ...ofDuplicates,
   ];
-  const isTypedOnce = ({ value }: Fact) => /[ -]\d{3}\b(?!-)/.test(String(value));
+  const isTypedOnce = ({ value }: Fact) => /[a-z] \d{3,}\b/.test(String(value));
   const isKept = (fact: Fact) =>
     (fact.field === 'deleted' && server.find('bundle', fact.id)) ||
     accountedFor.some(

@@ -132,6 +132,7 @@ export class SimulatedServer {
         this.sinceBackup?.add(key);
         await blobs.put(alive(key), ...rest);
       },
+      check: async () => blobs.check(alive()),
       remove: async (key) => (alive(this.sinceBackup)?.has(key) === false ? undefined : blobs.remove(key)),
     };
     const fencedBlobs = new Proxy(blobs, { get: (_, name) => own[name] ?? ((...args) => blobs[name](...alive(args))) });

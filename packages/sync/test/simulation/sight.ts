@@ -78,10 +78,13 @@ export class Sight {
 /** Two doctors who give different reasons for one deletion agree, and a reference may be followed to a copy. */
 const NO_VALUE = /(Id|Reason)$/;
 
+/** The server numbers pins. */
+const withoutNumber = (key, value) => (key === 'number' ? undefined : value);
+
 export function factsOf(ofType, id, values): Fact[] {
   const type = ofType === 'bundle' ? 'patient' : ofType;
   const fields = Object.keys(RECORDS[type].fields).filter((field) => field in values && !NO_VALUE.test(field));
-  return fields.map((field) => ({ type, id, field, value: JSON.stringify(values[field]) }));
+  return fields.map((field) => ({ type, id, field, value: JSON.stringify(values[field], withoutNumber) }));
 }
 
 export function marksOf(mediaId, items): Fact[] {
