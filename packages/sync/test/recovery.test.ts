@@ -118,6 +118,23 @@ test('a crash between resending a record and queueing its file loses nothing, th
   await expectOnServer(ward, shot);
 });
 
+test('a file that a full device gave up and the server then lost says so, and can be taken off the list', async () => {
+  const { ward, phone, desk, chart } = await wardWithChart({ embedded: true });
+  const putBack = await copyData(ward);
+  await Promise.all([phone.goOffline(), desk.goOffline()]);
+  const { id } = await shoot(phone, chart);
+  phone.disk.full = true;
+  phone.goOnline();
+  await until(() => !phone.disk.store.has(`outbox/payload/${id}.content.0`));
+  await putBack();
+  phone.disk.full = false;
+  await phone.restart();
+  expect(await until(() => phone.status.outbox.find(({ canDiscard }) => canDiscard))).toMatchObject({
+    id,
+    problem: expect.stringContaining('The server has lost this file'),
+  });
+});
+
 test('a damaged chart on the device keeps no other from being resent', async () => {
   const { ward, phone, desk, chart } = await wardWithChart({ embedded: true });
   const putBack = await copyData(ward);

@@ -5,8 +5,8 @@ import { type Call, readJson, type Reply, type Send, TRANSFER_TIMEOUT_MS } from 
 import type { Identity } from '../session/identity';
 import type { Sessions } from '../session/sessions';
 import { originalName, partsOf } from '../storage/parts';
-import { type DeviceKey, openSealed } from '../storage/sealed-store';
-import { type Entry, isAddition, type Receipt } from './entry';
+import { DamagedDataError, type DeviceKey, openSealed } from '../storage/sealed-store';
+import { type Entry, FILE_GONE, isAddition, type Receipt } from './entry';
 import { heldEditRoute, permissionFor, routeOf } from './operations';
 import { bodyName } from './outbox';
 
@@ -113,7 +113,10 @@ export class Couriers {
 
   /** Without the key the bytes go as they are stored, and the server opens them with its copy. */
   private async sendPayload({ send, key }: Courier, name: string, call: Call): Promise<Reply> {
-    const sealed = await this.device.outbox.readSealed(name);
+    const sealed = await this.device.outbox.readSealed(name).catch((error: unknown) => {
+      if (error instanceof DamagedDataError && call.method === 'PUT') error.message = FILE_GONE;
+      throw error;
+    });
     if (key) return send({ ...call, rawBody: await openSealed(key.cipher, sealed, name) });
     const headers = { ...call.headers, 'content-type': 'application/octet-stream', [HEADERS.sealedAs]: name };
     return send({ ...call, headers, rawBody: sealed });

@@ -80,6 +80,13 @@ export interface Entry extends Readonly<Progress> {
   operation: Operation | null;
 }
 
+/** The problem of an item whose file was given up after delivery, by a full device, and then lost by a restored server. */
+export const FILE_GONE = 'The server has lost this file, and this device gave up its copy when it ran out of space';
+
+function holdsFile({ envelope, problem }: Entry): boolean {
+  return envelope.fileBytes !== null && problem !== FILE_GONE;
+}
+
 export function isUnsent({ state }: Entry): boolean {
   return state !== 'delivered';
 }
@@ -99,14 +106,14 @@ export function isAddition({ envelope }: Entry): boolean {
 }
 
 /** All that a revoked device lets go unsent: what the server has turned down, unless it has a file. */
-export function isBeyondHandOver({ envelope: { fileBytes, creates }, state }: Entry): boolean {
-  return fileBytes === null && (state === 'refused' || (state === 'awaitingAuthor' && creates !== null));
+export function isBeyondHandOver(entry: Entry): boolean {
+  const { state, envelope } = entry;
+  return !holdsFile(entry) && (state === 'refused' || (state === 'awaitingAuthor' && envelope.creates !== null));
 }
 
 /** A file is never let go, and neither is a new record that may yet get through. */
 export function canDiscard(entry: Entry): boolean {
-  const { fileBytes, creates } = entry.envelope;
-  return fileBytes === null && isStuck(entry) && !(entry.state === 'failed' && creates);
+  return !holdsFile(entry) && isStuck(entry) && !(entry.state === 'failed' && entry.envelope.creates);
 }
 
 export function uploadStateOf(entry: Entry): 'queued' | 'uploading' | 'failed' {

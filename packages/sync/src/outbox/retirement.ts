@@ -63,8 +63,7 @@ export class Retirement {
       if (charts && connection.online) await this.retireShown(charts, live.tokens.send);
     } finally {
       this.hasTokensToCheck = outbox.addsUnderWay > 0;
-      if (!this.hasTokensToCheck)
-        await credentials.endSpent(this.sessions.holder, outbox.entries, charts?.key ?? null);
+      if (!this.hasTokensToCheck) await credentials.endSpent(this.sessions.holder, outbox.entries, charts?.key ?? null);
     }
   }
 

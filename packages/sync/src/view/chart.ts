@@ -49,7 +49,8 @@ export async function readRecords(
   const chartIds = new Set(ids.flatMap((id) => [...linkedChartIds(id, directory, entries)]));
   const overlay = overlayOn(directory, await replica.readCharts([...chartIds]));
   const showsHere = ({ envelope }: Entry): boolean =>
-    envelope.chartIds.length === 0 || envelope.chartIds.some((id) => chartIds.has(id) || chartIds.has(directory.resolvePatientId(id)));
+    envelope.chartIds.length === 0 ||
+    envelope.chartIds.some((id) => chartIds.has(id) || chartIds.has(directory.resolvePatientId(id)));
   const shown = entries.filter(showsHere);
   const records = new RecordSet(overlay.lay(shown, bookmark.position));
   showUploads(records, shown);

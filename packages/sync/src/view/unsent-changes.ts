@@ -100,6 +100,7 @@ export function showUploads(records: RecordSet, entries: readonly Entry[]): void
     // The server has no other word for what it has not been sent.
     if (entry.envelope.kind !== 'createMedia' || (uploadState === 'queued' && !entry.recordSent)) continue;
     const media = records.get('media', entry.envelope.id);
-    if (media && media.uploadState !== 'stored' && media.uploadState !== uploadState) records.put('media', { ...media, uploadState });
+    if (media && media.uploadState !== 'stored' && media.uploadState !== uploadState)
+      records.put('media', { ...media, uploadState });
   }
 }

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { CHART_TYPES, chartIdOf, RECORD_OPERATIONS, UPLOAD_PART_BYTES } from '@clinic-photos/domain';
+import { InputError } from '../../src';
 import { sha256 } from '../support/memory-ports';
 import type { Fact, Sight } from './sight';
 
 export const CHOICES = 24;
+const NEWEST = -1;
 export const OPERATION_NAMES = Object.keys(RECORD_OPERATIONS);
 
 /** What a doctor did on a device, as that device showed it. One that a crash cut short is not confirmed, and may yet arrive. */
@@ -122,16 +124,17 @@ function meaningOf(before: Sight, after: Sight, { input, shown }, createdId) {
   };
 }
 
-/** Does the operation, after making a record for it where the device shows none. */
+/** Does the operation, after making a record for it where the device shows none that it suits. */
 export async function operate(clinic, device, name: string, choice, mayPrepare = true) {
   if (!device.showsCharts || device.status.session.user.role !== 'doctor') return;
   // Nothing here waits for the network, so no pull comes between the two looks at the screens.
   const sight = await device.look(clinic.chartIds);
   const plan = planFor(name, sight, choice, clinic);
-  if (plan) return perform(clinic, device, name, sight, plan, choice);
-  if (!mayPrepare) return;
+  const refusal = plan && (await perform(clinic, device, name, sight, plan, choice).catch((error) => error));
+  if (refusal && !(refusal instanceof InputError)) throw refusal;
+  if ((plan && !refusal) || !mayPrepare) return;
   await operate(clinic, device, preparationFor(name), choice, false);
-  await operate(clinic, device, name, choice, false);
+  await operate(clinic, device, name, refusal ? NEWEST : choice, false);
 }
 
 function preparationFor(name) {

@@ -39,7 +39,7 @@ async function tend(world, clinic, device, isLastResort) {
   if (waiting || !device.isSignedIn) {
     await device.signIn(clinic.staff.find(({ id }) => id === waiting?.authorId) ?? device.account);
   }
-  const refused = device.queued().filter((item) => item.refused && item.fileBytes === null);
+  const refused = device.status.outbox.filter(({ state, canDiscard }) => state === 'failed' && canDiscard);
   for (const { id } of isLastResort ? refused : []) {
     clinic.discarded.add(id);
     await device.engine.discard(id);
