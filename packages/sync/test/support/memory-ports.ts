@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, createHash, pbkdf2Sync, randomBytes, randomUUID } from 'node:crypto';
 import { type Ports, StorageFullError } from '../../src';
 
-export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+export const sha256 = (bytes: Uint8Array | string) => createHash('sha256').update(bytes).digest('hex');
 
 export const nodeCrypto: Ports['crypto'] = {
   randomBytes: (length) => new Uint8Array(randomBytes(length)),
@@ -34,7 +34,7 @@ export class MemoryDisk {
     return [...this.store.values(), ...this.cache.values()].reduce((sum, { length }) => sum + length, 0);
   }
 
-  private requireRoom(bytes) {
+  private requireRoom(bytes: number) {
     const isOverQuota = this.quotaBytes < Infinity && this.usedBytes() + bytes > this.quotaBytes;
     if (bytes > 0 && (this.full || isOverQuota)) throw new StorageFullError();
   }
