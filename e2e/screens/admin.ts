@@ -16,7 +16,7 @@ export async function approveDevice(page: Page, shortCode: string): Promise<void
   await pressAndConfirm(page, new RegExp(`^Approve .* ${shortCode}$`), 'Approve');
 }
 
-export async function openTab(page: Page, name: 'Staff' | 'Devices' | 'Audit Log'): Promise<void> {
+export async function openTab(page: Page, name: 'Staff' | 'Devices' | 'Audit Log' | 'Status'): Promise<void> {
   await page.getByRole('tab', { name }).click();
   await heading(page, name).waitFor();
 }

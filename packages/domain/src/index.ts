@@ -32,6 +32,7 @@ export * from './records';
 export * from './retries';
 export * from './roles';
 export * from './search';
+export * from './server-status';
 export * from './similarity';
 export * from './staff';
 export * from './views';

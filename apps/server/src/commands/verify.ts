@@ -2,6 +2,7 @@ import { createPublicKey, type KeyObject } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { Command } from 'commander';
+import { sql } from 'kysely';
 import { verifyAuditLogs } from '../features/oversight/audit/verify';
 import { readKeyFile } from '../storage/crypto/key-file';
 import { createKeyring } from '../storage/crypto/keyring';
@@ -106,10 +107,15 @@ async function verifyStorage(services: Services, { databaseUrl }: VerifyOptions)
     advance();
   });
   const previews = await findDamagedPreviews(services, showProgress('Checking previews'));
+  const waiting = services.db.selectFrom('records').select(['clinicId', 'id']).where('waits', '=', sql.lit(1));
+  const lost = await waiting.where('type', '=', 'media').execute();
   const audit = await verifyAuditLogs(services, showProgress('Checking the audit log'));
   for (const remark of audit.remarks) console.log(remark);
   failOn([
     ...originals.map(({ clinicId, mediaId }) => `File ${mediaId} of clinic ${clinicId} is missing or damaged`),
+    ...lost.map(
+      ({ clinicId, id }) => `File ${id} of clinic ${clinicId} was lost in a restore, and no device has sent it`,
+    ),
     ...previews.map(
       ({ clinicId, mediaId }) =>
         `The preview of file ${mediaId} of clinic ${clinicId} is missing or damaged, and is made again when next opened`,

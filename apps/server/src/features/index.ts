@@ -13,6 +13,7 @@ import { parcelRoutes } from './files/parcels/routes';
 import { patientRoutes } from './charts/patients/routes';
 import { recordRoutes } from './charts/records/routes';
 import { staffRoutes } from './accounts/staff/routes';
+import { statusRoutes } from './oversight/health/status';
 import { syncRoutes } from './charts/sync/routes';
 
 export const FEATURES: Feature[] = [
@@ -30,5 +31,6 @@ export const FEATURES: Feature[] = [
   patientRoutes,
   recordRoutes,
   staffRoutes,
+  statusRoutes,
   syncRoutes,
 ];

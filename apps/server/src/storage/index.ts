@@ -11,6 +11,7 @@ import { checkInstallation } from './db/installation';
 import { appliedMigrations, migrate } from './db/migrate';
 import type { PostgresOptions } from './db/postgres';
 import type { Db } from './db/schema';
+import { SealedText } from './db/sealed-text';
 import { openSqlite } from './db/sqlite';
 import { tryLock } from './lock';
 import { OperatorError } from '../runtime/errors';
@@ -46,6 +47,11 @@ async function connectToPostgres(url: string, options?: PostgresOptions): Promis
   return (await import('./db/postgres')).openPostgres(url, options);
 }
 
+/** SQLite needs none of this, since its whole file is encrypted. */
+function sealed({ db, relay }: Pick<Storage, 'db' | 'relay'>, keys: Keyring): Pick<Storage, 'db' | 'relay'> {
+  return { relay, db: db.withPlugin(new SealedText(keys.database)) };
+}
+
 async function openBlobs({ data, s3 }: StorageSettings): Promise<BlobStore> {
   return s3 ? new (await import('./blobs/s3-store')).S3Store(s3) : FolderStore.open(join(data, 'objects'));
 }
@@ -66,7 +72,7 @@ export async function connectStorage(settings: StorageSettings): Promise<Storage
   const { data, keyFile, databaseUrl } = settings;
   const keys = createKeyring(await readKeyFile(keyFile));
   const blobs = await openBlobs(settings);
-  if (databaseUrl) return { keys, blobs, ...(await connectToPostgres(databaseUrl, { deadlineMs: 0 })) };
+  if (databaseUrl) return { keys, blobs, ...sealed(await connectToPostgres(databaseUrl, { deadlineMs: 0 }), keys) };
   await makeFolder(data);
   return { keys, blobs, folder: data, ...openEmbeddedDatabase(data, keys) };
 }
@@ -79,8 +85,11 @@ export async function openStorage(settings: StorageSettings): Promise<Storage> {
   if (!(await hasData(settings))) await ensureKeyFile(settings.keyFile);
   const storage = await connectStorage(settings);
   try {
+    const isNew = (await appliedMigrations(storage.db)).length === 0;
+    // An upgrade must not seal the records under a wrong key.
+    if (!isNew) await checkInstallation(storage.db, storage.blobs, storage.keys);
     await migrate(storage.db);
-    await checkInstallation(storage.db, storage.blobs, storage.keys);
+    if (isNew) await checkInstallation(storage.db, storage.blobs, storage.keys);
     if (storage.folder) await markChanges(storage.db);
   } catch (error) {
     await storage.db.destroy();
@@ -88,7 +97,7 @@ export async function openStorage(settings: StorageSettings): Promise<Storage> {
   }
   if (!settings.databaseUrl) return storage;
   await storage.db.destroy();
-  return { ...storage, ...(await connectToPostgres(settings.databaseUrl)) };
+  return { ...storage, ...sealed(await connectToPostgres(settings.databaseUrl), storage.keys) };
 }
 
 /** Lets one server at a time use an SQLite folder, and gives the function that frees it. Other commands need no claim. */

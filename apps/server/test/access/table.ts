@@ -89,6 +89,8 @@ export const ROWS: Record<string, Row> = {
   'POST /users': own(ADMIN, () => ({ body: newUser() })),
   'PATCH /users/{id}': ours(ADMIN, ({ doctor }) => ({ id: doctor.user.id, body: { displayName: 'Renamed' } })),
   'POST /users/{id}/reset-password': ours(ADMIN, ({ admin }) => admin.post('/users', newUser())),
+  'GET /status': own(ADMIN),
+  'POST /status/key-kept': own(ADMIN),
   'GET /devices': own(ADMIN),
   'POST /devices/{id}/approve': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),
   'POST /devices/{id}/revoke': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),

@@ -10,7 +10,7 @@ import { type Hospital, runSql } from './test-storage';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
-function postgresProgram(name: string): string {
+export function postgresProgram(name: string): string {
   const [version] = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
   return version ? join(DEBIAN_POSTGRES, version, 'bin', name) : name;
 }

@@ -163,6 +163,8 @@ export const mediaSchema = z.object({
   /** Sent again by a device after the server had lost it. */
   recovered: z.boolean(),
   objectKey: z.string(),
+  /** True while the stored file does not read back whole, and false once it has been mended. */
+  damaged: z.boolean().optional(),
   sha256: z.string(),
   bytes: z.number(),
   width: z.number().nullable(),

@@ -62,6 +62,8 @@ export class Replica {
   /** Pulled changes that this version cannot read, kept for one that can. */
   setAside: readonly unknown[] = [];
   readonly changed = new Emitter<ReplicaChange>();
+  /** The server says that it no longer holds this file whole. */
+  readonly damaged = new Emitter<Media>();
   private log = new DirectoryLog();
   private readonly oneAtATime = pLimit(1);
   private closed = false;
@@ -172,6 +174,7 @@ export class Replica {
     this.bookmark = bookmark;
     this.setAside = setAside;
     this.changed.emit({ changes: clinicWide, chartIds });
+    for (const { type, record } of changes) if (type === 'media' && record.damaged) this.damaged.emit(record);
     if (bookmark.firstSyncDone && this.log.isCluttered) this.compactSoon();
   }
 

@@ -1,10 +1,12 @@
-import { MINUTE_MS, proveAuthor, type Role, roleCan, uploadTokenSchema } from '@clinic-photos/domain';
+import { type Media, MINUTE_MS, proveAuthor, type Role, roleCan, uploadTokenSchema } from '@clinic-photos/domain';
 import { fromBase64 } from '../bytes';
 import { type DeviceState, NO_SYNC_STATUS } from '../device-state';
 import { readJson, type Send } from '../net/transport';
 import { OpenCharts } from '../open-charts';
 import { sessionIdOf } from '../outbox/credentials';
 import { queueLostFile } from '../outbox/lost-file';
+import type { Author } from '../outbox/writer';
+import { originalName } from '../storage/parts';
 import { pullChanges, type Pulled } from '../replica/puller';
 import { resendLostRecords } from '../replica/recovery';
 import type { Crypto } from '../ports';
@@ -71,6 +73,10 @@ export class LiveSession {
     if (key) {
       this.charts = await OpenCharts.open(this.device, this.tokens.send, key);
       const { replica } = this.charts;
+      replica.damaged.on((media) => {
+        // A copy that cannot be queued now is left to the other devices, and to the backup.
+        this.resendDamaged(media, { user: this.user, deviceId, key }).catch(() => undefined);
+      });
       const { lastSyncAt, firstSyncDone } = replica.bookmark;
       status.setState({
         lastSyncAt,
@@ -97,6 +103,11 @@ export class LiveSession {
     this.closing.abort();
     await this.charts?.close();
     this.device.status.setState(NO_SYNC_STATUS);
+  }
+
+  private async resendDamaged(media: Media, author: Author): Promise<void> {
+    const isHeld = (await this.device.copies.sizeOf(originalName(media.id))) !== null;
+    if (isHeld && !this.closing.signal.aborted) await queueLostFile(this.device, author, this.tokens.send, media);
   }
 
   private async resendLostWork(deviceId: string): Promise<void> {

@@ -6,17 +6,22 @@ import { AccountMenu } from '@/components/AccountMenu';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useSessionUser } from '@/engine';
 import type { Navigation } from '@/navigation/routes';
+import { useServerStatus } from './queries';
+import { findingsOf } from './status-wording';
 
 const TABS = [
   { value: 'AdminStaff', label: 'Staff' },
   { value: 'AdminDevices', label: 'Devices' },
   { value: 'AuditLog', label: 'Audit Log' },
+  { value: 'AdminStatus', label: 'Status' },
 ] as const;
 
 export function ClinicName(): ReactElement {
@@ -43,6 +48,24 @@ export function AdminActions(): ReactElement {
   );
 }
 
+function RiskWarning({ onPress }: { onPress: () => void }): ReactElement | null {
+  const { data } = useServerStatus();
+  const risks = data ? findingsOf(data).filter(({ isRisk }) => isRisk) : [];
+  if (risks.length === 0) return null;
+  return (
+    <Card>
+      <ListRow
+        chevron
+        title="The photos are at risk"
+        subtitle={risks.map(({ title }) => title).join(' · ')}
+        leading={<IconTile icon="warning-outline" tone="warning" />}
+        className="py-2"
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
 export function AdminPage({
   tab,
   children,
@@ -61,6 +84,9 @@ export function AdminPage({
         onChange={(chosen) => navigation.navigate(chosen, undefined, { pop: true })}
         className="wide:w-96"
       />
+      {tab !== 'AdminStatus' && (
+        <RiskWarning onPress={() => navigation.navigate('AdminStatus', undefined, { pop: true })} />
+      )}
       {children}
     </Screen>
   );
@@ -75,7 +101,7 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
   if (query.data) return children(query.data);
   if (query.error)
-    return <ErrorState title="The list could not be loaded" error={query.error} onRetry={query.refetch} />;
+    return <ErrorState title="This page could not be loaded" error={query.error} onRetry={query.refetch} />;
   return (
     <Card>
       <SkeletonRows count={3} />

@@ -11,11 +11,11 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useStatus } from '@/engine';
-import { formatClockTime } from '@/format/clock-time';
 import { formatCount } from '@/format/numbers';
 import { cx } from '@/theme';
-import { useDeviceDecision } from './queries';
+import { useDeviceDecision, useServerStatus } from './queries';
 import type { DeviceDecision } from './queries';
+import { describeContact } from './status-wording';
 
 const KINDS: Record<DeviceKind, { name: string; icon: IconName }> = {
   phone: { name: 'Phone', icon: 'phone-portrait-outline' },
@@ -62,12 +62,6 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
   };
 }
 
-function describeContact({ status, lastSeenAt, lastSyncAt, unsentCount }: Device): string {
-  const seen = `Last seen ${formatClockTime(lastSeenAt)}`;
-  if (status !== 'approved' || lastSyncAt === null) return seen;
-  return `${seen}\nLast sync ${formatClockTime(lastSyncAt)}${unsentCount === 0 ? ' · Nothing unsent' : ''}`;
-}
-
 interface DeviceRowProps {
   device: Device;
   /** Who signed in on it last. */
@@ -78,6 +72,7 @@ interface DeviceRowProps {
 export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactElement {
   const isThisDevice = useStatus((status) => status.deviceId === device.id);
   const { mutate, isPending, variables } = useDeviceDecision(device.id);
+  const now = useServerStatus({ polls: false }).data?.now;
   const kind = KINDS[device.kind];
 
   async function decide(decision: DeviceDecision): Promise<void> {
@@ -126,7 +121,7 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
           </View>
           <Text variant="footnote" color="secondary">
             {[kind.name, userName && `Last used by ${userName}`].filter(Boolean).join(' · ')}
-            {`\n${describeContact(device)}`}
+            {`\n${describeContact(device, now)}`}
           </Text>
         </View>
       </View>

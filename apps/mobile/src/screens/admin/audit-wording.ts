@@ -1,3 +1,4 @@
+import { recordName } from '@clinic-photos/domain';
 import type { AuditAction, AuditEvent } from '@clinic-photos/domain';
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/components/tones';
@@ -47,7 +48,11 @@ export const AUDIT_WORDING: Record<AuditAction, Wording> = {
     say: verb('Exported', { patient: () => 'Exported a patient’s record' }),
   },
   signin: { icon: 'log-in-outline', tone: 'neutral', say: () => 'Signed in' },
-  edit: { icon: 'create-outline', tone: 'accent', say: verb('Edited') },
+  edit: {
+    icon: 'create-outline',
+    tone: 'accent',
+    say: verb('Edited', { clinic: () => 'Confirmed that the master key is kept elsewhere' }),
+  },
   refile: { icon: 'folder-open-outline', tone: 'accent', say: verb('Refiled') },
   merge: { icon: 'git-merge-outline', tone: 'accent', say: verb('Merged', { bundle: (work) => `Filed ${work}` }) },
   restore: {
@@ -73,7 +78,10 @@ export type Names = Record<'user' | 'device', ReadonlyMap<string, string>>;
 
 export function describeEvent({ action, targetType, targetId }: AuditEvent, names: Names): string {
   const name = targetType === 'user' || targetType === 'device' ? names[targetType].get(targetId) : undefined;
-  return AUDIT_WORDING[action].say(name ?? TARGETS[targetType] ?? 'a record', targetType);
+  return AUDIT_WORDING[action].say(
+    name ?? TARGETS[targetType] ?? `a ${recordName(targetType)?.toLowerCase() ?? 'record'}`,
+    targetType,
+  );
 }
 
 export function describeActor({ userId, userName, deviceId }: AuditEvent, names: Names): string {

@@ -1,5 +1,11 @@
-import { auditEventSchema, deviceSchema, invitedUserSchema, userSchema } from '@clinic-photos/domain';
-import type { AuditEvent, Device, InvitedUser, NewUser, User, UserEdit } from '@clinic-photos/domain';
+import {
+  auditEventSchema,
+  deviceSchema,
+  invitedUserSchema,
+  serverStatusSchema,
+  userSchema,
+} from '@clinic-photos/domain';
+import type { AuditEvent, Device, InvitedUser, NewUser, ServerStatus, User, UserEdit } from '@clinic-photos/domain';
 import type { ServerApi, ServerCall } from '@clinic-photos/sync';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
@@ -55,6 +61,16 @@ export function useDevices(): UseQueryResult<Device[]> {
   return useList('/devices', deviceSchema, (device) => device.label);
 }
 
+/** Each caller that polls has a timer of its own, so rows leave that to their page. */
+export function useServerStatus({ polls = true } = {}): UseQueryResult<ServerStatus> {
+  const { server } = useEngine();
+  return useQuery({
+    queryKey: ['/status'],
+    queryFn: () => server.json({ path: '/status' }, serverStatusSchema),
+    refetchInterval: polls && REFRESH_MS,
+  });
+}
+
 /** A blank `mrn` or `userId` matches all. */
 export interface AuditFilter {
   mrn: string;
@@ -76,7 +92,7 @@ export function useAuditPage(filter: AuditFilter, cursor = ''): UseQueryResult<P
 
 /** A call after which the list that it changed is read again. */
 function useChange<Input, Result>(
-  list: '/users' | '/devices',
+  list: '/users' | '/devices' | '/status',
   callFor: (input: Input) => ServerCall,
   schema: z.ZodType<Result>,
 ): UseMutationResult<Result, Error, Input> {
@@ -99,6 +115,10 @@ export function useUserEdit(id: string): UseMutationResult<User, Error, UserEdit
 export function usePasswordReset(id: string): UseMutationResult<InvitedUser, Error, void> {
   const call = { method: 'POST', path: `/users/${id}/reset-password`, body: {} } as const;
   return useChange('/users', () => call, invitedUserSchema);
+}
+
+export function useKeyConfirmation(): UseMutationResult<ServerStatus, Error, void> {
+  return useChange('/status', () => ({ method: 'POST', path: '/status/key-kept', body: {} }), serverStatusSchema);
 }
 
 const DECISION_CALLS = {

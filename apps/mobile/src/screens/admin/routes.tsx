@@ -6,12 +6,14 @@ import { DevicesScreen } from './DevicesScreen';
 import { InviteScreen } from './InviteScreen';
 import { StaffMemberScreen } from './StaffMemberScreen';
 import { StaffScreen } from './StaffScreen';
+import { StatusScreen } from './StatusScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
     AdminStaff: undefined;
     AdminDevices: undefined;
     AuditLog: undefined;
+    AdminStatus: undefined;
     InviteStaff: undefined;
     StaffMember: { userId: string };
   }
@@ -24,7 +26,9 @@ const TAB_OPTIONS: NativeStackNavigationOptions = {
   headerRight: () => <AdminActions />,
 };
 
-export const routes: RouteTable<'AdminStaff' | 'AdminDevices' | 'AuditLog' | 'InviteStaff' | 'StaffMember'> = {
+export const routes: RouteTable<
+  'AdminStaff' | 'AdminDevices' | 'AuditLog' | 'AdminStatus' | 'InviteStaff' | 'StaffMember'
+> = {
   AdminStaff: {
     component: StaffScreen,
     path: 'staff',
@@ -42,6 +46,12 @@ export const routes: RouteTable<'AdminStaff' | 'AdminDevices' | 'AuditLog' | 'In
     path: 'audit',
     permission: 'readAuditLog',
     options: { ...TAB_OPTIONS, title: 'Audit Log' },
+  },
+  AdminStatus: {
+    component: StatusScreen,
+    path: 'server-status',
+    permission: 'manageDevices',
+    options: { ...TAB_OPTIONS, title: 'Status' },
   },
   StaffMember: {
     component: StaffMemberScreen,

@@ -53,11 +53,12 @@ function forbidden(message: string): Refusal {
   return new Refusal(403, ERROR_CODES.forbidden, message);
 }
 
-/** Bytes are bound by their record's hash. A device may finish its own file, and any reader resend one that the server lost. */
+/** Bytes are bound by their record's hash. A device may finish its own file, and any reader resend one that was lost or damaged. */
 async function requireOwnOrLostFile({ scope, caller, params }: FastifyRequest): Promise<void> {
   const media = await getRecord(scope, 'media', (params as { id: string }).id.toLowerCase());
   const isOwn = media.deviceId === caller.deviceId && roleCan(caller.role, 'writeCharts');
-  if (!isOwn && !media.recovered) throw forbidden('Only the device that made this file can send it');
+  if (!isOwn && !media.recovered && media.damaged === undefined)
+    throw forbidden('Only the device that made this file can send it');
 }
 
 /** A file counts in full when its record is made. */

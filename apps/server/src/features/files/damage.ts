@@ -3,22 +3,21 @@ import type { Storage } from '../../storage';
 import type { BlobStore } from '../../storage/blobs/blob-store';
 import { sealedLength } from '../../storage/crypto/chunks';
 import type { MediaKey } from '../../storage/db/schema';
-import { findRecord } from '../../storage/records/store';
+import { findRecord, getRecord, saveRecord } from '../../storage/records/store';
 import type { Write } from '../../storage/writes/write';
 import type { Writer } from '../../storage/writes/writer';
 import { findUnsound, holdsWhole, isUndamaged, matchesHash, readObject, storedFiles } from './integrity';
-import { prepared } from '../../storage/db/prepared';
 import { getFile, listParts } from './store';
 import { FileVault } from './vault';
 
-const selectMark = prepared(({ db, clinicId }, { mediaId }: { mediaId: string }) =>
-  db.selectFrom('damagedFiles').select('foundAt').where('clinicId', '=', clinicId).where('mediaId', '=', mediaId),
-);
-
-async function noteCondition(write: Write, mediaId: string, isSound: boolean): Promise<void> {
+/** The record says it too, since that is how a device that still holds the original hears of it. */
+async function noteCondition(write: Write, mediaId: string, damaged: boolean): Promise<void> {
   const { db, clinicId } = write;
+  const media = await getRecord(write, 'media', mediaId);
+  if (Boolean(media.damaged) === damaged) return;
+  await saveRecord(write, 'media', { ...media, damaged }, { changedAt: media.changedAt });
   await db.deleteFrom('damagedFiles').where('clinicId', '=', clinicId).where('mediaId', '=', mediaId).execute();
-  if (!isSound) await db.insertInto('damagedFiles').values({ clinicId, mediaId, foundAt: write.at }).execute();
+  if (damaged) await db.insertInto('damagedFiles').values({ clinicId, mediaId, foundAt: write.at }).execute();
 }
 
 /** Keeps the list of damaged files true: whoever reads a stored file through it corrects that file's entry. */
@@ -39,10 +38,9 @@ export class Damage {
     // With no key, there is nothing that the right bytes could mend.
     if (!(await isUndamaged(getFile(scope, media.id)))) return false;
     const isSound = await matchesHash(scope, this.vault, media);
-    const isListed = (await selectMark(scope, { mediaId: media.id })).length > 0;
-    if (isSound === isListed) {
+    if (isSound === Boolean(media.damaged)) {
       const operator = { clinicId: media.clinicId, userId: null, deviceId: null };
-      await this.writer.write(operator, (write) => noteCondition(write, media.id, isSound));
+      await this.writer.write(operator, (write) => noteCondition(write, media.id, !isSound));
     }
     return isSound;
   }

@@ -5,6 +5,7 @@ import { notFound } from '../../runtime/errors';
 import { QUEUED_WRITE, READ_CHARTS } from '../accounts/access';
 import { type Feature, idParamsSchema } from '../api';
 import { CONTENT_TYPES, getShownMedia, sendOriginal } from './download';
+import { acceptMending } from './mend';
 import { Previews } from './previews';
 import { findThumbnail } from './store';
 import { acceptUpload } from './upload';
@@ -19,7 +20,8 @@ export function bytesOf(...types: string[]): { content: Record<string, { schema:
   return { content: Object.fromEntries(types.map((type) => [type, { schema: binarySchema }])) };
 }
 
-export const fileRoutes: Feature = (api, { vault }) => {
+export const fileRoutes: Feature = (api, services) => {
+  const { vault } = services;
   const previews = new Previews(vault, api.log);
   const jpeg = { 200: bytesOf(CONTENT_TYPES.photo) };
   const original = bytesOf(...Object.values(CONTENT_TYPES));
@@ -41,12 +43,17 @@ export const fileRoutes: Feature = (api, { vault }) => {
         response: { 200: progressSchema },
       },
     },
-    ({ scope, commit, params, headers, body, raw }) =>
-      acceptUpload(scope, commit, vault, {
-        mediaId: params.id,
-        contentRange: headers['content-range'],
-        body: body instanceof Readable ? body : raw,
-      }),
+    async ({ scope, commit, params, headers, body: parsed, raw }) => {
+      const body = parsed instanceof Readable ? parsed : raw;
+      const upload = { mediaId: params.id, contentRange: headers['content-range'], body };
+      try {
+        return (
+          (await acceptMending(services, scope, commit, upload)) ?? (await acceptUpload(scope, commit, vault, upload))
+        );
+      } finally {
+        body.resume();
+      }
+    },
   );
 
   api.get(

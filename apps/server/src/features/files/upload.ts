@@ -22,7 +22,7 @@ export interface Upload {
 }
 
 /** Each PUT reads the parts that lie beyond the first gap. The largest file needs under 300. */
-const MAX_PARTS_AHEAD = 1000;
+export const MAX_PARTS_AHEAD = 1000;
 
 /** What the server holds of a file, in the one attempt that can go on. */
 interface Holding {
@@ -51,7 +51,12 @@ class WrongLength extends Refusal {
   }
 }
 
-async function* exactly(bytes: number, body: Readable): AsyncGenerator<Buffer> {
+export function hashMismatch(): Refusal {
+  const message = 'The file does not match its SHA-256 hash and size. Send it again from the start';
+  return new Refusal(422, ERROR_CODES.hashMismatch, message);
+}
+
+export async function* exactly(bytes: number, body: Readable): AsyncGenerator<Buffer> {
   let received = 0;
   for await (const piece of readUpTo(bytes, body, () => new WrongLength(bytes))) {
     received += piece.length;
@@ -118,10 +123,7 @@ class Arrival {
     const { progress, fitted, dropped } = await this.commit((write) => this.settle(write, seen, range, delivery));
     // What cannot be removed now is left to the sweep.
     if (dropped) await vault.discardAttempt(dropped).catch(() => undefined);
-    if (fitted && delivery.state === 'failed') {
-      const message = 'The file does not match its SHA-256 hash and size. Send it again from the start';
-      throw new Refusal(422, ERROR_CODES.hashMismatch, message);
-    }
+    if (fitted && delivery.state === 'failed') throw hashMismatch();
     if (fitted || !('part' in delivery)) return progress;
     return this.refit(delivery.part, range).finally(() => vault.discard([delivery.part]));
   }
@@ -239,17 +241,13 @@ export async function acceptUpload(
   vault: FileVault,
   { mediaId, contentRange, body }: Upload,
 ): Promise<UploadProgress> {
-  try {
-    const file = await getFile(scope, mediaId);
-    const media = await getRecord(scope, 'media', mediaId);
-    const isWholeFile = contentRange === undefined;
-    const range = isWholeFile ? { start: 0, end: media.bytes } : parseContentRange(contentRange, media.bytes);
-    if (range.start > file.heldBytes && (await listParts(scope, mediaId, file.heldBytes)).length >= MAX_PARTS_AHEAD) {
-      throw invalidInput(`At most ${MAX_PARTS_AHEAD} parts can wait. Send the part at ${file.heldBytes} first`);
-    }
-    const arrival = new Arrival(scope, commit, vault, file, isWholeFile);
-    return await arrival.take(media, range, exactly(range.end - range.start, body));
-  } finally {
-    body.resume();
+  const file = await getFile(scope, mediaId);
+  const media = await getRecord(scope, 'media', mediaId);
+  const isWholeFile = contentRange === undefined;
+  const range = isWholeFile ? { start: 0, end: media.bytes } : parseContentRange(contentRange, media.bytes);
+  if (range.start > file.heldBytes && (await listParts(scope, mediaId, file.heldBytes)).length >= MAX_PARTS_AHEAD) {
+    throw invalidInput(`At most ${MAX_PARTS_AHEAD} parts can wait. Send the part at ${file.heldBytes} first`);
   }
+  const arrival = new Arrival(scope, commit, vault, file, isWholeFile);
+  return arrival.take(media, range, exactly(range.end - range.start, body));
 }

@@ -42,6 +42,18 @@ export class FileVault {
     return { objectKey, bytes };
   }
 
+  /**
+   * Writes a damaged object again, as it first was. `plain` must be proven to be its own content: other bytes under the
+   * same key and nonces would break the encryption.
+   */
+  rewrite(file: FileRow, { objectKey, bytes }: StoredObject, plain: AsyncIterable<Buffer>): Promise<void> {
+    return this.blobs.replace(
+      objectKey,
+      encryptChunks(this.objectCipherKey(file, objectKey), plain),
+      sealedLength(bytes),
+    );
+  }
+
   /** Reads a range across parts that are in order. */
   async *read(file: FileRow, parts: FilePart[], range: ByteRange): AsyncGenerator<Buffer> {
     let position = range.start;

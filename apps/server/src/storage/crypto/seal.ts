@@ -23,8 +23,7 @@ export function decrypt(key: Buffer, nonce: Buffer, sealed: Buffer, boundTo?: Bu
 }
 
 /** Encrypts a small value so that it opens only under the same `name`: version, nonce, ciphertext, tag. */
-export function seal(key: Buffer, name: string, plain: Buffer): Buffer {
-  const nonce = randomBytes(NONCE_BYTES);
+export function seal(key: Buffer, name: string, plain: Buffer, nonce = randomBytes(NONCE_BYTES)): Buffer {
   const cipher = createCipheriv(CIPHER, key, nonce).setAAD(Buffer.from(name));
   return Buffer.concat([Buffer.of(FORMAT_VERSION), nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
 }

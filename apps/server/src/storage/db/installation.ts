@@ -9,8 +9,9 @@ import type { Db } from './schema';
 type Fact = 'keyCheck' | 'storeId' | 'backup' | 'rereadUpTo' | `keyKept ${string}`;
 type Facts = Kysely<{ installation: { name: Fact; value: string } }>;
 
+/** Facts are not sealed, since one of them tells whether the key is right. */
 function factsOf(db: Db): Facts {
-  return db as unknown as Facts;
+  return db.withoutPlugins() as unknown as Facts;
 }
 
 export async function readFact(db: Db, name: Fact): Promise<string | undefined> {

@@ -7,6 +7,8 @@ import * as oversight from './migrations/0003-oversight';
 import * as damage from './migrations/0004-damage';
 import * as corrections from './migrations/0005-corrections';
 import * as parcels from './migrations/0006-parcels';
+import * as sealedText from './migrations/0007-sealed-text';
+import * as waitingRecords from './migrations/0008-waiting-records';
 import type { Db } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -16,6 +18,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '0004-damage': damage,
   '0005-corrections': corrections,
   '0006-parcels': parcels,
+  '0007-sealed-text': sealedText,
+  '0008-waiting-records': waitingRecords,
 };
 
 const MIGRATION_TABLE = 'kysely_migration';

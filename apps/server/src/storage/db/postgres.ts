@@ -6,6 +6,7 @@ import type { ChangeRelay } from '../writes/change-feed';
 import { PostgresClient } from './postgres-client';
 import { PostgresRelay } from './postgres-relay';
 import type { Db, Tables } from './schema';
+import { SealedColumnError } from './sealed-text';
 
 /** SQLSTATE: connection, read-only standby, sign-in, no such database, deadlock, resources, shutdown, I/O. */
 const UNAVAILABLE = /^(08|25006|25P03|28|3D|40|42501|53|57|58)/;
@@ -26,6 +27,7 @@ export interface PostgresOptions {
 
 /** PostgreSQL's own messages can quote a row, so a fault of ours is reported by its code alone. */
 function translate(error: unknown): never {
+  if (error instanceof SealedColumnError) throw error;
   if (!(error instanceof pg.DatabaseError) || UNAVAILABLE.test(error.code ?? '')) {
     throw new StorageUnavailable('PostgreSQL', error);
   }

@@ -1,5 +1,6 @@
 import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
 import type { Scope } from './schema';
+import { Confidential } from './sealed-text';
 
 /**
  * A query that is compiled once, for the paths that every photo and every `/sync` takes: building one costs more than
@@ -19,9 +20,11 @@ export function prepared<Values extends object, Row>(
       query = build({ ...placeholders, db } as Scope, placeholders as Values).compile();
       queries.set(adapter, query);
     }
-    const parameters = query.parameters.map((value) =>
-      typeof value === 'symbol' ? named[value.description ?? ''] : value,
-    );
+    const fill = (value: unknown): unknown => {
+      if (value instanceof Confidential) return value.holding(fill(value.value));
+      return typeof value === 'symbol' ? named[value.description ?? ''] : value;
+    };
+    const parameters = query.parameters.map(fill);
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

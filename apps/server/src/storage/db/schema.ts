@@ -31,6 +31,8 @@ export interface RecordRow {
   mediaId: string | null;
   /** What its first create said, which tells a repeat from a reused id. */
   origin: string;
+  /** Set on what the status page counts: open conflicts and bundles, and lost files. */
+  waits: Flag | null;
   bodyLength: number;
   body: string;
 }

@@ -7,7 +7,7 @@ import type { Db, Tables } from './schema';
 
 export const IN_MEMORY = ':memory:';
 const PAGE_CACHE_KIB = 64 * 1024;
-const BULK_CACHE_KIB = 512 * 1024;
+const BULK_CACHE_KIB = 256 * 1024;
 const WATCH_EVERY_MS = 250;
 
 // SQLite can roll back schema changes, though Kysely assumes not; a crash must not leave half a migration.
@@ -80,12 +80,21 @@ export function openSqlite(path: string, key: Buffer): { db: Db; relay: ChangeRe
 }
 
 /**
- * Suits this connection to one very large transaction on an empty database. Indexes of random ids are written all over,
- * so they must fit in the cache; and a rollback journal, unlike the log, holds no copy of new pages.
+ * Suits this connection to one very large transaction on an empty database. Keys of random ids are written all over, so
+ * they must fit in the cache; and a rollback journal, unlike the log, holds no copy of new pages.
  */
 export async function prepareBulkLoad(db: Db): Promise<void> {
   await sql`pragma journal_mode = truncate`.execute(db);
   await sql`pragma cache_size = ${sql.lit(-BULK_CACHE_KIB)}`.execute(db);
+}
+
+/** Within a transaction, builds a table's indexes after its rows are loaded: one sort costs less than scattered writes. */
+export async function indexAfter(db: Db, table: string, load: () => Promise<void>): Promise<void> {
+  const { rows: indexes } = await sql<{ name: string; sql: string }>`
+    select name, sql from sqlite_master where type = 'index' and tbl_name = ${table} and sql is not null`.execute(db);
+  for (const { name } of indexes) await db.schema.dropIndex(name).execute();
+  await load();
+  for (const index of indexes) await sql.raw(index.sql).execute(db);
 }
 
 /** Reads every page in use, each of which carries its own authentication code. */

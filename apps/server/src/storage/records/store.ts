@@ -1,7 +1,7 @@
-import { type ChangeType, chartIdOf, type Draft, type RecordOf } from '@clinic-photos/domain';
+import { type Change, type ChangeType, chartIdOf, type Draft, isLost, type RecordOf } from '@clinic-photos/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { prepared } from '../db/prepared';
-import type { RecordRow, Scope, Tables } from '../db/schema';
+import { flag, type RecordRow, type Scope, type Tables } from '../db/schema';
 import { notFound } from '../../runtime/errors';
 import { type Page, pageOf, type PageQuery } from '../db/paging';
 import { markHistory } from './history';
@@ -66,6 +66,11 @@ export async function listRecords<Type extends ChangeType>(
   return pageOf(rows.map(parseRecord<Type>), limit, (record) => record.id);
 }
 
+function waits({ type, record }: Change): boolean {
+  if (type === 'media') return isLost(record) && !record.deleted;
+  return (type === 'conflict' || type === 'bundle') && record.status === 'open';
+}
+
 const upsertRow = prepared(({ db, clinicId }, row: Omit<RecordRow, 'clinicId'>) =>
   db
     .insertInto('records')
@@ -74,6 +79,7 @@ const upsertRow = prepared(({ db, clinicId }, row: Omit<RecordRow, 'clinicId'>) 
       conflict.columns(['clinicId', 'type', 'id']).doUpdateSet((held) => ({
         seq: held.ref('excluded.seq'),
         chartId: held.ref('excluded.chartId'),
+        waits: held.ref('excluded.waits'),
         bodyLength: held.ref('excluded.bodyLength'),
         body: held.ref('excluded.body'),
       })),
@@ -99,6 +105,7 @@ export async function saveRecord<Type extends ChangeType>(
     mediaId,
     seq: record.seq,
     chartId: chartIdOf(type, draft),
+    waits: flag(waits({ type, record } as unknown as Change)),
     bodyLength: body.length,
     body,
   });

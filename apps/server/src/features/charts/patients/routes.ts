@@ -5,8 +5,7 @@ import { type Feature, idParamsSchema } from '../../api';
 import { sendJsonText } from '../../../http/json-text';
 import { pageQuerySchema, pageSchema } from '../../../storage/db/paging';
 import { changesJson, getPatient, readChart } from '../records/charts';
-import { Shortlists } from './shortlist';
-import { searchPatients } from './store';
+import { PatientSearch } from './search';
 
 const searchSchema = pageQuerySchema.extend({
   q: lineSchema('A search', 0, 200).optional(),
@@ -15,7 +14,7 @@ const searchSchema = pageQuerySchema.extend({
 const onePatient = { params: idParamsSchema, response: { 200: patientSchema } };
 
 export const patientRoutes: Feature = (api) => {
-  const shortlists = new Shortlists();
+  const patients = new PatientSearch();
 
   api.get(
     '/patients',
@@ -23,7 +22,7 @@ export const patientRoutes: Feature = (api) => {
       config: READ_CHARTS,
       schema: { summary: 'Search patients', querystring: searchSchema, response: { 200: pageSchema(patientSchema) } },
     },
-    ({ scope, query }) => searchPatients(scope, shortlists, query),
+    ({ scope, query }) => patients.search(scope, query),
   );
 
   api.get(

@@ -101,7 +101,10 @@ async function resumeUpload(
     await keepThumbnail(write, vault, held.id, thumbnail);
     media = await saveRecord(write, 'media', { ...held, hasThumbnail: true }, { changedAt: held.changedAt });
   }
-  return { ...media, uploadUrl: `/media/${media.id}/content`, offset: (await getFile(write, media.id)).heldBytes };
+  const uploadUrl = `/media/${media.id}/content`;
+  // A damaged file is wanted again, from its start.
+  if (media.damaged) return { ...media, uploadUrl, uploadState: 'uploading', offset: 0 };
+  return { ...media, uploadUrl, offset: (await getFile(write, media.id)).heldBytes };
 }
 
 const senderSchema = z.looseObject({

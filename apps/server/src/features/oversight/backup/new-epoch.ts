@@ -40,7 +40,7 @@ async function recordRestore(write: Write): Promise<string[]> {
 /** Audits the restore in each clinic, and gives each active admin a way back in. */
 export async function readmitAdmins(services: Services): Promise<AdminRecovery[]> {
   const recoveries: AdminRecovery[] = [];
-  for (const clinic of await services.db.selectFrom('clinics').select(['id', 'name']).orderBy('name').execute()) {
+  for (const clinic of await services.db.selectFrom('clinics').select(['id', 'name']).orderBy('createdAt').execute()) {
     const { result } = await services.writer.write(
       { clinicId: clinic.id, userId: null, deviceId: null },
       recordRestore,

@@ -1,3 +1,4 @@
+import type { ServerStatus } from '@clinic-photos/domain';
 import { isoTime } from '../../../runtime/clock';
 import { OperatorError, systemCodeOf } from '../../../runtime/errors';
 import { readFact, setFact } from '../../../storage/db/installation';
@@ -5,12 +6,7 @@ import type { Db } from '../../../storage/db/schema';
 import { StorageUnavailable } from '../../../storage/unavailable';
 import type { Services } from '../../services';
 
-export interface BackupRecord {
-  /** When the last backup that held every stored file was finished. */
-  goodAt: string | null;
-  /** What went wrong in the last try, if anything did. */
-  problem: string | null;
-}
+type BackupRecord = ServerStatus['backup'];
 
 export async function readBackupRecord(db: Db): Promise<BackupRecord> {
   const fact = await readFact(db, 'backup');

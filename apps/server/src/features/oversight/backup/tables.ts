@@ -1,7 +1,8 @@
-import { type Kysely, sql } from 'kysely';
+import { type Kysely, sql, SqliteAdapter } from 'kysely';
 import { appliedMigrations } from '../../../storage/db/migrate';
 import { MARKS_TABLE, readMarks, RUN_ROWIDS } from '../../../storage/db/change-marks';
 import type { Db } from '../../../storage/db/schema';
+import { indexAfter } from '../../../storage/db/sqlite';
 import { forEachAtOnce } from '../../../runtime/at-once';
 import { type Archive, type Ledger, type Row, segmentsOf, type Snapshot } from './archive';
 import type { Progress } from './progress';
@@ -76,14 +77,16 @@ export async function loadTables(
 ): Promise<void> {
   const db = database as unknown as AnyTables;
   const advance = progress('Loading records', segmentsOf(snapshot).length);
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
   for (const { name, segments } of snapshot.tables) {
-    await db.deleteFrom(name).execute();
-    for (const segment of segments) {
-      await db
-        .insertInto(name)
-        .values(await archive.readSegment(segment))
-        .execute();
-      advance();
-    }
+    const load = async (): Promise<void> => {
+      await db.deleteFrom(name).execute();
+      for (const segment of segments) {
+        const rows = await archive.readSegment(segment);
+        await db.insertInto(name).values(rows).execute();
+        advance();
+      }
+    };
+    await (isSqlite ? indexAfter(database, name, load) : load());
   }
 }
