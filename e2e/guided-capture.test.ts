@@ -2,7 +2,7 @@ import { chartPairs, type Media } from '@clinic-photos/domain';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { capture, chooseShotList, finishCapture, openCapture, prompt, takeShots } from './screens/capture';
-import { button, dialog, fill, shown } from './screens/controls';
+import { button, choose, dialog, fill, shown } from './screens/controls';
 import { drawnPins, editor, saveAnnotations } from './screens/editor';
 import { openNeedsFiling } from './screens/filing';
 import { mediaTiles, patientDetail } from './screens/patient-detail';
@@ -73,7 +73,8 @@ test('a post set shot offline on a second device has each view’s overlay, and 
   await second.goOffline();
   await openPatient(page, PATIENT.fullName);
   await button(patientDetail(page), 'Capture').click();
-  await capture(page).getByRole('radio', { name: 'Post', checked: true }).waitFor();
+  await prompt(page).getByText('5 of 5 views saved').waitFor();
+  await choose(capture(page), 'Post');
   await second.pointCameraAt(await generatedPhoto(9));
   for (const [index, scene] of scenes.entries()) {
     await prompt(page)
@@ -86,8 +87,8 @@ test('a post set shot offline on a second device has each view’s overlay, and 
     await takeShots(second, [await generatedPhoto(10 + index)]);
   }
 
-  await button(prompt(page), 'Review').click();
-  await button(shown(page, 'review'), 'Next').click();
+  await button(capture(page), 'Review photos').click();
+  await button(shown(page, 'review'), /^Right oblique, /).click();
   await shown(page, 'review').getByText('Right oblique · 2 of 5').waitFor();
   await screenshot(page, 'capture-review');
   expect(await accessibilityProblems(page)).toEqual([]);

@@ -77,8 +77,15 @@ export const BUILT_IN_SHOT_LISTS: readonly ViewList[] = [
   listOf('wound', 'Wound'),
 ];
 
+/** What a numbered lesion gets unless a doctor chooses a list: its overview is the photo that its pin is on. */
+export const LESION_CLOSE_UP: ViewList = {
+  id: 'close-up',
+  name: 'Close-up',
+  views: listOf('lesion', '').views.filter(({ id }) => id === 'lesion.close-up'),
+};
+
 export function findShotList(listId: string, clinicLists: readonly ViewList[] = []): ViewList | undefined {
-  return [...BUILT_IN_SHOT_LISTS, ...clinicLists].find(({ id }) => id === listId);
+  return [...BUILT_IN_SHOT_LISTS, LESION_CLOSE_UP, ...clinicLists].find(({ id }) => id === listId);
 }
 
 export function findView(viewId: string, clinicLists: readonly ViewList[] = []): ShotView | undefined {

@@ -21,11 +21,13 @@ function pipelineWithStore(disk: Promise<unknown> = Promise.resolve()) {
   const episodes: Pick<Episode, 'id' | 'patientId' | 'procedureDate'>[] = [];
   const files: NewFile[] = [];
   const engine = {
-    records: { readChart: async (id: string) => ({ episodes: episodes.filter(({ patientId }) => patientId === id) }) },
+    records: {
+      readChart: async (id: string) => ({ records: { episode: episodes.filter(({ patientId }) => patientId === id) } }),
+    },
     write: {
-      async createEpisode(patientId: string, { procedureDate }: Episode) {
-        episodes.push({ id: `episode of ${patientId}`, patientId, procedureDate });
-        return `episode of ${patientId}`;
+      async run(_name: string, episode: Episode) {
+        episodes.push(episode);
+        return episode.id;
       },
       reserveFile: () => ({ add: (file: NewFile) => disk.then(() => `media ${files.push(file)}`), cancel: vi.fn() }),
     },
@@ -34,7 +36,8 @@ function pipelineWithStore(disk: Promise<unknown> = Promise.resolve()) {
     if (shot === DAMAGED) throw new Error('damaged');
     return { jpeg: Uint8Array.of(shot), thumbnail: Uint8Array.of(shot), width: 4, height: 3 };
   });
-  const saved = () => files.map(({ content, details }) => [(content as Uint8Array)[0], details.episodeId]);
+  const nameOf = (id: string) => `episode of ${episodes.find((episode) => episode.id === id)?.patientId}`;
+  const saved = () => files.map(({ content, details }) => [(content as Uint8Array)[0], nameOf(details.episodeId)]);
   return { pipeline, episodes, saved };
 }
 

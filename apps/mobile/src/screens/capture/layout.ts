@@ -4,9 +4,9 @@ import { useWindowDimensions } from 'react-native';
 export interface CaptureLayout {
   controls: string;
   preview: string;
-  /** An upright phone has no row to spare, so its prompt lies on the preview. */
-  promptFloats: boolean;
   tallStrip: boolean;
+  /** A phone on its side has no row to spare for the sites that are due, which the site's sheet lists too. */
+  cramped: boolean;
 }
 
 const UPRIGHT = { controls: 'w-full max-w-readable self-center px-4', preview: 'flex-1' };
@@ -17,6 +17,6 @@ export function useCaptureLayout(): CaptureLayout {
   const { width, height } = useWindowDimensions();
   const isLarge = Math.min(width, height) >= TABLET_FROM;
   return width > height && width >= TABLET_FROM
-    ? { ...SIDEWAYS, promptFloats: false, tallStrip: isLarge }
-    : { ...UPRIGHT, promptFloats: !isLarge, tallStrip: false };
+    ? { ...SIDEWAYS, tallStrip: isLarge, cramped: !isLarge }
+    : { ...UPRIGHT, tallStrip: false, cramped: false };
 }

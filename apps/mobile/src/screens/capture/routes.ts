@@ -1,20 +1,21 @@
 import type { RouteTable } from '@/navigation/routes';
-import { CaptureScreen } from './CaptureScreen';
-import { NewShotListScreen } from './lists/NewShotListScreen';
+import { CaptureScreen, ShootFirstScreen } from './CaptureScreen';
+import { ShotListScreen } from './lists/ShotListScreen';
+import { NextPatientScreen } from './NextPatientScreen';
 import type { CaptureRequest } from './plan/opening';
-import { ShootFirstScreen } from './ShootFirstScreen';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
     Capture: { patientId: string } & CaptureRequest;
     ShootFirst: { bundleId?: string } | undefined;
-    NewShotList: undefined;
+    NextPatient: undefined;
+    ShotList: { listId?: string } | undefined;
   }
 }
 
 const CAMERA = { title: 'Capture', headerShown: false, presentation: 'fullScreenModal' } as const;
 
-export const routes: RouteTable<'Capture' | 'ShootFirst' | 'NewShotList'> = {
+export const routes: RouteTable<'Capture' | 'ShootFirst' | 'NextPatient' | 'ShotList'> = {
   Capture: {
     component: CaptureScreen,
     path: 'patients/:patientId/capture',
@@ -22,10 +23,16 @@ export const routes: RouteTable<'Capture' | 'ShootFirst' | 'NewShotList'> = {
     options: CAMERA,
   },
   ShootFirst: { component: ShootFirstScreen, path: 'shoot-first', permission: 'writeCharts', options: CAMERA },
-  NewShotList: {
-    component: NewShotListScreen,
-    path: 'shot-lists/new',
+  NextPatient: {
+    component: NextPatientScreen,
+    path: 'next-patient',
     permission: 'writeCharts',
-    options: { title: 'New shot list', presentation: 'modal' },
+    options: { ...CAMERA, title: 'Next patient' },
+  },
+  ShotList: {
+    component: ShotListScreen,
+    path: 'shot-list',
+    permission: 'writeCharts',
+    options: { title: 'Shot list', presentation: 'modal' },
   },
 };

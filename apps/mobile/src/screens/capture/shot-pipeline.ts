@@ -1,4 +1,4 @@
-import { calendarDateOf, type MediaDetails, type Pixels } from '@clinic-photos/domain';
+import { calendarDateOf, type MediaDetails, type Pixels, visitEpisode } from '@clinic-photos/domain';
 import type { Bytes, Engine, Live } from '@clinic-photos/sync';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { createStore } from 'zustand/vanilla';
@@ -8,11 +8,9 @@ export const MAX_DECODED_SHOTS = 3;
 /** As a JPEG it takes about 4 MB, so a whole burst can wait for a slow disk. */
 const MAX_UNSAVED_SHOTS = 24;
 
-const FIRST_EPISODE_TITLE = 'Visit';
-
 /** Where a shot belongs, fixed when the shutter is pressed. */
 export interface ShotFiling extends Omit<MediaDetails, 'kind' | 'episodeId' | 'width' | 'height'> {
-  /** Null files it in an episode of that day, which is made if need be. */
+  /** Null files it in that day's visit, which is made if need be. */
   episodeId: string | null;
 }
 
@@ -98,9 +96,9 @@ export class ShotPipeline<Shot> {
   // One at a time, so the second shot of a burst finds the episode that the first one made.
   private async episodeFor({ episodeId, patientId, capturedAt }: ShotFiling): Promise<string> {
     if (episodeId) return episodeId;
-    const procedureDate = calendarDateOf(capturedAt);
-    const { episodes } = await this.engine.records.readChart(patientId);
-    const existing = episodes.find((episode) => episode.procedureDate === procedureDate);
-    return existing?.id ?? this.engine.write.createEpisode(patientId, { title: FIRST_EPISODE_TITLE, procedureDate });
+    const chart = await this.engine.records.readChart(patientId);
+    const visit = visitEpisode(patientId, calendarDateOf(capturedAt), chart);
+    const exists = chart.records.episode.some(({ id }) => id === visit.id);
+    return exists ? visit.id : this.engine.write.run('createEpisode', { ...visit, patientId });
   }
 }

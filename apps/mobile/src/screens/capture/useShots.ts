@@ -1,4 +1,5 @@
-import { localInstant } from '@clinic-photos/domain';
+import { flawOf, localInstant } from '@clinic-photos/domain';
+import type { ShotFlaw } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
@@ -12,26 +13,35 @@ import { perEngine } from '@/hooks/per-engine';
 import type { CameraHandle, RawShot } from '@/platform/camera';
 import { haptic } from '@/platform/haptics';
 import { PHOTOS_AT_ONCE, preparePhoto } from '@/platform/photo';
-import type { Choices, Press, Slot } from './plan/shot-set';
+import type { Press, Slot } from './plan/shot-set';
 import { hasRoom, ShotPipeline } from './shot-pipeline';
-import type { ShotFiling } from './shot-pipeline';
+import type { SavedShot, ShotFiling } from './shot-pipeline';
 
 const pipelineOf = perEngine((engine) => new ShotPipeline(engine, preparePhoto, PHOTOS_AT_ONCE));
 
 /** Whose photos these are. */
-export interface Subject extends Pick<
-  Chart,
-  'patient' | 'episodes' | 'media' | 'deletedMedia' | 'movedMedia' | 'annotations'
-> {
+export interface Subject {
+  /** Null until the first shot has made the bundle of a patient who is not identified. */
+  id: string | null;
+  chart: Pick<Chart, 'patient' | 'bundle' | 'episodes' | 'media' | 'deletedMedia' | 'movedMedia' | 'annotations'> & {
+    records: Pick<Chart['records'], 'site' | 'episode'>;
+  };
   /** The patient's id, or that of a bundle, which may have to be made first. */
   chartId: () => string | Promise<string>;
 }
 
 interface Order {
-  choices: Choices;
   slot: Slot | null;
   labels: Omit<ShotFiling, 'patientId' | 'capturedAt'>;
 }
+
+export interface FlawedShot {
+  id: string;
+  kind: ShotFlaw;
+}
+
+/** No patient turns to the next view this fast, so a press within it is a slip of the thumb. */
+const DOUBLE_TAP_MS = 500;
 
 export interface Shots {
   presses: readonly Press[];
@@ -40,6 +50,12 @@ export interface Shots {
   busy: boolean;
   /** From the press until the camera has the frame. Nothing that labels a shot may change meanwhile. */
   exposing: boolean;
+  /** Just after a view of a list has been taken, the shutter takes no press. */
+  settling: boolean;
+  /** The latest shot that looks wrong, until the doctor has answered. */
+  flaw: FlawedShot | null;
+  flawedIds: ReadonlySet<string>;
+  dismissFlaw: () => void;
   /** Calls `onTaken` once the camera has the frame, and tells the doctor if it has none. */
   take: (order: Order, onTaken: () => void) => void;
 }
@@ -73,8 +89,27 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
   const saves = useRef(new Map<number, Promise<string | null>>());
   const exposure = useExposure();
 
-  function take({ choices, slot, labels }: Order, onTaken: () => void): void {
-    if (exposure.isOpen()) return;
+  const [flaw, setFlaw] = useState<FlawedShot | null>(null);
+  const [flawedIds, setFlawedIds] = useState<ReadonlySet<string>>(new Set());
+  const [settling, setSettling] = useState(false);
+  const isSettling = useRef(false);
+
+  function settle(): void {
+    const mark = (on: boolean): void => setSettling((isSettling.current = on));
+    mark(true);
+    setTimeout(() => mark(false), DOUBLE_TAP_MS);
+  }
+
+  function check({ id, sample }: SavedShot): string {
+    const kind = sample && flawOf(sample);
+    if (!kind) return id;
+    setFlaw({ id, kind });
+    setFlawedIds((ids) => new Set(ids).add(id));
+    return id;
+  }
+
+  function take({ slot, labels }: Order, onTaken: () => void): void {
+    if (exposure.isOpen() || isSettling.current) return;
     const lens = camera.current;
     if (!lens || !hasRoom(pipeline.load.getState())) {
       toast('No photo was taken: earlier ones are still being saved. Press again.', 'error');
@@ -90,8 +125,8 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
     const press: Press = {
       number,
       state: 'saving',
-      choices,
-      viewId: labels.view ?? null,
+      setKey: labels.setKey ?? '',
+      viewId: slot?.view?.id ?? null,
       retakeOf: replacedId,
       capturedAt,
     };
@@ -101,11 +136,12 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
       exposure.follow(frame);
       const shot = await frame;
       haptic('heavy');
+      if (slot) settle();
       setPresses((all) => [...all.filter((other) => other.number !== slot?.press?.number), press]);
       onTaken();
       return shot;
     };
-    const saved = untilSaved(pipeline.take(shoot, filing).then(({ id }) => id)).catch((error: unknown) => {
+    const saved = untilSaved(pipeline.take(shoot, filing).then(check)).catch((error: unknown) => {
       setPresses((all) => all.map((other) => (other === press ? { ...press, state: 'failed' } : other)));
       // A toast reaches the doctor on whatever screen they have moved to.
       toast(`The photo was not saved. ${errorMessage(error)}`, 'error');
@@ -115,14 +151,19 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
   }
 
   // The chart holds only what is durable, so a press is done with once its instant shows there.
+  const { chart } = subject;
   const charted = new Set(
-    [...subject.media, ...subject.deletedMedia, ...subject.movedMedia].map((photo) => photo.capturedAt),
+    [...chart.media, ...chart.deletedMedia, ...chart.movedMedia].map((photo) => photo.capturedAt),
   );
   return {
     presses: presses.filter(({ capturedAt }) => !charted.has(capturedAt)),
     count: presses.at(-1)?.number ?? 0,
     busy,
     exposing: exposure.exposing,
+    settling,
+    flaw,
+    flawedIds,
+    dismissFlaw: () => setFlaw(null),
     take,
   };
 }

@@ -1,4 +1,7 @@
-import type { Media, Side } from '@clinic-photos/domain';
+import { catalogueOf, describeSite, isSameName } from '@clinic-photos/domain';
+import type { ChartPhotos, Side } from '@clinic-photos/domain';
+import type { Engine } from '@clinic-photos/sync';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
@@ -8,33 +11,58 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useEngine } from '@/engine';
 import { SIDE_NAMES } from '@/format/media';
+import { latestPatients, patientsWithUnsentFiles } from '@/screens/workstation/arrivals';
 import { useColors } from '@/theme';
+import { siteOf } from '../plan/opening';
+import { chooseRecentSite, chooseSide, typeSite, waitingSide } from '../plan/plan';
 import type { Site } from '../plan/shot-set';
-import { useRecentSites } from './useRecentSites';
+import type { Planner } from '../usePlan';
 
 const MAX_LENGTH = 100;
+const CHARTS_READ = 12;
+const OTHERS_OFFERED = 6;
 const SIDE_OPTIONS = (['left', 'right', 'none'] as const).map((value) => ({
   value,
   label: value === 'none' ? 'No side' : SIDE_NAMES[value],
 }));
 
-interface BodySiteFieldProps {
-  site: Site;
-  media: readonly Media[];
-  onChange: (site: Partial<Site>) => void;
+async function latestSiteNames({ records, status }: Engine): Promise<string[]> {
+  const unsent = new Set(patientsWithUnsentFiles(status.getState()));
+  const latest = latestPatients(records.directory.getState().patients, unsent, CHARTS_READ);
+  const charts = await Promise.all(latest.map(({ id }) => records.readChart(id)));
+  return charts.flatMap((chart) =>
+    catalogueOf(chart)
+      .sites.flatMap(({ name, record }) => (record?.pin ? [] : name || []))
+      .reverse(),
+  );
 }
 
-export function BodySiteField({ site: { bodySite, side }, media, onChange }: BodySiteFieldProps): ReactElement {
+/** This patient's sites, then names that the clinic has used lately. A side is never another patient's. */
+function useRecentSites(chart: ChartPhotos, enabled: boolean): Site[] {
+  const engine = useEngine();
+  const { data = [] } = useQuery({
+    queryKey: ['recent-sites'],
+    queryFn: () => latestSiteNames(engine),
+    enabled,
+    gcTime: 0,
+  });
+  const own = catalogueOf(chart).sites.filter(({ name }) => name);
+  const names = [...own.map(({ name }) => name), ...data];
+  const others = data.filter((name, at) => names.findIndex((other) => isSameName(name, other)) === own.length + at);
+  return [
+    ...own.map(siteOf),
+    ...others.slice(0, OTHERS_OFFERED).map((bodySite) => ({ bodySite, side: null, siteId: null })),
+  ];
+}
+
+export function BodySiteField({ planner: { plan, sitting, act } }: { planner: Planner }): ReactElement {
   const colors = useColors();
   const [open, setOpen] = useState(false);
+  const { bodySite, side } = plan.set.site;
   const sideName = side ? SIDE_NAMES[side] : 'L/R';
-  const recent = useRecentSites(media, open);
-
-  function choose(site: Partial<Site>, isLastStep: boolean): void {
-    onChange(site);
-    if (isLastStep) setOpen(false);
-  }
+  const recent = useRecentSites(sitting.chart, open);
 
   return (
     <View className="flex-1">
@@ -47,8 +75,9 @@ export function BodySiteField({ site: { bodySite, side }, media, onChange }: Bod
           autoComplete="off"
           enterKeyHint="done"
           maxLength={MAX_LENGTH}
+          selectTextOnFocus
           value={bodySite}
-          onChangeText={(text) => onChange({ bodySite: text })}
+          onChangeText={(text) => act(typeSite, text)}
           className="min-h-11 min-w-0 flex-1 text-subhead text-label web:font-system"
         />
         <Touchable
@@ -74,7 +103,10 @@ export function BodySiteField({ site: { bodySite, side }, media, onChange }: Bod
             label="Side"
             options={SIDE_OPTIONS}
             value={side ?? 'none'}
-            onChange={(chosen) => choose({ side: chosen === 'none' ? null : chosen }, bodySite !== '')}
+            onChange={(chosen) => {
+              act(chooseSide, chosen === 'none' ? null : chosen);
+              if (bodySite !== '') setOpen(false);
+            }}
           />
           <Text variant="footnote" color="secondary" className="mt-2">
             {recent.length > 0 ? 'Recent sites' : 'Sites that you type are offered here next time.'}
@@ -82,13 +114,18 @@ export function BodySiteField({ site: { bodySite, side }, media, onChange }: Bod
           <View className="flex-row flex-wrap gap-2">
             {recent.map((site) => (
               <Button
-                key={`${site.side} ${site.bodySite}`}
-                label={site.side ? `${site.bodySite} · ${SIDE_NAMES[site.side]}` : site.bodySite}
+                key={`${site.siteId} ${site.side} ${site.bodySite}`}
+                label={describeSite({
+                  name: site.bodySite,
+                  side: site.side ?? (site.siteId ? null : waitingSide(plan)),
+                })}
                 variant="grey"
                 size="small"
                 className="max-w-full"
-                // A side chosen just now stays; one that came with the last site goes with it.
-                onPress={() => choose({ bodySite: site.bodySite, side: site.side ?? (bodySite ? null : side) }, true)}
+                onPress={() => {
+                  act(chooseRecentSite, site);
+                  setOpen(false);
+                }}
               />
             ))}
           </View>

@@ -1,34 +1,39 @@
-import type { Patient } from '@clinic-photos/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
-import { PatientIdentity } from '@/components/chart/PatientIdentity';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { formatDate } from '@/format/dates';
+import type { Subject } from '../useShots';
 
-export function CaptureHeader({ patient, onDone }: { patient: Patient | null; onDone: () => void }): ReactElement {
+/** The name is large enough to check against the bed at arm's length. */
+export function CaptureHeader({ chart, trailing }: { chart: Subject['chart']; trailing: ReactNode }): ReactElement {
+  const patient = chart.patient?.deleted ? null : chart.patient;
+  const named = chart.patient ?? chart.bundle?.typedPatient;
   return (
     <View className="flex-row items-center gap-2.5">
-      {patient ? (
-        <>
-          <Avatar name={patient.fullName} size={36} />
-          <PatientIdentity patient={patient} className="flex-1" />
-        </>
-      ) : (
-        <>
-          <Icon name="help-circle" size={36} color="warning" />
-          <View className="flex-1">
-            <Text variant="headline" color="warning">
-              Patient not identified
-            </Text>
-            <Text variant="footnote" color="secondary">
-              Photos wait in Needs filing
-            </Text>
+      <View className="flex-1">
+        <Text
+          testID="capture-name"
+          variant="title2"
+          weight="bold"
+          color={named ? 'label' : 'warning'}
+          numberOfLines={1}
+        >
+          {named?.fullName ?? 'Patient not identified'}
+        </Text>
+        {patient ? (
+          <View className="flex-row flex-wrap gap-x-2.5">
+            <Text variant="footnote" color="secondary" className="shrink">{`MRN ${patient.mrn}`}</Text>
+            <Text variant="footnote" color="secondary">{`DOB ${formatDate(patient.dob)}`}</Text>
           </View>
-        </>
-      )}
-      <Button label="Done" variant="capture" size="small" onPress={onDone} />
+        ) : (
+          <Text variant="footnote" color={named ? 'warning' : 'secondary'} aria-live="polite">
+            {chart.bundle?.reason === 'mrn_conflict'
+              ? 'This MRN is taken. Photos wait in Needs filing'
+              : 'Photos wait in Needs filing'}
+          </Text>
+        )}
+      </View>
+      {trailing}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { describeVisit } from '@clinic-photos/domain';
-import type { Episode } from '@clinic-photos/domain';
+import { describeVisit, visitEpisode } from '@clinic-photos/domain';
+import type { Episode, Phase } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,23 +8,25 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatDate, today } from '@/format/dates';
+import { today } from '@/format/dates';
+import { formatEpisodeDate } from '@/format/visit';
 
 interface EpisodePickerProps {
   episodes: readonly Episode[];
   /** Null stands for a new episode of today. */
   episode: Episode | null;
+  phase: Phase;
   onChoose: (episodeId: string | null) => void;
 }
 
 const titleOf = (episode: Episode | null): string => episode?.title ?? 'New episode';
-const dateOf = (episode: Episode | null): string => (episode ? formatDate(episode.procedureDate) : 'Today');
-const todayIn = (episode: Episode | null): string =>
-  episode && episode.procedureDate !== today() ? describeVisit(episode, today()) : 'Today';
+const dateOf = (episode: Episode | null): string => (episode ? formatEpisodeDate(episode) : 'Starts today');
 
-export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProps): ReactElement {
+export function EpisodePicker({ episodes, episode, phase, onChoose }: EpisodePickerProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const choices = episodes.some(({ procedureDate }) => procedureDate === today()) ? episodes : [...episodes, null];
+  const visit = episode ? describeVisit(episode, today(), phase) : 'Starts today';
+  const hasVisit = episodes.some(({ id, patientId }) => id === visitEpisode(patientId, today()).id);
+  const choices = hasVisit ? episodes : [...episodes, null];
 
   function choose(choice: Episode | null): void {
     onChoose(choice?.id ?? null);
@@ -34,7 +36,7 @@ export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProp
   return (
     <View className="flex-1">
       <Touchable
-        aria-label={`Episode: ${titleOf(episode)}, ${todayIn(episode)}`}
+        aria-label={`Episode: ${titleOf(episode)}, ${visit}`}
         onPress={() => setOpen(true)}
         className="min-h-11 flex-row items-center gap-1 rounded-card bg-surface px-3 py-1"
       >
@@ -43,7 +45,7 @@ export function EpisodePicker({ episodes, episode, onChoose }: EpisodePickerProp
             {titleOf(episode)}
           </Text>
           <Text variant="caption2" color="secondary" numberOfLines={1}>
-            {todayIn(episode)}
+            {visit}
           </Text>
         </View>
         <Icon name="chevron-down" size={16} color="secondary" />

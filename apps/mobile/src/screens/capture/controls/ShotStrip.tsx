@@ -18,7 +18,15 @@ export function slotName(slot: Slot, slots: readonly Slot[]): string {
   return slot.view?.name ?? `Photo ${slots.filter(({ view }) => !view).indexOf(slot) + 1}`;
 }
 
-function TileFace({ slot: { view, photo, state }, current }: { slot: Slot; current: boolean }): ReactElement {
+function TileFace({
+  slot: { view, photo, state },
+  current,
+  flawed,
+}: {
+  slot: Slot;
+  current: boolean;
+  flawed: boolean;
+}): ReactElement {
   const colors = useColors();
   const border = {
     open: 'border-transparent',
@@ -38,8 +46,8 @@ function TileFace({ slot: { view, photo, state }, current }: { slot: Slot; curre
       {state === 'saving' && <ActivityIndicator color={colors.secondary} aria-hidden />}
       {state === 'failed' && <Icon name="alert-circle" color="danger" />}
       {state === 'taken' && (
-        <View className="absolute right-0 top-0 rounded-bl-md bg-capture px-0.5">
-          <Icon name="checkmark" size={12} color="page" />
+        <View className={cx('absolute right-0 top-0 rounded-bl-md px-0.5', flawed ? 'bg-warning' : 'bg-capture')}>
+          <Icon name={flawed ? 'alert' : 'checkmark'} size={12} color="page" />
         </View>
       )}
     </View>
@@ -49,13 +57,14 @@ function TileFace({ slot: { view, photo, state }, current }: { slot: Slot; curre
 interface ShotStripProps {
   slots: readonly Slot[];
   current: Slot | null;
+  flawedIds?: ReadonlySet<string>;
   /** A column of named rows, where there is height for it. */
   tall?: boolean;
   onChoose: (slot: Slot) => void;
 }
 
 /** The set in order, scrolled to the current view or else to the latest shot. */
-export function ShotStrip({ slots, current, tall = false, onChoose }: ShotStripProps): ReactElement {
+export function ShotStrip({ slots, current, flawedIds, tall = false, onChoose }: ShotStripProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const inView = current ? slots.indexOf(current) : slots.length - 1;
   useEffect(() => {
@@ -74,12 +83,12 @@ export function ShotStrip({ slots, current, tall = false, onChoose }: ShotStripP
         <Touchable
           key={slot.key}
           testID={`${slot.state}-shot`}
-          aria-label={`${slotName(slot, slots)}, ${STATE_NAMES[slot.state]}`}
+          aria-label={`${slotName(slot, slots)}, ${STATE_NAMES[slot.state]}${flawedIds?.has(slot.photo?.id ?? '') ? ', may need a retake' : ''}`}
           aria-current={slot === current}
           onPress={() => onChoose(slot)}
           className={tall ? 'mb-1.5 flex-row items-center gap-3' : 'mr-1.5'}
         >
-          <TileFace slot={slot} current={slot === current} />
+          <TileFace slot={slot} current={slot === current} flawed={!!flawedIds?.has(slot.photo?.id ?? '')} />
           {tall && (
             <Text
               variant="callout"

@@ -1,5 +1,5 @@
-import { versionsOf } from '@clinic-photos/domain';
-import type { Annotation, Media, Patient } from '@clinic-photos/domain';
+import { shownShape, versionsOf } from '@clinic-photos/domain';
+import type { Annotation, Media } from '@clinic-photos/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -22,6 +22,7 @@ import { ShotStrip, slotName } from '../controls/ShotStrip';
 import { Guide } from '../guides/Guide';
 import type { CaptureLayout } from '../layout';
 import type { Slot } from '../plan/shot-set';
+import type { Subject } from '../useShots';
 
 const SHARPNESS_ZOOM = 4;
 const SWIPE_DISTANCE = 40;
@@ -40,12 +41,12 @@ function Photo({
   const { uri } = useMediaImage(photo, 'content');
   useViewLog({ targetType: 'media', targetId: photo.id, patientId: photo.patientId }, uri !== null);
   return (
-    <ZoomView zoom={zoom} aspectRatio={photo.width && photo.height ? photo.width / photo.height : null}>
+    <ZoomView zoom={zoom} aspectRatio={shownShape(photo)}>
       {(box) =>
         !!uri && (
           <>
-            <Picture zoomable uri={uri} fit="contain" label={describeMedia(photo)} />
-            {latest?.visibleDefault && <AnnotationOverlay items={latest.items} box={box} />}
+            <Picture zoomable uri={uri} fit="contain" orientation={photo} label={describeMedia(photo)} />
+            {latest?.visibleDefault && <AnnotationOverlay items={latest.items} box={box} orientation={photo} />}
           </>
         )
       }
@@ -54,8 +55,7 @@ function Photo({
 }
 
 interface ReviewProps {
-  patient: Patient | null;
-  annotations: readonly Annotation[];
+  chart: Subject['chart'];
   slots: readonly Slot[];
   firstKey: string;
   layout: CaptureLayout;
@@ -65,7 +65,8 @@ interface ReviewProps {
 }
 
 /** Covers the camera, which keeps running so that a retake is ready at once. */
-export function Review({ patient, annotations, slots, firstKey, layout, onCamera, onDone }: ReviewProps): ReactElement {
+export function Review({ chart, slots, firstKey, layout, onCamera, onDone }: ReviewProps): ReactElement {
+  const { patient, annotations } = chart;
   const { navigate } = useNavigation();
   const zoom = useZoom();
   const [index, setIndex] = useState(() =>
@@ -98,7 +99,10 @@ export function Review({ patient, annotations, slots, firstKey, layout, onCamera
   return (
     <View testID="review" className="absolute inset-0 justify-between gap-2 bg-black pt-2">
       <View className={layout.controls}>
-        <CaptureHeader patient={patient} onDone={onDone} />
+        <CaptureHeader
+          chart={chart}
+          trailing={<Button label="Done" variant="capture" size="small" onPress={onDone} />}
+        />
       </View>
       <View className={layout.preview}>
         <GestureDetector gesture={swipe}>

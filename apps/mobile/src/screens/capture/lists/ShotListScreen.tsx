@@ -1,6 +1,14 @@
-import { namedViewId, newShotListSchema, shotViewSchema } from '@clinic-photos/domain';
+import {
+  isListNameTaken,
+  isSameValue,
+  LIST_NAME_TAKEN,
+  namedViewId,
+  newShotListSchema,
+  shotViewSchema,
+} from '@clinic-photos/domain';
 import type { ShotView } from '@clinic-photos/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -10,21 +18,41 @@ import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useEngine } from '@/engine';
+import { useClinicLists } from '@/hooks/useDirectory';
 import type { ScreenProps } from '@/navigation/routes';
 import { ViewChooser } from './ViewChooser';
 
 const listSchema = newShotListSchema.omit({ id: true });
 const namedViewSchema = shotViewSchema.omit({ id: true });
 
-export function NewShotListScreen({ navigation }: ScreenProps<'NewShotList'>): ReactElement {
+export function ShotListScreen({ navigation, route }: ScreenProps<'ShotList'>): ReactElement {
   const { write } = useEngine();
-  const form = useForm({ resolver: zodResolver(listSchema), defaultValues: { name: '', views: [] } });
+  const lists = useClinicLists();
+  const [opened] = useState(() => lists.find(({ id }) => id === route.params?.listId));
+  const initial = { name: opened?.name ?? '', views: opened?.views ?? [] };
+  const schema = listSchema.refine(({ name }) => !isListNameTaken(name, lists, opened?.id), {
+    path: ['name'],
+    error: LIST_NAME_TAKEN,
+  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
   const { field: views, fieldState } = useController({ control: form.control, name: 'views' });
   const chosen = views.value as ShotView[];
-  const save = useSubmit(form, async (list) => {
-    await write.createShotList(list);
+
+  /** Saving a retired list brings it back. */
+  async function store(list: typeof initial, retired: boolean): Promise<void> {
+    if (!opened) await write.createShotList(list);
+    else {
+      const changed = {
+        ...(list.name !== opened.name && { name: list.name }),
+        ...(!isSameValue(list.views, opened.views) && { views: list.views }),
+        ...(retired !== !!opened.retired && { retired }),
+      };
+      if (Object.keys(changed).length > 0) await write.run('editShotList', changed, opened);
+    }
     navigation.goBack();
-  });
+  }
+  const save = useSubmit(form, (list) => store(list, false));
+  const retire = useSubmit(form, (list) => store(list, true));
 
   const viewForm = useForm({ resolver: zodResolver(namedViewSchema), defaultValues: { name: '', instruction: '' } });
   const addView = useSubmit(viewForm, async (named) => {
@@ -41,7 +69,7 @@ export function NewShotListScreen({ navigation }: ScreenProps<'NewShotList'>): R
 
   return (
     <View testID="shot-list-form" className="flex-1">
-      <FormScreen form={form} onSubmit={submit} submitLabel="Save list">
+      <FormScreen form={form} onSubmit={submit} submitLabel={opened?.retired ? 'Use this list again' : 'Save list'}>
         <FormTextField
           control={form.control}
           name="name"
@@ -77,6 +105,7 @@ export function NewShotListScreen({ navigation }: ScreenProps<'NewShotList'>): R
           {chosen.map(({ name }, index) => `${index + 1}. ${name}`).join('   ')}
         </Text>
         {!!fieldState.error?.message && <Notice tone="danger" message={fieldState.error.message} className="mb-3" />}
+        {opened && !opened.retired && <Button label="Retire this list" variant="plainDestructive" onPress={retire} />}
       </FormScreen>
     </View>
   );
