@@ -4,7 +4,7 @@ import type { Ledger } from '../charts/ledger';
 import { alreadyFiled, fileBundleTo } from '../charts/merge';
 import { change } from '../charts/moves';
 import { idConflict } from '../errors';
-import { authoredFields, idSchema, reasonSchema, syncedFields } from '../fields';
+import { authoredFields, idSchema, isSameValue, reasonSchema, syncedFields } from '../fields';
 import { storedDetailsSchema } from '../patient-details';
 import { defineOperation, type RecordDefinition } from './definition';
 import { episodeSchema } from './episode';
@@ -135,7 +135,9 @@ export const BUNDLE = {
   recoverState(ledger, held, lost, { isProven }) {
     const known = new Set(held.heldWork?.map(({ id }) => id));
     const lostWork = lost.heldWork?.filter(({ id }) => !known.has(id)) ?? [];
-    if (isProven && lostWork.length > 0)
-      ledger.save('bundle', { ...held, heldWork: [...(held.heldWork ?? []), ...lostWork] });
+    const isNewer = (lost.changedAt ?? '') > (held.changedAt ?? '');
+    const { typedPatient } = isNewer ? lost : held;
+    if (isProven && (lostWork.length > 0 || !isSameValue(typedPatient, held.typedPatient)))
+      ledger.save('bundle', { ...held, typedPatient, heldWork: [...(held.heldWork ?? []), ...lostWork] });
   },
 } satisfies RecordDefinition<'bundle'>;
