@@ -154,5 +154,5 @@ export function undoMerge(ledger: Ledger, alias: PatientAlias, newMrn: string | 
   }
   const filled = kept.edits?.find((made) => made.id === merge.changeId);
   if (filled && !differs(kept, filled.to)) change(ledger, 'patient', kept, filled.from, reason);
-  ledger.audits.push({ action: 'restore', targetType: 'patientAlias', targetId: alias.id, patientId: kept.id, reason });
+  ledger.audits.push({ action: 'delete', targetType: 'patientAlias', targetId: alias.id, patientId: kept.id, reason });
 }

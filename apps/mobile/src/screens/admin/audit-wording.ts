@@ -10,19 +10,20 @@ interface Wording {
   say: (target: string, targetType: string) => string;
 }
 
+/** Any other target is a record, and goes by the name in its definition. */
 const TARGETS: Record<string, string> = {
-  patient: 'a patient',
-  patientAlias: 'a merge of patients',
-  episode: 'an episode',
   media: 'a photo or file',
   annotation: 'a photo',
-  comparison: 'a comparison',
   bundle: 'work in Needs filing',
-  shotList: 'a shot list',
   clinic: 'the clinic',
   user: 'a member of staff',
   device: 'a device',
 };
+
+function describeTarget(type: string): string {
+  const name = recordName(type) ?? 'record';
+  return TARGETS[type] ?? `${/^[aeiou]/.test(name) ? 'an' : 'a'} ${name}`;
+}
 
 const verb =
   (word: string, exceptions: Record<string, (target: string) => string> = {}): Wording['say'] =>
@@ -38,10 +39,18 @@ export const AUDIT_WORDING: Record<AuditAction, Wording> = {
   create: {
     icon: 'add-circle-outline',
     tone: 'success',
-    say: verb('Created', { media: (file) => `Added ${file}`, device: (device) => `Asked for approval of ${device}` }),
+    say: verb('Created', {
+      conflict: () => 'Made a change that met another',
+      media: (file) => `Added ${file}`,
+      device: (device) => `Asked for approval of ${device}`,
+    }),
   },
   annotate: { icon: 'brush-outline', tone: 'purple', say: verb('Annotated') },
-  delete: { icon: 'trash-outline', tone: 'danger', say: verb('Deleted') },
+  delete: {
+    icon: 'trash-outline',
+    tone: 'danger',
+    say: verb('Deleted', { patientAlias: () => 'Undid a merge', comparison: () => 'Withdrew a comparison' }),
+  },
   export: {
     icon: 'share-outline',
     tone: 'warning',
@@ -51,14 +60,20 @@ export const AUDIT_WORDING: Record<AuditAction, Wording> = {
   edit: {
     icon: 'create-outline',
     tone: 'accent',
-    say: verb('Edited', { clinic: () => 'Confirmed that the master key is kept elsewhere' }),
+    say: verb('Edited', {
+      conflict: () => 'Settled a conflict',
+      clinic: () => 'Confirmed that the master key is kept elsewhere',
+    }),
   },
   refile: { icon: 'folder-open-outline', tone: 'accent', say: verb('Refiled') },
   merge: { icon: 'git-merge-outline', tone: 'accent', say: verb('Merged', { bundle: (work) => `Filed ${work}` }) },
   restore: {
     icon: 'arrow-undo-outline',
     tone: 'success',
-    say: verb('Brought back', { clinic: () => 'Restored the clinic from a backup' }),
+    say: verb('Brought back', {
+      conflict: () => 'Resent a change that waits for a doctor',
+      clinic: () => 'Restored the clinic from a backup',
+    }),
   },
   upload: { icon: 'cloud-upload-outline', tone: 'purple', say: verb('Finished uploading') },
   download: { icon: 'cloud-download-outline', tone: 'neutral', say: (file) => `A device fetched ${file}` },
@@ -78,10 +93,7 @@ export type Names = Record<'user' | 'device', ReadonlyMap<string, string>>;
 
 export function describeEvent({ action, targetType, targetId }: AuditEvent, names: Names): string {
   const name = targetType === 'user' || targetType === 'device' ? names[targetType].get(targetId) : undefined;
-  return AUDIT_WORDING[action].say(
-    name ?? TARGETS[targetType] ?? `a ${recordName(targetType)?.toLowerCase() ?? 'record'}`,
-    targetType,
-  );
+  return AUDIT_WORDING[action].say(name ?? describeTarget(targetType), targetType);
 }
 
 export function describeActor({ userId, userName, deviceId }: AuditEvent, names: Names): string {

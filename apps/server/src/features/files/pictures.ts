@@ -3,7 +3,6 @@ import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { DECODING_BUDGET_MB, reserveMemory } from '../../runtime/decoding-budget';
 
-const JPEG_SIGNATURE = Buffer.of(0xff, 0xd8, 0xff);
 const MAX_INPUT_PIXELS = 120_000_000;
 const MEGABYTE = 1_000_000;
 /** What a decoder that works in strips holds: this much, and this many rows. */
@@ -21,10 +20,6 @@ sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `Vips
 
 // Each task holds an original in memory and one of Node's four pool threads, which disk writes need too.
 const limit = pLimit(3);
-
-export function isJpeg(bytes: Buffer): boolean {
-  return bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE);
-}
 
 export function rawBytesOf({ width, height, channels, depth }: Metadata): number {
   return width * height * channels * (depth === 'ushort' ? 2 : 1);
