@@ -17,14 +17,14 @@ const USER_INTERFACE = {
   message: 'Only the app imports React and Expo; pass in what is needed.',
 };
 const ANOTHER_WORKSPACE_BY_PATH = {
-  regex: '^(\\.\\./)+(apps/|packages/)?(mobile|server|sync|domain)/(src|test)(/|$)',
+  regex: '^(\\.\\./)+(apps/|packages/)?(mobile|server|bridge|sync|domain)/(src|test)(/|$)',
   message: 'Import another workspace by its package name.',
 };
 
 function importsOnly(workspaces, ...forbidden) {
   const others = {
     regex: `^@clinic-photos/(?!(${workspaces.join('|')})$)`,
-    message: 'Imports run one way: mobile → sync → domain ← server.',
+    message: 'Imports run one way: mobile, bridge → sync → domain ← server.',
   };
   return { 'no-restricted-imports': ['error', { patterns: [others, ANOTHER_WORKSPACE_BY_PATH, ...forbidden] }] };
 }
@@ -118,6 +118,8 @@ export default defineConfig(
   { files: [APP], rules: importsOnly(['domain', 'sync'], NODE) },
   { files: ['apps/server/src/**'], rules: importsOnly(['domain'], USER_INTERFACE) },
   SERVER_RUNS_ONE_WAY,
+  { files: ['apps/bridge/src/**'], rules: importsOnly(['domain', 'sync/transport'], USER_INTERFACE) },
+  { files: ['apps/server/src/commands/bridge.ts'], rules: importsOnly(['bridge'], USER_INTERFACE) },
   { files: [DOMAIN, SYNC, APP], ignores: [WEB_TWINS, 'apps/mobile/src/platform/web/**'], rules: MISSING_IN_HERMES },
   {
     files: ['{apps,packages}/*/src/**/*.{web,native,ios,android}.{ts,tsx}'],

@@ -19,7 +19,7 @@ const npmPackagesExternal: Plugin = {
 
 export const serverBuild: BuildStep = {
   name: 'server',
-  inputs: ['apps/server', 'packages/domain'],
+  inputs: ['apps/server', 'apps/bridge', 'packages/domain', 'packages/sync'],
   output: path.join(ROOT, 'dist', 'cli.js'),
   async build() {
     // Chunks are named by their content, so those of earlier builds would pile up in the package.

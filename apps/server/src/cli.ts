@@ -8,6 +8,7 @@ import {
   repairCommand,
   restoreCommand,
 } from './commands/backup';
+import { bridgeCommand } from './commands/bridge';
 import { recoverAdminCommand } from './commands/recover-admin';
 import { serveCommand } from './commands/serve';
 import { verifyCommand } from './commands/verify';
@@ -16,10 +17,14 @@ import { icdCommand } from './commands/icd';
 import { StorageUnavailable } from './storage/unavailable';
 import { VERSION } from './runtime/version';
 
+// Whatever the server creates is for its own user alone.
+const inheritedUmask = process.umask(0o077);
+
 const program = new Command('clinic-photos')
   .description('The Clinic Photo Records server')
   .version(VERSION)
   .addCommand(serveCommand())
+  .addCommand(bridgeCommand(inheritedUmask))
   .addCommand(backupCommand())
   .addCommand(restoreCommand())
   .addCommand(repairCommand())
@@ -29,9 +34,6 @@ const program = new Command('clinic-photos')
   .addCommand(addClinicCommand())
   .addCommand(recoverAdminCommand())
   .addCommand(icdCommand());
-
-// Whatever the server creates is for its own user alone.
-process.umask(0o077);
 
 try {
   await program.parseAsync();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { outputStatusSchema } from './bridge';
 import { idSchema, lineSchema } from './fields';
 
 export const deviceKindSchema = z.enum(['phone', 'tablet', 'workstation']);
@@ -36,5 +37,7 @@ export const deviceSchema = deviceStandingSchema.extend({
   lastSeenAt: z.string(),
   lastSyncAt: z.string().nullable(),
   unsentCount: z.number(),
+  /** Only on a bridge, whose `kind` is `workstation`. */
+  bridge: z.object({ outputs: z.array(outputStatusSchema) }).optional(),
 });
 export type Device = z.infer<typeof deviceSchema>;

@@ -40,6 +40,7 @@ export function paragraphSchema(label: string, min: number, max: number): z.ZodS
 export const PHASES = ['pre', 'intra', 'post', 'followup'] as const;
 export const phaseSchema = z.enum(PHASES, 'Phase must be pre, intra, post or followup');
 export type Phase = z.infer<typeof phaseSchema>;
+export const PHASE_NAMES: Record<Phase, string> = { pre: 'Pre', intra: 'Intra', post: 'Post', followup: 'Follow-up' };
 
 export const sideSchema = z.enum(['left', 'right'], 'Side must be left or right');
 export type Side = z.infer<typeof sideSchema>;

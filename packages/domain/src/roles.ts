@@ -8,6 +8,7 @@ const ROLES_BY_PERMISSION = {
   writeCharts: ['doctor'],
   exportPictures: ['doctor'],
   exportEvidence: ['doctor', 'admin'],
+  createBridges: ['doctor'],
   manageStaff: ['admin'],
   manageDevices: ['admin'],
   readAuditLog: ['admin'],

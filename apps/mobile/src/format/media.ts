@@ -1,9 +1,9 @@
-import { viewName } from '@clinic-photos/domain';
-import type { Media, MediaKind, Phase, ShotList, Side } from '@clinic-photos/domain';
+import { PHASE_NAMES, viewName } from '@clinic-photos/domain';
+import type { Media, MediaKind, ShotList, Side } from '@clinic-photos/domain';
 import { formatCaptureTime } from './dates';
 import { formatCount } from './numbers';
 
-export const PHASE_NAMES: Record<Phase, string> = { pre: 'Pre', intra: 'Intra', post: 'Post', followup: 'Follow-up' };
+export { PHASE_NAMES };
 
 const KIND_NAMES: Record<MediaKind, string> = { photo: 'photo', dicom: 'DICOM image', document: 'document' };
 

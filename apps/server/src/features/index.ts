@@ -1,6 +1,7 @@
 import { alignmentRoutes } from './files/alignment/routes';
 import { auditRoutes } from './oversight/audit/routes';
 import { authRoutes } from './accounts/auth/routes';
+import { bridgeRoutes, bridgeStaffRoutes } from './oversight/bridges/routes';
 import { deviceRoutes } from './accounts/devices/routes';
 import { dicomRoutes } from './files/dicom/routes';
 import { evidenceRoutes } from './oversight/evidence/routes';
@@ -20,6 +21,8 @@ export const FEATURES: Feature[] = [
   alignmentRoutes,
   auditRoutes,
   authRoutes,
+  bridgeRoutes,
+  bridgeStaffRoutes,
   deviceRoutes,
   dicomRoutes,
   evidenceRoutes,

@@ -2,7 +2,7 @@ import { RECORD_OPERATIONS } from '@clinic-photos/domain';
 import { randomUUID } from 'node:crypto';
 import { issueRecoveryCode } from '../../src/features/accounts/auth/password-codes';
 import { newMedia, newPatient } from '../fixtures';
-import { newDevice, TEST_PASSWORD as password } from '../support';
+import { ApiClient, newDevice, TEST_PASSWORD as password } from '../support';
 import type { CallerName, Standing } from './callers';
 import { marks, type Scene, shotList, tracing } from './scene';
 
@@ -31,6 +31,7 @@ const DOCTOR: Standing[] = ['doctor'];
 const READERS: Standing[] = ['doctor', 'therapist'];
 const SENDERS: Standing[] = ['doctor', 'uploadToken'];
 const READERS_AND_SENDERS: Standing[] = ['doctor', 'therapist', 'uploadToken'];
+const BRIDGES_ONLY: Standing[] = [];
 const EXPORTERS: Standing[] = ['doctor', 'admin'];
 
 const open = (call?: Row['call']): Row => ({ who: 'anyone', call });
@@ -51,6 +52,27 @@ const newUser = (role = 'doctor') => ({ email: `${randomUUID()}@clinic.example`,
 const wording = () => create(RECORD_OPERATIONS.wordConsent.example(1));
 const consent = (patientId) => create({ patientId, ...RECORD_OPERATIONS.giveConsent.example(1) });
 const reason = { reason: 'A reason' };
+
+const emptyReport = { outputs: [], deliveries: [], strayCopies: [] };
+
+async function newBridge({ doctor }: Scene) {
+  const { deviceId, deviceSecret } = newDevice();
+  return { deviceId, deviceSecret, code: (await doctor.api.post('/bridges', { label: 'PACS' })).code };
+}
+
+async function enrolledBridge(scene: Scene) {
+  const proof = await newBridge(scene);
+  await scene.anonymous.post('/bridge/enrol', proof);
+  await scene.clinic.approveDevice(proof.deviceId);
+  return { proof, api: new ApiClient(scene.server.url, `bridge.${proof.deviceId}.${proof.deviceSecret}`) };
+}
+
+async function strayCopyId(scene: Scene) {
+  const { mediaId, mrn } = scene;
+  const copy = { id: randomUUID(), output: 'pacs', mediaId, mrn, date: '2025-03-01', reason: 'moved', uid: '2.25.1' };
+  await (await enrolledBridge(scene)).api.post('/bridge/report', { ...emptyReport, strayCopies: [copy] });
+  return copy.id;
+}
 
 async function pendingDeviceId({ anonymous, doctor }: Scene) {
   const device = newDevice();
@@ -91,6 +113,15 @@ export const ROWS: Record<string, Row> = {
   'POST /users/{id}/reset-password': ours(ADMIN, ({ admin }) => admin.post('/users', newUser())),
   'GET /status': own(ADMIN),
   'POST /status/key-kept': own(ADMIN),
+  'POST /bridges': own(DOCTOR, () => ({ body: { label: 'Shared drive' } })),
+  'POST /bridge/enrol': open(async (scene) => ({ body: await newBridge(scene) })),
+  'POST /bridge/standing': open(async (scene) => ({ body: (await enrolledBridge(scene)).proof })),
+  'GET /bridge/changes': own(BRIDGES_ONLY),
+  'GET /bridge/files/{id}': own(BRIDGES_ONLY, ({ mediaId }) => ({ id: mediaId })),
+  'POST /bridge/report': own(BRIDGES_ONLY, () => ({ body: emptyReport })),
+  'GET /media/{id}/deliveries': ours(READERS, ({ mediaId }) => ({ id: mediaId })),
+  'GET /stray-copies': own(ADMIN),
+  'POST /stray-copies/{id}/done': ours(ADMIN, async (scene) => ({ id: await strayCopyId(scene) })),
   'GET /devices': own(ADMIN),
   'POST /devices/{id}/approve': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),
   'POST /devices/{id}/revoke': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),

@@ -1,8 +1,16 @@
 import { Readable } from 'node:stream';
-import { type BundleReason, ERROR_CODES, HEADERS, type Permission, roleCan } from '@clinic-photos/domain';
+import {
+  BRIDGE_TOKEN_PREFIX,
+  type BundleReason,
+  ERROR_CODES,
+  HEADERS,
+  type Permission,
+  roleCan,
+} from '@clinic-photos/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { authenticate, type Caller, invalidToken, needsSignIn } from './auth/caller';
 import type { Scope } from '../../storage/db/schema';
+import { authenticateBridge, type BridgeCaller } from './devices/bridges';
 import { chargeQuota } from './devices/quota';
 import { provesAuthor, readQueuedBody } from './queued-body';
 import { invalidInput, Refusal } from '../../runtime/errors';
@@ -20,7 +28,7 @@ export interface Intake {
 }
 
 export interface Access {
-  access?: Permission | 'public' | 'signedIn';
+  access?: Permission | 'public' | 'signedIn' | 'bridge';
   /** The route also takes the upload-only token, and then answers with a receipt instead of the record. */
   uploadToken?: boolean;
   /** The route can put work in Needs filing, and so takes it from a caller who may no longer write to charts. */
@@ -36,6 +44,8 @@ declare module 'fastify' {
     intake: Intake;
     scope: Scope;
     commit: Commit;
+    /** Set, with `scope` alone, on a bridge's routes. */
+    bridge: BridgeCaller;
   }
 }
 
@@ -93,6 +103,11 @@ async function admit(services: Services, request: FastifyRequest, reply: Fastify
 
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!bearer) throw invalidToken();
+  if (access === 'bridge' && bearer.startsWith(BRIDGE_TOKEN_PREFIX)) {
+    request.bridge = await authenticateBridge(services.db, bearer);
+    request.scope = { db: services.db, clinicId: request.bridge.clinicId };
+    return services.presence.seen(request.bridge);
+  }
   const caller = await authenticate(services, bearer);
   request.caller = caller;
   if (caller.uploadOnly && !uploadToken && !offersProof(request)) {
@@ -100,7 +115,7 @@ async function admit(services: Services, request: FastifyRequest, reply: Fastify
   }
   request.scope = { db: services.db, clinicId: caller.clinicId };
 
-  const isPermitted = access === 'signedIn' || roleCan(caller.role, access);
+  const isPermitted = access === 'signedIn' || (access !== 'bridge' && roleCan(caller.role, access));
   const sendsBytes = uploadToken && request.method === 'PUT' && roleCan(caller.role, 'readCharts');
   if (sendsBytes && (caller.uploadOnly || !isPermitted)) await requireOwnOrLostFile(request);
   else if (!isPermitted) throw forbidden('Your role does not allow this');
@@ -133,6 +148,7 @@ async function takeIn(services: Services, request: FastifyRequest, payload: Read
 /** Checks every request against its route's declared access, before its body is read. */
 export function guardRoutes(app: FastifyInstance, services: Services): void {
   app.decorateRequest('caller');
+  app.decorateRequest('bridge');
   app.decorateRequest('intake');
   app.decorateRequest('scope');
   app.decorateRequest('commit');

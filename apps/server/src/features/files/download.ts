@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { type Media, type MediaKind, roleCan } from '@clinic-photos/domain';
+import { type Media, type MediaKind, type Role, roleCan } from '@clinic-photos/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { notFound, Refusal } from '../../runtime/errors';
 import { findRecord, getRecord } from '../../storage/records/store';
@@ -13,7 +13,7 @@ export const CONTENT_TYPES: Record<MediaKind, string> = {
   document: 'application/pdf',
 };
 
-type Reader = Pick<FastifyRequest, 'scope' | 'caller'>;
+type Reader = Pick<FastifyRequest, 'scope'> & { caller: { role: Role } };
 
 /** A deleted file, like any file of a deleted patient, is shown only to those who can bring it back. */
 export async function getShownMedia({ scope, caller }: Reader, id: string): Promise<Media> {

@@ -9,6 +9,7 @@ import * as corrections from './migrations/0005-corrections';
 import * as parcels from './migrations/0006-parcels';
 import * as sealedText from './migrations/0007-sealed-text';
 import * as waitingRecords from './migrations/0008-waiting-records';
+import * as bridges from './migrations/0009-bridges';
 import type { Db } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0006-parcels': parcels,
   '0007-sealed-text': sealedText,
   '0008-waiting-records': waitingRecords,
+  '0009-bridges': bridges,
 };
 
 const MIGRATION_TABLE = 'kysely_migration';

@@ -1,4 +1,4 @@
-import type { AuditEvent, ChangeType, DeviceKind, DeviceStatus, Role } from '@clinic-photos/domain';
+import type { AuditEvent, BridgeOutput, ChangeType, DeviceKind, DeviceStatus, Role } from '@clinic-photos/domain';
 import type { Kysely } from 'kysely';
 
 /** SQLite has no boolean type. Times are ISO 8601 text in UTC, which sorts in order. */
@@ -64,7 +64,7 @@ export interface DeviceRow {
   id: string;
   secretHash: string;
   userId: string | null;
-  kind: DeviceKind;
+  kind: DeviceKind | 'bridge';
   label: string;
   shortCode: string;
   status: DeviceStatus;
@@ -72,6 +72,8 @@ export interface DeviceRow {
   lastSeenAt: string;
   lastSyncAt: string | null;
   unsentCount: number;
+  /** A bridge's last report on its outputs, as JSON. */
+  outputs: string | null;
 }
 
 export const SIGNED_OUT = '';
@@ -93,7 +95,9 @@ export interface SessionRow {
 
 export interface CodeRow {
   hash: string;
-  purpose: 'firstClinic' | 'furtherClinic' | 'password' | 'recovery';
+  purpose: 'firstClinic' | 'furtherClinic' | 'password' | 'recovery' | 'bridge';
+  /** What a bridge will be called. */
+  label: string | null;
   clinicId: string | null;
   userId: string | null;
   expiresAt: string;
@@ -176,6 +180,9 @@ export interface Tables {
   thumbnails: MediaKey & { sealed: Buffer };
   previews: MediaKey & StoredObject;
   auditEvents: AuditRow;
+  /** Which bridges have put a file in their folder or PACS. */
+  deliveries: MediaKey & { deviceId: string; kind: BridgeOutput; deliveredAt: string };
+  strayCopies: { clinicId: string; id: string; deviceId: string; body: string; listedAt: string; done: Flag };
   lockedExports: LockedExportRow;
   /** Wrong passwords and codes, as the time (ms since 1970) at which the last of them stops counting. */
   guesses: { subject: string; forgottenAt: number };

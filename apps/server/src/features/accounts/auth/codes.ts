@@ -14,6 +14,7 @@ const LIFETIME_MS: Record<Purpose, number> = {
   furtherClinic: 7 * DAY_MS,
   password: 7 * DAY_MS,
   recovery: 60 * MINUTE_MS,
+  bridge: 7 * DAY_MS,
 };
 
 export interface IssuedCode {
@@ -33,19 +34,20 @@ export function invalidCode(): Refusal {
   return new Refusal(400, 'invalid_code', 'This code is wrong, used or expired', { field: 'code' });
 }
 
-/** A user holds one code at a time: a new one ends the last. */
+/** A user holds one code for their account at a time: a new one ends all that they were given. */
 export async function issueCode(
   db: Db,
   purpose: Purpose,
   at: string,
   user?: { clinicId: string; id: string },
+  label?: string,
 ): Promise<IssuedCode> {
   const code = Array.from({ length: 4 }, () => readableCode(4)).join('-');
   const expiresAt = isoTime(Date.parse(at) + LIFETIME_MS[purpose]);
-  if (user) await cancelCodes(db, user.id);
+  if (user && purpose !== 'bridge') await cancelCodes(db, user.id);
   await db
     .insertInto('codes')
-    .values({ hash: hashCode(code), purpose, clinicId: user?.clinicId, userId: user?.id, expiresAt })
+    .values({ hash: hashCode(code), purpose, clinicId: user?.clinicId, userId: user?.id, label, expiresAt })
     .execute();
   return { code, expiresAt };
 }

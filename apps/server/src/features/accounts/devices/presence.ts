@@ -3,18 +3,19 @@ import type { Db, DeviceRow } from '../../../storage/db/schema';
 import type { StaffActor } from '../../../storage/writes/write';
 import { updateDevice } from './store';
 
+type Seen = Pick<StaffActor, 'clinicId' | 'deviceId'>;
 type Sighting = Partial<Pick<DeviceRow, 'lastSeenAt' | 'lastSyncAt' | 'unsentCount'>>;
 
 /** Gathers when devices were last heard from, so that a read costs no write. A crash loses only the latest sightings. */
 export class Presence {
-  private unsaved = new Map<string, { device: StaffActor; sighting: Sighting }>();
+  private unsaved = new Map<string, { device: Seen; sighting: Sighting }>();
 
   constructor(
     private readonly db: Db,
     private readonly now: Clock,
   ) {}
 
-  seen(device: StaffActor): void {
+  seen(device: Seen): void {
     this.note(device, { lastSeenAt: isoTime(this.now()) });
   }
 
@@ -35,7 +36,7 @@ export class Presence {
     });
   }
 
-  private note(device: StaffActor, sighting: Sighting): void {
+  private note(device: Seen, sighting: Sighting): void {
     const key = `${device.clinicId} ${device.deviceId}`;
     this.unsaved.set(key, { device, sighting: { ...this.unsaved.get(key)?.sighting, ...sighting } });
   }

@@ -27,11 +27,15 @@ async function requireRoomForPending(write: StaffWrite): Promise<void> {
 }
 
 /** The device that these fields prove. One that the clinic has not met becomes pending. */
-export async function enrolDevice(write: StaffWrite, fields: DeviceFields): Promise<DeviceRow> {
+export async function enrolDevice(
+  write: StaffWrite,
+  fields: Omit<DeviceFields, 'deviceKind'> & { deviceKind: DeviceRow['kind'] },
+): Promise<DeviceRow> {
   const secretHash = hashSecret(fields.deviceSecret);
   const known = await selectDevices(write).where('id', '=', fields.deviceId).executeTakeFirst();
   if (known) {
-    if (known.secretHash !== secretHash) {
+    // A bridge's approval lets nobody sign in, and a phone's makes no bridge.
+    if (known.secretHash !== secretHash || (known.kind === 'bridge') !== (fields.deviceKind === 'bridge')) {
       throw new Refusal(401, 'invalid_device', 'This device id is enrolled with another secret', {
         field: 'deviceSecret',
       });
@@ -53,6 +57,7 @@ export async function enrolDevice(write: StaffWrite, fields: DeviceFields): Prom
     lastSeenAt: write.at,
     lastSyncAt: null,
     unsentCount: 0,
+    outputs: null,
   };
   await write.db.insertInto('devices').values(device).execute();
   await write.audit('create', 'device', device.id);
@@ -76,6 +81,7 @@ export async function revokeDevice(write: StaffWrite, id: string, stolen: boolea
   const device = await getDevice(write, id);
   const otherApproved = await selectDevices(write)
     .where('status', '=', 'approved')
+    .where('kind', '!=', 'bridge')
     .where('id', '!=', id)
     .limit(1)
     .executeTakeFirst();

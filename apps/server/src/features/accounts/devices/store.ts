@@ -1,4 +1,4 @@
-import type { Device, DeviceProof } from '@clinic-photos/domain';
+import type { Device, DeviceProof, OutputStatus } from '@clinic-photos/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { hashSecret } from '../../../storage/crypto/keyring';
 import type { Db, DeviceRow, Scope, Tables } from '../../../storage/db/schema';
@@ -11,7 +11,8 @@ export function toDevice(row: DeviceRow): Device {
     id,
     clinicId,
     userId,
-    kind,
+    // An app of release 0.1.0 knows no other kinds.
+    kind: kind === 'bridge' ? 'workstation' : kind,
     label,
     shortCode,
     status,
@@ -19,6 +20,7 @@ export function toDevice(row: DeviceRow): Device {
     lastSeenAt,
     lastSyncAt,
     unsentCount,
+    ...(kind === 'bridge' && { bridge: { outputs: JSON.parse(row.outputs ?? '[]') as OutputStatus[] } }),
   };
 }
 
@@ -46,7 +48,7 @@ export async function listDevices(scope: Scope, { cursor = '', limit }: PageQuer
 }
 
 /** A device may have met two clinics; the one that it was in touch with last comes first. */
-function selectProven(
+export function selectProven(
   db: Db,
   { deviceId, deviceSecret }: DeviceProof,
 ): SelectQueryBuilder<Tables, 'devices', DeviceRow> {

@@ -1,6 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Role } from '@clinic-photos/domain';
-import { type Caller, currentRole } from '../../accounts/auth/caller';
 import type { Services } from '../../services';
 import type { Cursor } from './cursor';
 import { type Pull, pull } from './pull';
@@ -19,10 +18,16 @@ export interface SyncQuery {
   limit: number;
 }
 
+export interface Follower {
+  clinicId: string;
+  /** Asked before each read. It refuses a follower who has lost access meanwhile. */
+  roleNow(): Promise<Role>;
+}
+
 /** Pulls until there is something to tell, `wait` runs out, the caller hangs up or the server stops. */
 export async function holdForChanges(
   { db, feed }: Pick<Services, 'db' | 'feed'>,
-  caller: Caller,
+  caller: Follower,
   { since, wait, limit }: SyncQuery,
   onHangUp: (listener: () => void) => void,
 ): Promise<Pull & { role: Role }> {
@@ -41,7 +46,7 @@ export async function holdForChanges(
     for (;;) {
       // Armed before the reads, so that a change made during them is not slept through.
       const woken = new Promise<void>((resolve) => (wake = resolve));
-      const role = await currentRole(db, caller);
+      const role = await caller.roleNow();
       const page = await pull({ db, clinicId: caller.clinicId }, role, since, limit);
       if (page.rows.length > 0 || over || feed.closed) return { ...page, role };
       await woken;

@@ -11,6 +11,7 @@ import {
 import { z } from 'zod';
 import { isoTime } from '../../../runtime/clock';
 import { READ_CHARTS } from '../../accounts/access';
+import { currentRole } from '../../accounts/auth/caller';
 import type { Feature } from '../../api';
 import { sendJsonText } from '../../../http/json-text';
 import { changesJson } from '../records/charts';
@@ -20,7 +21,7 @@ import { holdForChanges } from './hold';
 import { MAX_PAGE_CHANGES } from './pull';
 import { Followers, recoverRecords } from './recovery';
 
-const syncQuerySchema = z.object({
+export const syncQuerySchema = z.object({
   since: z.string().max(200).optional(),
   wait: z.coerce
     .number()
@@ -44,7 +45,8 @@ export const syncRoutes: Feature = (api, services) => {
     async ({ caller, query }, reply) => {
       services.presence.synced(caller, query.unsent);
       const since = query.since ? readCursor(key, caller.clinicId, query.since) : null;
-      const { rows, ...pulled } = await holdForChanges(services, caller, { ...query, since }, (listener) =>
+      const follower = { clinicId: caller.clinicId, roleNow: () => currentRole(services.db, caller) };
+      const { rows, ...pulled } = await holdForChanges(services, follower, { ...query, since }, (listener) =>
         reply.raw.once('close', listener),
       );
       // A server that cannot write must still answer pulls, and notes this on a later one.

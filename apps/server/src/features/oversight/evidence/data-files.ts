@@ -1,11 +1,10 @@
+import { csvText } from '@clinic-photos/domain';
 import type { Packing } from './contents';
 import { otherRecords } from './history';
 import type { PatientRecord } from './record';
 import { nameOf } from './wording';
 
 const RECORD_FORMAT = 1;
-/** Without it, Excel reads the file in a local code page. */
-const BYTE_ORDER_MARK = '\uFEFF';
 const TRAIL_COLUMNS = [
   'position',
   'at',
@@ -22,15 +21,9 @@ const TRAIL_COLUMNS = [
   'reason',
 ] as const;
 
-/** A spreadsheet runs a cell that starts like a formula, quoted or not, unless an apostrophe comes first. */
-function csvCell(value: string | number | null | undefined): string {
-  const text = String(value ?? '').replace(/^(?=\s*[=+\-@＝＋－＠])/, "'");
-  return `"${text.replaceAll('"', '""')}"`;
-}
-
 export function trailCsv({ events }: PatientRecord): string {
   const rows = [TRAIL_COLUMNS, ...events.map((event) => TRAIL_COLUMNS.map((column) => event[column]))];
-  return BYTE_ORDER_MARK + rows.map((row) => `${row.map(csvCell).join(',')}\r\n`).join('');
+  return csvText(rows);
 }
 
 /** The chart for programs to read. A refile's reason and its other patient are left out, as they are someone else's. */
