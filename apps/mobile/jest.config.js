@@ -43,4 +43,8 @@ function phoneProject(system) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(phoneProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(phoneProject),
+  globalSetup: require.resolve('./test/support/compile-styles.js'),
+  testTimeout: 60_000,
+};

@@ -2,6 +2,8 @@
 // each file against the build's hash, so no answer of the API and no Wi-Fi login page can enter the cache.
 // The build puts `const BUILD = { version, files: { path: integrity } }` above this line.
 
+importScripts('/background-upload.js');
+
 const CACHE = `app-${BUILD.version}`;
 const PAGE = '/index.html';
 const PAGE_ADDRESS = /^\/(app(\/.*)?)?$/;

@@ -4,6 +4,7 @@ import { readJson, type Reply, withQueryInBody } from './net/transport';
 import type { OpenCharts } from './open-charts';
 import { Couriers } from './outbox/couriers';
 import { canDiscard } from './outbox/entry';
+import { packParcels } from './outbox/parcels';
 import { Retirement } from './outbox/retirement';
 import { Sender } from './outbox/sender';
 import { createWriter } from './outbox/writer';
@@ -27,7 +28,8 @@ export function createEngine(ports: Ports): Engine {
   const standing = new StandingWatch(device, identity, sessions);
   const signIn = createSignIn(connection, identity, sessions, standing);
   publishOutbox(device, sessions.changed);
-  const sender = new Sender(device, sessions, new Couriers(device, identity, sessions));
+  const couriers = new Couriers(device, identity, sessions);
+  const sender = new Sender(device, sessions, couriers);
   const retirement = new Retirement(device, identity, sessions);
 
   function requireSession(): LiveSession {
@@ -81,6 +83,11 @@ export function createEngine(ports: Ports): Engine {
       json: async (call, schema) => readJson(await callServer(withQueryInBody(call)), schema),
       bytes: async (call) => (await callServer(call)).bytes,
     },
+    drafts: {
+      read: async () => requireCharts().readDraft(),
+      write: async (text) => requireCharts().writeDraft(text),
+    },
+    packParcels: () => packParcels(device, couriers),
     retry: (itemId) => sender.retry(({ envelope }) => !itemId || envelope.id === itemId),
     async discard(itemId) {
       const chosen = outbox.entries.filter(({ envelope }) => envelope.id === itemId);

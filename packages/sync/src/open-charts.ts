@@ -17,6 +17,8 @@ const MATCHES_AT_ONCE = 50;
 const matchesSchema = z.object({ items: z.array(z.unknown()) });
 const chartAnswerSchema = z.object({ changes: z.array(z.unknown()) });
 
+const draftKey = ({ userId }: DeviceKey): string => `draft/1/${userId}`;
+
 /** The clinic's data on this device, readable for as long as its key is in memory. */
 export class OpenCharts {
   readonly view: DirectoryView;
@@ -82,6 +84,17 @@ export class OpenCharts {
       this.replica.apply(readJson(reply, matchesSchema).items.map((record) => ({ type: 'patient', record }))),
     );
     await atMost(this.device.ports.clock, BRIEF_WAIT_MS, fetched);
+  }
+
+  async readDraft(): Promise<string | null> {
+    const [text = null] = await new SealedStore(this.device.ports.store, this.key.cipher).read<string>([
+      draftKey(this.key),
+    ]);
+    return text;
+  }
+
+  writeDraft(text: string | null): Promise<void> {
+    return new SealedStore(this.device.ports.store, this.key.cipher).commit(new Map([[draftKey(this.key), text]]));
   }
 
   async close(): Promise<void> {

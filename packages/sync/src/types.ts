@@ -31,6 +31,7 @@ import type {
   User,
 } from '@clinic-photos/domain';
 import type { StoreApi } from 'zustand/vanilla';
+import type { Consignment } from './outbox/parcels';
 import type { Bytes } from './ports';
 
 /** Read it in React with zustand's `useStore`. */
@@ -67,6 +68,8 @@ export interface OutboxItem {
   mrn: string | null;
   patientId: string | null;
   authorId: string;
+  /** By this device's clock. */
+  queuedAt: number;
   state: Exclude<UploadState, 'stored'>;
   sentBytes: number;
   totalBytes: number;
@@ -311,6 +314,10 @@ export interface Engine {
   write: RecordWriter;
   files: FileReader;
   server: ServerApi;
+  /** One sealed text for each user, for work that is not yet saved. It never leaves the device. */
+  drafts: { read(): Promise<string | null>; write(text: string | null): Promise<void> };
+  /** The unsent work, for the system to send while the app is not running. It needs no key, and changes nothing. */
+  packParcels(): Consignment;
   /** Sends a failed item again, or all of them. */
   retry(itemId?: string): Promise<void>;
   /** Gives up an item whose `canDiscard` is set. */

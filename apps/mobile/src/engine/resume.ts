@@ -4,14 +4,16 @@ import { create } from 'zustand';
 export interface Resume {
   /** Nobody else is shown any of it. */
   userId: string | null;
+  /** Their stored draft, if any, has been read. The screens wait for that. */
+  isRestored: boolean;
   place?: NavigationState;
   /** The changed fields of each open form, by its route's key. */
   drafts: Record<string, Record<string, unknown>>;
 }
 
-const NOTHING: Resume = { userId: null, drafts: {} };
+const NOTHING: Resume = { userId: null, isRestored: false, drafts: {} };
 
-/** What a user comes back to in the tab that takes over. It is only ever in memory. */
+/** What a user comes back to in the tab that takes over, and, where there is a draft, at the next launch. */
 export const useResume = create<Resume>(() => NOTHING);
 
 export function resumeFor(userId: string | null): void {

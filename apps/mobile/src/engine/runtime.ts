@@ -10,7 +10,9 @@ import { openPorts } from '@/platform/ports';
 import { hideFromSwitcher } from '@/platform/presence';
 import { keepAwakeWhileUploading } from '@/screens/uploads/keep-awake';
 import { keepAppOnceSynced } from './app-version';
+import { uploadInBackground } from './background-uploads';
 import { guardSession } from './guards';
+import { keepDraftsStored } from './kept-drafts';
 import { resumeFor, useResume } from './resume';
 import type { Resume } from './resume';
 import { watchStorageRisk } from './storage-risk';
@@ -34,13 +36,17 @@ export function isUnlocked(): boolean {
 }
 
 let opening = Promise.resolve();
-let stopGuarding: (() => void) | undefined;
+let stops: (() => void)[] = [];
+
+function stopWatching(): void {
+  for (const stop of stops.splice(0)) stop();
+}
 
 async function startEngine(): Promise<void> {
   const [ports] = await Promise.all([openPorts(), hideFromSwitcher()]);
   const engine = createEngine(ports);
   await engine.start();
-  stopGuarding = guardSession(engine);
+  stops = [guardSession(engine), keepDraftsStored(engine), uploadInBackground(engine)];
   keepAppOnceSynced(engine);
   watchStorageRisk(engine);
   keepAwakeWhileUploading(engine);
@@ -48,6 +54,7 @@ async function startEngine(): Promise<void> {
 }
 
 function open(): void {
+  stopWatching();
   enter({ phase: 'opening' });
   opening = startEngine().catch((error: unknown) => enter({ phase: 'failed', error, retry: open }));
 }
@@ -63,7 +70,7 @@ async function giveWay(): Promise<void> {
   // Before the screens go, since the camera may still owe a frame.
   await allSaved();
   const runtime = useRuntime.getState();
-  stopGuarding?.();
+  stopWatching();
   enter({ phase: 'inAnotherTab', bringHere: reloadAndTakeOver });
   handOver(useResume.getState());
   resumeFor(null);

@@ -14,8 +14,9 @@ import { Navigator } from './Navigator';
 
 /** One user's screens. They are first drawn once unlocked, and from then on only hidden by a lock. */
 function SignedIn({ user, locked }: { user: SessionUser; locked: boolean }): ReactElement {
-  const [opened, setOpened] = useState(!locked);
-  if (!locked && !opened) setOpened(true);
+  const isReady = useResume((resume) => resume.isRestored) && !locked;
+  const [opened, setOpened] = useState(isReady);
+  if (isReady && !opened) setOpened(true);
   useRefusalToasts(user.id);
   return (
     <SessionScope user={user}>

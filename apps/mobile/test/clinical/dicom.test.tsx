@@ -15,8 +15,6 @@ import {
 import { startClinic } from '../support/clinic';
 import { skiaModule, startSkia } from '../support/skia';
 
-jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaModule);
-
 const FOLDER = path.join(__dirname, '../../../../../shared/data/dicom');
 const load = (name: string) => fs.readFileSync(path.join(FOLDER, name));
 const withSharedData = fs.existsSync(FOLDER) ? test : test.skip;

@@ -1,16 +1,13 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { Linking, Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { confirm, ConfirmHost } from '@/components/confirm';
 import { CodeScanner } from '@/platform/code-scanner';
 import { createSteadyReading } from '@/platform/code-scanner/steady-reading';
 import { DateInput } from '@/platform/date-input';
 import { CodeCamera } from '@/screens/scan/CodeCamera';
-
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 test('the scanner reports a code once, and only after two frames agree', () => {
   const onRead = jest.fn();
@@ -55,4 +52,47 @@ test('the date picker runs in UTC, so a date never moves with the zone', () => {
   expect(picker).toMatchObject({ timeZoneName: 'UTC', value: new Date('1961-12-31T12:00:00Z') });
   for (const instant of ['1994-12-31T00:00:00Z', '1994-12-31T23:59:00Z']) picker.onValueChange({}, new Date(instant));
   expect(onChange.mock.calls).toEqual([['1994-12-31'], ['1994-12-31']]);
+});
+
+const renderCamera = () =>
+  render(<CodeCamera formats={['code39', 'qr']} onRead={jest.fn()} fallback="Type the MRN." />);
+
+test('the phone’s camera looks for the formats asked for', async () => {
+  renderCamera();
+  const camera = await screen.findByTestId('native-camera');
+  expect(camera.props.barcodeScannerSettings).toEqual({ barcodeTypes: ['code39', 'qr'] });
+});
+
+test('a denied camera leads to Settings, and to typing', async () => {
+  jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValueOnce({ granted: false } as never);
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  renderCamera();
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  expect(openSettings).toHaveBeenCalled();
+  expect(screen.getByText(/Type the MRN\.$/)).toBeTruthy();
+});
+
+const METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, bottom: 34, left: 0, right: 0 } };
+
+test('on iOS a question is answered only once its dialog has gone, and another can follow', async () => {
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <ConfirmHost />
+    </SafeAreaProvider>,
+  );
+  const answers: boolean[] = [];
+  async function askTwice() {
+    answers.push(await confirm({ title: 'Discard?', confirmLabel: 'Discard' }));
+    answers.push(await confirm({ title: 'Sign out?', confirmLabel: 'Sign out' }));
+  }
+  act(() => void askTwice());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await Promise.resolve();
+  expect(answers).toEqual(Platform.OS === 'ios' ? [] : [true]);
+
+  await screen.findByText('Sign out?');
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await waitFor(() => expect(answers).toEqual([true, false]));
+  expect(screen.queryByText('Sign out?')).toBeNull();
 });

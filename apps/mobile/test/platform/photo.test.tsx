@@ -13,8 +13,6 @@ import { cornersPicture, describePicture } from '../support/pictures';
 import { startSkia } from '../support/skia';
 import { PHOTO_CONTRACT, uprightJpeg } from './photo-contract';
 
-jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaModule);
-
 const pickedFile = (name: string, bytes: Uint8Array) => ({ picked: { uri: leaveFile(name, bytes) } });
 
 function expectNothingLeftBehind() {

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import type { Credentials } from '@clinic-photos/domain';
+import type { Credentials, Media } from '@clinic-photos/domain';
 
 /** The real server on loopback, with a clinic and a doctor's account. */
 export async function startClinic() {
@@ -9,11 +9,13 @@ export async function startClinic() {
   const [ready] = await once(child, 'message');
   async function ask(request: object) {
     child.send(request);
-    await once(child, 'message');
+    return (await once(child, 'message'))[0];
   }
   return {
     ...(ready as { url: string; doctor: Credentials }),
     approvePendingDevices: () => ask({ approve: true }),
+    /** As a colleague sees them. */
+    listMedia: (): Promise<Media[]> => ask({ media: true }),
     /** While it is down, the server answers everything with 503. */
     setOnline: (online: boolean) => ask({ online }),
     async stop() {

@@ -25,6 +25,11 @@ function newPhone() {
     exposure: Promise.resolve() as Promise<unknown>,
     /** What the user chooses in the next picker; null to cancel. */
     chosenFiles: null as Record<string, Uint8Array> | null,
+    /** What the app has handed to the system. */
+    parcels: [] as { url: string; file: string; headers: Record<string, string> }[],
+    reminder: null as { seconds: number; title: string; text: string } | null,
+    /** From leaving the app until the app gives the time back. */
+    hasExtraTime: false,
     /** The most bytes that one read of a file has brought into JavaScript. */
     largestRead: 0,
   };
@@ -56,6 +61,7 @@ export function moveAppFolder() {
 }
 
 export function resetPhone() {
+  if (phone.folder) uninstallApp();
   Object.assign(phone, newPhone());
   installApp();
 }

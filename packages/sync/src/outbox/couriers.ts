@@ -1,12 +1,12 @@
-import { HEADERS, roleCan, type UploadProgress, uploadProgressSchema } from '@clinic-photos/domain';
+import { HEADERS, type ParcelLabel, roleCan, type UploadProgress, uploadProgressSchema } from '@clinic-photos/domain';
 import type { DeviceState } from '../device-state';
 import { OfflineError } from '../errors';
 import { type Call, readJson, type Reply, type Send, TRANSFER_TIMEOUT_MS } from '../net/transport';
 import type { Identity } from '../session/identity';
 import type { Sessions } from '../session/sessions';
-import { originalName, partsOf } from '../storage/parts';
+import { type FilePart, originalName, partsOf } from '../storage/parts';
 import { DamagedDataError, type DeviceKey, openSealed } from '../storage/sealed-store';
-import { type Entry, FILE_GONE, isAddition, type Receipt } from './entry';
+import { type Entry, type Envelope, FILE_GONE, isAddition, type Receipt } from './entry';
 import { heldEditRoute, permissionFor, routeOf } from './operations';
 import { bodyName } from './outbox';
 
@@ -23,6 +23,14 @@ export interface Answer {
   progress: UploadProgress | null;
   /** Set once the server has the whole item. */
   receipt: Receipt | null;
+}
+
+export function partCall(
+  { id, fileBytes }: Envelope,
+  { start, end }: FilePart,
+): Pick<ParcelLabel, 'method' | 'path' | 'headers'> {
+  const headers = { 'content-range': `bytes ${start}-${end - 1}/${fileBytes}` };
+  return { method: 'PUT', path: `/media/${id}/content`, headers };
 }
 
 /** Who may carry each item to the server, and the calls that do it. */
@@ -52,16 +60,20 @@ export class Couriers {
 
   /** Its author's session, or else the upload token of the session that made it. Null while it must wait. */
   courierFor(entry: Entry): Courier | null {
-    const { live, state } = this.sessions;
+    const { live } = this.sessions;
     if (entry.mismatched && live?.isResendingLostWork) return null;
     const author = this.authorOf(entry);
     if (author) return author;
-    // A sign-in follows the approval at once. A retry between the two would put a photo in Needs filing.
-    const awaitsSignIn = state.phase === 'pending' && entry.problem !== null && !this.isHandOver(entry);
-    const token = !awaitsSignIn && !this.needsAuthor(entry) && this.device.credentials.tokenFor(entry.envelope);
+    const token = this.uploadTokenFor(entry);
     if (!token) return null;
     const key = live?.charts?.key.id === entry.envelope.keyId ? live.charts.key : null;
     return { send: (call) => this.device.connection.send({ ...call, token }), key, isAuthor: false };
+  }
+
+  uploadTokenFor(entry: Entry): string | null {
+    // A sign-in follows the approval at once. A retry between the two would put a photo in Needs filing.
+    const awaitsSignIn = this.sessions.state.phase === 'pending' && entry.problem !== null && !this.isHandOver(entry);
+    return awaitsSignIn || this.needsAuthor(entry) ? null : this.device.credentials.tokenFor(entry.envelope);
   }
 
   /** Sends an item's record, which also tells where its file resumes, or else the next part of that file. */
@@ -70,15 +82,7 @@ export class Couriers {
     const { fileBytes } = envelope;
     const [part] = offset === null ? [] : partsOf(originalName(envelope.id), fileBytes ?? 0, offset, offset + 1);
     const reply = part
-      ? await this.sendPayload(courier, part.name, {
-          method: 'PUT',
-          path: `/media/${envelope.id}/content`,
-          headers: {
-            'content-type': 'application/octet-stream',
-            'content-range': `bytes ${part.start}-${part.end - 1}/${fileBytes}`,
-          },
-          timeoutMs: TRANSFER_TIMEOUT_MS,
-        })
+      ? await this.sendPart(courier, part.name, partCall(envelope, part))
       : await this.sendPayload(courier, bodyName(envelope), this.recordCall(entry, courier));
 
     const progress = fileBytes === null ? null : readJson(reply, uploadProgressSchema);
@@ -89,7 +93,7 @@ export class Couriers {
     return { progress, receipt: { position: Number(position), point: reply.headers.get(HEADERS.syncReceipt) } };
   }
 
-  private recordCall(entry: Entry, { isAuthor }: Courier): Call {
+  recordCall(entry: Entry, { isAuthor }: Pick<Courier, 'isAuthor'>): Call {
     const { envelope, mismatched } = entry;
     if (this.isHandOver(entry) && !isAddition(entry)) return heldEditRoute(envelope.kind, envelope);
     const destination = !isAuthor && envelope.kind === 'createMedia' && this.refiledTo(envelope.id);
@@ -109,6 +113,11 @@ export class Couriers {
       .filter(({ chartIds }) => chartIds.length > 1)
       .at(-1);
     return refile && `${refile.chartIds.at(-1)}/${refile.needs[0]}`;
+  }
+
+  private sendPart(courier: Courier, name: string, call: Call): Promise<Reply> {
+    const headers = { ...call.headers, 'content-type': 'application/octet-stream' };
+    return this.sendPayload(courier, name, { ...call, headers, timeoutMs: TRANSFER_TIMEOUT_MS });
   }
 
   /** Without the key the bytes go as they are stored, and the server opens them with its copy. */

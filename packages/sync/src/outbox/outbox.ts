@@ -32,6 +32,10 @@ export interface OutboxChange {
   progressOnly: boolean;
 }
 
+export function payloadKey(name: string): string {
+  return PAYLOAD_PREFIX + name;
+}
+
 export function bodyName(envelope: Pick<Envelope, 'id'>): string {
   return `${envelope.id}.body`;
 }
@@ -41,11 +45,11 @@ export function fileParts({ id, fileBytes }: Pick<Envelope, 'id' | 'fileBytes'>)
 }
 
 function fileKeys(envelope: Pick<Envelope, 'id' | 'fileBytes'>): string[] {
-  return fileParts(envelope).map(({ name }) => PAYLOAD_PREFIX + name);
+  return fileParts(envelope).map(({ name }) => payloadKey(name));
 }
 
 function payloadKeys(envelope: Envelope): string[] {
-  return [PAYLOAD_PREFIX + bodyName(envelope), ...fileKeys(envelope)];
+  return [payloadKey(bodyName(envelope)), ...fileKeys(envelope)];
 }
 
 function itemKey({ order }: Envelope): string {
@@ -90,7 +94,7 @@ function withoutThumbnail(operation: Operation): Operation {
 }
 
 async function sealedWrite({ cipher }: DeviceKey, name: string, plain: Bytes): Promise<StoreWrite> {
-  return { key: PAYLOAD_PREFIX + name, value: await cipher.seal(plain, name) };
+  return { key: payloadKey(name), value: await cipher.seal(plain, name) };
 }
 
 async function sealAndSign(
@@ -156,7 +160,7 @@ export class Outbox {
   }
 
   async readSealed(name: string): Promise<Bytes> {
-    const [sealed] = await this.store.getMany([PAYLOAD_PREFIX + name]);
+    const [sealed] = await this.store.getMany([payloadKey(name)]);
     if (!sealed) throw new DamagedDataError();
     return sealed;
   }

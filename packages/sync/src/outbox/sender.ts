@@ -12,34 +12,41 @@ const QUOTA_PAUSE_MS = 15 * MINUTE_MS;
 const MISMATCH_PAUSE_MS = 3000;
 
 /**
- * The items that may be sent now. Records go one at a time and in order, and all of them go before any original.
- * A stuck item holds back only what depends on it. A refused edit holds back nothing, and a refused patient or
- * episode holds back no photo, which the server then puts in Needs filing.
+ * The records that may go, in order, provided that each one before them gets through. A stuck item holds back only
+ * what depends on it. A refused edit holds back nothing, and a refused patient or episode holds back no photo, which
+ * the server then puts in Needs filing.
  */
-function nextToSend(entries: readonly Entry[], hasCourier: (entry: Entry) => boolean): Entry[] {
+export function* recordsInTurn(entries: readonly Entry[], canGo: (entry: Entry) => boolean): Generator<Entry, void> {
   const uncreated = new Set<string>();
   const refusedIds = new Set<string>();
   const beingAltered = new Set<string>();
-  const readyFiles: Entry[] = [];
-  let filesOnTheWay = 0;
-  if (entries.some(({ state, recordSent }) => (state === 'sending' || state === 'amending') && !recordSent)) return [];
-
-  for (const entry of entries.filter(isUnsent)) {
+  for (const entry of entries) {
     const { state, recordSent, envelope } = entry;
-    if (recordSent) {
-      if (state === 'sending') filesOnTheWay++;
-      if (state === 'ready' && readyFiles.length < FILES_AT_ONCE && hasCourier(entry)) readyFiles.push(entry);
-      continue;
-    }
+    if (recordSent || !isUnsent(entry)) continue;
     const { kind, creates, alters, needs } = envelope;
     const passesRefusals = kind === 'createMedia' || kind === 'createEpisode';
     const isMissing = (id: string): boolean => uncreated.has(id) || (refusedIds.has(id) && !passesRefusals);
     const isHeldBack = [...needs, ...alters].some(isMissing) || alters.some((id) => beingAltered.has(id));
-    if (state === 'ready' && !isHeldBack && hasCourier(entry)) return [entry];
+    if (!isHeldBack && canGo(entry)) {
+      yield entry;
+      continue;
+    }
     if (creates) (state === 'refused' ? refusedIds : uncreated).add(creates);
     if (state !== 'awaitingAuthor' && state !== 'refused') for (const id of alters) beingAltered.add(id);
   }
-  return readyFiles.slice(0, Math.max(0, FILES_AT_ONCE - filesOnTheWay));
+}
+
+/** The items that may be sent now. Records go one at a time and in order, and all of them go before any original. */
+function nextToSend(entries: readonly Entry[], hasCourier: (entry: Entry) => boolean): Entry[] {
+  if (entries.some(({ state, recordSent }) => (state === 'sending' || state === 'amending') && !recordSent)) return [];
+  const isReady = (entry: Entry): boolean => entry.state === 'ready' && hasCourier(entry);
+  const [record] = recordsInTurn(entries, isReady);
+  if (record) return [record];
+
+  const room = FILES_AT_ONCE - entries.filter(({ state }) => state === 'sending').length;
+  const files: Entry[] = [];
+  for (const entry of entries) if (files.length < room && entry.recordSent && isReady(entry)) files.push(entry);
+  return files;
 }
 
 /** The item is not at fault: it goes under another credential, or when its author signs in again. */

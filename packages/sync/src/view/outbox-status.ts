@@ -24,6 +24,7 @@ function toItem(entry: Entry): OutboxItem {
     mrn: operation?.kind === 'editPatient' ? (operation.body.mrn ?? null) : null,
     patientId: envelope.kind === 'createPatient' ? envelope.id : (envelope.chartIds[0] ?? null),
     authorId: envelope.authorId,
+    queuedAt: envelope.queuedAt,
     state: uploadStateOf(entry),
     sentBytes: entry.offset ?? 0,
     totalBytes: envelope.fileBytes ?? 0,

@@ -1,6 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@clinic-photos/domain';
+import { ApiError, InputError, OfflineError, StorageFullError } from '../../src';
 import { CHOICES, operate } from './deeds';
+
+/** What the device refused was never confirmed. */
+export function allowRefusal(error) {
+  if (![StorageFullError, InputError, OfflineError, ApiError].some((kind) => error instanceof kind)) throw error;
+}
 
 /** What can happen in a history. Each gets the world, the clinic, one of its devices, an operation and a number below `CHOICES`. */
 export const ACTIONS = {
@@ -21,6 +27,16 @@ export const ACTIONS = {
   invite: ({ clinic }) => clinic.tryAsAdmin('POST', '/users', clinic.newUser('therapist')),
   toggleNetwork: ({ device }) => (device.offline = !device.offline),
   crashDevice: ({ device, choice }) => device.life.doom(choice >> 1),
+  /** A doctor works out of reach and pockets the phone, which then finds the network. The app is suspended or ended. */
+  async pocket({ world, clinic, device, operation, choice }) {
+    device.offline = true;
+    for (const name of ['createMedia', operation]) await operate(clinic, device, name, choice).catch(allowRefusal);
+    await world.run(0);
+    device.handOver(`${operation} ${choice}`);
+    device.suspend(choice * 5000);
+    device.offline = false;
+    if (choice % 3 === 0) device.life.end();
+  },
   crashServer({ world, choice }) {
     world.downtimeMs = choice * 1000;
     return choice % 3 ? world.server.crashAfter(2 * choice) : (world.server.diesInCommit = true);

@@ -1,8 +1,9 @@
-import { MINUTE_MS } from '@clinic-photos/domain';
+import { MINUTE_MS, PARCEL_PATH, parcelHeaders } from '@clinic-photos/domain';
 import { createEngine } from '../../src';
 import { KEY_GUARDS, MemoryDisk, nodeCrypto, sha256 } from '../support/memory-ports';
 import { Life } from './server';
 import { Sight } from './sight';
+import { LATE_MS } from './world';
 
 const never = () => new Promise(() => undefined);
 
@@ -26,6 +27,8 @@ export class SimulatedDevice {
   private crashed;
   private isLookedAt = false;
   private idsMade = 0;
+  /** What waits while the app is suspended; null while it runs. */
+  private frozen: (() => void)[] | null = null;
 
   constructor(
     private readonly world,
@@ -57,6 +60,7 @@ export class SimulatedDevice {
 
   /** What its screens show. Looking is not a moment at which it can crash. */
   async look(chartIds) {
+    this.resume();
     await this.started;
     this.isLookedAt = true;
     return Sight.ofDevice(this.engine, chartIds).finally(() => (this.isLookedAt = false));
@@ -74,8 +78,41 @@ export class SimulatedDevice {
 
   /** Ends when the work does, or when a crash cuts it short. */
   async use(work) {
+    this.resume();
     const { engine, started, crashed } = this;
     await Promise.race([started.then(() => work(engine)), crashed]);
+  }
+
+  /** The system sends the parcels in no order, now or late, twice or never, whatever the app does meanwhile. */
+  handOver(salt) {
+    for (const [index, { label, token, storeKey }] of this.engine.packParcels().parcels.entries()) {
+      const payload = Buffer.from(this.disk.store.get(storeKey) ?? []);
+      const request = { method: 'POST', url: PARCEL_PATH, headers: parcelHeaders(label, token), payload };
+      const [times, ...delays] = Buffer.from(sha256(`${salt} ${index}`), 'hex');
+      for (const delay of delays.slice(0, [0, 1, 1, 1, 1, 1, 2, 2][times % 8])) {
+        const send = async () => {
+          const reply = await this.world.inject(request);
+          this.world.trace(this.name, 'parcel', label, reply?.statusCode, reply?.body);
+        };
+        this.world.sendLate(send, Math.floor(LATE_MS * (delay / 255) ** 3));
+      }
+    }
+  }
+
+  /** Its timers, storage and network stand still until that time has passed or someone uses it. */
+  suspend(durationMs) {
+    const frozen = (this.frozen ??= []);
+    this.world.after(durationMs, () => this.frozen === frozen && this.resume());
+  }
+
+  resume() {
+    const waiting = this.frozen ?? [];
+    this.frozen = null;
+    for (const goOn of waiting) goOn();
+  }
+
+  private whenRunning(run) {
+    return this.frozen ? new Promise<void>((goOn) => this.frozen!.push(goOn)).then(run) : run();
   }
 
   private stored(prefix) {
@@ -100,7 +137,7 @@ export class SimulatedDevice {
     const whileAlive =
       (call) =>
       (...args) =>
-        (this.isLookedAt ? !life.over : life.survives()) ? call(...args) : never();
+        this.whenRunning(() => ((this.isLookedAt ? !life.over : life.survives()) ? call(...args) : never()));
     const fenced = (port) => Object.fromEntries(Object.entries(port).map(([name, call]) => [name, whileAlive(call)]));
     const { store, cache, secrets } = this.disk.ports();
     const link = this.world.link(this);
@@ -115,7 +152,7 @@ export class SimulatedDevice {
       fetch: whileAlive((url, request) => (this.offline ? Promise.reject(new Error('Offline')) : link(url, request))),
       clock: {
         now: () => this.world.now + this.clockLeadMs,
-        after: (delayMs, run) => this.world.after(delayMs, () => life.over || run()),
+        after: (delayMs, run) => this.world.after(delayMs, () => this.whenRunning(() => life.over || run())),
       },
     });
     this.started = this.engine.start();

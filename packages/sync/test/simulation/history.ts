@@ -1,10 +1,9 @@
 import { MINUTE_MS } from '@clinic-photos/domain';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { ApiError, InputError, OfflineError, StorageFullError } from '../../src';
 import { SimulatedServer } from './server';
 import { openTestStorage } from '../../../../apps/server/test/support/test-storage';
-import { ACTIONS, revoke } from './actions';
+import { ACTIONS, allowRefusal, revoke } from './actions';
 import { Clinic } from './clinic';
 import { CHOICES, OPERATION_NAMES } from './deeds';
 import { checkInvariants } from './invariants';
@@ -13,7 +12,7 @@ import { FAULTS, World } from './world';
 /** Storage in memory would otherwise grow without end. */
 const HISTORIES_PER_STORAGE = 50;
 const MOST_STEPS = 30;
-const WEIGHTS = { operate: 9, shoot: 3, clash: 3, annotate: 2, toggleNetwork: 2 };
+const WEIGHTS = { operate: 9, shoot: 3, clash: 3, annotate: 2, toggleNetwork: 2, pocket: 2 };
 
 const step = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS).flatMap((name) => Array(WEIGHTS[name] ?? 1).fill(name))),
@@ -27,11 +26,6 @@ const step = fc.record({
 
 /** The steps before which the server is backed up and put back. */
 const restore = fc.record({ backUpAt: fc.nat(5), lostSteps: fc.integer({ min: 5, max: 20 }), byCommand: fc.boolean() });
-
-/** What the device refused was never confirmed. */
-function allowRefusal(error) {
-  if (![StorageFullError, InputError, OfflineError, ApiError].some((kind) => error instanceof kind)) throw error;
-}
 
 /** What its doctors would do: sign in where work waits for them, press Retry, and discard what is refused again. */
 async function tend(world, clinic, device, isLastResort) {
@@ -53,6 +47,7 @@ async function settle(world, clinic) {
   Object.assign(world, { faults: [], downUntil: 0 });
   for (const device of devices) {
     device.life.doom(Infinity);
+    device.resume();
     device.offline = device.disk.full = false;
   }
   for (const device of revoked) await revoke(clinic, device);

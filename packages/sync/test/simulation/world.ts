@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 export const FAULTS = ['dropped request', 'dropped reply', 'doubled', 'doubled late', 'late request', 'late reply'];
-const LATE_MS = 40_000;
+export const LATE_MS = 40_000;
 const WAKING_MS = 1000;
 /** Faults are kept for the calls that carry work. */
 const SPARED = /\/(health|thumbnail)$/;
@@ -109,6 +109,14 @@ export class World {
     };
   }
 
+  sendLate(send, delayMs = LATE_MS) {
+    this.lateRequests++;
+    this.after(delayMs, () => {
+      this.lateRequests--;
+      void send();
+    });
+  }
+
   private onIdle = () => {};
 
   private async carry(request, signal) {
@@ -120,14 +128,6 @@ export class World {
     if (fault === 'late reply') await this.sleep(LATE_MS, signal);
     if (!reply || fault === 'dropped reply') throw new Error('No reply');
     return reply;
-  }
-
-  private sendLate(send) {
-    this.lateRequests++;
-    this.after(LATE_MS, () => {
-      this.lateRequests--;
-      void send();
-    });
   }
 
   private sleep(delayMs, signal, wakers?) {

@@ -16,6 +16,6 @@ export function UnsentNotice({ className }: { className?: string }): ReactElemen
     ? 'Sending resumes when the server can be reached.'
     : stuck
       ? 'Open Uploads to try again.'
-      : 'Keep the app open while it sends.';
+      : 'Sending is quickest with the app open.';
   return <Notice tone="warning" message={`${count} not yet sent. ${advice}`} className={className} />;
 }
