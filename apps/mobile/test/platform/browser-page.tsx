@@ -2,7 +2,7 @@ import { toByteArray } from 'base64-js';
 import { createRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Camera, type CameraHandle } from '@/platform/camera/index.web';
-import { claimInstance, takeOver } from '@/platform/instance/index.web';
+import { claimInstance, takeOver } from '@/platform/instance.web';
 import { preparePhoto, type RawShot } from '@/platform/photo/index.web';
 import { openPorts } from '@/platform/ports/index.web';
 import { describeBrowser } from '@/platform/web/device';

@@ -1,4 +1,4 @@
-import type { InstanceEvents } from '../instance/types';
+import type { InstanceEvents } from '../instance';
 
 const LOCK_NAME = 'clinic-photos.engine';
 const HAND_OVER_CHANNEL = 'clinic-photos.hand-over';

@@ -8,3 +8,9 @@ export type ReloadPage = () => void;
 
 /** Names a control under a resting mouse pointer. */
 export type SetTooltip = (control: View | null, text: string) => void;
+
+// A phone app has no page: it is closed without a question, and nothing takes over from it.
+export const warnBeforeClosing: WarnBeforeClosing = () => () => {};
+export const reloadPage: ReloadPage = () => {};
+
+export const setTooltip: SetTooltip = () => {};

@@ -1,3 +1,5 @@
+import { getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
 export interface Host {
   /** A browser's server is the one that served the page. */
   asksForServerAddress: boolean;
@@ -12,3 +14,12 @@ export interface Host {
   /** False on a phone with no passcode, where nothing would guard the records. */
   canGuardRecords(): Promise<boolean>;
 }
+
+export const host: Host = {
+  asksForServerAddress: true,
+  canOpenSettings: true,
+  hasPhoneCamera: true,
+  hearsKeyboard: false,
+  isSecure: true,
+  canGuardRecords: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+};

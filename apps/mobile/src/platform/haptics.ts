@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import type { Haptic } from './types';
+
+export type Haptic = (kind: 'light' | 'medium' | 'heavy' | 'success') => void;
 
 const IMPACTS = {
   light: ImpactFeedbackStyle.Light,

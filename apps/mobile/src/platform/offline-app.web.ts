@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@clinic-photos/domain';
 import { create } from 'zustand';
-import { describeBrowser } from '../web/device';
-import type { Installation, KeepAppOffline, StorageMayBeErased } from './types';
+import { describeBrowser } from './web/device';
+import type { Installation, KeepAppOffline, StorageMayBeErased } from './offline-app';
 
 const CHECK_EVERY_MS = 10 * MINUTE_MS;
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { UseWheel } from './types';
+import type { UseWheel } from './wheel';
 
 const PIXELS_PER_LINE = 33;
 // A trackpad's pinch arrives as small turns with Ctrl held.

@@ -1,4 +1,4 @@
-import type { ReloadPage, SetTooltip, WarnBeforeClosing } from './types';
+import type { ReloadPage, SetTooltip, WarnBeforeClosing } from './page';
 
 export const warnBeforeClosing: WarnBeforeClosing = () => {
   const ask = (event: BeforeUnloadEvent): void => event.preventDefault();

@@ -6,3 +6,6 @@ export type UseWheel = (
   view: RefObject<View | null>,
   onTurn: (at: { x: number; y: number }, pixels: number) => void,
 ) => void;
+
+/** A phone has no wheel, and reports a trackpad's pinch as a pinch. */
+export const useWheel: UseWheel = () => {};

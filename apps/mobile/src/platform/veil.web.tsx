@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { VeilProps } from './types';
+import type { VeilProps } from './veil';
 
 /** Takes its content out of the page, where no style, extension or saved copy can bring it to light. */
 export function Veil({ drawn, children }: VeilProps): ReactElement {

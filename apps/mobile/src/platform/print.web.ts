@@ -1,5 +1,5 @@
 import { sessionLock, untilUnlocked } from '@/engine/lock';
-import type { Print } from './types';
+import type { Print } from './print';
 
 let frame: HTMLIFrameElement | null = null;
 

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { VeilProps } from './types';
+import type { ViewProps } from 'react-native';
+
+export interface VeilProps extends Pick<ViewProps, 'children'> {
+  /** The children stay mounted, but cannot be seen, focused, read aloud or printed. */
+  drawn: boolean;
+}
 
 export function Veil({ drawn, children }: VeilProps): ReactElement {
   return (

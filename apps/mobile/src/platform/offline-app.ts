@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 /** Keeps the app's own files on this device. Calls back when a reload would start a newer version. */
 export type KeepAppOffline = (onNewVersion: () => void) => Promise<void>;
 
@@ -11,3 +13,8 @@ export type Installation =
 
 /** Whether the system may empty the app's storage without asking anyone. */
 export type StorageMayBeErased = () => Promise<boolean>;
+
+// A phone's app is installed whole, and its store updates it.
+export const keepAppOffline: KeepAppOffline = () => Promise.resolve();
+export const useInstallation = create<Installation>(() => ({ step: 'none' }));
+export const storageMayBeErased: StorageMayBeErased = () => Promise.resolve(false);

@@ -1,4 +1,4 @@
-import type { Haptic } from './types';
+import type { Haptic } from './haptics';
 
 /** A workstation has no motor. */
 export const haptic: Haptic = () => {};

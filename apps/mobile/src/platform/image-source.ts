@@ -1,6 +1,12 @@
-import type { CreateImageSource } from './types';
+import type { Bytes } from '@clinic-photos/sync';
 
-export type { ImageSource } from './types';
+export interface ImageSource {
+  uri: string;
+  release(): void;
+}
+
+/** The picture stays in memory, so show it with `cachePolicy="memory"` and never as a placeholder. */
+export type CreateImageSource = (jpeg: Bytes) => ImageSource;
 
 /** A multiple of three, so that the pieces join without padding. */
 const PIECE_BYTES = 4095;

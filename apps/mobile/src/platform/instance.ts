@@ -14,3 +14,9 @@ export type TakeOver = () => void;
 /** Passes a note from the copy that stops to the one that takes over. */
 export type HandOver = (note: unknown) => void;
 export type OnHandOver = (listener: (note: unknown) => void) => void;
+
+// A phone runs one copy of an app.
+export const claimInstance: ClaimInstance = () => Promise.resolve();
+export const takeOver: TakeOver = () => {};
+export const handOver: HandOver = () => {};
+export const onHandOver: OnHandOver = () => {};

@@ -1,4 +1,4 @@
-import type { OnConnectivityHint } from './types';
+import type { OnConnectivityHint } from './connectivity';
 
 export const onConnectivityHint: OnConnectivityHint = (listener) => {
   const subscription = new AbortController();

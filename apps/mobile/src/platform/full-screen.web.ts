@@ -1,4 +1,4 @@
-import type { OnFullScreenLeft, SetSystemFullScreen } from './types';
+import type { OnFullScreenLeft, SetSystemFullScreen } from './full-screen';
 
 export const setSystemFullScreen: SetSystemFullScreen = (on) => {
   if (!document.fullscreenEnabled || on === (document.fullscreenElement !== null)) return;

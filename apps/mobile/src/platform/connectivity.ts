@@ -1,6 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import type { OnConnectivityHint } from './types';
+
+/** Calls the listener when it is worth trying the server again. Only the server's answer says that we are online. */
+export type OnConnectivityHint = (listener: () => void) => () => void;
 
 // By default NetInfo probes a Google host. Configuring drops listeners, so it happens once, before any is added.
 NetInfo.configure({ reachabilityShouldRun: () => false });

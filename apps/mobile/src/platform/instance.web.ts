@@ -1,5 +1,5 @@
-import { askForLock, hearFromLastTab, holdLock, sendToNextTab } from '../web/tab-lock';
-import type { ClaimInstance, HandOver, OnHandOver, TakeOver } from './types';
+import { askForLock, hearFromLastTab, holdLock, sendToNextTab } from './web/tab-lock';
+import type { ClaimInstance, HandOver, OnHandOver, TakeOver } from './instance';
 
 export const claimInstance: ClaimInstance = holdLock;
 export const takeOver: TakeOver = askForLock;

@@ -1,4 +1,4 @@
-import type { Host } from './types';
+import type { Host } from './host';
 
 export const host: Host = {
   asksForServerAddress: false,

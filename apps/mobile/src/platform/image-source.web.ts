@@ -1,6 +1,6 @@
-import type { CreateImageSource } from './types';
+import type { CreateImageSource } from './image-source';
 
-export type { ImageSource } from './types';
+export type { ImageSource } from './image-source';
 
 export const PAUSE_BEFORE_ORIGINAL_MS: number = 0;
 

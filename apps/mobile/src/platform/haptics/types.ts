@@ -1,1 +1,0 @@
-export type Haptic = (kind: 'light' | 'medium' | 'heavy' | 'success') => void;
