@@ -34,7 +34,10 @@ const drawnMatrix = (page) =>
   compareScreen(page).evaluate((screen) => {
     const photo = screen.querySelector('[data-testid="after-photo"]');
     const lying = screen.querySelector('[data-testid="before-photo"]');
-    const frame = lying.getBoundingClientRect();
+    // Side by side, the before photo is brought over to the after photo's pane.
+    const [frame, ownPane, pane] = [lying, lying.parentElement, photo.parentElement].map((each) => each.getBoundingClientRect());
+    frame.x += pane.x - ownPane.x;
+    frame.y += pane.y - ownPane.y;
     const [origin, right, down] = [
       [0, 0],
       [100, 0],

@@ -281,7 +281,7 @@ test('an export holds each consent with its wording and signature, and its withd
   await give({ signature, wording: { teaching: 'For lectures', publication: 'Never ticked' } });
   await api.post('/consents/withdrawals', { ...entry(), reason: 'Asked by phone' });
 
-  const page = String((await unzip(await exportOf(api, patientId))).get('index.html'));
+  const page = String((await unzip(await exportOf(api, patientId)))['index.html']);
   for (const part of ['For lectures', '(guardian)', '<path d="M140.0 58.3', 'withdrawn for teaching', 'Asked by phone'])
     expect(page).toContain(part);
   expect(page).not.toMatch(/Never ticked|<img src=x/);

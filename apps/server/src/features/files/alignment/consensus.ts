@@ -36,11 +36,11 @@ const MIN_FLESH = 0.03;
 const MIN_PLACES_IN_REGION = 3;
 const MIN_SHARE_OF_USUAL = 0.4;
 
-function agreeing(matches: readonly FeatureMatch[], fit: Similarity): FeatureMatch[] {
+function agreeing(matches: readonly FeatureMatch[], fit: Similarity, withinPixels = AGREE_WITHIN_PIXELS): FeatureMatch[] {
   const turn = turnOf(fit);
   return matches.filter(
     (match) =>
-      distance(movePoint(fit, match.from), match.to) < AGREE_WITHIN_PIXELS &&
+      distance(movePoint(fit, match.from), match.to) < withinPixels &&
       Math.cos(match.turn - turn) > Math.cos(AGREE_WITHIN_TURN),
   );
 }
@@ -110,13 +110,18 @@ export function restsOnSubject(supported: readonly Point[], picture: Picture): b
   );
 }
 
-/** The largest group of matches that agree on one shift, turn and scale. */
-export function findConsensus(matches: readonly FeatureMatch[]): FeatureMatch[] {
-  let supporters = largestAgreement(matches);
+/** Fits to the supporters and takes all that agree with that fit, a few times over. */
+export function settle(matches: readonly FeatureMatch[], first: FeatureMatch[], withinPixels?: number): FeatureMatch[] {
+  let supporters = first;
   for (let round = 0; round < 3; round++) {
     const fit = fitSimilarity(supporters);
     if (!fit) return [];
-    supporters = agreeing(matches, fit);
+    supporters = agreeing(matches, fit, withinPixels);
   }
   return supporters;
+}
+
+/** The largest group of matches that agree on one shift, turn and scale. */
+export function findConsensus(matches: readonly FeatureMatch[]): FeatureMatch[] {
+  return settle(matches, largestAgreement(matches));
 }

@@ -41,6 +41,8 @@ const MESH_MARGIN = 1.5;
 const MIN_MESH_SCORE = 0.9;
 /** The mesh alone has taken a wound for a face. */
 const MIN_FACE_SCORE = 0.7;
+/** With the nose further from the ears than this, the face is in profile, where the mesh is sure but wrong. */
+const MAX_MESH_DEPTH = 0.63;
 const [FOREHEAD, CHIN] = [10, 152];
 const EYE_CORNERS = [33, 263];
 
@@ -139,8 +141,8 @@ export function findFace(picture: Picture): Face | null {
 
   const rough = readMesh(picture, guess.centre, guess.size, 0);
   const exact = rough && readMesh(picture, rough.centre, rough.size, rough.turn);
-  if (exact && guess.score >= MIN_FACE_SCORE) return { ...guess, ...exact };
   const { nose, ears } = partsOf(guess);
+  if (exact && guess.score >= MIN_FACE_SCORE && distance(nose, ears) < MAX_MESH_DEPTH * exact.size) return { ...guess, ...exact };
   const isProfile = guess.score >= MIN_PROFILE_SCORE && distance(nose, ears) >= MIN_PROFILE_DEPTH * guess.size;
   return isProfile ? { ...guess, mesh: null, turn: 0 } : null;
 }
