@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { alignmentError, changedPhoto, loadScene, photoOf } from '../bench/alignment/changes';
 import { seededRandom } from '../demo/drawings/svg';
@@ -7,8 +8,9 @@ import { alignedSwitch, compareScreen, fileComparison, filedComparisons, openCom
 import { button, choose, dialog, field, heading, shown } from './screens/controls';
 import { countPainted, mediaTiles, openCourse, patientDetail } from './screens/patient-detail';
 import { unlock } from './screens/session';
+import { chooseFromChartMenu } from './screens/filing';
 import { openPatient } from './screens/patient-list';
-import { accessibilityProblems, expect, generatedPhoto, PASSWORD, PATIENT, seedChart, test } from './support';
+import { accessibilityProblems, expect, generatedPhoto, PASSWORD, PATIENT, seedChart, sha256, test } from './support';
 
 /** A pre photo, an unrelated post photo, and a follow-up that is the pre photo with known changes. */
 async function seedCourse(clinic, details = {}) {
@@ -202,13 +204,18 @@ test('a teaching picture needs consent and has its masks burnt in; the course pr
   clinic,
   openDevice,
 }) => {
-  const { patient } = await seedChart(clinic, {
+  const { patient, episode, photos } = await seedChart(clinic, {
     photos: [
       { phase: 'pre', capturedAt: '2024-03-09T10:00:00Z' },
       { phase: 'post', capturedAt: '2024-03-19T10:00:00Z' },
     ],
   });
+  const paper = await clinic.doctor.api.addFile(episode, Buffer.from('%PDF-1.4'), { kind: 'document' });
   await clinic.doctor.api.addPatient({ ...PATIENT, mrn: 'OTHER-1', fullName: 'Other Person' });
+  for (const [index, { id: mediaId }] of photos.entries()) {
+    const items = [{ type: 'stroke', x: 0.5, y: 0.8, width: 0.1, color: '#00FF00' }];
+    await clinic.doctor.api.post('/annotations', { id: randomUUID(), mediaId, items, visibleDefault: index === 0 });
+  }
   const { page } = await openDevice({ role: 'doctor' });
   const drag = async (over, from, to) => {
     const { x, y, width, height } = await over.boundingBox();
@@ -223,6 +230,13 @@ test('a teaching picture needs consent and has its masks burnt in; the course pr
   };
   await openPatient(page, patient.fullName);
   await openCompare(page);
+  const marked = await exported(page, 'Without details');
+  const isGreen = async (left) => {
+    const [red, green, blue] = await sharp(marked).extract({ left, top: 1016, width: 1, height: 1 }).raw().toBuffer();
+    return green - red - blue > 240;
+  };
+  // The screen hides the after photo's marks.
+  expect([await isGreen(856), await isGreen(2472)]).toEqual([true, false]);
   await startTeaching();
   expect(await button(dialog(page), /Export|Print|Confirm/).count()).toBe(0);
   await button(dialog(page), 'Record consent').click();
@@ -244,7 +258,7 @@ test('a teaching picture needs consent and has its masks burnt in; the course pr
   expect([exif, Math.max(...new Set(await picture.extract(masked).raw().toBuffer()))]).toEqual([undefined, 0]);
   await expect
     .poll(() => exportEvents(clinic, patient))
-    .toMatchObject([{ reason: 'teaching' }, { reason: 'teaching' }]);
+    .toMatchObject([{ reason: 'teaching' }, { reason: 'teaching' }, {}, {}]);
   await button(compareScreen(page), 'Close').click();
 
   await patientDetail(page).getByTestId('consent-row').getByText('Care, teaching').click();
@@ -269,8 +283,14 @@ test('a teaching picture needs consent and has its masks burnt in; the course pr
   expect(await printed).toMatch(new RegExp(`${patient.fullName}.*Scar revision.*<image .*<image `));
   await button(page, 'Back').click();
 
-  await button(page, 'More').click();
-  await button(dialog(page), 'Show patient').click();
+  await chooseFromChartMenu(page, 'Select photos');
+  for (const tile of await mediaTiles(page).all()) await tile.click();
+  await button(shown(page, 'selection-bar'), 'Export').click();
+  const zipped = Object.values(unzipSync(await download(page, /^files-.*\.zip$/)));
+  expect(zipped.map((file) => sha256(file)).sort()).toEqual([...photos, paper].map((each) => each.sha256).sort());
+  await button(page, 'End selection').click();
+
+  await chooseFromChartMenu(page, 'Show patient');
   await shown(page, 'shown-tile').first().click();
   for (const key of ['Escape', 'Escape', '/']) await page.keyboard.press(key);
   await button(shown(page, 'show-patient'), 'Done').waitFor();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { alignmentProblem, enlargementOf, toMatrix } from '@clinic-photos/domain';
+import { alignmentProblem, enlargementOf, shownAlignment, toMatrix } from '@clinic-photos/domain';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { alignmentError, changedPhoto, loadScene, photoOf } from '../../../bench/alignment/changes';
@@ -45,6 +45,29 @@ test('a known change is recovered for a therapist too, while syncing goes on, an
   expect(await matrixOf(after, before)).toEqual(matrix);
   expect(enlargementOf(matrix, { before, after })).not.toBeCloseTo(1, 1);
   expect(enlargementOf(await matrixOf(after, before, ''), { before, after })).toBeCloseTo(1, 6);
+});
+
+test('a photo that was stored turned and mirrored aligns once it is put right, and rulers then give the scale', async () => {
+  const { api } = world;
+  const chart = await addChart(api);
+  const { jpeg } = await photoOf(await drawnScene(8));
+  const before = await addMedia(api, chart, jpeg);
+  const { id } = await addMedia(api, chart, await sharp(await sharp(jpeg).rotate(270).toBuffer()).flop().toBuffer());
+  await api.post('/media/refile', { mediaIds: [id], rotation: 90, flipped: true });
+  const after = await api.get(`/media/${id}`);
+  const alignment = await matrixOf(after, before, '');
+  expect(shownAlignment(alignment, after, before)).toEqual([1, 0, 0, 0, 1, 0].map((value) => expect.closeTo(value, 2)));
+  const pair = { episodeId: chart.episodeId, beforeMediaId: before.id, afterMediaId: id };
+  await api.post('/comparisons', { id: randomUUID(), ...pair, alignment });
+
+  // Each ruler runs along the long edge, of which the after photo spans half as much again.
+  for (const [photo, to, millimetres] of [[before, { x: 1, y: 0 }, 100], [after, { x: 0, y: 1 }, 150]]) {
+    const ruler = { from: { x: 0, y: 0 }, to, millimetres };
+    const tracing = { aspectRatio: photo.width / photo.height, ruler, length: null, outline: null };
+    await api.post('/measurements', { id: randomUUID(), mediaId: photo.id, ...tracing });
+  }
+  const { matrix, sizing } = await api.get(path(after, before, ''));
+  expect([sizing, enlargementOf(matrix, { before, after })]).toEqual(['ruler', expect.closeTo(1.5)]);
 });
 
 test('there is no answer for another scene, a mirror image, a shared ruler, a blank or a file that is no picture', async () => {

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { edit } from '../charts/conflicts';
 import { chartForAddition, holdsEpisode, isBoundFor, requireEpisodeIn } from '../charts/intake';
 import type { Ledger } from '../charts/ledger';
+import { shownAlignment, shownSize } from '../course/orientation';
 import { Refusal, wrongPatient } from '../errors';
 import { authoredFields, idSchema, paragraphSchema, reasonSchema, seenField, syncedFields } from '../fields';
-import { alignmentProblem, pixelSizeOf } from '../similarity';
+import { alignmentProblem, type PixelSize, pixelSizeOf } from '../similarity';
 import { type Annotation, versionsOf } from './annotation';
 import { defineOperation, type Draft, type RecordDefinition } from './definition';
 import type { Media } from './media';
@@ -99,6 +100,16 @@ function hostPhoto(ledger: Ledger, before: Media, after: Media): Media | null {
   return isBoundFor(ledger, before.patientId, after.patientId) ? before : null;
 }
 
+/** With one photo flipped, the matrix between the originals is a mirror image, so it is judged as the photos are shown. */
+function problemWith(alignment: Matrix, before: Media, after: Media): string | null {
+  const shown = shownAlignment(alignment, after, before);
+  const sizeOf = (photo: Media): PixelSize | null => {
+    const size = pixelSizeOf(photo);
+    return size && shown ? shownSize(size, photo) : size;
+  };
+  return alignmentProblem(shown ?? alignment, sizeOf(after), sizeOf(before));
+}
+
 function draftComparison(ledger: Ledger, input: NewComparison): Draft<'comparison'> {
   const { queued } = ledger.occasion.intake;
   const [before, after] = [ledger.get('media', input.beforeMediaId), ledger.get('media', input.afterMediaId)];
@@ -107,7 +118,7 @@ function draftComparison(ledger: Ledger, input: NewComparison): Draft<'compariso
   if (!host && !queued) throw wrongPatient('Compare requires two photos of the same patient', 'afterMediaId');
   if (before.kind !== 'photo' || after.kind !== 'photo')
     throw new Refusal(422, 'not_a_photo', 'Only photos can be compared');
-  const problem = input.alignment && alignmentProblem(input.alignment, pixelSizeOf(after), pixelSizeOf(before));
+  const problem = input.alignment && problemWith(input.alignment, before, after);
   if (problem) throw new Refusal(422, 'invalid_alignment', problem, { field: 'alignment' });
 
   const photo = host ?? (holdsEpisode(ledger, before.patientId, input.episodeId) ? before : after);

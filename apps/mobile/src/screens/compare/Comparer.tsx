@@ -83,7 +83,7 @@ export function Comparer({
   const canExport = useCan('exportPictures') && !forPatient;
   const [room, onLayout] = useLayoutSize();
   const [mode, setMode] = useState<CompareMode>(opened?.mode ?? 'sideBySide');
-  const [wholePhotos, setWholePhotos] = useState(opened ? (opened.shown?.wholePhotos ?? true) : false);
+  const [wholePhotos, setWholePhotos] = useState(opened?.shown?.wholePhotos ?? false);
   const [bare, setBare] = useState(false);
   const toggleBare = useCallback(() => setBare((was) => !was), []);
   const [task, setTask] = useState<Role | 'hand' | 'more' | null>(null);

@@ -158,7 +158,7 @@ export function saveExport(engine: Pick<Engine, 'files' | 'write'>, ready: Ready
   async function writeZip(write: (piece: Bytes) => void): Promise<void> {
     const zip = new Zip((error, piece) => {
       if (error) throw error;
-      write(piece as Bytes);
+      write(piece);
     });
     for (const [index, page] of pages.entries()) {
       const number = `${index + 1}`.padStart(`${pages.length}`.length, '0');
@@ -207,7 +207,7 @@ export async function printExport(engine: Pick<Engine, 'files' | 'write'>, ready
   // With no margin, a browser has no room to add the date and the page's address.
   const style = `@page{size:${landscape ? 'landscape' : 'portrait'};margin:0}body{margin:0}
     section{box-sizing:border-box;padding:3mm;break-inside:avoid}section+section{break-before:page}
-    svg,img{display:block;width:100%;height:${landscape ? 196 : 265}mm;object-fit:contain}`;
+    svg,img{display:block;width:100%;height:auto;max-height:${landscape ? 192 : 250}mm;object-fit:contain}`;
   await audit(engine, ready);
   const head = `<meta charset="utf-8"><title>${freshName(ready)}</title><style>${style}</style>`;
   await print({ html: `<!doctype html><html lang="en">${head}${pages.join('')}</html>`, landscape });
