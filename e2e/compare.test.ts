@@ -37,7 +37,9 @@ const drawnMatrix = (page) =>
     const photo = screen.querySelector('[data-testid="after-photo"]');
     const lying = screen.querySelector('[data-testid="before-photo"]');
     // Side by side, the before photo is brought over to the after photo's pane.
-    const [frame, ownPane, pane] = [lying, lying.parentElement, photo.parentElement].map((each) => each.getBoundingClientRect());
+    const [frame, ownPane, pane] = [lying, lying.parentElement, photo.parentElement].map((each) =>
+      each.getBoundingClientRect(),
+    );
     frame.x += pane.x - ownPane.x;
     frame.y += pane.y - ownPane.y;
     const [origin, right, down] = [

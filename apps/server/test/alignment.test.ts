@@ -52,7 +52,13 @@ test('a photo that was stored turned and mirrored aligns once it is put right, a
   const chart = await addChart(api);
   const { jpeg } = await photoOf(await drawnScene(8));
   const before = await addMedia(api, chart, jpeg);
-  const { id } = await addMedia(api, chart, await sharp(await sharp(jpeg).rotate(270).toBuffer()).flop().toBuffer());
+  const { id } = await addMedia(
+    api,
+    chart,
+    await sharp(await sharp(jpeg).rotate(270).toBuffer())
+      .flop()
+      .toBuffer(),
+  );
   await api.post('/media/refile', { mediaIds: [id], rotation: 90, flipped: true });
   const after = await api.get(`/media/${id}`);
   const alignment = await matrixOf(after, before, '');
@@ -61,7 +67,10 @@ test('a photo that was stored turned and mirrored aligns once it is put right, a
   await api.post('/comparisons', { id: randomUUID(), ...pair, alignment });
 
   // Each ruler runs along the long edge, of which the after photo spans half as much again.
-  for (const [photo, to, millimetres] of [[before, { x: 1, y: 0 }, 100], [after, { x: 0, y: 1 }, 150]]) {
+  for (const [photo, to, millimetres] of [
+    [before, { x: 1, y: 0 }, 100],
+    [after, { x: 0, y: 1 }, 150],
+  ]) {
     const ruler = { from: { x: 0, y: 0 }, to, millimetres };
     const tracing = { aspectRatio: photo.width / photo.height, ruler, length: null, outline: null };
     await api.post('/measurements', { id: randomUUID(), mediaId: photo.id, ...tracing });

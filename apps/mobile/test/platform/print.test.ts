@@ -1,12 +1,11 @@
 import { sessionLock } from '@/engine/lock';
 import { print } from '@/platform/print';
 
-jest.mock('expo-print/src/ExponentPrint', () => mockNative(), { virtual: true });
-jest.mock('expo-print/build/ExponentPrint', () => mockNative(), { virtual: true });
+jest.mock('expo-print/build/ExponentPrint', () => ({
+  Orientation: { portrait: 'portrait', landscape: 'landscape' },
+  print: (options: object) => mockPrint(options),
+}));
 const mockPrint = jest.fn();
-function mockNative() {
-  return { Orientation: { portrait: 'portrait', landscape: 'landscape' }, print: (options: object) => mockPrint(options) };
-}
 
 const SHEET = { html: '<p>Sheet</p>', landscape: true };
 
@@ -19,7 +18,9 @@ test('a printout waits for the unlock, and closing the dialog is no failure', as
   await printing;
   expect(mockPrint).toHaveBeenCalledWith({ html: SHEET.html, orientation: 'landscape' });
 
-  mockPrint.mockRejectedValueOnce(Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }));
+  mockPrint.mockRejectedValueOnce(
+    Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }),
+  );
   await print(SHEET);
   mockPrint.mockRejectedValueOnce(new Error('Printing job encountered an error'));
   await expect(print(SHEET)).rejects.toThrow('encountered an error');

@@ -28,7 +28,8 @@ const BLANK: Picture = { width: 1, height: 1, pixels: new Uint8Array(3) };
 /** Finds how one photo lies on another, and where a photo's eyes are, off the main thread. */
 export class Aligner {
   private readonly pool = new WorkerPool<AlignTask, AlignResult>('align', import.meta.url, {
-    timeoutMs: 30_000,
+    // The first task also waits for OpenCV and the face models to load.
+    timeoutMs: 90_000,
     heapMb: 192,
   });
   /** Holds promises, so that devices that open the same pair at once share one job. Stored files never change. */

@@ -36,7 +36,11 @@ const MIN_FLESH = 0.03;
 const MIN_PLACES_IN_REGION = 3;
 const MIN_SHARE_OF_USUAL = 0.4;
 
-function agreeing(matches: readonly FeatureMatch[], fit: Similarity, withinPixels = AGREE_WITHIN_PIXELS): FeatureMatch[] {
+function agreeing(
+  matches: readonly FeatureMatch[],
+  fit: Similarity,
+  withinPixels = AGREE_WITHIN_PIXELS,
+): FeatureMatch[] {
   const turn = turnOf(fit);
   return matches.filter(
     (match) =>

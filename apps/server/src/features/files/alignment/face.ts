@@ -142,7 +142,8 @@ export function findFace(picture: Picture): Face | null {
   const rough = readMesh(picture, guess.centre, guess.size, 0);
   const exact = rough && readMesh(picture, rough.centre, rough.size, rough.turn);
   const { nose, ears } = partsOf(guess);
-  if (exact && guess.score >= MIN_FACE_SCORE && distance(nose, ears) < MAX_MESH_DEPTH * exact.size) return { ...guess, ...exact };
+  if (exact && guess.score >= MIN_FACE_SCORE && distance(nose, ears) < MAX_MESH_DEPTH * exact.size)
+    return { ...guess, ...exact };
   const isProfile = guess.score >= MIN_PROFILE_SCORE && distance(nose, ears) >= MIN_PROFILE_DEPTH * guess.size;
   return isProfile ? { ...guess, mesh: null, turn: 0 } : null;
 }
