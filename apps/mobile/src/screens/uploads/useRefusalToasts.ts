@@ -15,7 +15,7 @@ export function useRefusalToasts(userId: string): void {
             item.authorId === userId &&
             !earlier.outbox.some(({ id, state }) => id === item.id && state === 'failed'),
         );
-        if (refused) toast(`Not saved. ${refused.label} is waiting in Uploads.`, 'error');
+        if (refused) toast(`“${refused.label}” did not go through. See Uploads.`, 'error');
       }),
     [status, userId],
   );
