@@ -25,7 +25,7 @@ test('a scanner of another layout opens the band’s patient from any field, and
   await shows(yara);
 
   // The answer is kept, also for the search. A French computer needs none.
-  await field(page, 'Search by name or MRN').click();
+  await field(page, 'Search patients').click();
   await scanBand(page, 'Z1001', { arrivesAs: 'Y1001' });
   await shows(zeno);
   await scanBand(page, 'Y1001', { arrivesAs: 'Y&àà&' });

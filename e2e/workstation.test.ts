@@ -77,7 +77,7 @@ test('the keyboard and a USB scanner run the desk, with WebGL off', async ({ cli
   await patientList(page).getByText('Otto Other').waitFor();
 
   await keyboard.press('/');
-  await field(page, 'Search by name or MRN').and(page.locator(':focus')).waitFor();
+  await field(page, 'Search patients').and(page.locator(':focus')).waitFor();
   await keyboard.type('zoe');
   await patientList(page).getByText('Otto Other').waitFor({ state: 'hidden' });
   await keyboard.press('ArrowDown');

@@ -9,7 +9,7 @@ export async function openNeedsFiling(page: Page): Promise<Locator> {
 
 /** Searches only where a query is given, and otherwise takes one of the suggestions. */
 export async function pickPatient(form: Locator, shownText: string, query?: string): Promise<void> {
-  if (query) await fill(form, { 'Search by name or MRN': query });
+  if (query) await fill(form, { 'Search patients': query });
   await form.getByTestId('patient-choice').filter({ hasText: shownText }).click();
 }
 

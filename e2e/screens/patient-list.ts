@@ -11,7 +11,7 @@ export function patientRows(page: Page): Locator {
 }
 
 export async function searchPatients(page: Page, text: string): Promise<void> {
-  await field(patientList(page), 'Search by name or MRN').fill(text);
+  await field(patientList(page), 'Search patients').fill(text);
 }
 
 export async function openPatient(page: Page, fullName: string): Promise<void> {

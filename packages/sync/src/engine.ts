@@ -49,7 +49,6 @@ export function createEngine(ports: Ports): Engine {
 
   const records: RecordReader = {
     directory: device.directory,
-    searchPatients: (query) => sessions.live?.charts?.view.index.search(query) ?? [],
     findByMrn: (mrn) => sessions.live?.charts?.view.findByMrn(mrn) ?? null,
     fetchMatches: (query) => fetchAhead('q', query),
     lookUpMrn: async (mrn) => records.findByMrn(mrn) ?? fetchAhead('mrn', mrn).then(() => records.findByMrn(mrn)),

@@ -33,6 +33,7 @@ import type {
 import type { StoreApi } from 'zustand/vanilla';
 import type { Consignment } from './outbox/parcels';
 import type { Bytes } from './ports';
+import type { Finder } from './view/finder';
 
 /** Read it in React with zustand's `useStore`. */
 export type Live<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
@@ -125,6 +126,8 @@ export interface Listing {
 export interface Directory {
   /** Sorted by `patientSearchKey`, without deleted and merged patients. */
   patients: readonly Listing[];
+  /** The search, the lists and the album. */
+  finder: Finder;
   staff: ReadonlyMap<string, User>;
   shotLists: readonly ShotList[];
   /** Open bundles: the Needs filing list. */
@@ -262,8 +265,6 @@ export interface RecordWriter {
 
 export interface RecordReader {
   directory: Live<Directory>;
-  /** By any parts of the name or MRN, in the directory's order. */
-  searchPatients(query: string): readonly Listing[];
   /** An exact match, which may be a deleted patient, or the chart into which the MRN's patient was merged. */
   findByMrn(mrn: string): Patient | null;
   /** During the first sync, brings the server's matches for a search into the directory. It never rejects. */

@@ -100,7 +100,12 @@ test('a taken MRN is refused on the device, whatever its case', async () => {
   await expect(desk.engine.write.createPatient({ ...SAMPLE_PATIENT, mrn: 'qc-157' })).rejects.toThrow(
     'Patient already exists',
   );
-  expect(desk.engine.records.searchPatients('zoe').map(({ patient }) => patient)).toEqual(desk.patients);
+  expect(
+    desk.engine.records.directory
+      .getState()
+      .finder.search('zoe')
+      .map(({ patient }) => patient),
+  ).toEqual(desk.patients);
 });
 
 test('edits made offline look the same before and after they reach the server', async () => {

@@ -8,6 +8,7 @@ const list = sectionByLetter(
   NAMES.map((fullName) => listingOf({ fullName, mrn: '1' } as Patient)).sort((first, second) =>
     first.searchKey < second.searchKey ? -1 : 1,
   ),
+  ({ searchKey }) => searchKey,
 );
 
 test('names fall under their plain initial, and digits and other scripts come last', () => {

@@ -2,6 +2,7 @@ import { type Change, changeSchema, chartIdOf, RECORDS, type Media } from '@clin
 import pLimit from 'p-limit';
 import { Emitter } from '../signals';
 import { DamagedDataError, type SealedStore } from '../storage/sealed-store';
+import { type ChartDigest, type Digest, digestChart, digestPerson, Digests } from './digests';
 import { DirectoryLog } from './directory-log';
 import { patientsWithProcedures, stageProcedures } from './procedure-index';
 import { RecordSet } from './record-set';
@@ -64,6 +65,9 @@ export class Replica {
   readonly changed = new Emitter<ReplicaChange>();
   /** The server says that it no longer holds this file whole. */
   readonly damaged = new Emitter<Media>();
+  /** They load after the replica has opened, since only searching and sorting need them. */
+  digests = new Digests();
+  private digestsLoaded: Promise<void> | null = null;
   private log = new DirectoryLog();
   private readonly oneAtATime = pLimit(1);
   private closed = false;
@@ -122,6 +126,8 @@ export class Replica {
     return this.write(async () => {
       await this.store.commit(new Map((await this.store.keys(REPLICA_PREFIX)).map((key) => [key, null])));
       this.log = new DirectoryLog();
+      this.digests = new Digests();
+      this.digestsLoaded = Promise.resolve();
       this.bookmark = NEW_BOOKMARK;
       this.setAside = [];
       this.changed.emit({ changes: null, chartIds: new Set() });
@@ -146,6 +152,18 @@ export class Replica {
     const [setAside] = await this.store.read<unknown[]>([SET_ASIDE_KEY]);
     this.setAside = setAside ?? [];
     if (this.setAside.some(readChange)) await this.save(this.setAside, this.bookmark);
+    // The next save meets any failure again.
+    this.loadDigests().catch(() => undefined);
+  }
+
+  private loadDigests(): Promise<void> {
+    return (this.digestsLoaded ??= this.digests.load(this.store).then(
+      () => this.changed.emit({ changes: [], chartIds: new Set() }),
+      (error: unknown) => {
+        this.digestsLoaded = null;
+        throw error;
+      },
+    ));
   }
 
   private async save(received: readonly unknown[], bookmark: Bookmark): Promise<void> {
@@ -164,28 +182,40 @@ export class Replica {
     const batch = new Map<string, unknown>([[BOOKMARK_KEY, { format: REPLICA_FORMAT, bookmark }]]);
     if (changes.length < received.length || setAside.length !== this.setAside.length)
       batch.set(SET_ASIDE_KEY, setAside);
-    const chartIds = await this.stageCharts(changes, batch);
+    const charts = await this.stageCharts(changes, batch);
     await stageProcedures(this.store, changes, batch);
     const clinicWide = changes.filter((change) => chartsHolding(change).length === 0);
+    const people = clinicWide.flatMap((change): [string, Partial<Digest>][] =>
+      change.type === 'patient' && this.directory.isNewer(change)
+        ? [[change.record.id, digestPerson(change.record)]]
+        : [],
+    );
+    await this.loadDigests();
+    const keepDigests = this.digests.stage([...people, ...charts], batch);
     const keepInMemory = this.log.stage(clinicWide, batch);
     await this.store.commit(batch);
 
     keepInMemory();
+    keepDigests();
     this.bookmark = bookmark;
     this.setAside = setAside;
-    this.changed.emit({ changes: clinicWide, chartIds });
+    this.changed.emit({ changes: clinicWide, chartIds: new Set(charts.keys()) });
     for (const { type, record } of changes) if (type === 'media' && record.damaged) this.damaged.emit(record);
-    if (bookmark.firstSyncDone && this.log.isCluttered) this.compactSoon();
+    if (bookmark.firstSyncDone && (this.log.isCluttered || this.digests.isCluttered)) this.compactSoon();
   }
 
   private compactSoon(): void {
     // A full device can go on with the longer log.
     this.write(async () => {
-      if (this.log.isCluttered) await this.log.compact(this.store);
+      for (const log of [this.log, this.digests]) if (log.isCluttered) await log.compact(this.store);
     }).catch(() => undefined);
   }
 
-  private async stageCharts(changes: readonly Change[], batch: Map<string, unknown>): Promise<Set<string>> {
+  /** Gives the digest of each chart that it has changed. */
+  private async stageCharts(
+    changes: readonly Change[],
+    batch: Map<string, unknown>,
+  ): Promise<Map<string, ChartDigest>> {
     const aliases = new RecordSet(this.directory);
     for (const change of changes) if (change.type === 'patientAlias') aliases.putIfNewer(change);
     const mergedIds = aliases.own('patientAlias').map(({ id }) => id);
@@ -203,6 +233,8 @@ export class Replica {
 
     for (const id of mergedIds) batch.set(chartKey(id), null);
     for (const [id, chart] of charts) batch.set(chartKey(id), chart.changes());
-    return new Set(chartIds);
+    return new Map(
+      [...charts].map(([id, chart]) => [id, digestChart(chart, (of) => aliases.resolvePatientId(of) === id)]),
+    );
   }
 }

@@ -10,9 +10,11 @@ import {
 } from '@clinic-photos/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Outbox } from '../outbox/outbox';
+import { Digests } from '../replica/digests';
 import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
 import type { Directory, ListedType } from '../types';
+import { Finder } from './finder';
 import { PatientIndex } from './patient-index';
 import { Overlay } from './unsent-changes';
 
@@ -25,6 +27,13 @@ function listsOf(list: (type: ListedType) => readonly object[]): Directory['reco
 
 export const EMPTY_DIRECTORY: Directory = {
   patients: [],
+  finder: new Finder({
+    everyone: [],
+    listed: [],
+    digests: new Digests(),
+    records: new RecordSet(),
+    findByMrn: () => null,
+  }),
   staff: new Map(),
   shotLists: [],
   bundles: [],
@@ -50,6 +59,7 @@ export class DirectoryView {
   index = new PatientIndex();
   private overlay: Overlay | null = null;
   private overlaidIds: string[] = [];
+  private finderInputs: unknown[] = [];
 
   constructor(
     private readonly replica: Replica,
@@ -81,6 +91,7 @@ export class DirectoryView {
       records.all('bundle').filter(({ status }) => status === wanted);
     const directory = {
       patients: this.index.listed,
+      finder: this.currentFinder(),
       staff: staffChanged ? new Map(records.all('user').map((user) => [user.id, user])) : staff,
       records: shallow(lists, listed) ? listed : lists,
       shotLists: lists.shotList,
@@ -106,6 +117,20 @@ export class DirectoryView {
     const holder = this.index.findByMrn(mrn);
     const alias = !holder && key && this.records.all('patientAlias').find(hadIt);
     return alias ? this.findPatient(alias.id) : holder;
+  }
+
+  /** A new one only where a search could give another result, since screens then search again. */
+  private currentFinder(): Finder {
+    const {
+      records,
+      replica: { digests },
+      index: { everyone, listed },
+    } = this;
+    const unsent = this.outbox.entries.filter(({ envelope }) => envelope.kind !== 'logEvent');
+    const inputs = [everyone, digests, digests.version, unsent.length, unsent.at(-1)?.envelope.id];
+    if (shallow(inputs, this.finderInputs)) return this.directory.finder;
+    this.finderInputs = inputs;
+    return new Finder({ everyone, listed, digests, records, findByMrn: (mrn) => this.findByMrn(mrn) });
   }
 
   private unmerged(id: string): Patient | null {

@@ -1,4 +1,4 @@
-import { foldText, mrnKey, type Patient, searchWords } from '@clinic-photos/domain';
+import { foldText, mrnKey, type Patient } from '@clinic-photos/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import { inListOrder, listingOf, Roster } from '../replica/roster';
 import type { Listing } from '../types';
@@ -29,11 +29,11 @@ function merged(staying: readonly Listing[], joining: readonly Listing[]): Listi
   return all;
 }
 
-/** Patients in order, by MRN and by search words: the roster, and the changes to it. */
+/** Patients in order and by MRN: the roster, and the changes to it. */
 export class PatientIndex {
   listed: readonly Listing[] = [];
   /** With the deleted, who keep their MRNs. */
-  private everyone: readonly Listing[] = [];
+  everyone: readonly Listing[] = [];
   private readonly changed = new Map<string, Listing | null>();
   /** A screen asks for the same MRN each time that it is drawn. */
   private lastLookUp: { key: string; holders: Patient[] } | null = null;
@@ -58,13 +58,6 @@ export class PatientIndex {
     if (leaving.size + joining.length === 0) return;
     const staying = this.everyone.filter((listing) => !leaving.has(listing));
     this.list(merged(staying, joining.sort(inListOrder)));
-  }
-
-  search(query: string): readonly Listing[] {
-    return searchWords(query).reduce(
-      (matches, word) => matches.filter(({ searchKey }) => searchKey.includes(word)),
-      this.listed,
-    );
   }
 
   /** Two patients share an MRN while one, made offline, has not met the other. The server's comes first. */

@@ -66,16 +66,12 @@ export function PatientPicker({
   }
 
   const searching = query.trim() !== '';
-  // An exact MRN comes first, however many longer ones contain it.
-  const exact = searching ? records.findByMrn(query.trim()) : null;
-  const found = searching
-    ? [...(exact ? [listingOf(exact)] : []), ...matches.filter(({ id }) => id !== exact?.id)]
-    : suggestions.map(listingOf);
+  const found = searching ? matches : suggestions.map(listingOf);
   const offered = found.filter(({ id, deleted }) => id !== excludedId && !deleted);
   const note = searching ? searchNote(offered.length) : offered.length > 0 && 'Choose a possible match, or search';
   return (
     <Field {...field}>
-      <SearchField label="Search by name or MRN" value={query} onChangeText={setQuery} />
+      <SearchField label="Search patients" value={query} onChangeText={setQuery} />
       {note && (
         <Text variant="footnote" color="secondary" aria-live="polite" className="px-1 pt-2">
           {note}

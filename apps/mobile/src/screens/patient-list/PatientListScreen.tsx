@@ -10,10 +10,10 @@ import type { ScreenProps } from '@/navigation/routes';
 import { NeedsFilingRow } from '@/screens/needs-filing/NeedsFilingRow';
 import { LowSpaceNotice } from '@/screens/uploads/LowSpaceNotice';
 import { JustIn } from '@/screens/workstation/JustIn';
-import { JustInRow } from '@/screens/workstation/JustInRow';
 import { NewVersionRow } from '@/screens/workstation/NewVersionRow';
 import { useIsWide } from '@/theme';
 import { ListActions } from './ListActions';
+import { ListLinks } from './ListLinks';
 import { PatientBrowser } from './PatientBrowser';
 
 function HeaderControls(): ReactElement {
@@ -42,7 +42,7 @@ export function PatientListScreen({ navigation }: ScreenProps<'PatientList'>): R
       <Screen overlay={<ListActions />}>
         <PatientBrowser onOpen={open} inSight={focused}>
           <LowSpaceNotice />
-          <JustInRow onPress={() => navigation.navigate('JustIn')} />
+          <ListLinks onJustIn={() => navigation.navigate('JustIn')} />
           <NeedsFilingRow />
           <NewVersionRow />
         </PatientBrowser>

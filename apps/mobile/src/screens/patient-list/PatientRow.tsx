@@ -12,6 +12,7 @@ import { Identifiers } from './Identifiers';
 
 interface PatientRowProps {
   patient: Patient;
+  episode: string | null;
   height: number;
   /** Its place in its letter's card. */
   first: boolean;
@@ -20,16 +21,19 @@ interface PatientRowProps {
   /** Leaves out the avatar, so that the MRN fits. */
   narrow: boolean;
   selected: boolean;
+  /** Only one row is, so that Tab leaves the list. The arrow keys reach the others. */
+  tabStop: boolean;
   onOpen: (patientId: string) => void;
 }
 
 export const PatientRow = memo(function PatientRow(props: PatientRowProps): ReactElement {
-  const { patient, height, first, last, besideRail, narrow, selected, onOpen } = props;
-  const lastMedia = patient.lastMediaAt && formatCaptureDate(patient.lastMediaAt);
+  const { patient, episode, height, first, last, besideRail, narrow, selected, tabStop, onOpen } = props;
+  const lastPhoto = patient.lastMediaAt && formatCaptureDate(patient.lastMediaAt);
   return (
     <Touchable
       testID="patient-row"
       aria-current={selected}
+      tabIndex={tabStop ? 0 : -1}
       onPress={() => onOpen(patient.id)}
       className={cx(
         'ml-4 flex-row items-center gap-3 pl-3',
@@ -41,25 +45,26 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
       style={{ height }}
     >
       {!narrow && <Avatar name={patient.fullName} size={40} />}
-      <View className={cx('h-full flex-1 justify-center gap-0.5 pr-3', !last && 'border-b border-fill')}>
+      <View className={cx('h-full flex-1 justify-center pr-3', !last && 'border-b border-fill')}>
         <View className="flex-row items-center gap-1">
           <Text variant="callout" weight="semibold" numberOfLines={1} className="flex-1">
             {patient.fullName}
           </Text>
-          {lastMedia ? (
-            <View role="img" aria-label={`Last media ${lastMedia}`} className="flex-row items-center gap-1">
+          {lastPhoto && (
+            <View role="img" aria-label={`Latest photo ${lastPhoto}`} className="flex-row items-center gap-1">
               <Icon name="camera-outline" size={14} color="secondary" />
               <Text variant="caption" color="secondary">
-                {lastMedia}
+                {lastPhoto}
               </Text>
             </View>
-          ) : (
-            <Text variant="caption" color="secondary">
-              No media
-            </Text>
           )}
         </View>
         <Identifiers patient={patient} />
+        {(patient.deleted || episode !== null) && (
+          <Text variant="footnote" color={patient.deleted ? 'warning' : 'label'} numberOfLines={1}>
+            {patient.deleted ? 'Deleted patient' : episode}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

@@ -1,10 +1,11 @@
-import type { Listing } from '@clinic-photos/sync';
+import type { Listing, ListOrder } from '@clinic-photos/sync';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { FLOATING_PILL_CLEARANCE } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/format/numbers';
+import { useDirectory } from '@/hooks/useDirectory';
 import { DESK_FROM, WIDE_FROM } from '@/theme';
 import { LETTER_ROW_HEIGHT, PATIENT_ROW_HEIGHT, rowLayout, sectionByLetter, sectionFor } from './letter-sections';
 import type { ListRow } from './letter-sections';
@@ -19,6 +20,8 @@ interface PatientSectionsProps {
   patients: readonly Listing[];
   /** A new query scrolls back to the top. */
   query: string;
+  /** Null for a search's results, which are in the order of how well they match. */
+  order: ListOrder | null;
   selectedId: string | undefined;
   /** The patient whom the arrow keys have reached, who is kept in sight. */
   pointedId: string | undefined;
@@ -29,19 +32,29 @@ interface PatientSectionsProps {
 export const PatientSections = memo(function PatientSections({
   patients,
   query,
+  order,
   selectedId,
   pointedId,
   onOpen,
 }: PatientSectionsProps): ReactElement {
   const listView = useRef<FlatList<ListRow>>(null);
-  const list = useMemo(() => sectionByLetter(patients), [patients]);
+  const finder = useDirectory((directory) => directory.finder);
+  const byName = order === 'firstName' || order === 'lastName' ? order : null;
+  const list = useMemo(
+    () =>
+      byName
+        ? sectionByLetter(patients, (listing) => finder.sortKeyOf(listing, byName))
+        : { rows: patients, sections: [] },
+    [patients, byName, finder],
+  );
+  const tabStopId = selectedId ?? patients[0]?.id;
   const keyOf = useRowKeys(query, list.rows);
   const { fontScale, width } = useWindowDimensions();
   const textScale = Math.max(1, fontScale);
   const narrow = width < AVATARS_FROM_WIDTH || (width >= WIDE_FROM && width < DESK_FROM);
-  const hasRail = patients.length >= RAIL_FROM_PATIENTS;
+  const hasRail = byName !== null && patients.length >= RAIL_FROM_PATIENTS;
 
-  useEffect(() => listView.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => listView.current?.scrollToOffset({ offset: 0, animated: false }), [query, order]);
 
   useEffect(() => {
     const index = pointedId ? list.rows.findIndex((row) => typeof row !== 'string' && row.id === pointedId) : -1;
@@ -66,12 +79,14 @@ export const PatientSections = memo(function PatientSections({
     return (
       <PatientRow
         patient={item.patient}
+        episode={finder.digestOf(item.id).episode}
         height={PATIENT_ROW_HEIGHT * textScale}
-        first={typeof list.rows[index - 1] === 'string'}
+        first={typeof list.rows[index - 1] !== 'object'}
         last={typeof list.rows[index + 1] !== 'object'}
         narrow={narrow}
         besideRail={hasRail}
         selected={item.id === selectedId}
+        tabStop={item.id === tabStopId}
         onOpen={onOpen}
       />
     );

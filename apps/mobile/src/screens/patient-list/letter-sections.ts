@@ -1,6 +1,6 @@
 import type { Listing } from '@clinic-photos/sync';
 
-export const PATIENT_ROW_HEIGHT = 68;
+export const PATIENT_ROW_HEIGHT = 72;
 export const LETTER_ROW_HEIGHT = 28;
 
 const OTHER_SCRIPTS = '#';
@@ -20,21 +20,23 @@ export interface SectionedList {
   sections: readonly LetterSection[];
 }
 
-function firstIndexFrom(patients: readonly Listing[], initial: string): number {
+type KeyOf = (listing: Listing) => string;
+
+function firstIndexFrom(patients: readonly Listing[], keyOf: KeyOf, initial: string): number {
   let low = 0;
   let high = patients.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if ((patients[middle]?.searchKey ?? '') < initial) low = middle + 1;
+    if (keyOf(patients[middle] as Listing) < initial) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
-/** Puts letter headings between patients who are in the directory's order, with "#" last. */
-export function sectionByLetter(patients: readonly Listing[]): SectionedList {
+/** Puts letter headings between patients who are in the order of these keys, with "#" last. */
+export function sectionByLetter(patients: readonly Listing[], keyOf: KeyOf): SectionedList {
   // "{" is the character after "z".
-  const bounds = [...'abcdefghijklmnopqrstuvwxyz{'].map((initial) => firstIndexFrom(patients, initial));
+  const bounds = [...'abcdefghijklmnopqrstuvwxyz{'].map((initial) => firstIndexFrom(patients, keyOf, initial));
   const groups: (readonly ListRow[])[] = [];
   const sections: LetterSection[] = [];
   let row = 0;

@@ -11,9 +11,9 @@ import { useCan, useEngine } from '@/engine';
 import { useOpenChart } from '@/navigation/open-chart';
 import { ShootFirstAction } from '@/screens/capture/ShootFirstAction';
 import { NeedsFilingRow } from '@/screens/needs-filing/NeedsFilingRow';
+import { ListLinks } from '@/screens/patient-list/ListLinks';
 import { PatientBrowser } from '@/screens/patient-list/PatientBrowser';
 import { StorageStatus } from '@/screens/uploads/StorageStatus';
-import { JustInRow } from './JustInRow';
 import { NewVersionRow } from './NewVersionRow';
 
 const FOOT_BUTTON = 'shrink grow !px-2.5';
@@ -51,7 +51,7 @@ export function SideList({ selectedId, atHome, inSight }: SideListProps): ReactE
         <AccountMenu />
       </View>
       <PatientBrowser onOpen={open} selectedId={selectedId} inSight={inSight}>
-        <JustInRow selected={atHome} onPress={() => show('PatientList')} />
+        <ListLinks atJustIn={atHome} onJustIn={() => show('PatientList')} />
         <NeedsFilingRow />
         <NewVersionRow />
       </PatientBrowser>
