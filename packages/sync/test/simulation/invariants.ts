@@ -55,8 +55,12 @@ function checkValues(server: Sight, clinic: Clinic, areKin) {
     ...ofDuplicates,
   ];
   const isTypedOnce = ({ value }: Fact) => /[a-z] \d{3,}\b/.test(String(value));
+  // Needs filing, or an episode, stays for as long as it holds what its remover had not seen.
+  const holdsMore = (id) =>
+    server.find('bundle', id) ??
+    CHART_TYPES.flatMap((type) => server.all(type)).find(({ episodeId, mergedIntoId }) => [episodeId, mergedIntoId].includes(id));
   const isKept = (fact: Fact) =>
-    (fact.field === 'deleted' && server.find('bundle', fact.id)) ||
+    (fact.field === 'deleted' && holdsMore(fact.id)) ||
     accountedFor.some(
       ({ id, field, value }) =>
         field === fact.field && value === fact.value && (isTypedOnce(fact) || areKin(id, fact.id)),

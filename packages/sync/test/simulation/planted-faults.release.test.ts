@@ -1,8 +1,10 @@
 import { RECORD_TYPES } from '@clinic-photos/domain';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { simulate } from './history';
 import { Writer } from '../../../../apps/server/src/storage/writes/writer';
 
+/** An alignment is only the server's cache, and is worked out again. */
+const RECOVERED_TYPES = RECORD_TYPES.filter((type) => type !== 'alignment');
 const SEARCH = { histories: 150, seed: 3 };
 const PATIENT = { timeout: 900_000 };
 
@@ -14,32 +16,36 @@ function rewriting(pattern, rewrite) {
   };
 }
 
+/** The history that breaks with the fault must hold without it. */
+async function expectCaught(invariant, { tamper, ...settings }, mend = () => {}) {
+  const failure = await simulate({ ...SEARCH, ...settings, tamper }).catch((error) => error);
+  mend();
+  expect(failure?.message).toMatch(invariant);
+  await simulate({ ...SEARCH, ...settings, histories: 1, path: /SIMULATION_PATH=(\d+)/.exec(failure.message)[1] });
+}
+
 test('the simulation catches an answer before the commit', PATIENT, async () => {
   const { runGroup } = Writer.prototype;
   const hasty = vi.spyOn(Writer.prototype, 'runGroup').mockImplementation(async function (...group) {
     for (const report of await runGroup.apply(this, group)) report();
     return [];
   });
-  onTestFinished(() => hasty.mockRestore());
-  await expect(simulate(SEARCH)).rejects.toThrow('what the server acknowledged was committed');
+  await expectCaught('what the server acknowledged was committed', {}, () => hasty.mockRestore());
 });
 
 test('the simulation catches edits that overwrite what their author had not seen', PATIENT, async () => {
-  const tamper = rewriting(/^PATCH /, ({ seen: _, ...edit }) => edit);
-  await expect(simulate({ ...SEARCH, tamper })).rejects.toThrow('no saved value vanishes');
+  await expectCaught('no saved value vanishes', { tamper: rewriting(/^PATCH /, ({ seen: _, ...edit }) => edit) });
 });
 
 test('the simulation catches marks that replace those their author had not seen', PATIENT, async () => {
   const tamper = rewriting(/^POST \/annotations$/, ({ baseVersion: _, baseItems: __, ...save }) => save);
-  await expect(simulate({ ...SEARCH, tamper })).rejects.toThrow('no saved value vanishes');
+  await expectCaught('no saved value vanishes', { tamper });
 });
 
-test.for(RECORD_TYPES)('the simulation catches recovery that is switched off for each %s', PATIENT, async (skipped) => {
+test.for(RECOVERED_TYPES)('the simulation catches recovery that is switched off for each %s', PATIENT, async (skipped) => {
   const tamper = rewriting(/^POST \/sync\/recover$/, ({ changes, ...rest }) => ({
     ...rest,
     changes: changes.filter(({ type }) => type !== skipped),
   }));
-  await expect(simulate({ ...SEARCH, restoreOneIn: 1, tamper })).rejects.toThrow(
-    /made or pulled is there|vanishes|holds/,
-  );
+  await expectCaught(/made or pulled is there|vanishes|holds|is stored/, { restoreOneIn: 1, tamper });
 });
