@@ -72,6 +72,11 @@ function itemWrite(entry: Entry): StoreWrite {
   return { key: itemKey(envelope), value: encodeJson(stored) };
 }
 
+/** Spreading would give each entry a layout of its own in V8, and every walk of the queue would be several times slower. */
+function newEntry(envelope: Envelope, progress: Partial<Progress> = {}): Entry {
+  return Object.assign({ envelope: Object.assign({}, envelope), operation: null }, NOT_STARTED, progress);
+}
+
 function entryOf(stored: StoredItem): Entry {
   const {
     format: _,
@@ -86,7 +91,7 @@ function entryOf(stored: StoredItem): Entry {
   } = stored;
   const receipt = doneAtPosition === null ? null : { position: doneAtPosition, point };
   const state = receipt ? 'delivered' : refused ? 'refused' : failed ? 'failed' : 'ready';
-  return { ...NOT_STARTED, envelope, operation: null, state, recordSent, tries, problem, receipt };
+  return newEntry(envelope, { state, recordSent, tries, problem, receipt });
 }
 
 function withoutThumbnail(operation: Operation): Operation {
@@ -219,7 +224,7 @@ export class Outbox {
     this.move(entry, { state: 'amending' });
     try {
       const { write, signature } = await sealAndSign(envelope, operation, key);
-      const amended = { ...NOT_STARTED, envelope: { ...envelope, ...signature }, operation: null };
+      const amended = newEntry({ ...envelope, ...signature });
       await this.commitFor(entry, () => [write, itemWrite(amended)]);
       Object.assign(entry, amended, { operation: this.ifRevealed(envelope, operation) });
       return true;
@@ -283,7 +288,7 @@ export class Outbox {
 
   private append(fields: Omit<Envelope, 'order'>, operation: Operation, writes: StoreWrite[]): Promise<void> {
     return this.oneAtATime(async () => {
-      const entry: Entry = { ...NOT_STARTED, envelope: { ...fields, order: this.nextOrder++ }, operation: null };
+      const entry = newEntry({ ...fields, order: this.nextOrder++ });
       await this.store.commit([...writes, itemWrite(entry)]);
       entry.operation = this.ifRevealed(entry.envelope, operation);
       this.entries = [...this.entries, entry];
