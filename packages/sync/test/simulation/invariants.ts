@@ -58,7 +58,9 @@ function checkValues(server: Sight, clinic: Clinic, areKin) {
   // Needs filing, or an episode, stays for as long as it holds what its remover had not seen.
   const holdsMore = (id) =>
     server.find('bundle', id) ??
-    CHART_TYPES.flatMap((type) => server.all(type)).find(({ episodeId, mergedIntoId }) => [episodeId, mergedIntoId].includes(id));
+    CHART_TYPES.flatMap((type) => server.all(type)).find(({ episodeId, mergedIntoId }) =>
+      [episodeId, mergedIntoId].includes(id),
+    );
   const isKept = (fact: Fact) =>
     (fact.field === 'deleted' && holdsMore(fact.id)) ||
     accountedFor.some(

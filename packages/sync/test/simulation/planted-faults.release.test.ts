@@ -42,10 +42,14 @@ test('the simulation catches marks that replace those their author had not seen'
   await expectCaught('no saved value vanishes', { tamper });
 });
 
-test.for(RECOVERED_TYPES)('the simulation catches recovery that is switched off for each %s', PATIENT, async (skipped) => {
-  const tamper = rewriting(/^POST \/sync\/recover$/, ({ changes, ...rest }) => ({
-    ...rest,
-    changes: changes.filter(({ type }) => type !== skipped),
-  }));
-  await expectCaught(/made or pulled is there|vanishes|holds|is stored/, { restoreOneIn: 1, tamper });
-});
+test.for(RECOVERED_TYPES)(
+  'the simulation catches recovery that is switched off for each %s',
+  PATIENT,
+  async (skipped) => {
+    const tamper = rewriting(/^POST \/sync\/recover$/, ({ changes, ...rest }) => ({
+      ...rest,
+      changes: changes.filter(({ type }) => type !== skipped),
+    }));
+    await expectCaught(/made or pulled is there|vanishes|holds|is stored/, { restoreOneIn: 1, tamper });
+  },
+);
