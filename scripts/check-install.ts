@@ -7,6 +7,7 @@ import { pathToFileURL } from 'node:url';
 import sharp from 'sharp';
 import { allSteps, main, npm, ROOT, run, StepFailed } from './bootstrap/run.js';
 import { NOTICES_FILE } from './build/notices';
+import { enrolBridge } from './clinic/bridge-process';
 import { setUpClinic } from './clinic/clinic';
 import { ServerProcess } from './clinic/server-process';
 
@@ -25,23 +26,28 @@ async function offerCompiledSqlite(scratch: string): Promise<NodeJS.ProcessEnv> 
   return { [`npm_config_${SQLITE.replaceAll('-', '_')}_local_prebuilds`]: scratch };
 }
 
-async function syncAPhoto(server: ServerProcess): Promise<void> {
+async function syncAPhoto(server: ServerProcess, cli: string): Promise<void> {
   const page = await (await fetch(server.url)).text();
   const script = /<script src="([^"]+)"/.exec(page)?.[1];
   assert.ok(script, 'the web app is not served');
   assert.match((await fetch(new URL(script, server.url))).headers.get('content-type') ?? '', /javascript/);
   assert.match(await (await fetch(new URL(NOTICES_FILE, server.url))).text(), /^heic-to .*LGPL[^]*^react /m);
 
-  const { doctor, therapist } = await setUpClinic(server, 'Example Clinic', 'correct horse battery');
+  const clinic = await setUpClinic(server, 'Example Clinic', 'correct horse battery');
+  const { doctor, therapist } = clinic;
   const patient = await doctor.api.addPatient({ mrn: '1', fullName: 'Sample Patient', dob: '1980-01-01', sex: 'F' });
   const episode = await doctor.api.addEpisode(patient, { title: 'Sample episode', procedureDate: '2025-03-01' });
   const photo = await sharp({ create: { width: 640, height: 480, channels: 3, background: '#c98' } })
     .jpeg()
     .toBuffer();
-  await doctor.api.addFile(episode, photo);
+  await doctor.api.addFile(episode, photo, { phase: 'pre', capturedAt: '2025-03-01T09:00:00Z' });
   const [synced] = await therapist.api.records('media');
   assert.deepEqual(await therapist.api.download(`/media/${synced?.id}/content`), photo);
   assert.equal((await sharp(await therapist.api.download(`/media/${synced?.id}/preview`)).metadata()).width, 640);
+
+  const [state, folder] = [path.join(server.dataFolder, '../bridge'), path.join(server.dataFolder, '../photos')];
+  await enrolBridge(clinic, state, ['--folder', folder], cli);
+  assert.deepEqual(await readFile(path.join(folder, '1 Sample Patient/Sample episode/2025-03-01 Pre.jpg')), photo);
 }
 
 /** Installs as docs/install.md says, in an empty folder, and uses the command that this gives. */
@@ -59,8 +65,9 @@ async function checkInstall(folder: string, source: string, settings: NodeJS.Pro
   if (source.startsWith('git+')) flags.push('--allow-git=root');
   await npm(['install', ...flags, source], { cwd: folder, env: { ...env, ...settings } });
   assert.ok(!existsSync(path.join(folder, 'node_modules', 'expo')), 'the package brought the Expo toolchain');
-  const server = await ServerProcess.start([], path.join(folder, 'node_modules', '.bin', 'clinic-photos'));
-  await syncAPhoto(server).finally(() => server.dispose());
+  const cli = path.join(folder, 'node_modules', '.bin', 'clinic-photos');
+  const server = await ServerProcess.start([], cli);
+  await syncAPhoto(server, cli).finally(() => server.dispose());
   console.log(
     `The ${path.basename(folder)} install synced a photo, after ${Math.round((Date.now() - startedAt) / 1000)} s`,
   );

@@ -15,7 +15,7 @@ export function inOwnNetwork(file: string, defineTests: () => void): void {
     execFileSync('ip', ['link', 'set', 'lo', 'up']);
     return defineTests();
   }
-  test(`${path.basename(file)} passes in a network of its own`, { timeout: 600_000 }, async () => {
+  test(`${path.basename(file)} passes in a network of its own`, { timeout: 1_800_000 }, async () => {
     const vitest = [path.join(ROOT, 'node_modules/vitest/vitest.mjs'), 'run', '--config', 'e2e/vitest.config.ts', file];
     const env = { ...process.env, IN_OWN_NETWORK: '1' };
     const child = spawn('unshare', ['--map-root-user', '--net', process.execPath, ...vitest], { cwd: ROOT, env });

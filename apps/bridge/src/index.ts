@@ -1,3 +1,4 @@
+import { resolve, sep } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS, type OutputStatus } from '@clinic-photos/domain';
 import { InputError, serverOrigin } from '@clinic-photos/sync/transport';
@@ -32,7 +33,7 @@ export interface Surroundings {
   patienceMs?: number;
 }
 
-const REPORT_EVERY_MS = 500;
+const REPORT_EVERY_MS = 1000;
 const LOOK_EVERY_MS = 50;
 
 /** Runs until it is stopped or revoked, or with `once` until it has caught up. Rejects if it could not. */
@@ -40,6 +41,9 @@ export async function runBridge(options: BridgeOptions, surroundings: Surroundin
   const { folder, once } = options;
   const pacs = readPacsSettings(options);
   if (!folder && !pacs) throw new BridgeError('Name where the photos go, with --folder, --pacs or both.');
+  if (folder && (resolve(options.state) + sep).startsWith(resolve(folder) + sep)) {
+    throw new BridgeError('--state holds the bridge’s secret, so it must not be inside --folder.');
+  }
   const patienceMs = once ? (surroundings.patienceMs ?? 20_000) : Infinity;
   const screen = new Screen(surroundings.screen);
   const ended = new AbortController();

@@ -1,5 +1,4 @@
 import { MAX_BRIDGE_ERROR_LENGTH, MINUTE_MS, type OutputStatus } from '@clinic-photos/domain';
-import { OfflineError } from '@clinic-photos/sync/transport';
 import { describeError, Outage } from './errors';
 import type { Job, LaneName, Queue } from './queue';
 
@@ -53,7 +52,9 @@ export class Lane {
   }
 
   isStuckFor(durationMs: number): boolean {
-    return this.failingSince !== null && Date.now() - this.failingSince >= durationMs;
+    if (this.failingSince === null || Date.now() - this.failingSince < durationMs) return false;
+    // One bad file is no reason to give up on those that have not had their turn.
+    return this.failures >= FAILURES_BEFORE_PAUSE || this.queue.first(this.name, 1).every(({ turn }) => turn > 0);
   }
 
   /** A lane is open only while the bridge has heard all that the server has to say. */
@@ -108,7 +109,7 @@ export class Lane {
     this.lastError = { message, at: new Date().toISOString() };
     this.failingSince ??= Date.now();
     const failures = ++this.failures / this.worker.width;
-    const isOutage = error instanceof Outage || error instanceof OfflineError;
+    const isOutage = error instanceof Outage;
     if (isOutage || this.failures >= FAILURES_BEFORE_PAUSE) this.pausedUntil = Date.now() + backoff(failures);
     try {
       // Behind the others in either case, so that no one file holds them back.

@@ -77,7 +77,10 @@ export class Server {
         content.set(piece, length);
         length += piece.length;
       };
-      await this.send({ path: `/bridge/files/${id}`, onPiece });
+      await this.send({ path: `/bridge/files/${id}`, onPiece }).catch((error: unknown) => {
+        // The server also breaks off where its own copy is damaged.
+        throw error instanceof ApiError ? error : new BridgeError(`File ${id} could not be fetched from the server`);
+      });
       if (sha256Of(content) !== sha256) throw new BridgeError(`File ${id} arrived damaged, and was not delivered`);
       return content;
     };

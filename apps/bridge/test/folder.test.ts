@@ -171,6 +171,32 @@ test('a share that is not mounted is noticed, and gets everything when it is bac
   await until(() => expect(Object.values(photosIn(folder))).toEqual([photo.sha256]));
 });
 
+test('a file that the server cannot give whole never appears, and holds back no other', async () => {
+  const { api, server, folder, catchUp } = await openHospital({ embedded: true });
+  const ana = await addChart(api, ANA);
+  const damaged = await addMedia(api, ana, await newPhoto());
+  const objects = join(server.storage.data, 'objects', damaged.id.slice(0, 2));
+  for (const name of fs.readdirSync(objects)) fs.truncateSync(join(objects, name), 9);
+  const whole = await addMedia(api, ana, await newPhoto());
+  await expect(catchUp()).rejects.toThrow('Not everything was delivered');
+  expect(Object.values(photosIn(folder))).toEqual([whole.sha256]);
+  expect(fs.readFileSync(join(folder, 'A-1 Ana Lee/index.csv'), 'utf8')).toContain(whole.id);
+});
+
+test('options that cannot work are refused before anything is done', async () => {
+  const { start, folder, state } = await openHospital();
+  for (const [options, message] of [
+    [{}, '--folder, --pacs or both'],
+    [{ pacs: 'localhost:104' }, 'AE@HOST:PORT'],
+    [{ pacs: 'A_TITLE_THAT_IS_TOO_LONG@localhost:104' }, '1 to 16'],
+    [{ folder, state: join(folder, 'state') }, 'must not be inside'],
+    [{ folder, code: undefined }, 'not enrolled'],
+  ] as const) {
+    await expect(start(options).ended).rejects.toThrow(message);
+  }
+  expect([fs.existsSync(folder), fs.existsSync(state)]).toEqual([false, false]);
+});
+
 test('a bridge waits for approval, outlives its doctor, is audited, and stops when it is revoked', async () => {
   const { api, clinic, doctor, server, folder, state, root, code, start, approve, bridges } = await openHospital();
   const admin = clinic.admin.api;

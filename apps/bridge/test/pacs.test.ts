@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import type dimse from 'dcmjs-dimse';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { addChart, addMedia, drawPhoto, newPhoto, openHospital, openReceiver, photosIn, until } from './support';
+import { openReceiver } from './receiver';
+import { addChart, addMedia, drawPhoto, newPhoto, openHospital, photosIn, until } from './support';
 
 const reason = 'A mistake';
 const jpegOf = ({ PixelData }: { PixelData: ArrayBuffer[] }) => Buffer.from(PixelData[0]!);

@@ -15,7 +15,7 @@ export const UNCOMPRESSED: string[] = [TransferSyntax.ExplicitVRLittleEndian, Tr
 
 const MOST_ASSOCIATIONS = 3;
 const CONNECT_TIMEOUT_MS = 10_000;
-const STORE_TIMEOUT_MS = 60_000;
+const STORE_TIMEOUT_MS = 30_000;
 const IDLE_MS = 2000;
 /** Success, and the warnings with which a PACS says that it has stored the object all the same (PS3.4 B.2.3). */
 const STORED = [0x0000, 0xb000, 0xb006, 0xb007];

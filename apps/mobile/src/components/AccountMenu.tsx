@@ -69,6 +69,7 @@ export function AccountMenu(): ReactElement {
   const navigation = useNavigation();
   const canRead = useCan('readCharts');
   const canFile = useCan('writeCharts');
+  const canCreateBridges = useCan('createBridges');
   const wide = useIsWide();
   const passkey = usePasskey();
   const turnTo = passkey.state === 'on' ? 'off' : passkey.state === 'off' && 'on';
@@ -96,6 +97,15 @@ export function AccountMenu(): ReactElement {
                   label: 'Needs filing',
                   icon: 'file-tray-outline',
                   onPress: () => navigation.navigate('NeedsFiling'),
+                } as const,
+              ]
+            : []),
+          ...(canCreateBridges
+            ? [
+                {
+                  label: 'Folder or PACS bridge',
+                  icon: 'git-network-outline',
+                  onPress: () => navigation.navigate('NewBridge'),
                 } as const,
               ]
             : []),

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { onConnectivityHint } from '@/platform/connectivity';
 import { host } from '@/platform/host';
 import { claimInstance, handOver, onHandOver, takeOver } from '@/platform/instance';
-import { leaveLaunchNote, takeLaunchNote } from '@/platform/launch-note';
+import { leaveLaunchNote, onLaunchNote, takeLaunchNote } from '@/platform/launch-note';
 import { reloadPage } from '@/platform/page';
 import { openPorts } from '@/platform/ports';
 import { hideFromSwitcher } from '@/platform/presence';
@@ -13,6 +13,7 @@ import { keepAppOnceSynced } from './app-version';
 import { uploadInBackground } from './background-uploads';
 import { guardSession } from './guards';
 import { keepDraftsStored } from './kept-drafts';
+import { useLinkedPatient } from './linked-patient';
 import { resumeFor, useResume } from './resume';
 import type { Resume } from './resume';
 import { watchStorageRisk } from './storage-risk';
@@ -61,7 +62,8 @@ function open(): void {
 
 // A tab that has given way has closed its storage for good.
 function reloadAndTakeOver(): void {
-  leaveLaunchNote('use-here');
+  const { link } = useLinkedPatient.getState();
+  leaveLaunchNote(link ? 'mrn' : 'use-here', link?.mrn);
   reloadPage();
 }
 
@@ -77,14 +79,22 @@ async function giveWay(): Promise<void> {
   if (runtime.phase === 'running') await runtime.engine.stop();
 }
 
+/** Whoever follows a link to a patient wants the app in that tab. */
+function holdLink(mrn: string): void {
+  useLinkedPatient.setState({ link: { mrn, at: Date.now() } });
+  const runtime = useRuntime.getState();
+  if (runtime.phase === 'inAnotherTab') runtime.bringHere();
+}
+
 export function launch(): void {
+  onLaunchNote('mrn', holdLink);
   if (!host.isSecure) return enter({ phase: 'insecure' });
   onHandOver((resume) => useResume.setState(resume as Resume, true));
   onConnectivityHint(() => {
     const runtime = useRuntime.getState();
     if (runtime.phase === 'running') runtime.engine.wake();
   });
-  const wantedHere = takeLaunchNote('use-here') !== null;
+  const wantedHere = takeLaunchNote('use-here') !== null || useLinkedPatient.getState().link !== null;
   const onWaiting = wantedHere ? takeOver : (): void => enter({ phase: 'inAnotherTab', bringHere: takeOver });
   claimInstance({ onWaiting, onEvicted: giveWay }).then(open, (error: unknown) =>
     enter({ phase: 'failed', error, retry: reloadPage }),

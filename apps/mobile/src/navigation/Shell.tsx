@@ -5,6 +5,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { setFullScreen } from '@/components/full-screen';
 import { useLocked } from '@/engine/lock';
 import { Keyboard } from '@/keyboard/Keyboard';
+import { PatientLink } from '@/screens/scan/PatientLink';
 import { PrintedChart } from '@/screens/workstation/PrintedChart';
 import { SideList } from '@/screens/workstation/SideList';
 import { BehindLock } from './lock';
@@ -47,6 +48,7 @@ export function Shell({ front, covered, children }: ShellProps): ReactElement {
       {children}
       {!listHidden && patientId && <PrintedChart key={patientId} patientId={patientId} />}
       {!locked && <Keyboard covered={covered} />}
+      {!locked && <PatientLink />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { routes as admin } from '@/screens/admin/routes';
+import { routes as bridge } from '@/screens/bridge/routes';
 import { routes as capture } from '@/screens/capture/routes';
 import { routes as compare } from '@/screens/compare/routes';
 import { routes as consent } from '@/screens/consent/routes';
@@ -23,6 +24,7 @@ import type { RouteName, RouteTable } from './routes';
 /** Every feature's screens. The type refuses a declared route that is left out. */
 export const ROUTES: RouteTable<RouteName> = {
   ...admin,
+  ...bridge,
   ...capture,
   ...compare,
   ...consent,

@@ -4,9 +4,13 @@ import { RELEASE_ONLY } from '../../../../vitest.config.ts';
 const TOUCH_STORAGE = [
   'apps/server/test/hospital/*.test.ts',
   'apps/server/test/{audit,backup,corrections,parcels,records,sweep,sync,uploads,verify}.test.ts',
+  'apps/bridge/test/folder.test.ts',
   'packages/sync/test/formats/*.test.ts',
 ];
-const WHOLE_SERVER = ['apps/server/test/**/*.test.ts', 'packages/sync/test/**/{simulation,restore,formats}*.test.ts'];
+const WHOLE_SERVER = [
+  'apps/{server,bridge}/test/**/*.test.ts',
+  'packages/sync/test/**/{simulation,restore,formats}*.test.ts',
+];
 
 /** Tests on PostgreSQL and S3: those that touch storage, or for a release all of the server's and the simulation. */
 export default defineConfig({

@@ -1,4 +1,4 @@
-import type { LeaveLaunchNote, TakeLaunchNote } from './types';
+import type { LeaveLaunchNote, OnLaunchNote, TakeLaunchNote } from './types';
 
 function setFragment(fragment: string): void {
   history.replaceState(history.state, '', location.pathname + location.search + fragment);
@@ -10,4 +10,14 @@ export const takeLaunchNote: TakeLaunchNote = (name) => {
   return value;
 };
 
-export const leaveLaunchNote: LeaveLaunchNote = (name) => setFragment(`#${name}`);
+export const onLaunchNote: OnLaunchNote = (name, listener) => {
+  function read(): void {
+    const value = takeLaunchNote(name);
+    if (value !== null) listener(value);
+  }
+  read();
+  addEventListener('hashchange', read);
+};
+
+export const leaveLaunchNote: LeaveLaunchNote = (name, value = '') =>
+  setFragment(`#${new URLSearchParams({ [name]: value }).toString()}`);

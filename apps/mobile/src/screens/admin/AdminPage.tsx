@@ -14,7 +14,7 @@ import { SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useSessionUser } from '@/engine';
 import type { Navigation } from '@/navigation/routes';
-import { useServerStatus } from './queries';
+import { useServerStatus, useStrayCopies } from './queries';
 import { findingsOf } from './status-wording';
 
 const TABS = [
@@ -51,17 +51,25 @@ export function AdminActions(): ReactElement {
 function RiskWarning({ onPress }: { onPress: () => void }): ReactElement | null {
   const { data } = useServerStatus();
   const risks = data ? findingsOf(data).filter(({ isRisk }) => isRisk) : [];
-  if (risks.length === 0) return null;
+  const hasStrayCopies = Boolean(useStrayCopies().data?.items.length);
+  const warnings = [
+    risks.length > 0 && { title: 'The photos are at risk', subtitle: risks.map(({ title }) => title).join(' · ') },
+    hasStrayCopies && { title: 'Wrong copies to remove', subtitle: 'They are still in the PACS or the shared folder' },
+  ].filter((warning) => warning !== false);
+  if (warnings.length === 0) return null;
   return (
     <Card>
-      <ListRow
-        chevron
-        title="The photos are at risk"
-        subtitle={risks.map(({ title }) => title).join(' · ')}
-        leading={<IconTile icon="warning-outline" tone="warning" />}
-        className="py-2"
-        onPress={onPress}
-      />
+      {warnings.map((warning, at) => (
+        <ListRow
+          key={warning.title}
+          {...warning}
+          chevron
+          divider={at < warnings.length - 1}
+          leading={<IconTile icon="warning-outline" tone="warning" />}
+          className="py-2"
+          onPress={onPress}
+        />
+      ))}
     </Card>
   );
 }

@@ -15,13 +15,14 @@ import { formatCount } from '@/format/numbers';
 import { cx } from '@/theme';
 import { useDeviceDecision, useServerStatus } from './queries';
 import type { DeviceDecision } from './queries';
-import { describeContact } from './status-wording';
+import { describeContact, isBridgeInTrouble } from './status-wording';
 
 const KINDS: Record<DeviceKind, { name: string; icon: IconName }> = {
   phone: { name: 'Phone', icon: 'phone-portrait-outline' },
   tablet: { name: 'Tablet', icon: 'tablet-portrait-outline' },
   workstation: { name: 'Workstation', icon: 'desktop-outline' },
 };
+const BRIDGE = { name: 'Bridge', icon: 'git-network-outline' } as const;
 const STATUS_TONES = { pending: 'warning', approved: 'accent', revoked: 'neutral' } as const;
 const DECISIONS = {
   approve: { label: 'Approve', variant: 'filled', outcome: 'Device approved' },
@@ -29,17 +30,21 @@ const DECISIONS = {
   markStolen: { label: 'Mark as stolen', variant: 'plainDestructive', outcome: 'Device marked as stolen' },
 } as const;
 
-function decisionsFor({ status, stolen }: Device): DeviceDecision[] {
+function decisionsFor({ status, stolen, bridge }: Device): DeviceDecision[] {
   if (status === 'pending') return ['revoke', 'approve'];
+  if (bridge) return status === 'approved' ? ['revoke'] : [];
   if (status === 'approved') return ['markStolen', 'revoke'];
   return stolen ? [] : ['markStolen'];
 }
 
 function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boolean): Question {
   if (decision === 'approve') {
+    const effect = device.bridge
+      ? 'This bridge then copies every patient’s photos and details, unencrypted, to a folder or PACS.'
+      : 'Any of your staff can then sign in on it.';
     return {
       title: `Approve ${device.label}?`,
-      message: `Check that it shows the code ${device.shortCode}. Any of your staff can then sign in on it.`,
+      message: `Check that it shows the code ${device.shortCode}. ${effect}`,
       confirmLabel: 'Approve',
     };
   }
@@ -56,7 +61,9 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
   }
   return {
     title: `Revoke ${device.label} (${device.shortCode})?`,
-    message: `${warning}It is signed out and its copies of the clinic’s records are erased. Photos that it has not sent yet still reach the server.`,
+    message: device.bridge
+      ? 'It stops at once. What it has delivered stays in the folder or PACS, and is no longer corrected.'
+      : `${warning}It is signed out and its copies of the clinic’s records are erased. Photos that it has not sent yet still reach the server.`,
     confirmLabel: 'Revoke',
     destructive: true,
   };
@@ -73,7 +80,7 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
   const isThisDevice = useStatus((status) => status.deviceId === device.id);
   const { mutate, isPending, variables } = useDeviceDecision(device.id);
   const now = useServerStatus({ polls: false }).data?.now;
-  const kind = KINDS[device.kind];
+  const kind = device.bridge ? BRIDGE : KINDS[device.kind];
 
   async function decide(decision: DeviceDecision): Promise<void> {
     if (!(await confirm(questionFor(decision, device, isThisDevice)))) return;
@@ -114,13 +121,16 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
             </Text>
             <Badge label={device.shortCode} tone={device.status === 'pending' ? 'warning' : 'neutral'} />
             {device.stolen && <Badge label="Stolen" tone="danger" />}
+            {!!now && isBridgeInTrouble(device, now) && <Badge label="Needs attention" tone="warning" />}
             {isThisDevice && <Badge label="This device" tone="accent" />}
             {device.status === 'approved' && device.unsentCount > 0 && (
               <Badge label={`${device.unsentCount} unsent`} tone="warning" icon="cloud-upload-outline" />
             )}
           </View>
           <Text variant="footnote" color="secondary">
-            {[kind.name, userName && `Last used by ${userName}`].filter(Boolean).join(' · ')}
+            {[kind.name, userName && `${device.bridge ? 'Created' : 'Last used'} by ${userName}`]
+              .filter(Boolean)
+              .join(' · ')}
             {`\n${describeContact(device, now)}`}
           </Text>
         </View>

@@ -1,29 +1,17 @@
 import type { InvitedUser } from '@clinic-photos/domain';
-import { useQuery } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CopyButton } from '@/components/CopyButton';
 import { QrCode } from '@/components/QrCode';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
-import { useEngine, useStatus } from '@/engine';
 import { formatClockTime } from '@/format/clock-time';
+import { useSharedServerUrl } from '@/hooks/useSharedServerUrl';
 import { writeInviteQr } from '@/screens/session/invite-qr';
 
 export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: () => void }): ReactElement {
-  const { session } = useEngine();
-  const ownUrl = useStatus((status) => status.serverUrl) ?? '';
-  // An admin at the server's own computer uses an address that no other device can.
-  const lan = useQuery({ queryKey: ['health', ownUrl], queryFn: () => session.health() }).data?.lan;
-  const serverUrl = lan?.url ?? ownUrl;
-
-  async function copy(): Promise<void> {
-    if (await setStringAsync(invited.inviteCode)) toast('Code copied');
-    else toast('The code could not be copied. Select it and copy it by hand.', 'error');
-  }
-
+  const { serverUrl, phonePage } = useSharedServerUrl();
   return (
     <View className="gap-4 px-5 pb-3">
       <View className="gap-2">
@@ -32,7 +20,7 @@ export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: 
         </Text>
         <Text variant="subhead" color="secondary" className="text-center">
           They scan it in the phone app, or open {serverUrl} and choose “Use an invite code”.
-          {!!lan?.phonePages[0] && ` A new phone first opens ${lan.phonePages[0]}.`}
+          {!!phonePage && ` A new phone first opens ${phonePage}.`}
         </Text>
       </View>
       <Card className="gap-3 p-5">
@@ -45,7 +33,7 @@ export function InviteCode({ invited, onDone }: { invited: InvitedUser; onDone: 
         </Text>
       </Card>
       <View className="gap-3">
-        <Button label="Copy code" icon="copy-outline" variant="tinted" onPress={copy} />
+        <CopyButton text={invited.inviteCode} name="code" />
         <Button label="Done" onPress={onDone} />
       </View>
     </View>

@@ -1,4 +1,4 @@
-import type { ServerStatus } from '@clinic-photos/domain';
+import type { Device, ServerStatus } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -16,6 +16,7 @@ import { DeviceRow } from './DeviceRow';
 import { useDevices, useKeyConfirmation, useServerStatus, useStaff } from './queries';
 import { findingsOf, needsChasing } from './status-wording';
 import type { Finding } from './status-wording';
+import { StrayCopies } from './StrayCopies';
 
 const ICONS: Record<Finding['topic'], IconName> = {
   backup: 'archive-outline',
@@ -62,8 +63,19 @@ function FindingRow({ finding, divider }: { finding: Finding; divider: boolean }
 
 function Findings({ status }: { status: ServerStatus }): ReactElement {
   const findings = findingsOf(status);
-  const silent = useDevices().data?.filter((device) => needsChasing(device, status.now)) ?? [];
+  const devices = useDevices().data ?? [];
   const staff = useStaff().data;
+  const deviceRows = (isListed: (device: Device) => boolean): ReactElement[] =>
+    devices
+      .filter(isListed)
+      .map((device, at, { length }) => (
+        <DeviceRow
+          key={device.id}
+          device={device}
+          userName={staff?.find(({ id }) => id === device.userId)?.displayName}
+          divider={at < length - 1}
+        />
+      ));
   const rows = (isRisk: boolean): ReactElement[] =>
     findings
       .filter((finding) => finding.isRisk === isRisk)
@@ -71,16 +83,11 @@ function Findings({ status }: { status: ServerStatus }): ReactElement {
   return (
     <>
       <Section title="Needs attention">{rows(true)}</Section>
+      <StrayCopies />
+      <Section title="Bridges">{deviceRows(({ bridge, status }) => !!bridge && status === 'approved')}</Section>
       <Section title="The server">{rows(false)}</Section>
       <Section title="Silent devices, which may hold unsent photos">
-        {silent.map((device, at) => (
-          <DeviceRow
-            key={device.id}
-            device={device}
-            userName={staff?.find(({ id }) => id === device.userId)?.displayName}
-            divider={at < silent.length - 1}
-          />
-        ))}
+        {deviceRows((device) => needsChasing(device, status.now))}
       </Section>
     </>
   );

@@ -18,6 +18,7 @@ const TARGETS: Record<string, string> = {
   clinic: 'the clinic',
   user: 'a member of staff',
   device: 'a device',
+  bridge_code: 'a code for a bridge',
 };
 
 function describeTarget(type: string): string {
@@ -49,12 +50,19 @@ export const AUDIT_WORDING: Record<AuditAction, Wording> = {
   delete: {
     icon: 'trash-outline',
     tone: 'danger',
-    say: verb('Deleted', { patientAlias: () => 'Undid a merge', comparison: () => 'Withdrew a comparison' }),
+    say: verb('Deleted', {
+      stray_copy: () => 'Ticked off a copy as removed from a PACS or folder',
+      patientAlias: () => 'Undid a merge',
+      comparison: () => 'Withdrew a comparison',
+    }),
   },
   export: {
     icon: 'share-outline',
     tone: 'warning',
-    say: verb('Exported', { patient: () => 'Exported a patient’s record' }),
+    say: verb('Exported', {
+      clinic: () => 'Began to export every chart',
+      patient: () => 'Exported a patient’s record',
+    }),
   },
   signin: { icon: 'log-in-outline', tone: 'neutral', say: () => 'Signed in' },
   edit: {
@@ -97,7 +105,8 @@ export function describeEvent({ action, targetType, targetId }: AuditEvent, name
 }
 
 export function describeActor({ userId, userName, deviceId }: AuditEvent, names: Names): string {
-  const user = userId === null ? 'The server’s operator' : inlineName(userName ?? 'A member of staff');
+  const nobody = deviceId ? 'A bridge' : 'The server’s operator';
+  const user = userId === null ? nobody : inlineName(userName ?? 'A member of staff');
   const device = deviceId && names.device.get(deviceId);
   return device ? `${user} on ${device}` : user;
 }

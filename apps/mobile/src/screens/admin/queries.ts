@@ -2,10 +2,20 @@ import {
   auditEventSchema,
   deviceSchema,
   invitedUserSchema,
+  listedCopySchema,
   serverStatusSchema,
   userSchema,
 } from '@clinic-photos/domain';
-import type { AuditEvent, Device, InvitedUser, NewUser, ServerStatus, User, UserEdit } from '@clinic-photos/domain';
+import type {
+  AuditEvent,
+  Device,
+  InvitedUser,
+  ListedCopy,
+  NewUser,
+  ServerStatus,
+  User,
+  UserEdit,
+} from '@clinic-photos/domain';
 import type { ServerApi, ServerCall } from '@clinic-photos/sync';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
@@ -71,6 +81,15 @@ export function useServerStatus({ polls = true } = {}): UseQueryResult<ServerSta
   });
 }
 
+export function useStrayCopies(): UseQueryResult<Page<ListedCopy>> {
+  const { server } = useEngine();
+  return useQuery({
+    queryKey: ['/stray-copies'],
+    queryFn: () => readPage(server, '/stray-copies', { limit: '100' }, listedCopySchema),
+    refetchInterval: REFRESH_MS,
+  });
+}
+
 /** A blank `mrn` or `userId` matches all. */
 export interface AuditFilter {
   mrn: string;
@@ -92,7 +111,7 @@ export function useAuditPage(filter: AuditFilter, cursor = ''): UseQueryResult<P
 
 /** A call after which the list that it changed is read again. */
 function useChange<Input, Result>(
-  list: '/users' | '/devices' | '/status',
+  list: '/users' | '/devices' | '/status' | '/stray-copies',
   callFor: (input: Input) => ServerCall,
   schema: z.ZodType<Result>,
 ): UseMutationResult<Result, Error, Input> {
@@ -119,6 +138,14 @@ export function usePasswordReset(id: string): UseMutationResult<InvitedUser, Err
 
 export function useKeyConfirmation(): UseMutationResult<ServerStatus, Error, void> {
   return useChange('/status', () => ({ method: 'POST', path: '/status/key-kept', body: {} }), serverStatusSchema);
+}
+
+export function useTickOff(id: string): UseMutationResult<unknown, Error, void> {
+  return useChange(
+    '/stray-copies',
+    () => ({ method: 'POST', path: `/stray-copies/${id}/done`, body: {} }),
+    z.unknown(),
+  );
 }
 
 const DECISION_CALLS = {

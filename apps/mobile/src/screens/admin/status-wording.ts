@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@clinic-photos/domain';
 import type { Device, ServerStatus } from '@clinic-photos/domain';
 import { formatClockTime } from '@/format/clock-time';
 import { formatBytes, formatCount } from '@/format/numbers';
+import { describeOutput } from '@/screens/bridge/wording';
 
 const STALE_BACKUP_MS = 2 * DAY_MS;
 const LOW_SPACE_BYTES = 5 * 1024 ** 3;
@@ -90,18 +91,26 @@ function silenceOf({ lastSeenAt }: Device, now: string): number {
   return Date.parse(now) - Date.parse(lastSeenAt);
 }
 
+export function isBridgeInTrouble(device: Device, now: string): boolean {
+  if (!device.bridge || device.status !== 'approved') return false;
+  return silenceOf(device, now) > IN_TOUCH_MS || device.bridge.outputs.some(({ isFailing }) => isFailing);
+}
+
 /** Silent for a day, or gone with work unsent. */
 export function needsChasing(device: Device, now: string): boolean {
+  if (device.bridge) return false;
   return device.status === 'approved' && silenceOf(device, now) > (device.unsentCount > 0 ? IN_TOUCH_MS : DAY_MS);
 }
 
 /** What a device last reported says nothing of the photos that it has taken since. `now` is the server's clock. */
 export function describeContact(device: Device, now: string | undefined): string {
-  const { status, lastSeenAt, lastSyncAt, unsentCount } = device;
+  const { status, lastSeenAt, lastSyncAt, unsentCount, bridge } = device;
   const seen = `Last seen ${formatClockTime(lastSeenAt)}`;
   if (status !== 'approved' || !now) return seen;
-  if (silenceOf(device, now) > IN_TOUCH_MS) return `Not heard from since ${formatClockTime(lastSeenAt)}`;
-  if (lastSyncAt === null) return seen;
+  const isInTouch = silenceOf(device, now) <= IN_TOUCH_MS;
+  const contact = isInTouch ? seen : `Not heard from since ${formatClockTime(lastSeenAt)}`;
+  if (bridge) return [contact, ...bridge.outputs.map((output) => describeOutput(output, isInTouch))].join('\n');
+  if (!isInTouch || lastSyncAt === null) return contact;
   const isClear = unsentCount === 0 && Date.parse(now) - Date.parse(lastSyncAt) <= IN_TOUCH_MS;
   return `${seen}\nLast sync ${formatClockTime(lastSyncAt)}${isClear ? ' · Nothing unsent' : ''}`;
 }

@@ -9,6 +9,7 @@ import { formatCaptureTime, formatUtcOffset } from '@/format/dates';
 import { formatSite, PHASE_NAMES } from '@/format/media';
 import { formatBytes } from '@/format/numbers';
 import { useClinicLists, useStaffName } from '@/hooks/useDirectory';
+import { DeliveredTo } from '@/screens/bridge/DeliveredTo';
 import type { Shown } from './MediaCaption';
 
 const withZone = (instant: string): string => `${formatCaptureTime(instant)} ${formatUtcOffset(instant)}`;
@@ -42,6 +43,7 @@ export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown 
           value ? <Fact key={label} label={label} value={value} className="w-1/2 pr-3" /> : null,
         )}
       </View>
+      {media.uploadState === 'stored' && <DeliveredTo mediaId={media.id} />}
       <Fact label="SHA-256" value={media.sha256} testID="media-sha256" />
       <Fact label="Device" value={media.deviceId} />
     </View>
