@@ -140,28 +140,37 @@ test('a backup replaces copies and segments that have decayed or gone', async ()
   expect(await restore(await emptyStorage(), { folder }, noProgress)).toMatchObject({ damaged: [] });
 });
 
-test('a damaged live file fails each backup, is never copied, and never displaces a sound copy', async () => {
-  const { server, api, folder } = await embeddedWorld();
-  const { services, storage } = server;
-  const chart = await addChart(api);
-  const copied = await addMedia(api, chart);
-  await backUp(services, folder, noProgress);
-  const { goodAt } = await readBackupRecord(services.db);
-  const [flipped, cut] = [await addMedia(api, chart), await addMedia(api, chart)];
-  for (const media of [copied, flipped]) flipBit(objectOf(storage.data, media));
-  truncateSync(objectOf(storage.data, cut), 5);
+test(
+  'a damaged live file fails each backup, is never copied, and never displaces a sound copy',
+  { timeout: 180_000 },
+  async () => {
+    const { server, api, admin, folder } = await embeddedWorld();
+    const { services, storage } = server;
+    const chart = await addChart(api);
+    const copied = await addMedia(api, chart);
+    await backUp(services, folder, noProgress);
+    const { goodAt } = await readBackupRecord(services.db);
+    const [flipped, cut] = [await addMedia(api, chart), await addMedia(api, chart)];
+    for (const media of [copied, flipped]) flipBit(objectOf(storage.data, media));
+    truncateSync(objectOf(storage.data, cut), 5);
 
-  const { status, output } = await runCommand(storage, 'backup', folder).ended;
-  expect([status, output.includes('Saved snapshot')]).toEqual([1, false]);
-  const again = await backUp(services, folder, noProgress, { rereadBytes: 0 });
-  expect(again.damaged.map(({ mediaId }) => mediaId).sort()).toEqual([flipped.id, cut.id].sort());
-  expect(filesIn(join(folder, 'objects'))).toEqual([objectOf(folder, copied)]);
-  expect(await readBackupRecord(services.db)).toEqual({ goodAt, problem: expect.stringContaining('2') });
+    const { status, output } = await runCommand(storage, 'backup', folder).ended;
+    expect([status, output.includes('Saved snapshot')]).toEqual([1, false]);
+    const again = await backUp(services, folder, noProgress, { rereadBytes: 0 });
+    expect(again.damaged.map(({ mediaId }) => mediaId).sort()).toEqual([flipped.id, cut.id].sort());
+    expect(filesIn(join(folder, 'objects'))).toEqual([objectOf(folder, copied)]);
+    expect(await readBackupRecord(services.db)).toEqual({ goodAt, problem: expect.stringContaining('2') });
 
-  const repair = await runCommand(storage, 'repair', folder).ended;
-  expect(repair).toEqual({ status: 1, output: expect.stringMatching(/Mended files: 1\.[^]*damaged: 2\./) });
-  await expectHashes(api, [[copied.id, copied.sha256]]);
-});
+    const repair = await runCommand(storage, 'repair', folder).ended;
+    expect(repair).toEqual({ status: 1, output: expect.stringMatching(/Mended files: 1\.[^]*damaged: 2\./) });
+    await expectHashes(api, [[copied.id, copied.sha256]]);
+
+    expect(await admin.get('/status')).toMatchObject({ damagedFiles: 2, lostFiles: 0 });
+    for (const { id } of [flipped, cut]) await api.post(`/media/${id}/delete`, { reason: 'Beyond repair' });
+    await backUp(services, folder, noProgress);
+    expect(await admin.get('/status')).toMatchObject({ damagedFiles: 0, backup: { problem: null } });
+  },
+);
 
 test('verify names a bad copy and replaces it', async () => {
   const { server, api, folder } = await embeddedWorld();

@@ -2,7 +2,6 @@ import { createPublicKey, type KeyObject } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { Command } from 'commander';
-import { sql } from 'kysely';
 import { verifyAuditLogs } from '../features/oversight/audit/verify';
 import { readKeyFile } from '../storage/crypto/key-file';
 import { createKeyring } from '../storage/crypto/keyring';
@@ -14,6 +13,7 @@ import { inTurn } from '../features/oversight/backup/back-up';
 import { checkBackup, replaceCopy } from '../features/oversight/backup/check';
 import { hasData } from '../storage';
 import type { MediaKey } from '../storage/db/schema';
+import { selectUnsafeFiles } from '../features/files/damage';
 import { findDamagedPreviews } from '../features/files/integrity';
 import type { Services } from '../features/services';
 import { showProgress } from './show-progress';
@@ -107,8 +107,7 @@ async function verifyStorage(services: Services, { databaseUrl }: VerifyOptions)
     advance();
   });
   const previews = await findDamagedPreviews(services, showProgress('Checking previews'));
-  const waiting = services.db.selectFrom('records').select(['clinicId', 'id']).where('waits', '=', sql.lit(1));
-  const lost = await waiting.where('type', '=', 'media').execute();
+  const lost = await selectUnsafeFiles(services.db, 'lost').select(['clinicId', 'id']).execute();
   const audit = await verifyAuditLogs(services, showProgress('Checking the audit log'));
   for (const remark of audit.remarks) console.log(remark);
   failOn([

@@ -2,8 +2,8 @@ import type { Media } from '@clinic-photos/domain';
 import type { Storage } from '../../storage';
 import type { BlobStore } from '../../storage/blobs/blob-store';
 import { sealedLength } from '../../storage/crypto/chunks';
-import type { MediaKey } from '../../storage/db/schema';
-import { findRecord, getRecord, saveRecord } from '../../storage/records/store';
+import type { Db, MediaKey } from '../../storage/db/schema';
+import { findRecord, getRecord, saveRecord, selectWaiting } from '../../storage/records/store';
 import type { Write } from '../../storage/writes/write';
 import type { Writer } from '../../storage/writes/writer';
 import { findUnsound, holdsWhole, isUndamaged, matchesHash, readObject, storedFiles } from './integrity';
@@ -18,6 +18,14 @@ async function noteCondition(write: Write, mediaId: string, damaged: boolean): P
   await saveRecord(write, 'media', { ...media, damaged }, { changedAt: media.changedAt });
   await db.deleteFrom('damagedFiles').where('clinicId', '=', clinicId).where('mediaId', '=', mediaId).execute();
   if (damaged) await db.insertInto('damagedFiles').values({ clinicId, mediaId, foundAt: write.at }).execute();
+}
+
+/** The files that cannot be opened, leaving out those that a doctor has deleted. */
+export function selectUnsafeFiles(db: Db, why: 'damaged' | 'lost'): ReturnType<typeof selectWaiting> {
+  const damaged = db.selectFrom('damagedFiles').select('mediaId');
+  return selectWaiting(db)
+    .where('type', '=', 'media')
+    .where('id', why === 'damaged' ? 'in' : 'not in', damaged);
 }
 
 /** Keeps the list of damaged files true: whoever reads a stored file through it corrects that file's entry. */

@@ -31,7 +31,7 @@ export interface RecordRow {
   mediaId: string | null;
   /** What its first create said, which tells a repeat from a reused id. */
   origin: string;
-  /** Set on what the status page counts: open conflicts and bundles, and lost files. */
+  /** Set on what the status page counts: open conflicts and bundles, and lost or damaged files that are not deleted. */
   waits: Flag | null;
   bodyLength: number;
   body: string;

@@ -1,7 +1,7 @@
 import { type Change, type ChangeType, chartIdOf, type Draft, isLost, type RecordOf } from '@clinic-photos/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { prepared } from '../db/prepared';
-import { flag, type RecordRow, type Scope, type Tables } from '../db/schema';
+import { type Db, flag, type RecordRow, type Scope, type Tables } from '../db/schema';
 import { notFound } from '../../runtime/errors';
 import { type Page, pageOf, type PageQuery } from '../db/paging';
 import { markHistory } from './history';
@@ -67,8 +67,14 @@ export async function listRecords<Type extends ChangeType>(
 }
 
 function waits({ type, record }: Change): boolean {
-  if (type === 'media') return isLost(record) && !record.deleted;
+  if (type === 'media') return (isLost(record) || Boolean(record.damaged)) && !record.deleted;
   return (type === 'conflict' || type === 'bundle') && record.status === 'open';
+}
+
+/** Every clinic's records that wait for someone. */
+export function selectWaiting(db: Db): SelectQueryBuilder<Tables, 'records', object> {
+  // A partial index is used only where the query holds its condition as written.
+  return db.selectFrom('records').where('waits', '=', sql.lit(1));
 }
 
 const upsertRow = prepared(({ db, clinicId }, row: Omit<RecordRow, 'clinicId'>) =>

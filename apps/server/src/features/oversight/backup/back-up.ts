@@ -168,8 +168,10 @@ export function backUp(
     const { db } = openEmbeddedDatabase(dataFolder, services.keys);
     try {
       const result = await addSnapshot(services, new Archive(folder, services.keys), db, progress, options);
-      const { length } = result.damaged;
-      await noteBackup(services, length > 0 ? `Damaged files that it could not copy: ${length}.` : null);
+      // Deleting a photo that nothing can mend accepts its loss, or no later backup would ever count as good.
+      let missed = 0;
+      for await (const { deleted } of services.damage.storedAmong(result.damaged)) if (!deleted) missed++;
+      await noteBackup(services, missed > 0 ? `Damaged files that it could not copy: ${missed}.` : null);
       return result;
     } catch (error) {
       if ((error as Error).name !== 'AbortError') await noteBackup(services, reasonOf(error)).catch(() => undefined);

@@ -1,38 +1,32 @@
-import { type ChangeType, type ServerStatus, serverStatusSchema } from '@clinic-photos/domain';
-import { sql } from 'kysely';
+import { type ServerStatus, serverStatusSchema } from '@clinic-photos/domain';
 import { isoTime } from '../../../runtime/clock';
 import { freeBytesIn } from '../../../storage/blobs/durable';
 import { readFact, setFact } from '../../../storage/db/installation';
 import type { Scope } from '../../../storage/db/schema';
-import { selectRecords } from '../../../storage/records/store';
+import { selectWaiting } from '../../../storage/records/store';
 import type { Access } from '../../accounts/access';
 import type { Feature } from '../../api';
+import { selectUnsafeFiles } from '../../files/damage';
 import type { Services } from '../../services';
 import { readBackupRecord } from '../backup/record';
 
 const config: Access = { access: 'manageDevices' };
 const response = { 200: serverStatusSchema };
 
-async function readStatus({ blobs, folder, now }: Services, scope: Scope): Promise<ServerStatus> {
-  const { db, clinicId } = scope;
-  const count = db.fn.countAll<number>().as('count');
-  // A partial index is used only where the query holds its condition as written.
-  const waiting = await selectRecords(scope)
-    .where('waits', '=', sql.lit(1))
-    .select(['type', count])
-    .groupBy('type')
-    .execute();
-  const waitingOf = (type: ChangeType): number => waiting.find((row) => row.type === type)?.count ?? 0;
-  const damaged = db.selectFrom('damagedFiles').select(count).where('clinicId', '=', clinicId);
+async function readStatus({ blobs, folder, now }: Services, { db, clinicId }: Scope): Promise<ServerStatus> {
+  async function count(records: ReturnType<typeof selectWaiting>): Promise<number> {
+    const counting = records.where('clinicId', '=', clinicId).select(db.fn.countAll<number>().as('count'));
+    return (await counting.executeTakeFirstOrThrow()).count;
+  }
   return {
     now: isoTime(now()),
     backup: await readBackupRecord(db),
     keyKeptAt: (await readFact(db, `keyKept ${clinicId}`)) ?? null,
-    damagedFiles: (await damaged.executeTakeFirstOrThrow()).count,
-    lostFiles: waitingOf('media'),
+    damagedFiles: await count(selectUnsafeFiles(db, 'damaged')),
+    lostFiles: await count(selectUnsafeFiles(db, 'lost')),
     freeBytes: (await blobs.freeBytes?.()) ?? (folder ? await freeBytesIn(folder) : null),
-    conflicts: waitingOf('conflict'),
-    needsFiling: waitingOf('bundle'),
+    conflicts: await count(selectWaiting(db).where('type', '=', 'conflict')),
+    needsFiling: await count(selectWaiting(db).where('type', '=', 'bundle')),
   };
 }
 
