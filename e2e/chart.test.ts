@@ -20,6 +20,8 @@ test('the course shows gaps, and the viewer zooms, steps and exports by mouse an
   const { page } = await openDevice();
   await openPatient(page, PATIENT.fullName);
   const course = await openCourse(page);
+  await course.getByTestId('shown-visit').getByText('Day 42').waitFor();
+  await course.getByRole('tab', { name: 'Every visit' }).click();
   await course.getByTestId('visit').first().waitFor();
   expect((await course.getByTestId('visit').allInnerTexts()).join()).toMatch(/3 days before[^]*Day 42[^]*Today/);
   expect(await accessibilityProblems(page)).toEqual([]);

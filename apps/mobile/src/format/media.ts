@@ -1,4 +1,4 @@
-import { PHASE_NAMES, viewName } from '@clinic-photos/domain';
+import { describeSite, PHASE_NAMES, viewName } from '@clinic-photos/domain';
 import type { Media, MediaKind, ShotList, Side } from '@clinic-photos/domain';
 import { formatCaptureTime } from './dates';
 import { formatCount } from './numbers';
@@ -16,8 +16,7 @@ export const SIDE_NAMES: Record<Side, string> = { left: 'Left', right: 'Right' }
 
 /** Where on the body, such as "Lower leg (left)". */
 export function formatSite({ bodySite, side }: Pick<Media, 'bodySite' | 'side'>): string {
-  if (!side) return bodySite ?? '';
-  return bodySite ? `${bodySite} (${side})` : SIDE_NAMES[side];
+  return describeSite({ name: bodySite ?? '', side });
 }
 
 /** What the file shows, such as "Close-up · Lower leg (left)"; empty where nothing was recorded. */

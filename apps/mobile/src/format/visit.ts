@@ -12,3 +12,7 @@ export function formatInterval(oneDate: string, otherDate: string): string {
 export function formatEpisodeDate(episode: Dated): string {
   return `${describeEpisodeDate(episode)} ${formatDate(episode.procedureDate)}`;
 }
+
+export function formatRound(visitName: string, round: number): string {
+  return round > 1 ? `${visitName}, set ${round}` : visitName;
+}

@@ -3,6 +3,7 @@ import { routes as bridge } from '@/screens/bridge/routes';
 import { routes as capture } from '@/screens/capture/routes';
 import { routes as compare } from '@/screens/compare/routes';
 import { routes as consent } from '@/screens/consent/routes';
+import { routes as course } from '@/screens/course/routes';
 import { routes as deletion } from '@/screens/delete/routes';
 import { routes as editor } from '@/screens/editor/routes';
 import { routes as episodeForm } from '@/screens/episode-form/routes';
@@ -28,6 +29,7 @@ export const ROUTES: RouteTable<RouteName> = {
   ...capture,
   ...compare,
   ...consent,
+  ...course,
   ...deletion,
   ...editor,
   ...episodeForm,

@@ -102,3 +102,9 @@ export function followedSites(chart: ChartPhotos, episodeId: string | null): Cha
     .filter((site) => site.key && !site.record?.closed && (shown.has(site) || isPinnedHere(site)))
     .sort(byPin);
 }
+
+/** The row's photo at the last of these visits that has one. */
+export function latestUpTo({ byVisit }: CourseRow, visits: readonly CourseVisit[]): Media | undefined {
+  const last = visits.filter(({ key }) => byVisit.has(key)).at(-1);
+  return last && byVisit.get(last.key)?.at(-1);
+}

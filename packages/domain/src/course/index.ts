@@ -6,3 +6,4 @@ export * from './orientation';
 export * from './pairing';
 export * from './shot-check';
 export * from './sites';
+export * from './trend';

@@ -328,7 +328,7 @@ function refile(ledger: Ledger, { mediaIds, reason, seen, seenEach, ...correctio
   const toId = correction.patientId && !correction.episodeId && ledger.resolveChartId(correction.patientId);
   const episodes = toId ? takeEpisodesAlong(ledger, files.filter(isAsSeen), toId, reason) : null;
   for (const file of files) {
-    const values = { episodeId: episodes?.get(file.episodeId), ...correction };
+    const values = { ...correction, episodeId: correction.episodeId ?? episodes?.get(file.episodeId) };
     // A site's side is not that of a left profile.
     if (values.siteId !== undefined && values.view === undefined && sideOfView(file.view ?? '')) delete values.side;
     edit(ledger, 'media', file, values, { seen: sightOf(file), reason });

@@ -1,4 +1,4 @@
-import { viewName } from '@clinic-photos/domain';
+import { sideOfView, viewName } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -27,6 +27,7 @@ interface MediaTileProps {
   /** Replaces the words on what it shows; empty for none. */
   caption?: string;
   aspectRatio?: number;
+  large?: boolean;
 }
 
 const ANNOTATED = { label: 'Annotated', tone: 'accent' } as const;
@@ -67,6 +68,7 @@ export const MediaTile = memo(function MediaTile({
   selected,
   caption,
   aspectRatio = 1,
+  large,
 }: MediaTileProps): ReactElement {
   const lists = useClinicLists();
   const upload = useUploadLook(media);
@@ -74,12 +76,14 @@ export const MediaTile = memo(function MediaTile({
   const marks = [...marksOf(media, retaken), ...(annotated ? [ANNOTATED] : [])];
   const flags = stored ? marks : [upload, ...marks];
   const subject = media.view ? viewName(media.view, lists) : formatSubject(media, lists);
-  const words = caption ?? subject;
+  // The side of a profile is in its name already.
+  const site = media.view && formatSite({ ...media, side: sideOfView(media.view) ? null : media.side });
+  const lines = (caption === undefined ? [site, subject] : [caption]).filter((line) => !!line);
   // The words on the tile come together and in their order, so that voice control finds it by them.
   const name = [
     mediaTitle(media),
     formatCaptureTime(media.capturedAt),
-    media.view && formatSite(media),
+    site,
     subject,
     ...flags.map(({ label }) => label),
     stored && upload.label,
@@ -104,19 +108,17 @@ export const MediaTile = memo(function MediaTile({
     >
       {/* A browser drops a click whose target is replaced during it, as an arriving picture's placeholder is. */}
       <View className="w-full overflow-hidden rounded-thumb" style={{ aspectRatio, pointerEvents: 'none' }}>
-        <Thumbnail media={media} />
+        <Thumbnail media={media} large={large} />
         {retaken && <View className="absolute inset-0 bg-surface/50" />}
-        {words !== '' && (
+        {lines.length > 0 && (
           <View className="absolute inset-x-1 bottom-1 flex-row">
-            <Text
-              variant="caption2"
-              color="on-fill"
-              weight="medium"
-              numberOfLines={1}
-              className="shrink overflow-hidden rounded-md bg-black/60 px-1.5 py-0.5"
-            >
-              {words}
-            </Text>
+            <View className="shrink rounded-md bg-black/60 px-1.5 py-0.5">
+              {lines.map((line, at) => (
+                <Text key={at} variant="caption2" color="on-fill" weight="medium" numberOfLines={1}>
+                  {line}
+                </Text>
+              ))}
+            </View>
           </View>
         )}
         {flags.length > 0 && (

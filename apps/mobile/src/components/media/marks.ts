@@ -1,4 +1,4 @@
-import { catalogueOf, isLost } from '@clinic-photos/domain';
+import { catalogueOf, firstCapturedAt, isLost } from '@clinic-photos/domain';
 import type { ChartPhotos, Media } from '@clinic-photos/domain';
 
 const MARKS = {
@@ -40,6 +40,6 @@ export function marksOf(media: Media, retaken: boolean): Mark[] {
     retaken && MARKS.retaken,
     media.patientChanges.some(({ wasUnidentified }) => !wasUnidentified) && MARKS.refiled,
     media.recovered && !isLost(media) && MARKS.recovered,
-    media.clockSkewed && MARKS.clock,
+    media.clockSkewed && !firstCapturedAt(media) && MARKS.clock,
   ].filter((mark) => mark !== false);
 }

@@ -1,26 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import { useCan } from '@/engine';
 import { FiledComparisonRow } from '@/screens/compare/FiledComparisonRow';
 import { DeletedFilesRow } from '@/screens/delete/DeletedFilesScreen';
 import { MergeNote } from '@/screens/merge/MergeNote';
+import { NoteCard } from '../course/VisitNotes';
 import type { ChartRow } from './chart-rows';
 import type { ChartView } from './chart-view';
+import { CoursePreview } from './CoursePreview';
 import { EpisodeHeading } from './EpisodeHeading';
 import { MovedAwayNote } from './MovedAwayNote';
 import { Summary } from './Summary';
 import { TileRow } from './TileRow';
-import { Timeline } from './Timeline';
 import { VisitHeading } from './VisitHeading';
 
-function NoEpisodes(): ReactElement {
-  const message = useCan('writeCharts')
-    ? 'Capture starts today’s episode with the first photo.'
-    : 'Photos appear here as soon as a doctor takes them.';
-  return <EmptyState icon="images-outline" title="No photos yet" message={message} />;
+function NoEpisodes({ patientId }: { patientId: string }): ReactElement {
+  const { navigate } = useNavigation();
+  const canWrite = useCan('writeCharts');
+  const message = canWrite ? 'Capture starts today’s episode with the first photo.' : 'Photos appear here as soon as a doctor takes them.';
+  return (
+    <EmptyState icon="images-outline" title="No photos yet" message={message}>
+      {canWrite && <Button label="Start a mole map" icon="locate-outline" variant="plain" onPress={() => navigate('Capture', { patientId, overview: 'new' })} />}
+    </EmptyState>
+  );
 }
 
 /** An episode looks like one card, but is drawn as separate rows. */
@@ -35,11 +42,17 @@ export const ChartRowView = memo(function ChartRowView({
     case 'summary':
       return <Summary view={view} />;
     case 'empty':
-      return <NoEpisodes />;
+      return <NoEpisodes patientId={view.chart.id} />;
     case 'episode':
-      return <EpisodeHeading episode={row.episode} />;
-    case 'timeline':
-      return <Timeline episode={row.episode} visits={row.visits} width={view.shape.width} />;
+      return <EpisodeHeading chart={view.chart} episode={row.episode} />;
+    case 'course':
+      return <CoursePreview chart={view.chart} episode={row.episode} glance={row.glance} width={view.shape.width} />;
+    case 'note':
+      return (
+        <View className="bg-surface px-4 pt-1.5">
+          <NoteCard note={row.note} />
+        </View>
+      );
     case 'visit':
       return <VisitHeading episode={row.episode} visit={row.visit} selection={view.selection} />;
     case 'tiles':

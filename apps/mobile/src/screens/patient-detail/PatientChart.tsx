@@ -2,7 +2,6 @@ import type { Patient } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useCallback, useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { retakenIds } from '@/components/media/marks';
 import { FLOATING_PILL_CLEARANCE } from '@/components/Pill';
@@ -12,7 +11,7 @@ import { chartRows } from './chart-rows';
 import type { ChartRow } from './chart-rows';
 import { chartShape, PAGE_INSET, usualHeight } from './chart-view';
 import { ChartRowView } from './ChartRowView';
-import { collapseDistance } from './PatientHeader';
+import { NAME_HIDDEN_FROM } from './PatientHeader';
 import { SteadyList } from './SteadyList';
 import type { Selection } from './useSelection';
 
@@ -28,20 +27,14 @@ interface PatientChartProps {
 /** The patient's details and episodes. */
 export function PatientChart({ chart, patient, selection, room, onNameHidden }: PatientChartProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const scrolled = useSharedValue(0);
   const shape = useMemo(() => chartShape(room.width), [room.width]);
-  const rows = useMemo(() => chartRows(chart, shape.columns), [chart, shape.columns]);
+  const rows = useMemo(() => chartRows(chart, shape), [chart, shape]);
   const retaken = useMemo(() => retakenIds(chart), [chart]);
   const view = useMemo(
-    () => ({ chart, patient, shape, retaken, selection, scrolled }),
-    [chart, patient, shape, retaken, selection, scrolled],
+    () => ({ chart, patient, shape, retaken, selection }),
+    [chart, patient, shape, retaken, selection],
   );
   const guessHeight = useCallback((row: ChartRow) => usualHeight(row, shape), [shape]);
-
-  function follow(offset: number): void {
-    scrolled.set(offset);
-    onNameHidden(offset > collapseDistance(shape.roomy));
-  }
 
   return (
     <SteadyList
@@ -49,7 +42,7 @@ export function PatientChart({ chart, patient, selection, room, onNameHidden }: 
       renderRow={(row) => <ChartRowView row={row} view={view} />}
       guessHeight={guessHeight}
       viewportHeight={room.height}
-      onScroll={follow}
+      onScroll={(offset) => onNameHidden(offset > NAME_HIDDEN_FROM)}
       contentStyle={{
         width: '100%',
         maxWidth: COLUMN_WIDTHS.wide,

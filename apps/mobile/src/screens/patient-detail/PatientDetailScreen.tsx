@@ -18,11 +18,13 @@ import { useShortcuts } from '@/keyboard/shortcuts';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
 import { useSideListWidth } from '@/navigation/side-list';
 import { ChartDrop } from '../import/DropCover';
+import { ActionPill } from './ActionPill';
 import { useChartMenu } from './chart-actions';
-import { PAGE_INSET } from './chart-view';
 import { PatientChart } from './PatientChart';
 import { SelectionBar } from './SelectionBar';
 import { useSelection } from './useSelection';
+
+const ABOVE_THE_PILL = 80;
 
 export function PatientDetailScreen({ route }: ScreenProps<'PatientDetail'>): ReactElement {
   const [room, onLayout] = useLayoutSize();
@@ -72,18 +74,12 @@ function OpenChart({ chart, patient, room }: { chart: Chart; patient: Patient; r
   return (
     <>
       {/* It comes first so that the keyboard reaches it without passing every photo. */}
-      {selection.ids && (
-        <View pointerEvents="box-none" className="absolute inset-0 z-10">
-          <SelectionBar chart={chart} selection={selection} />
-        </View>
-      )}
+      <View pointerEvents="box-none" className="absolute inset-0 z-10">
+        {selection.ids ? <SelectionBar chart={chart} selection={selection} /> : <ActionPill chart={chart} />}
+      </View>
       <PatientChart chart={chart} patient={patient} selection={selection} room={room} onNameHidden={setNameHidden} />
       {!selection.ids && (
-        <View
-          pointerEvents="box-none"
-          className="absolute inset-x-0 items-center"
-          style={{ bottom: bottom + PAGE_INSET }}
-        >
+        <View pointerEvents="box-none" className="absolute inset-x-0 items-center" style={{ bottom: bottom + ABOVE_THE_PILL }}>
           <PendingBadge />
         </View>
       )}

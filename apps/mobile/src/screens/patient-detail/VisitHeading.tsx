@@ -20,10 +20,10 @@ export function VisitHeading({ episode, visit, selection: { ids, toggle } }: Vis
   const date = formatDate(visit.date);
   const toggleAll = visit.media.every(({ id }) => ids?.has(id)) ? 'Deselect all' : 'Select all';
   return (
-    <View className="min-h-[48px] flex-row items-center gap-2 bg-surface px-4 pt-1">
+    <View className="min-h-11 flex-row items-center gap-2 bg-surface px-4">
       <PhaseBadge phase={visit.phase} />
       <Text variant="subhead" weight="semibold" heading={3} className="flex-1">
-        {describeVisit(episode, visit.date)}
+        {describeVisit(episode, visit.date, visit.phase)}
       </Text>
       {ids ? (
         <Button

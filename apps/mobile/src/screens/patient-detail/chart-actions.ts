@@ -5,7 +5,7 @@ import type { Action } from '@/components/chart/actions';
 import { useCan } from '@/engine';
 import type { Selection } from './useSelection';
 
-/** The row under the patient's name. */
+/** What stands beside Capture. */
 export function useChartActions({ id: patientId, media }: Chart): Action[] {
   const { navigate } = useNavigation();
   const canWrite = useCan('writeCharts');
@@ -16,7 +16,6 @@ export function useChartActions({ id: patientId, media }: Chart): Action[] {
       icon: 'add-circle-outline',
       onPress: () => navigate('NewEpisode', { patientId }),
     },
-    canWrite && { label: 'Capture', icon: 'camera-outline', onPress: () => navigate('Capture', { patientId }) },
     canWrite && { label: 'Import', icon: 'download-outline', onPress: () => navigate('Import', { patientId }) },
     (canWrite || comparable) && {
       label: 'Compare',
@@ -38,6 +37,7 @@ export function useChartMenu({ id: patientId, media }: Chart, selection: Selecti
     },
     canWrite &&
       media.length > 0 && { label: 'Select photos', icon: 'checkmark-circle-outline', onPress: selection.start },
+    canWrite && { label: 'Mole map', icon: 'locate-outline', onPress: () => navigate('Capture', { patientId, overview: 'new' }) },
     canWrite && {
       label: 'Merge duplicate',
       icon: 'git-merge-outline',
@@ -69,6 +69,7 @@ export function useSelectionActions({ id: patientId }: Chart, { media }: Selecti
       icon: 'compare',
       onPress: () => navigate('Compare', { patientId, beforeId: before.id, afterId: after.id }),
     },
+    media.length === 1 && before?.kind === 'photo' && { label: 'Lesions', icon: 'locate-outline', onPress: () => navigate('Capture', { patientId, overview: before.id }) },
     media.length > 0 && {
       label: 'Refile',
       icon: 'folder-open-outline',

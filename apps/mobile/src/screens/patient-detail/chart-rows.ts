@@ -1,15 +1,19 @@
 import { courseOf, groupBy } from '@clinic-photos/domain';
-import type { Comparison, CourseVisit, Episode, Media, PatientChange } from '@clinic-photos/domain';
+import type { Comparison, Episode, Media, PatientChange, VisitNote } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { episodeVisits } from '@/components/chart/visits';
 import type { Visit } from '@/components/chart/visits';
+import type { ChartShape } from './chart-view';
+import { glanceAt } from './CoursePreview';
+import type { CourseGlance } from './CoursePreview';
 
 export type ChartRow = { key: string } & (
   | { type: 'summary' }
   | { type: 'empty' }
   | { type: 'waysBack' }
   | { type: 'episode'; episode: Episode }
-  | { type: 'timeline'; episode: Episode; visits: readonly CourseVisit[] }
+  | { type: 'course'; episode: Episode; glance: CourseGlance }
+  | { type: 'note'; note: VisitNote }
   | { type: 'visit'; episode: Episode; visit: Visit }
   | { type: 'tiles'; media: readonly Media[] }
   | { type: 'comparisons' }
@@ -44,14 +48,21 @@ function movedAwayRows({ id, movedMedia }: Chart): ChartRow[] {
 }
 
 /** The whole chart as rows of one list, so that only the tiles near the screen are mounted. */
-export function chartRows(chart: Chart, columns: number): ChartRow[] {
+export function chartRows(chart: Chart, { columns, width }: ChartShape): ChartRow[] {
   const rows: ChartRow[] = [{ type: 'summary', key: 'summary' }];
   const comparisons = groupBy(chart.comparisons, ({ episodeId }) => episodeId);
   for (const { episode, visits } of episodeVisits(chart)) {
     rows.push({ type: 'episode', key: episode.id, episode });
-    const course = courseOf(chart, episode.id).visits;
-    if (course.length > 0) rows.push({ type: 'timeline', key: `${episode.id}/timeline`, episode, visits: course });
-    for (const visit of visits) rows.push(...visitRows(episode, visit, columns));
+    const glance = glanceAt(chart, episode, courseOf(chart, episode.id), width);
+    if (glance.course.rows.length > 0) rows.push({ type: 'course', key: `${episode.id}/course`, episode, glance });
+    const notes = groupBy(chart.records.visitNote.filter((note) => note.episodeId === episode.id && note.text !== ''), ({ date }) => date);
+    const noteRows = (some: readonly VisitNote[] = []): ChartRow[] => some.map((note) => ({ type: 'note', key: note.id, note }));
+    for (const visit of visits) {
+      rows.push(...visitRows(episode, visit, columns), ...noteRows(notes.get(visit.date)));
+      notes.delete(visit.date);
+    }
+    // A note outlasts its visit's photos.
+    rows.push(...noteRows([...notes.values()].flat()));
     const filed = comparisons.get(episode.id) ?? [];
     if (filed.length > 0) rows.push({ type: 'comparisons', key: `${episode.id}/comparisons` });
     for (const comparison of filed) rows.push({ type: 'comparison', key: comparison.id, comparison });

@@ -1,6 +1,5 @@
 import type { Patient } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
-import type { SharedValue } from 'react-native-reanimated';
 import { COLUMN_WIDTHS } from '@/theme';
 import type { ChartRow } from './chart-rows';
 import type { Selection } from './useSelection';
@@ -27,7 +26,6 @@ export interface ChartView {
   shape: ChartShape;
   retaken: ReadonlySet<string>;
   selection: Selection;
-  scrolled: SharedValue<number>;
 }
 
 export function chartShape(room: number): ChartShape {
@@ -41,10 +39,11 @@ export function tileSize({ width, columns }: ChartShape): number {
 }
 
 const USUAL_HEIGHTS = {
-  summary: 400,
+  summary: 210,
   empty: 240,
-  episode: 69,
-  timeline: 85,
+  episode: 58,
+  course: 45,
+  note: 60,
   visit: 48,
   comparisons: 44,
   comparison: 80,
@@ -53,7 +52,8 @@ const USUAL_HEIGHTS = {
   waysBack: 90,
 } as const;
 
-export function usualHeight({ type }: ChartRow, shape: ChartShape): number {
-  if (type === 'summary' && shape.roomy) return 170;
+export function usualHeight(row: ChartRow, shape: ChartShape): number {
+  const { type } = row;
+  if (type === 'course' && (row.glance.map || row.glance.pairs.length > 0)) return 280;
   return type === 'tiles' ? tileSize(shape) : USUAL_HEIGHTS[type];
 }

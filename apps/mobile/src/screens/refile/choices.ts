@@ -1,7 +1,7 @@
-import { BUILT_IN_SHOT_LISTS, PHASES, viewName } from '@clinic-photos/domain';
-import type { Episode, Media, ViewList } from '@clinic-photos/domain';
-import { formatDate } from '@/format/dates';
+import { BUILT_IN_SHOT_LISTS, PHASES, sideSchema, viewName } from '@clinic-photos/domain';
+import type { Episode, Media, Side, ViewList } from '@clinic-photos/domain';
 import { PHASE_NAMES } from '@/format/media';
+import { formatEpisodeDate } from '@/format/visit';
 import type { Choice } from './ChoiceField';
 import { MIXED, NONE } from './refile-values';
 
@@ -17,8 +17,10 @@ export function orAsTheyAre(openedValue: string, choices: Choice[]): Choice[] {
   return openedValue === MIXED ? [{ value: MIXED, label: 'As is' }, ...choices] : choices;
 }
 
-export function episodeChoice({ id, title, procedureDate }: Episode): Choice {
-  return { value: id, label: title, detail: formatDate(procedureDate) };
+export const sideFrom = (choice: string): Side | null => sideSchema.safeParse(choice).data ?? null;
+
+export function episodeChoice(episode: Episode): Choice {
+  return { value: episode.id, label: episode.title, detail: formatEpisodeDate(episode) };
 }
 
 /** Each view once, beginning with the lists that the photos were shot from. */

@@ -1,4 +1,4 @@
-import { viewName } from '@clinic-photos/domain';
+import { firstCapturedAt, isAsTaken, viewName } from '@clinic-photos/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fact } from '@/components/chart/Fact';
@@ -16,6 +16,7 @@ const withZone = (instant: string): string => `${formatCaptureTime(instant)} ${f
 
 export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown }): ReactElement {
   const lists = useClinicLists();
+  const firstDate = firstCapturedAt(media);
   const facts = {
     Episode: episode?.title,
     Phase: PHASE_NAMES[media.phase],
@@ -24,6 +25,8 @@ export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown 
     'Captured by': useStaffName(media.capturedBy),
     'Upload state': useUploadLook(media).label,
     Captured: withZone(media.capturedAt),
+    'First dated': firstDate && withZone(firstDate),
+    Shown: isAsTaken(media) ? null : [media.flipped && 'Flipped', media.rotation && `Turned ${media.rotation}°`].filter(Boolean).join(' · '),
     'Received by the server': media.receivedAt && withZone(media.receivedAt),
     'File name': media.fileName,
     Pixels: media.width && media.height ? `${media.width} × ${media.height}` : null,

@@ -1,4 +1,4 @@
-import { pairWith } from '@clinic-photos/domain';
+import { pairWith, sizesOf } from '@clinic-photos/domain';
 import type { Media } from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import { useNavigation } from '@react-navigation/native';
@@ -44,6 +44,7 @@ export function useViewerActions(chart: Chart, media: Media, onExport: () => voi
         icon: 'pencil-outline',
         onPress: () => navigate('PhotoEditor', { patientId, mediaId: id }),
       },
+    photo && (canWrite || sizesOf(chart).has(id)) && { label: 'Measure', icon: 'resize-outline', onPress: () => navigate('Measure', { patientId, mediaId: id }) },
     canWrite && {
       label: 'Refile',
       icon: 'folder-open-outline',
