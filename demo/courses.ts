@@ -1,4 +1,4 @@
-import type { AnnotationItem, Phase, Side } from '@clinic-photos/domain';
+import type { AnnotationItem, EpisodeKind, Phase, Side } from '@clinic-photos/domain';
 import { drawFace, type Face } from './drawings/face';
 import { drawBack, drawLesion, type LesionStage } from './drawings/lesion';
 import type { Drawing, Skin } from './drawings/svg';
@@ -11,10 +11,12 @@ export interface Visit {
   phase: Phase;
   /** By view id. */
   views: Record<string, Drawing>;
+  note?: string;
 }
 
 export interface Course {
   title: string;
+  kind?: EpisodeKind;
   shotListId: string;
   bodySite: string;
   side?: Side;
@@ -26,7 +28,7 @@ export interface Course {
   comparison?: { view: string; note: string };
 }
 
-const FAIR: Skin = { base: '#f0c9b0', shade: '#cf9779', mark: '#8f5a3c' };
+export const FAIR: Skin = { base: '#f0c9b0', shade: '#cf9779', mark: '#8f5a3c' };
 const OLIVE: Skin = { base: '#d9a980', shade: '#b07a52', mark: '#6f4428' };
 const BROWN: Skin = { base: '#a8714d', shade: '#7d4c30', mark: '#452616' };
 
@@ -102,6 +104,32 @@ export const LEG_ULCER: Course = {
     { day: 70, phase: 'followup', views: woundViews(1) },
   ],
   comparison: { view: 'wound.close-up', note: 'Closed at ten weeks.' },
+};
+
+export const PLANNED_RHINOPLASTY: Course = {
+  title: 'Septorhinoplasty',
+  kind: 'planned',
+  shotListId: 'face',
+  bodySite: 'Face',
+  daysSinceProcedure: 21,
+  visits: [{ day: 0, phase: 'pre', views: faceViews({ ...DARK, seed: 3, noseHump: 1 }), note: 'Wishes the hump reduced. A date follows the scan.' }],
+};
+
+const ulcerAt = (healed: number): Visit['views'] => ({ 'wound.close-up': drawWoundCloseUp(FAIR, healed) });
+
+export const HEALING_ULCER: Course = {
+  title: 'Venous ulcer',
+  kind: 'monitoring',
+  shotListId: 'wound',
+  bodySite: 'Ankle',
+  side: 'right',
+  daysSinceProcedure: 39,
+  visits: [
+    { day: 0, phase: 'pre', views: ulcerAt(0), note: 'Slough over a third of the bed. Compression started.' },
+    { day: 7, phase: 'followup', views: ulcerAt(0.08) },
+    { day: 18, phase: 'followup', views: ulcerAt(0.25) },
+    { day: 32, phase: 'followup', views: ulcerAt(0.45), note: 'Clean and granulating. Same dressing.' },
+  ],
 };
 
 export const MOLE_EXCISION: Course = {

@@ -3,14 +3,16 @@ import {
   ACNE_TREATMENT,
   BRACES,
   type Course,
+  HEALING_ULCER,
   LEG_ULCER,
   MOLE_EXCISION,
   PLANNED_EXCISION,
+  PLANNED_RHINOPLASTY,
   RHINOPLASTY,
   TRIGGER_POINTS,
 } from './courses';
 
-type DemoPatient = Omit<PatientDetails, 'mrn'> & { course?: Course };
+type DemoPatient = Omit<PatientDetails, 'mrn'> & { course?: Course; hasMoleMap?: boolean };
 
 /** Nobody here is real. */
 export const PATIENTS: DemoPatient[] = [
@@ -21,9 +23,9 @@ export const PATIENTS: DemoPatient[] = [
   { fullName: 'Erik Mustermann', dob: '1974-09-08', sex: 'M', diagnosisCode: '2F20.1', course: MOLE_EXCISION },
   { fullName: 'Farah Specimen', dob: '1986-12-30', sex: 'F', diagnosisCode: '2F20.1', course: PLANNED_EXCISION },
   { fullName: 'Gale Testcase', dob: '1995-05-14', sex: 'X', diagnosisCode: 'FB56.2', course: TRIGGER_POINTS },
-  { fullName: 'Inés Ejemplo', dob: '1968-03-21', sex: 'F' },
-  { fullName: 'Jo Madeup', dob: '1959-08-05', sex: 'unknown' },
-  { fullName: 'Maximilian Pretend-Imaginary of Nowhere', dob: '1943-01-19', sex: 'M' },
+  { fullName: 'Inés Ejemplo', dob: '1968-03-21', sex: 'F', course: PLANNED_RHINOPLASTY },
+  { fullName: 'Jo Madeup', dob: '1959-08-05', sex: 'unknown', hasMoleMap: true },
+  { fullName: 'Maximilian Pretend-Imaginary of Nowhere', dob: '1943-01-19', sex: 'M', course: HEALING_ULCER },
   { fullName: 'Søren Eksempel', dob: '1982-06-11', sex: 'M' },
   { fullName: '見本 花子', dob: '1979-10-27', sex: 'F' },
 ];

@@ -1,5 +1,6 @@
 import {
   blob,
+  blobEdge,
   type Drawing,
   glow,
   line,
@@ -79,4 +80,34 @@ export function drawLesion(skin: Skin, stage: LesionStage, distance: 'overview' 
     moved('translate(160 410)', ruler(3, 160)),
   ];
   return { ...FRAME, background: skin.base, body: body.join('') };
+}
+
+/** Where each lies on the back, and its radius in the units of a close-up. */
+export const MOLES = [
+  { x: 300, y: 190, radius: 34 },
+  { x: 470, y: 170, radius: 26 },
+  { x: 520, y: 290, radius: 48 },
+  { x: 350, y: 340, radius: 22 },
+  { x: 450, y: 430, radius: 38 },
+  { x: 310, y: 490, radius: 30 },
+];
+
+function mole(seed: number, radius: number): string {
+  const spread = [-radius, -radius, 2 * radius, 2 * radius] as [number, number, number, number];
+  const pigment = [glow(0, 0, radius * 0.8, radius * 0.6, '#2e1a14', 0.8), specks(seed, 90, spread, 2.4, '#24130e', 0.6)];
+  return glow(0, 0, radius * 1.6, radius * 1.4, '#8a5434', 0.4) + region(blob(seed, 0, 0, radius, radius * 0.82, 0.14), '#7d4b2e', ...pigment);
+}
+
+export function drawMoleOverview(skin: Skin): Drawing {
+  const moles = MOLES.map(({ x, y, radius }, at) => moved(`translate(${x} ${y}) scale(0.14)`, mole(40 + at, radius)));
+  const drawing = drawBack(skin);
+  return { ...drawing, body: drawing.body + moles.join('') };
+}
+
+export function drawMole(skin: Skin, at: number, radius: number): Drawing {
+  const body = [skinTexture(50 + at, [-60, -60, 920, 720], skin, 2.8), moved('translate(400 230)', mole(40 + at, radius)), moved('translate(160 410)', ruler(3, 160))];
+  const edge = blobEdge(40 + at, 400, 230, radius, radius * 0.82, 0.14).sort((first, second) => first.x - second.x);
+  const [from, to] = [edge[0], edge.at(-1)];
+  const tracing = { ruler: { from: { x: 160, y: 410 }, to: { x: 640, y: 410 }, millimetres: 30 }, length: from && to ? { from, to } : null, outline: null };
+  return { ...FRAME, background: skin.base, body: body.join(''), tracing };
 }

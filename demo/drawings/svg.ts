@@ -1,5 +1,9 @@
+import type { Point, Tracing } from '@clinic-photos/domain';
+
 /** A drawing in its own units, which may run past its frame so that a shifted camera finds no edge. */
 export interface Drawing {
+  /** What a doctor would measure on it, in the drawing's units. */
+  tracing?: Omit<Tracing, 'aspectRatio'>;
   width: number;
   height: number;
   background: string;
@@ -84,13 +88,27 @@ export function skinTexture(seed: number, box: Box, skin: Skin, scale = 1): stri
   return specks(seed, 1400, box, scale, skin.shade, 0.45) + specks(seed + 1, 130, box, 1.8 * scale, skin.mark, 0.6);
 }
 
-/** An uneven closed outline around a point. */
-export function blob(seed: number, x: number, y: number, rx: number, ry: number, unevenness = 0.2): string {
+function blobCorners(seed: number, x: number, y: number, rx: number, ry: number, unevenness = 0.2): Point[] {
   const random = seededRandom(seed);
-  const corners = Array.from({ length: 16 }, (_, index) => {
+  return Array.from({ length: 16 }, (_, index) => {
     const reach = 1 + (random() - 0.5) * 2 * unevenness;
     return { x: x + Math.cos((index * Math.PI) / 8) * rx * reach, y: y + Math.sin((index * Math.PI) / 8) * ry * reach };
   });
+}
+
+/** Points on a blob's edge, two for each of its curves. */
+export function blobEdge(...form: Parameters<typeof blobCorners>): Point[] {
+  const corners = blobCorners(...form);
+  return corners.flatMap((corner, index) => {
+    const [last = corner, next = corner] = [corners.at(index - 1), corners[(index + 1) % corners.length]];
+    const bend = { x: (last.x + 6 * corner.x + next.x) / 8, y: (last.y + 6 * corner.y + next.y) / 8 };
+    return [bend, { x: (corner.x + next.x) / 2, y: (corner.y + next.y) / 2 }];
+  });
+}
+
+/** An uneven closed outline around a point. */
+export function blob(...form: Parameters<typeof blobCorners>): string {
+  const corners = blobCorners(...form);
   const curves = corners.map((corner, index) => {
     const next = corners[(index + 1) % corners.length] ?? corner;
     return { corner: `${corner.x} ${corner.y}`, end: `${(corner.x + next.x) / 2} ${(corner.y + next.y) / 2}` };

@@ -1,5 +1,7 @@
+import { movePoint } from '@clinic-photos/domain';
 import {
   blob,
+  blobEdge,
   type Drawing,
   glow,
   line,
@@ -48,7 +50,10 @@ export function drawWoundCloseUp(skin: Skin, healed: number): Drawing {
     moved('translate(400 255) rotate(-8)', ulcer(healed)),
     moved('translate(130 450)', ruler(9, 60)),
   ];
-  return { width: 800, height: 600, background: skin.base, body: body.join('') };
+  const lie = { a: Math.cos(-8 * (Math.PI / 180)), b: Math.sin(-8 * (Math.PI / 180)), x: 400, y: 255 };
+  const outline = blobEdge(11, 0, 0, 145 * (1 - healed), 96 * (1 - healed)).map((point) => movePoint(lie, point));
+  const tracing = { ruler: { from: { x: 130, y: 450 }, to: { x: 430, y: 450 }, millimetres: 50 }, length: null, outline };
+  return { width: 800, height: 600, background: skin.base, body: body.join(''), ...(healed < 1 && { tracing }) };
 }
 
 export function drawWoundOnLeg(skin: Skin, healed: number): Drawing {
