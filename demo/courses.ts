@@ -112,7 +112,14 @@ export const PLANNED_RHINOPLASTY: Course = {
   shotListId: 'face',
   bodySite: 'Face',
   daysSinceProcedure: 21,
-  visits: [{ day: 0, phase: 'pre', views: faceViews({ ...DARK, seed: 3, noseHump: 1 }), note: 'Wishes the hump reduced. A date follows the scan.' }],
+  visits: [
+    {
+      day: 0,
+      phase: 'pre',
+      views: faceViews({ ...DARK, seed: 3, noseHump: 1 }),
+      note: 'Wishes the hump reduced. A date follows the scan.',
+    },
+  ],
 };
 
 const ulcerAt = (healed: number): Visit['views'] => ({ 'wound.close-up': drawWoundCloseUp(FAIR, healed) });

@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, type Episode, type IcdEntry, LESION_CLOSE_UP, type Line, type Media, type MediaDetails, MINUTE_MS, type Patient, type PatientDetails } from '@clinic-photos/domain';
+import {
+  DAY_MS,
+  type Episode,
+  type IcdEntry,
+  LESION_CLOSE_UP,
+  type Line,
+  type Media,
+  type MediaDetails,
+  MINUTE_MS,
+  type Patient,
+  type PatientDetails,
+} from '@clinic-photos/domain';
 import type { ApiClient } from '../scripts/clinic/api-client';
 import { type Course, FAIR } from './courses';
 import { drawMole, drawMoleOverview, MOLES } from './drawings/lesion';
@@ -25,29 +36,54 @@ async function fileComparison(api: ApiClient, photos: Media[], note: string): Pr
 const daysAgo = (days: number): string => new Date(Date.now() - days * DAY_MS).toISOString().slice(0, 10);
 
 /** Photographs a drawing into the episode, and measures it where it says how. */
-async function addPhoto(api: ApiClient, episode: Episode, drawing: Drawing, day: number, index: number, details: Partial<MediaDetails>): Promise<Media & Pick<Photograph, 'place'>> {
+async function addPhoto(
+  api: ApiClient,
+  episode: Episode,
+  drawing: Drawing,
+  day: number,
+  index: number,
+  details: Partial<MediaDetails>,
+): Promise<Media & Pick<Photograph, 'place'>> {
   const { jpeg, place, ...size } = await photograph(drawing, (day + 30) * 10 + index);
-  const capturedAt = new Date(Date.parse(`${episode.procedureDate}T10:15Z`) + day * DAY_MS + index * MINUTE_MS).toISOString();
+  const capturedAt = new Date(
+    Date.parse(`${episode.procedureDate}T10:15Z`) + day * DAY_MS + index * MINUTE_MS,
+  ).toISOString();
   const photo = await api.addFile(episode, jpeg, { ...size, capturedAt, ...details });
   if (drawing.tracing) {
     const { ruler, length, outline } = drawing.tracing;
     const placed = ({ from, to }: Line): Line => ({ from: place(from), to: place(to) });
-    const tracing = { ruler: { ...ruler, ...placed(ruler) }, length: length && placed(length), outline: outline?.map(place) ?? null };
-    await api.post('/measurements', { id: randomUUID(), mediaId: photo.id, aspectRatio: size.width / size.height, ...tracing });
+    const tracing = {
+      ruler: { ...ruler, ...placed(ruler) },
+      length: length && placed(length),
+      outline: outline?.map(place) ?? null,
+    };
+    await api.post('/measurements', {
+      id: randomUUID(),
+      mediaId: photo.id,
+      aspectRatio: size.width / size.height,
+      ...tracing,
+    });
   }
   return { ...photo, place };
 }
 
 /** Six numbered moles at two visits, of which the third has grown. */
 async function seedMoleMap(api: ApiClient, patient: Patient): Promise<void> {
-  const episode = await api.addEpisode(patient, { title: 'Mole check', kind: 'monitoring', procedureDate: daysAgo(190) });
+  const episode = await api.addEpisode(patient, {
+    title: 'Mole check',
+    kind: 'monitoring',
+    procedureDate: daysAgo(190),
+  });
   const overview = await addPhoto(api, episode, drawMoleOverview(FAIR), 0, 0, { phase: 'pre' });
   for (const [at, { radius, ...spot }] of MOLES.entries()) {
     const site = { id: randomUUID(), patientId: patient.id, overviewId: overview.id, pin: overview.place(spot) };
     await api.post('/sites', site);
     const labels = { siteId: site.id, view: 'lesion.close-up', shotListId: LESION_CLOSE_UP.id };
     await addPhoto(api, episode, drawMole(FAIR, at, radius), 0, at + 1, { ...labels, phase: 'pre' });
-    await addPhoto(api, episode, drawMole(FAIR, at, at === 2 ? radius * 1.3 : radius), 182, at + 1, { ...labels, phase: 'followup' });
+    await addPhoto(api, episode, drawMole(FAIR, at, at === 2 ? radius * 1.3 : radius), 182, at + 1, {
+      ...labels,
+      phase: 'followup',
+    });
   }
 }
 
@@ -58,7 +94,9 @@ async function seedCourse(api: ApiClient, patient: Patient, course: Course): Pro
   for (const { day, phase, views, note } of course.visits) {
     for (const [index, [view, drawing]] of Object.entries(views).entries()) {
       const afterOf = photos.find((photo) => photo.view === view)?.id;
-      photos.push(await addPhoto(api, episode, drawing, day, index, { phase, bodySite, side, view, shotListId, afterOf }));
+      photos.push(
+        await addPhoto(api, episode, drawing, day, index, { phase, bodySite, side, view, shotListId, afterOf }),
+      );
     }
     const date = photos.at(-1)?.capturedAt.slice(0, 10);
     if (note) await api.post('/visit-notes', { id: randomUUID(), episodeId: episode.id, date, text: note });

@@ -94,8 +94,14 @@ export const MOLES = [
 
 function mole(seed: number, radius: number): string {
   const spread = [-radius, -radius, 2 * radius, 2 * radius] as [number, number, number, number];
-  const pigment = [glow(0, 0, radius * 0.8, radius * 0.6, '#2e1a14', 0.8), specks(seed, 90, spread, 2.4, '#24130e', 0.6)];
-  return glow(0, 0, radius * 1.6, radius * 1.4, '#8a5434', 0.4) + region(blob(seed, 0, 0, radius, radius * 0.82, 0.14), '#7d4b2e', ...pigment);
+  const pigment = [
+    glow(0, 0, radius * 0.8, radius * 0.6, '#2e1a14', 0.8),
+    specks(seed, 90, spread, 2.4, '#24130e', 0.6),
+  ];
+  return (
+    glow(0, 0, radius * 1.6, radius * 1.4, '#8a5434', 0.4) +
+    region(blob(seed, 0, 0, radius, radius * 0.82, 0.14), '#7d4b2e', ...pigment)
+  );
 }
 
 export function drawMoleOverview(skin: Skin): Drawing {
@@ -105,9 +111,17 @@ export function drawMoleOverview(skin: Skin): Drawing {
 }
 
 export function drawMole(skin: Skin, at: number, radius: number): Drawing {
-  const body = [skinTexture(50 + at, [-60, -60, 920, 720], skin, 2.8), moved('translate(400 230)', mole(40 + at, radius)), moved('translate(160 410)', ruler(3, 160))];
+  const body = [
+    skinTexture(50 + at, [-60, -60, 920, 720], skin, 2.8),
+    moved('translate(400 230)', mole(40 + at, radius)),
+    moved('translate(160 410)', ruler(3, 160)),
+  ];
   const edge = blobEdge(40 + at, 400, 230, radius, radius * 0.82, 0.14).sort((first, second) => first.x - second.x);
   const [from, to] = [edge[0], edge.at(-1)];
-  const tracing = { ruler: { from: { x: 160, y: 410 }, to: { x: 640, y: 410 }, millimetres: 30 }, length: from && to ? { from, to } : null, outline: null };
+  const tracing = {
+    ruler: { from: { x: 160, y: 410 }, to: { x: 640, y: 410 }, millimetres: 30 },
+    length: from && to ? { from, to } : null,
+    outline: null,
+  };
   return { ...FRAME, background: skin.base, body: body.join(''), tracing };
 }

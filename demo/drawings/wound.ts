@@ -52,7 +52,11 @@ export function drawWoundCloseUp(skin: Skin, healed: number): Drawing {
   ];
   const lie = { a: Math.cos(-8 * (Math.PI / 180)), b: Math.sin(-8 * (Math.PI / 180)), x: 400, y: 255 };
   const outline = blobEdge(11, 0, 0, 145 * (1 - healed), 96 * (1 - healed)).map((point) => movePoint(lie, point));
-  const tracing = { ruler: { from: { x: 130, y: 450 }, to: { x: 430, y: 450 }, millimetres: 50 }, length: null, outline };
+  const tracing = {
+    ruler: { from: { x: 130, y: 450 }, to: { x: 430, y: 450 }, millimetres: 50 },
+    length: null,
+    outline,
+  };
   return { width: 800, height: 600, background: skin.base, body: body.join(''), ...(healed < 1 && { tracing }) };
 }
 

@@ -15,7 +15,9 @@ export function sizesOf({ records: { measurement } }: Measured): ReadonlyMap<str
   if (known) return known;
   const inOrder = [...measurement].sort((first, second) => first.version - second.version);
   const latest = [...new Map(inOrder.map((each) => [each.mediaId, each])).values()];
-  const found = new Map(latest.filter(({ length, outline }) => length ?? outline).map((each) => [each.mediaId, measuredSize(each)]));
+  const found = new Map(
+    latest.filter(({ length, outline }) => length ?? outline).map((each) => [each.mediaId, measuredSize(each)]),
+  );
   sizes.set(measurement, found);
   return found;
 }
@@ -45,7 +47,10 @@ export function trendOf(chart: Measured, sitePhotos: readonly Media[]): Trend | 
 export function describeTrend({ measure, points }: Trend): { latest: string; change: string } {
   const inWords = measure === 'areaMm2' ? describeArea : describeLength;
   const last = points.at(-1);
-  const baseline = points.slice(0, -1).filter(({ photo }) => photo.phase === 'pre').at(-1);
+  const baseline = points
+    .slice(0, -1)
+    .filter(({ photo }) => photo.phase === 'pre')
+    .at(-1);
   const first = baseline ?? points[0];
   const latest = inWords(last?.value ?? 0);
   if (!last || !first?.value || first === last) return { latest, change: 'Measure another visit to see the change' };

@@ -17,7 +17,13 @@ export function EpisodeGate({ patientId, episodeId, children }: EpisodeGateProps
       {(chart, patient) => {
         const episode = chart.episodes.find(({ id }) => id === episodeId);
         if (episode) return children(chart, patient, episode);
-        return <EmptyState icon="albums-outline" title="Episode not found" message="It may have been merged, moved or removed. Go back to the chart." />;
+        return (
+          <EmptyState
+            icon="albums-outline"
+            title="Episode not found"
+            message="It may have been merged, moved or removed. Go back to the chart."
+          />
+        );
       }}
     </ChartGate>
   );

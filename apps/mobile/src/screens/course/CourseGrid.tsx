@@ -70,7 +70,12 @@ export function CourseGrid({ chart, course, episode, width }: ShownCourse): Reac
                 {photos[0] ? (
                   <PhotoCell row={row} photo={photos[0]} count={photos.length} />
                 ) : (
-                  <GapCell row={row} label={`${name}, ${nameOf(column)}`} isToday={column.date === today()} phase={column.phase} />
+                  <GapCell
+                    row={row}
+                    label={`${name}, ${nameOf(column)}`}
+                    isToday={column.date === today()}
+                    phase={column.phase}
+                  />
                 )}
               </View>
             );

@@ -1,4 +1,12 @@
-import { baselineOf, calendarDateOf, catalogueOf, describeSize, describeVisit, latestUpTo, sizesOf } from '@clinic-photos/domain';
+import {
+  baselineOf,
+  calendarDateOf,
+  catalogueOf,
+  describeSize,
+  describeVisit,
+  latestUpTo,
+  sizesOf,
+} from '@clinic-photos/domain';
 import type { ChartSite, CourseRow, Media } from '@clinic-photos/domain';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -41,8 +49,10 @@ function itemsOf({ chart, episode, course, onlySite }: CoursePairsProps, abreast
   }
   const items: Item[] = [...maps];
   for (const [site, rows] of bySite) {
-    if (site.key || rows.some(({ photos }) => photos.some(({ id }) => sizesOf(chart).has(id)))) items.push({ key: `site ${site.key}`, site, rows });
-    for (let at = 0; at < rows.length; at += abreast) items.push({ key: `rows ${rows[at]?.key}`, pairs: rows.slice(at, at + abreast) });
+    if (site.key || rows.some(({ photos }) => photos.some(({ id }) => sizesOf(chart).has(id))))
+      items.push({ key: `site ${site.key}`, site, rows });
+    for (let at = 0; at < rows.length; at += abreast)
+      items.push({ key: `rows ${rows[at]?.key}`, pairs: rows.slice(at, at + abreast) });
   }
   return items;
 }
@@ -99,15 +109,23 @@ export function CoursePairs(props: CoursePairsProps): ReactElement {
         </View>
         <View className="flex-row">
           <View className="w-1/2">{cell(row, baseline)}</View>
-          <View className="w-1/2">{hasOthers && latest ? cell(row, latest) : <GapCell row={row} label={name} isToday={found < 0 || index === course.visits.length - 1} />}</View>
+          <View className="w-1/2">
+            {hasOthers && latest ? (
+              cell(row, latest)
+            ) : (
+              <GapCell row={row} label={name} isToday={found < 0 || index === course.visits.length - 1} />
+            )}
+          </View>
         </View>
       </View>
     );
   }
 
   function renderItem(item: Item): ReactElement {
-    if ('map' in item) return <OverviewMap chart={chart} photo={item.map} width={Math.min(width, COLUMN_WIDTHS.readable) - 32} />;
-    if ('site' in item) return <SiteHeading chart={chart} episode={episode} site={item.site} rows={item.rows} named={!onlySite} />;
+    if ('map' in item)
+      return <OverviewMap chart={chart} photo={item.map} width={Math.min(width, COLUMN_WIDTHS.readable) - 32} />;
+    if ('site' in item)
+      return <SiteHeading chart={chart} episode={episode} site={item.site} rows={item.rows} named={!onlySite} />;
     return <View className="flex-row">{item.pairs.map(pair)}</View>;
   }
 
@@ -119,7 +137,12 @@ export function CoursePairs(props: CoursePairsProps): ReactElement {
         ListHeaderComponent={visit && <VisitNotes chart={chart} episode={episode} date={visit.date} />}
         initialNumToRender={4}
         windowSize={5}
-        contentContainerStyle={{ width: '100%', maxWidth: COLUMN_WIDTHS.wide, alignSelf: 'center', paddingBottom: bottom + FLOATING_PILL_CLEARANCE }}
+        contentContainerStyle={{
+          width: '100%',
+          maxWidth: COLUMN_WIDTHS.wide,
+          alignSelf: 'center',
+          paddingBottom: bottom + FLOATING_PILL_CLEARANCE,
+        }}
       />
       <FloatingPill>
         {visit && (
@@ -129,9 +152,17 @@ export function CoursePairs(props: CoursePairsProps): ReactElement {
               <Text variant="subhead" weight="semibold" numberOfLines={1}>
                 {formatRound(describeVisit(episode, visit.date, visit.phase), visit.round)}
               </Text>
-              <Text variant="caption" color="secondary">{`${formatDate(visit.date)} · ${index + 1} of ${course.visits.length}`}</Text>
+              <Text
+                variant="caption"
+                color="secondary"
+              >{`${formatDate(visit.date)} · ${index + 1} of ${course.visits.length}`}</Text>
             </View>
-            <IconButton icon="chevron-forward" label="Later visit" disabled={index === course.visits.length - 1} onPress={() => step(1)} />
+            <IconButton
+              icon="chevron-forward"
+              label="Later visit"
+              disabled={index === course.visits.length - 1}
+              onPress={() => step(1)}
+            />
           </>
         )}
         {canWrite && <Button label="Capture" variant="capture" size="small" onPress={onCapture} />}

@@ -34,7 +34,9 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
     <Screen width="full" background="surface">
       <View testID="course" className="flex-1" onLayout={onLayout}>
         <EpisodeGate patientId={patientId} episodeId={episodeId}>
-          {(chart, patient, episode) => <EpisodeCourse {...{ chart, patient, episode, siteId }} width={room?.width ?? likelyWidth} />}
+          {(chart, patient, episode) => (
+            <EpisodeCourse {...{ chart, patient, episode, siteId }} width={room?.width ?? likelyWidth} />
+          )}
         </EpisodeGate>
       </View>
     </Screen>
@@ -71,10 +73,23 @@ function EpisodeCourse({ chart, patient, episode, siteId, width }: EpisodeCourse
           </View>
           <CourseSheetButton chart={chart} patient={patient} episode={episode} />
         </View>
-        {course.rows.length > 0 && <SegmentedControl tabs label="Layout" options={LAYOUTS} value={layout} onChange={setLayout} className="min-w-72 grow wide:grow-0" />}
+        {course.rows.length > 0 && (
+          <SegmentedControl
+            tabs
+            label="Layout"
+            options={LAYOUTS}
+            value={layout}
+            onChange={setLayout}
+            className="min-w-72 grow wide:grow-0"
+          />
+        )}
       </View>
       {course.rows.length === 0 && !site ? (
-        <EmptyState icon="images-outline" title="No photos yet" message="Each visit’s photos line up here, view by view." />
+        <EmptyState
+          icon="images-outline"
+          title="No photos yet"
+          message="Each visit’s photos line up here, view by view."
+        />
       ) : layout === 'grid' ? (
         <CourseGrid {...shown} />
       ) : (

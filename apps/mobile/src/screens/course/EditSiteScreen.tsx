@@ -38,12 +38,18 @@ function SiteForm({ chart, site }: { chart: Chart; site: ChartSite }): ReactElem
   const { sites, shots, siteOf } = catalogueOf(chart);
   const others = sites.filter(({ key }) => key && key !== opened.key);
   const isRenamed = name !== initial.name || side !== initial.side;
-  const namesake = isRenamed ? others.find(({ key }) => key === siteOf({ bodySite: name, side: sideFrom(side) }).key) : undefined;
+  const namesake = isRenamed
+    ? others.find(({ key }) => key === siteOf({ bodySite: name, side: sideFrom(side) }).key)
+    : undefined;
   const count = formatCount(shots.filter((shot) => shot.site.key === opened.key).length, 'photo');
 
   async function recordOf(wanted: ChartSite): Promise<Site> {
     if (wanted.record) return wanted.record;
-    const id = await write.run('createSite', { patientId: chart.id, name: wanted.name || undefined, side: wanted.side });
+    const id = await write.run('createSite', {
+      patientId: chart.id,
+      name: wanted.name || undefined,
+      side: wanted.side,
+    });
     const made = (await records.readChart(chart.id)).records.site.find((each) => each.id === id);
     if (!made) throw new Error('The site could not be saved. Try again.');
     return made;
@@ -51,7 +57,11 @@ function SiteForm({ chart, site }: { chart: Chart; site: ChartSite }): ReactElem
 
   const submit = useSubmit(form, async (values) => {
     const before = { name: opened.name, side: opened.side, closed: initial.followed === 'no' };
-    const changed = changedFields(before, { name: values.name, side: sideFrom(values.side), closed: values.followed === 'no' });
+    const changed = changedFields(before, {
+      name: values.name,
+      side: sideFrom(values.side),
+      closed: values.followed === 'no',
+    });
     if (namesake) await write.run('mergeSite', { intoSiteId: (await recordOf(namesake)).id }, await recordOf(opened));
     else if (Object.keys(changed).length > 0) await write.run('editSite', changed, await recordOf(opened));
     navigation.goBack();
@@ -59,7 +69,13 @@ function SiteForm({ chart, site }: { chart: Chart; site: ChartSite }): ReactElem
 
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel={namesake ? 'Merge the sites' : 'Save'}>
-      <FormTextField control={form.control} name="name" label="Name" hint={`A change corrects its ${count}.`} autoComplete="off" />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        hint={`A change corrects its ${count}.`}
+        autoComplete="off"
+      />
       <FormSegmentedField control={form.control} name="side" label="Side" options={SIDE_CHOICES} />
       <SiteChips
         label="Or merge it into"
@@ -70,9 +86,19 @@ function SiteForm({ chart, site }: { chart: Chart; site: ChartSite }): ReactElem
         }}
       />
       {namesake ? (
-        <Notice tone="warning" className="mb-3" message={`Its ${count} will join those of ${describeSite(namesake)}.`} />
+        <Notice
+          tone="warning"
+          className="mb-3"
+          message={`Its ${count} will join those of ${describeSite(namesake)}.`}
+        />
       ) : (
-        <FormSegmentedField control={form.control} name="followed" label="Follow-up" hint="Stop it for a wound that has healed, or a lesion that was removed." options={FOLLOW_UP} />
+        <FormSegmentedField
+          control={form.control}
+          name="followed"
+          label="Follow-up"
+          hint="Stop it for a wound that has healed, or a lesion that was removed."
+          options={FOLLOW_UP}
+        />
       )}
     </FormScreen>
   );
@@ -85,7 +111,11 @@ export function EditSiteScreen({ route: { params } }: ScreenProps<'EditSite'>): 
         {(chart) => {
           const { shotOf, siteOf } = catalogueOf(chart);
           const site = shotOf(params.mediaId)?.site ?? siteOf({ siteId: params.siteId });
-          return site.key ? <SiteForm chart={chart} site={site} /> : <EmptyState icon="body-outline" title="Site not found" message="It is not in this patient’s chart." />;
+          return site.key ? (
+            <SiteForm chart={chart} site={site} />
+          ) : (
+            <EmptyState icon="body-outline" title="Site not found" message="It is not in this patient’s chart." />
+          );
         }}
       </ChartGate>
     </View>

@@ -45,9 +45,20 @@ export function OverviewMap({ chart, photo, width }: { chart: Chart; photo: Medi
   return (
     <View className="px-4 pb-2">
       <View className="min-h-11 flex-row items-center justify-between">
-        <Text variant="subhead" weight="semibold" heading={3} className="shrink">{`Overview · ${formatCaptureDate(photo.capturedAt)}`}</Text>
+        <Text
+          variant="subhead"
+          weight="semibold"
+          heading={3}
+          className="shrink"
+        >{`Overview · ${formatCaptureDate(photo.capturedAt)}`}</Text>
         {canWrite && (
-          <Button label="Add a lesion" variant="plain" size="small" className="-mr-3" onPress={() => navigate('Capture', { patientId: photo.patientId, overview: photo.id })} />
+          <Button
+            label="Add a lesion"
+            variant="plain"
+            size="small"
+            className="-mr-3"
+            onPress={() => navigate('Capture', { patientId: photo.patientId, overview: photo.id })}
+          />
         )}
       </View>
       <PinnedPhoto chart={chart} photo={photo} width={width} />

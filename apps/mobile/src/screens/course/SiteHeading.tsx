@@ -28,7 +28,13 @@ function Sparkline({ points }: Trend): ReactElement {
     <View aria-hidden>
       <Svg width={width} height={height}>
         <Line x1={0} x2={width} y1={height - inset} y2={height - inset} stroke={colors.divider} />
-        <Polyline points={spots.map(({ x, y }) => `${x},${y}`).join(' ')} fill="none" stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
+        <Polyline
+          points={spots.map(({ x, y }) => `${x},${y}`).join(' ')}
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
         {spots.map(({ x, y }, at) => (
           <Circle key={at} cx={x} cy={y} r={spots.length > 12 ? 1 : 3} fill={colors.accent} />
         ))}
@@ -64,7 +70,10 @@ interface SiteHeadingProps {
 export function SiteHeading({ chart, episode, site, rows, named }: SiteHeadingProps): ReactElement {
   const { navigate } = useNavigation();
   const canEdit = useCan('writeCharts') && site.key !== '';
-  const trend = trendOf(chart, rows.flatMap(({ photos }) => photos));
+  const trend = trendOf(
+    chart,
+    rows.flatMap(({ photos }) => photos),
+  );
   const where = site.record ? { siteId: site.record.id } : { mediaId: rows[0]?.photos[0].id };
   return (
     <View className="mx-4 mt-2 border-t border-fill">
@@ -75,7 +84,12 @@ export function SiteHeading({ chart, episode, site, rows, named }: SiteHeadingPr
         {site.record?.closed && <Badge label="No longer followed" />}
         <View className="flex-1" />
         {canEdit && (
-          <IconButton icon="create-outline" label={`Edit ${describeSite(site)}`} className="-mr-2" onPress={() => navigate('EditSite', { patientId: episode.patientId, ...where })} />
+          <IconButton
+            icon="create-outline"
+            label={`Edit ${describeSite(site)}`}
+            className="-mr-2"
+            onPress={() => navigate('EditSite', { patientId: episode.patientId, ...where })}
+          />
         )}
       </View>
       {trend && <SizeTrend trend={trend} />}

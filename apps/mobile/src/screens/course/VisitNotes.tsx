@@ -34,9 +34,18 @@ export function NoteCard({ note }: { note: VisitNote }): ReactElement {
         <Text variant="subhead" selectable>
           {text}
         </Text>
-        <Text variant="caption" color="secondary">{`${lastEdit ? 'Edited by ' : ''}${author} · visit of ${formatDate(date)}`}</Text>
+        <Text
+          variant="caption"
+          color="secondary"
+        >{`${lastEdit ? 'Edited by ' : ''}${author} · visit of ${formatDate(date)}`}</Text>
       </View>
-      {useCan('writeCharts') && <IconButton icon="create-outline" label="Edit the note" onPress={() => navigate('VisitNote', { patientId, episodeId, date, noteId })} />}
+      {useCan('writeCharts') && (
+        <IconButton
+          icon="create-outline"
+          label="Edit the note"
+          onPress={() => navigate('VisitNote', { patientId, episodeId, date, noteId })}
+        />
+      )}
     </View>
   );
 }
@@ -51,7 +60,14 @@ export function VisitNotes({ chart, episode, date }: { chart: Chart; episode: Ep
         <NoteCard key={note.id} note={note} />
       ))}
       {useCan('writeCharts') && notes.length === 0 && (
-        <Button label={`Add a note for ${formatDate(date)}`} icon="add" variant="plain" size="small" className="-ml-4 self-start" onPress={add} />
+        <Button
+          label={`Add a note for ${formatDate(date)}`}
+          icon="add"
+          variant="plain"
+          size="small"
+          className="-ml-4 self-start"
+          onPress={add}
+        />
       )}
     </View>
   );
@@ -59,7 +75,15 @@ export function VisitNotes({ chart, episode, date }: { chart: Chart; episode: Ep
 
 const noteSchema = z.object({ text: visitNoteTextSchema });
 
-function NoteForm({ episode, date, note }: { episode: Episode; date: string; note: VisitNote | undefined }): ReactElement {
+function NoteForm({
+  episode,
+  date,
+  note,
+}: {
+  episode: Episode;
+  date: string;
+  note: VisitNote | undefined;
+}): ReactElement {
   const { write } = useEngine();
   const navigation = useNavigation();
   const [opened] = useState(note);
@@ -71,7 +95,14 @@ function NoteForm({ episode, date, note }: { episode: Episode; date: string; not
   });
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel="Save">
-      <FormTextField control={form.control} name="text" label="Note" hint={`${episode.title}, visit of ${formatDate(date)}`} multiline autoFocus />
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="Note"
+        hint={`${episode.title}, visit of ${formatDate(date)}`}
+        multiline
+        autoFocus
+      />
     </FormScreen>
   );
 }
@@ -79,7 +110,13 @@ function NoteForm({ episode, date, note }: { episode: Episode; date: string; not
 export function VisitNoteScreen({ route: { params } }: ScreenProps<'VisitNote'>): ReactElement {
   return (
     <EpisodeGate patientId={params.patientId} episodeId={params.episodeId}>
-      {(chart, _patient, episode) => <NoteForm episode={episode} date={params.date} note={chart.records.visitNote.find(({ id }) => id === params.noteId)} />}
+      {(chart, _patient, episode) => (
+        <NoteForm
+          episode={episode}
+          date={params.date}
+          note={chart.records.visitNote.find(({ id }) => id === params.noteId)}
+        />
+      )}
     </EpisodeGate>
   );
 }

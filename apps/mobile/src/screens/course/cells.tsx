@@ -29,26 +29,60 @@ export function cellShape({ photos: [first] }: CourseRow): number {
 export function viewOfRow({ view, photos }: CourseRow, chart: Chart, lists: readonly ViewList[]): string {
   if (photos.some((photo) => photo.view)) return viewName(view ?? '', lists);
   if (!view) return photos.length > 1 ? 'Other photos' : 'Photo';
-  return chart.records.site.some(({ overviewId }) => photos.some(({ id }) => id === overviewId)) ? 'Overview' : 'Matched photos';
+  return chart.records.site.some(({ overviewId }) => photos.some(({ id }) => id === overviewId))
+    ? 'Overview'
+    : 'Matched photos';
 }
 
 export function nameOfRow(row: CourseRow, chart: Chart, lists: readonly ViewList[]): string {
   return [describeSite(row.site), viewOfRow(row, chart, lists)].filter(Boolean).join(' · ');
 }
 
-export function CompareButton({ row, name, after }: { row: CourseRow; name: string; after?: Media }): ReactElement | null {
+export function CompareButton({
+  row,
+  name,
+  after,
+}: {
+  row: CourseRow;
+  name: string;
+  after?: Media;
+}): ReactElement | null {
   const { navigate } = useNavigation();
   const before = baselineOf(row.photos);
   if (!before || !after || before === after || row.byVisit.size < 2) return null;
-  const compare = (): void => navigate('Compare', { patientId: before.patientId, beforeId: before.id, afterId: after.id });
-  return <Button label="Compare" accessibilityLabel={`Compare ${name}`} variant="plain" size="small" onPress={compare} />;
+  const compare = (): void =>
+    navigate('Compare', { patientId: before.patientId, beforeId: before.id, afterId: after.id });
+  return (
+    <Button label="Compare" accessibilityLabel={`Compare ${name}`} variant="plain" size="small" onPress={compare} />
+  );
 }
 
 /** One row's photo of one visit. It opens the viewer, which then pages through the course. */
-export function PhotoCell({ row, photo, count = 1, large }: { row: CourseRow; photo: Media; count?: number; large?: boolean }): ReactElement {
+export function PhotoCell({
+  row,
+  photo,
+  count = 1,
+  large,
+}: {
+  row: CourseRow;
+  photo: Media;
+  count?: number;
+  large?: boolean;
+}): ReactElement {
   const { navigate } = useNavigation();
-  const open = useCallback(({ id, patientId }: Media) => navigate('MediaViewer', { patientId, mediaId: id, order: 'course' }), [navigate]);
-  return <MediaTile media={photo} caption={count > 1 ? `1 of ${count}` : ''} aspectRatio={cellShape(row)} large={large} onPress={open} />;
+  const open = useCallback(
+    ({ id, patientId }: Media) => navigate('MediaViewer', { patientId, mediaId: id, order: 'course' }),
+    [navigate],
+  );
+  return (
+    <MediaTile
+      media={photo}
+      caption={count > 1 ? `1 of ${count}` : ''}
+      aspectRatio={cellShape(row)}
+      large={large}
+      onPress={open}
+    />
+  );
 }
 
 interface GapProps {
@@ -67,7 +101,10 @@ export function GapCell({ row, label, isToday, phase }: GapProps): ReactElement 
   const words = due ? 'Take now' : 'Not taken';
   const face = (
     <View
-      className={cx('w-full items-center justify-center gap-1 rounded-thumb', due ? 'bg-capture-tint' : 'border border-dashed border-outline')}
+      className={cx(
+        'w-full items-center justify-center gap-1 rounded-thumb',
+        due ? 'bg-capture-tint' : 'border border-dashed border-outline',
+      )}
       style={{ aspectRatio: cellShape(row) }}
     >
       {canWrite && <Icon name="camera-outline" color="capture" />}

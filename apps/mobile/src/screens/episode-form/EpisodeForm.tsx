@@ -48,7 +48,8 @@ function EpisodeForm({ patient, episode }: { patient: Patient; episode?: Episode
   const submit = useSubmit(form, async (details) => {
     const changed = changedFields(initial, details);
     if (!opened) await write.createEpisode(patient.id, details);
-    else if (Object.keys(changed).length > 0) await write.editEpisode(opened, { ...changed, ...(changed.procedureDate && { kind: details.kind }) });
+    else if (Object.keys(changed).length > 0)
+      await write.editEpisode(opened, { ...changed, ...(changed.procedureDate && { kind: details.kind }) });
     haptic('success');
     navigation.popTo('PatientDetail', { patientId: patient.id });
   });
@@ -66,7 +67,13 @@ function EpisodeForm({ patient, episode }: { patient: Patient; episode?: Episode
     <View testID="episode-form" className="flex-1">
       <FormScreen form={form} onSubmit={submit} submitLabel="Save">
         <PatientIdentity patient={patient} className="pb-4" />
-        <FormTextField control={form.control} name="title" label="Title" placeholder="Such as Rhinoplasty" autoComplete="off" />
+        <FormTextField
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="Such as Rhinoplasty"
+          autoComplete="off"
+        />
         <Field label="Kind" hint={KIND_HINTS[kind.value ?? 'procedure']}>
           <SegmentedControl label="Kind" options={KINDS} value={kind.value} onChange={chooseKind} />
         </Field>
@@ -87,9 +94,15 @@ function EpisodeForm({ patient, episode }: { patient: Patient; episode?: Episode
 }
 
 export function NewEpisodeScreen({ route }: ScreenProps<'NewEpisode'>): ReactElement {
-  return <ChartGate patientId={route.params.patientId}>{(_chart, patient) => <EpisodeForm patient={patient} />}</ChartGate>;
+  return (
+    <ChartGate patientId={route.params.patientId}>{(_chart, patient) => <EpisodeForm patient={patient} />}</ChartGate>
+  );
 }
 
 export function EditEpisodeScreen({ route }: ScreenProps<'EditEpisode'>): ReactElement {
-  return <EpisodeGate {...route.params}>{(_chart, patient, episode) => <EpisodeForm patient={patient} episode={episode} />}</EpisodeGate>;
+  return (
+    <EpisodeGate {...route.params}>
+      {(_chart, patient, episode) => <EpisodeForm patient={patient} episode={episode} />}
+    </EpisodeGate>
+  );
 }

@@ -26,11 +26,16 @@ interface CorrectionProps {
   episode: Episode;
 }
 
-const filesOf = ({ chart, episode }: CorrectionProps): Media[] => chart.media.filter(({ episodeId }) => episodeId === episode.id);
+const filesOf = ({ chart, episode }: CorrectionProps): Media[] =>
+  chart.media.filter(({ episodeId }) => episodeId === episode.id);
 
 /** The camera calls a first sitting Pre for want of an episode. In the right episode, its date may say otherwise. */
 export function phaseWithin(chart: ChartCourse, episode: Episode | null, files: readonly Media[]): Phase | null {
-  const phases = files.map((file) => (file.phase === 'pre' ? suggestFiling(chart, calendarDateOf(file.capturedAt), file.bodySite ? file : undefined, episode).phase : null));
+  const phases = files.map((file) =>
+    file.phase === 'pre'
+      ? suggestFiling(chart, calendarDateOf(file.capturedAt), file.bodySite ? file : undefined, episode).phase
+      : null,
+  );
   const [only = null, ...others] = new Set(phases);
   return episode && others.length === 0 ? only : null;
 }
@@ -58,8 +63,21 @@ function MergeForm({ chart, episode }: CorrectionProps): ReactElement {
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel="Merge">
       <Text className="pb-4">{`“${episode.title}” goes, and its ${formatMediaCount(files)}, notes and comparisons join the episode that you choose.`}</Text>
-      <ChoiceField label="Merge into" options={chart.episodes.filter(({ id }) => id !== episode.id).map(episodeChoice)} value={field.value} onChange={choose} error={fieldState.error?.message} />
-      {files.length > 0 && <FormSegmentedField control={form.control} name="phase" label="Their phase" options={orAsTheyAre(MIXED, PHASE_CHOICES)} />}
+      <ChoiceField
+        label="Merge into"
+        options={chart.episodes.filter(({ id }) => id !== episode.id).map(episodeChoice)}
+        value={field.value}
+        onChange={choose}
+        error={fieldState.error?.message}
+      />
+      {files.length > 0 && (
+        <FormSegmentedField
+          control={form.control}
+          name="phase"
+          label="Their phase"
+          options={orAsTheyAre(MIXED, PHASE_CHOICES)}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -80,16 +98,30 @@ function MoveForm({ chart, episode }: CorrectionProps): ReactElement {
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel="Move">
       <Text className="pb-4">{`“${episode.title}” and its ${formatMediaCount(filesOf({ chart, episode }))} leave the chart of ${chart.patient?.fullName}. Both charts will show the move.`}</Text>
-      <PatientPicker label="The right patient" patientId={field.value} onChange={field.onChange} excludedId={chart.id} error={fieldState.error?.message} />
+      <PatientPicker
+        label="The right patient"
+        patientId={field.value}
+        onChange={field.onChange}
+        excludedId={chart.id}
+        error={fieldState.error?.message}
+      />
       <FormTextField control={form.control} name="reason" label="Reason" hint={REASON_HINT} />
     </FormScreen>
   );
 }
 
 export function MergeEpisodeScreen({ route }: ScreenProps<'MergeEpisode'>): ReactElement {
-  return <EpisodeGate {...route.params}>{(chart, _patient, episode) => <MergeForm chart={chart} episode={episode} />}</EpisodeGate>;
+  return (
+    <EpisodeGate {...route.params}>
+      {(chart, _patient, episode) => <MergeForm chart={chart} episode={episode} />}
+    </EpisodeGate>
+  );
 }
 
 export function MoveEpisodeScreen({ route }: ScreenProps<'MoveEpisode'>): ReactElement {
-  return <EpisodeGate {...route.params}>{(chart, _patient, episode) => <MoveForm chart={chart} episode={episode} />}</EpisodeGate>;
+  return (
+    <EpisodeGate {...route.params}>
+      {(chart, _patient, episode) => <MoveForm chart={chart} episode={episode} />}
+    </EpisodeGate>
+  );
 }

@@ -43,7 +43,13 @@ const HINTS: Record<Tool, string> = {
 };
 
 /** Nothing is chosen for the doctor, since a wrong guess would scale every size. */
-function RulerLength({ value, onChange }: { value: number | null; onChange: (millimetres: number | null, isDone: boolean) => void }): ReactElement {
+function RulerLength({
+  value,
+  onChange,
+}: {
+  value: number | null;
+  onChange: (millimetres: number | null, isDone: boolean) => void;
+}): ReactElement {
   const colors = useColors();
   const [typed, setTyped] = useState(value && !USUAL_MILLIMETRES.includes(value) ? String(value) : '');
   function type(text: string): void {
@@ -105,7 +111,8 @@ function Measurer({ chart, patient, photo, onClose }: MeasurerProps): ReactEleme
   const { tracing, problem } = finish(draft, aspectRatio ?? 1);
 
   const saving = useMutation({
-    mutationFn: (made: Tracing) => write.run('measure', { ...made, mediaId: photo.id, baseId: base?.id ?? null }, photo),
+    mutationFn: (made: Tracing) =>
+      write.run('measure', { ...made, mediaId: photo.id, baseId: base?.id ?? null }, photo),
   });
   useDiscardQuestion(canWrite && history.length > 0 && !saving.isSuccess, 'Your measurement has not been saved.');
   // Only after the render in which the question has been lifted.
@@ -127,14 +134,20 @@ function Measurer({ chart, patient, photo, onClose }: MeasurerProps): ReactEleme
 
   const size = tracing && describeSize(measuredSize(tracing));
   const needsDistance = draft.ruler.length === 2 && !draft.millimetres;
-  const hint = needsDistance ? 'How far apart are the two marks? From 1 to 1,000 mm' : tracing || tool === 'ruler' ? HINTS[tool] : 'Mark the ruler too, to get a size';
+  const hint = needsDistance
+    ? 'How far apart are the two marks? From 1 to 1,000 mm'
+    : tracing || tool === 'ruler'
+      ? HINTS[tool]
+      : 'Mark the ruler too, to get a size';
   const trouble = saving.error ? errorMessage(saving.error) : problem;
   return (
     <>
       <View className="flex-row items-center gap-2 px-4 py-2">
         <IconButton icon="close" label="Close" variant="glass" onPress={onClose} />
         <PatientIdentity patient={patient} className="flex-1 px-1" />
-        {versions.length > 0 && <IconButton icon="time-outline" label="Versions" variant="glass" onPress={() => setVersionsOpen(true)} />}
+        {versions.length > 0 && (
+          <IconButton icon="time-outline" label="Versions" variant="glass" onPress={() => setVersionsOpen(true)} />
+        )}
       </View>
       <View className="flex-1" onLayout={onLayout}>
         {room && (
@@ -149,7 +162,11 @@ function Measurer({ chart, patient, photo, onClose }: MeasurerProps): ReactEleme
       <View className="w-full max-w-form gap-2 self-center px-4 pt-2">
         <View testID="measured" aria-live="polite" className="min-h-12 items-center justify-center">
           {!!size && <Text variant="title3">{`${size} (estimate)`}</Text>}
-          <Text variant={size ? 'footnote' : 'headline'} color={trouble ? 'warning' : size ? 'secondary' : 'label'} className="text-center">
+          <Text
+            variant={size ? 'footnote' : 'headline'}
+            color={trouble ? 'warning' : size ? 'secondary' : 'label'}
+            className="text-center"
+          >
             {trouble ?? (canWrite ? hint : 'True only for what lies flat beside the ruler')}
           </Text>
         </View>
@@ -158,7 +175,10 @@ function Measurer({ chart, patient, photo, onClose }: MeasurerProps): ReactEleme
             {/* The same height with every tool, so that the photo does not move under the finger. */}
             <View className="min-h-11 justify-center">
               {tool === 'ruler' ? (
-                <RulerLength value={draft.millimetres} onChange={(millimetres, isDone) => change({ millimetres }, isDone)} />
+                <RulerLength
+                  value={draft.millimetres}
+                  onChange={(millimetres, isDone) => change({ millimetres }, isDone)}
+                />
               ) : (
                 <Text variant="caption" color="secondary" className="text-center">
                   {`${tracing ? `The ruler’s marks are ${tracing.ruler.millimetres} mm apart. ` : ''}Sizes hold for what lies flat beside the ruler, square to the lens.`}
@@ -167,8 +187,20 @@ function Measurer({ chart, patient, photo, onClose }: MeasurerProps): ReactEleme
             </View>
             <SegmentedControl label="Tool" options={TOOLS} value={tool} onChange={setTool} />
             <View className="flex-row items-center gap-2">
-              <IconButton icon="arrow-undo" label="Undo" variant="grey" disabled={history.length === 0} onPress={() => setHistory(history.slice(0, -1))} />
-              <Button label="Clear" variant="grey" size="small" disabled={draft[tool].length === 0} onPress={() => change({ [tool]: [] })} />
+              <IconButton
+                icon="arrow-undo"
+                label="Undo"
+                variant="grey"
+                disabled={history.length === 0}
+                onPress={() => setHistory(history.slice(0, -1))}
+              />
+              <Button
+                label="Clear"
+                variant="grey"
+                size="small"
+                disabled={draft[tool].length === 0}
+                onPress={() => change({ [tool]: [] })}
+              />
               <Button
                 label="Save"
                 className="flex-1"
@@ -207,13 +239,22 @@ export function MeasureScreen({ navigation, route: { params } }: ScreenProps<'Me
       style={{ paddingBottom: bottom + 8, paddingLeft: left, paddingRight: right }}
       onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
     >
-      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'ios'} keyboardVerticalOffset={top} style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'ios'}
+        keyboardVerticalOffset={top}
+        style={{ flex: 1 }}
+      >
         <ChartGate patientId={params.patientId}>
           {(chart, patient) => {
             const photo = chart.media.find(({ id, kind }) => id === params.mediaId && kind === 'photo');
             if (photo) return <Measurer chart={chart} patient={patient} photo={photo} onClose={close} />;
             return (
-              <EmptyState icon="image-outline" title="This photo is not in the chart" message="It was deleted or refiled, or has not synced to this device yet.">
+              <EmptyState
+                icon="image-outline"
+                title="This photo is not in the chart"
+                message="It was deleted or refiled, or has not synced to this device yet."
+              >
                 <Button label="Close" variant="tinted" onPress={close} />
               </EmptyState>
             );

@@ -24,9 +24,14 @@ function Overlay({ draft, photo, box }: { draft: Draft; photo: Media; box: Pixel
   const magnification = useMagnification();
   const arm = GRIP_ARM / magnification;
   const marks = (['outline', 'length', 'ruler'] as const).flatMap((tool): InkMark[] => {
-    const spots = draft[tool].map((point) => toShown(point, photo)).map(({ x, y }) => ({ x: x * box.width, y: y * box.height }));
+    const spots = draft[tool]
+      .map((point) => toShown(point, photo))
+      .map(({ x, y }) => ({ x: x * box.width, y: y * box.height }));
     if (spots.length === 0) return [];
-    const grips = spots.length > MOST_GRIPS ? [] : spots.map(({ x, y }) => `M${x - arm} ${y}h${2 * arm}M${x} ${y - arm}v${2 * arm}`);
+    const grips =
+      spots.length > MOST_GRIPS
+        ? []
+        : spots.map(({ x, y }) => `M${x - arm} ${y}h${2 * arm}M${x} ${y - arm}v${2 * arm}`);
     const path = `M${spots.map(({ x, y }) => `${x} ${y}`).join('L')}${tool === 'outline' ? 'Z' : ''}${grips.join('')}`;
     return [
       { kind: 'path', path, color: SHADOW, lineWidth: 3.5 / magnification },
@@ -51,7 +56,15 @@ interface TracingCanvasProps {
   onPoints: (points: readonly Point[]) => void;
 }
 
-export function TracingCanvas({ photo, room, aspectRatio, draft, tool, onShape, onPoints }: TracingCanvasProps): ReactElement {
+export function TracingCanvas({
+  photo,
+  room,
+  aspectRatio,
+  draft,
+  tool,
+  onShape,
+  onPoints,
+}: TracingCanvasProps): ReactElement {
   const zoom = useZoom();
   const [moving, setMoving] = useState<readonly Point[] | null>(null);
   const spotOf = (onScreen: Point): Point => storedSpot(toStored(onScreen, photo));
@@ -77,7 +90,9 @@ export function TracingCanvas({ photo, room, aspectRatio, draft, tool, onShape, 
       move(onScreen) {
         const to = spotOf(onScreen);
         // The point keeps its distance from the finger, which would otherwise hide it.
-        points = grip ? withMoved(held, gripped, storedSpot({ x: grip.x + to.x - start.x, y: grip.y + to.y - start.y })) : withTrace(points, to, shown);
+        points = grip
+          ? withMoved(held, gripped, storedSpot({ x: grip.x + to.x - start.x, y: grip.y + to.y - start.y }))
+          : withTrace(points, to, shown);
         setMoving(points);
       },
       end(completed) {
@@ -90,7 +105,16 @@ export function TracingCanvas({ photo, room, aspectRatio, draft, tool, onShape, 
   const aim = useAim(zoom, tap);
   useShortcuts(tool ? aim.shortcuts : {});
   return (
-    <ZoomablePhoto media={photo} current size={room} zoom={zoom} onShape={onShape} doubleTap={!tool} onTap={tap} dragging={{ slop: DRAG_SLOP, start: startDrag }}>
+    <ZoomablePhoto
+      media={photo}
+      current
+      size={room}
+      zoom={zoom}
+      onShape={onShape}
+      doubleTap={!tool}
+      onTap={tap}
+      dragging={{ slop: DRAG_SLOP, start: startDrag }}
+    >
       {(box) => (
         <>
           <Overlay draft={moving && tool ? { ...draft, [tool]: moving } : draft} photo={photo} box={box} />

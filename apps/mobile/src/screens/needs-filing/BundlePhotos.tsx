@@ -12,7 +12,13 @@ import { MarkedPhoto } from './MarkedPhoto';
 const SHOWN_AT_FIRST = 8;
 
 /** One photo large enough to recognise the patient by, and the others to choose from. */
-export function BundlePhotos({ chart: { media, annotations }, selection }: { chart: Chart; selection: Selection }): ReactElement | null {
+export function BundlePhotos({
+  chart: { media, annotations },
+  selection,
+}: {
+  chart: Chart;
+  selection: Selection;
+}): ReactElement | null {
   const [chosenId, choose] = useState<string>();
   const [showAll, setShowAll] = useState(false);
   const chosen = media.find(({ id }) => id === chosenId) ?? media[0];

@@ -32,7 +32,15 @@ import { usePlacing } from './usePlacing';
 const SIDE_BY_SIDE_FROM = 760;
 const filingSchema = z.object({ patientId: z.string().min(1, 'Choose the patient') });
 
-function FilingChoices({ chart, bundle, selection }: { chart: Chart; bundle: Bundle; selection: Selection }): ReactElement {
+function FilingChoices({
+  chart,
+  bundle,
+  selection,
+}: {
+  chart: Chart;
+  bundle: Bundle;
+  selection: Selection;
+}): ReactElement {
   const { records } = useEngine();
   const navigation = useNavigation<Navigation>();
   const [deleting, setDeleting] = useState(false);
@@ -55,7 +63,11 @@ function FilingChoices({ chart, bundle, selection }: { chart: Chart; bundle: Bun
 
   return (
     <View className="gap-2">
-      <Form form={form} onSubmit={submit} submitLabel={only?.length ? `File ${formatMediaCount(only)} to this patient` : 'File to this patient'}>
+      <Form
+        form={form}
+        onSubmit={submit}
+        submitLabel={only?.length ? `File ${formatMediaCount(only)} to this patient` : 'File to this patient'}
+      >
         {owner ? (
           <Field label="Patient">
             <Card className="flex-row">
@@ -73,7 +85,12 @@ function FilingChoices({ chart, bundle, selection }: { chart: Chart; bundle: Bun
         )}
         {!owner && field.value === '' && (
           <View className="pb-3">
-            <Button label={scanning ? 'Stop scanning' : 'Scan wristband'} icon="barcode-outline" variant="tinted" onPress={() => setScanning(!scanning)} />
+            <Button
+              label={scanning ? 'Stop scanning' : 'Scan wristband'}
+              icon="barcode-outline"
+              variant="tinted"
+              onPress={() => setScanning(!scanning)}
+            />
             {scanning && (
               <View className="-mx-5">
                 <WristbandReader
@@ -90,15 +107,13 @@ function FilingChoices({ chart, bundle, selection }: { chart: Chart; bundle: Bun
         {placingFields}
       </Form>
       {!owner && chart.media.length > 1 && (
-        <Button label={selection.ids ? 'They are all of one patient' : 'They are of several patients'} variant="plain" onPress={selection.ids ? selection.end : selection.start} />
-      )}
-      {!owner && !only && (
         <Button
-          label="File to a new patient"
-          variant="tinted"
-          onPress={toNewPatient}
+          label={selection.ids ? 'They are all of one patient' : 'They are of several patients'}
+          variant="plain"
+          onPress={selection.ids ? selection.end : selection.start}
         />
       )}
+      {!owner && !only && <Button label="File to a new patient" variant="tinted" onPress={toNewPatient} />}
       <Button label="Delete" variant="plainDestructive" onPress={() => setDeleting(true)} />
       {deleting && <DeleteBundleDialog bundleId={bundle.id} onClose={() => setDeleting(false)} />}
     </View>
@@ -108,22 +123,22 @@ function FilingChoices({ chart, bundle, selection }: { chart: Chart; bundle: Bun
 function OpenBundle({ chart, bundle, beside }: { chart: Chart; bundle: Bundle; beside: boolean }): ReactElement {
   const selection = useSelection(chart.media);
   return (
-          <Screen
-            scroll
-            width={beside ? 'wide' : 'form'}
-            className={cx('px-5 pb-8 pt-2', beside && 'flex-row justify-center gap-8')}
-          >
-            {chart.media.length + chart.heldAnnotations.length + chart.comparisons.length > 0 && (
-              <View className={cx(beside && 'flex-1')}>
-                <BundlePhotos chart={chart} selection={selection} />
-                <HeldWork chart={chart} bundle={bundle} />
-              </View>
-            )}
-            <View className={cx(beside && 'max-w-form flex-1')}>
-              <BundleFacts chart={chart} bundle={bundle} />
-              <FilingChoices chart={chart} bundle={bundle} selection={selection} />
-            </View>
-          </Screen>
+    <Screen
+      scroll
+      width={beside ? 'wide' : 'form'}
+      className={cx('px-5 pb-8 pt-2', beside && 'flex-row justify-center gap-8')}
+    >
+      {chart.media.length + chart.heldAnnotations.length + chart.comparisons.length > 0 && (
+        <View className={cx(beside && 'flex-1')}>
+          <BundlePhotos chart={chart} selection={selection} />
+          <HeldWork chart={chart} bundle={bundle} />
+        </View>
+      )}
+      <View className={cx(beside && 'max-w-form flex-1')}>
+        <BundleFacts chart={chart} bundle={bundle} />
+        <FilingChoices chart={chart} bundle={bundle} selection={selection} />
+      </View>
+    </Screen>
   );
 }
 

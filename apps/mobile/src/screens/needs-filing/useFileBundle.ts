@@ -28,7 +28,8 @@ export function useFileBundle(bundleId: string): (patientId: string, filing?: Fi
     const { episodes } = await records.readChart(bundleId);
     await write.fileBundle(bundleId, patientId);
     for (const { id } of episodes) {
-      if (episodeId && id !== episodeId) await write.run('mergeEpisode', { intoEpisodeId: episodeId, phase }, { id, patientId });
+      if (episodeId && id !== episodeId)
+        await write.run('mergeEpisode', { intoEpisodeId: episodeId, phase }, { id, patientId });
     }
     haptic('success');
     toast(`Filed to ${name}`);

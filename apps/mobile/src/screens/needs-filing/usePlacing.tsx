@@ -20,7 +20,9 @@ export function usePlacing(bundle: Chart, patientId: string, files: readonly Med
   const { chart } = useChart(patientId || bundle.id);
   const [chosen, choose] = useState<{ patientId: string; episodeId?: string; phase?: string }>({ patientId });
   const own = chosen.patientId === patientId ? chosen : { patientId };
-  const isMadeUp = bundle.bundle?.reason === 'unidentified' || bundle.episodes.every(({ title, kind }) => title === 'Visit' && kind === 'monitoring');
+  const isMadeUp =
+    bundle.bundle?.reason === 'unidentified' ||
+    bundle.episodes.every(({ title, kind }) => title === 'Visit' && kind === 'monitoring');
   const [first] = files;
   if (!chart?.patient || chart.episodes.length === 0 || !first || !isMadeUp) return [{}, null];
 
@@ -37,7 +39,12 @@ export function usePlacing(bundle: Chart, patientId: string, files: readonly Med
       />
       {episode && (
         <Field label="Phase">
-          <SegmentedControl label="Phase" options={orAsTheyAre(MIXED, PHASE_CHOICES)} value={phase} onChange={(next) => choose({ ...own, phase: next })} />
+          <SegmentedControl
+            label="Phase"
+            options={orAsTheyAre(MIXED, PHASE_CHOICES)}
+            value={phase}
+            onChange={(next) => choose({ ...own, phase: next })}
+          />
         </Field>
       )}
     </>

@@ -18,7 +18,16 @@ export function ActionPill({ chart }: { chart: Chart }): ReactElement | null {
       {actions.map((action) => (
         <ActionButton key={action.label} action={action} className="min-w-14 shrink rounded-full px-1.5" />
       ))}
-      {canWrite && <Button label="Capture" icon="camera" variant="capture" size="small" className="ml-1 min-h-[50px]" onPress={() => navigate('Capture', { patientId: chart.id })} />}
+      {canWrite && (
+        <Button
+          label="Capture"
+          icon="camera"
+          variant="capture"
+          size="small"
+          className="ml-1 min-h-[50px]"
+          onPress={() => navigate('Capture', { patientId: chart.id })}
+        />
+      )}
     </FloatingPill>
   );
 }

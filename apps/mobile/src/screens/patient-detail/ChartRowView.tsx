@@ -22,10 +22,19 @@ import { VisitHeading } from './VisitHeading';
 function NoEpisodes({ patientId }: { patientId: string }): ReactElement {
   const { navigate } = useNavigation();
   const canWrite = useCan('writeCharts');
-  const message = canWrite ? 'Capture starts today’s episode with the first photo.' : 'Photos appear here as soon as a doctor takes them.';
+  const message = canWrite
+    ? 'Capture starts today’s episode with the first photo.'
+    : 'Photos appear here as soon as a doctor takes them.';
   return (
     <EmptyState icon="images-outline" title="No photos yet" message={message}>
-      {canWrite && <Button label="Start a mole map" icon="locate-outline" variant="plain" onPress={() => navigate('Capture', { patientId, overview: 'new' })} />}
+      {canWrite && (
+        <Button
+          label="Start a mole map"
+          icon="locate-outline"
+          variant="plain"
+          onPress={() => navigate('Capture', { patientId, overview: 'new' })}
+        />
+      )}
     </EmptyState>
   );
 }

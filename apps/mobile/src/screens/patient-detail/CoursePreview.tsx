@@ -26,7 +26,9 @@ export interface CourseGlance {
 
 export function glanceAt(chart: Chart, episode: Episode, course: Course, width: number): CourseGlance {
   const { sites, shotOf } = catalogueOf(chart);
-  const map = sites.map(({ record }) => shotOf(record?.overviewId)?.photo).find((photo) => photo?.episodeId === episode.id);
+  const map = sites
+    .map(({ record }) => shotOf(record?.overviewId)?.photo)
+    .find((photo) => photo?.episodeId === episode.id);
   const followed = map ? [] : course.rows.filter(({ byVisit, view, site }) => byVisit.size > 1 && (view ?? site.key));
   const measured = followed.filter(({ photos }) => trendOf(chart, photos));
   const rows = [...new Set([...measured, ...followed])].slice(0, Math.max(1, Math.floor(width / PAIR_WIDTH)));
@@ -45,16 +47,30 @@ interface CoursePreviewProps {
 }
 
 /** An episode opens with its baseline beside its latest visit, and that leads into the whole course. */
-export function CoursePreview({ chart, episode, glance: { course, map, pairs }, width }: CoursePreviewProps): ReactElement {
+export function CoursePreview({
+  chart,
+  episode,
+  glance: { course, map, pairs },
+  width,
+}: CoursePreviewProps): ReactElement {
   const { navigate } = useNavigation();
   const lists = useClinicLists();
   const [lead] = pairs;
-  const trend = lead && trendOf(chart, course.rows.filter(({ site }) => site === lead.row.site).flatMap(({ photos }) => photos));
+  const trend =
+    lead &&
+    trendOf(
+      chart,
+      course.rows.filter(({ site }) => site === lead.row.site).flatMap(({ photos }) => photos),
+    );
   const count = formatCount(course.visits.length, 'visit');
   return (
     <View className="border-b border-fill bg-surface">
       {map && <PinnedPhoto chart={chart} photo={map} width={width - 32} />}
-      <Touchable testID="open-course" onPress={() => navigate('Course', { patientId: episode.patientId, episodeId: episode.id })} className="px-4 web:hover:bg-accent/5">
+      <Touchable
+        testID="open-course"
+        onPress={() => navigate('Course', { patientId: episode.patientId, episodeId: episode.id })}
+        className="px-4 web:hover:bg-accent/5"
+      >
         <View className="flex-row gap-3">
           {pairs.map(({ row, photos }) => (
             <View key={row.key} testID="course-pair" className="max-w-[480px] flex-1 gap-1 pt-1">
@@ -62,7 +78,13 @@ export function CoursePreview({ chart, episode, glance: { course, map, pairs }, 
                 {photos.map((photo) => (
                   <View key={photo.id} className="flex-1" style={{ aspectRatio: cellShape(row) }}>
                     <Thumbnail media={photo} large />
-                    <Text variant="caption" weight="semibold" color="on-fill" numberOfLines={1} className="absolute bottom-1.5 left-1.5 max-w-[92%] overflow-hidden rounded-md bg-black/70 px-1.5 py-0.5">
+                    <Text
+                      variant="caption"
+                      weight="semibold"
+                      color="on-fill"
+                      numberOfLines={1}
+                      className="absolute bottom-1.5 left-1.5 max-w-[92%] overflow-hidden rounded-md bg-black/70 px-1.5 py-0.5"
+                    >
                       {describeVisit(episode, calendarDateOf(photo.capturedAt), photo.phase)}
                     </Text>
                   </View>

@@ -18,7 +18,9 @@ import { formatEpisodeDate } from '@/format/visit';
 function standingOf(episode: Episode): string {
   const date = formatEpisodeDate(episode);
   if (kindOf(episode) === 'planned') return `${date} · no date yet`;
-  return episode.procedureDate < today() ? `${date} · ${describeVisit(episode, today()).replace(/ \(.*/, '').toLowerCase()} today` : date;
+  return episode.procedureDate < today()
+    ? `${date} · ${describeVisit(episode, today()).replace(/ \(.*/, '').toLowerCase()} today`
+    : date;
 }
 
 export function EpisodeHeading({ chart, episode }: { chart: Chart; episode: Episode }): ReactElement {
@@ -28,10 +30,27 @@ export function EpisodeHeading({ chart, episode }: { chart: Chart; episode: Epis
   const [asking, setAsking] = useState<'menu' | 'removal' | null>(null);
   const ids = { patientId: episode.patientId, episodeId: episode.id };
   const actions = offered([
-    { label: kindOf(episode) === 'planned' ? 'Set the date, or edit' : 'Edit', icon: 'create-outline', onPress: () => navigate('EditEpisode', ids) },
-    chart.episodes.length > 1 && { label: 'Merge into another episode', icon: 'git-merge-outline', onPress: () => navigate('MergeEpisode', ids) },
-    { label: 'Move to another patient', icon: 'return-up-forward-outline', onPress: () => navigate('MoveEpisode', ids) },
-    !chart.media.some(({ episodeId }) => episodeId === episode.id) && { label: 'Remove', icon: 'trash-outline', destructive: true, onPress: () => setAsking('removal') },
+    {
+      label: kindOf(episode) === 'planned' ? 'Set the date, or edit' : 'Edit',
+      icon: 'create-outline',
+      onPress: () => navigate('EditEpisode', ids),
+    },
+    chart.episodes.length > 1 && {
+      label: 'Merge into another episode',
+      icon: 'git-merge-outline',
+      onPress: () => navigate('MergeEpisode', ids),
+    },
+    {
+      label: 'Move to another patient',
+      icon: 'return-up-forward-outline',
+      onPress: () => navigate('MoveEpisode', ids),
+    },
+    !chart.media.some(({ episodeId }) => episodeId === episode.id) && {
+      label: 'Remove',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => setAsking('removal'),
+    },
   ]);
   return (
     <View className="flex-row items-center rounded-t-card bg-surface pb-1 pl-4 pr-1 pt-2.5">
@@ -45,9 +64,24 @@ export function EpisodeHeading({ chart, episode }: { chart: Chart; episode: Epis
       </View>
       {canWrite && (
         <>
-          {chart.episodes.length > 1 && <IconButton icon="camera-outline" label={`Add photos to ${episode.title}`} onPress={() => navigate('Capture', ids)} />}
-          <IconButton icon="ellipsis-horizontal" label={`Edit episode ${episode.title}`} onPress={() => setAsking('menu')} />
-          <ActionSheet visible={asking === 'menu'} title={episode.title} actions={actions} onClose={() => setAsking(null)} />
+          {chart.episodes.length > 1 && (
+            <IconButton
+              icon="camera-outline"
+              label={`Add photos to ${episode.title}`}
+              onPress={() => navigate('Capture', ids)}
+            />
+          )}
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`Edit episode ${episode.title}`}
+            onPress={() => setAsking('menu')}
+          />
+          <ActionSheet
+            visible={asking === 'menu'}
+            title={episode.title}
+            actions={actions}
+            onClose={() => setAsking(null)}
+          />
         </>
       )}
       {asking === 'removal' && (

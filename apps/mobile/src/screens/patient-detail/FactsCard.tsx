@@ -27,11 +27,26 @@ export function FactsCard({ patient, oneLine }: { patient: Patient; oneLine: boo
       <Card className={cx(oneLine && 'flex-row')}>
         <View className={cx('flex-row py-2', oneLine && 'flex-1')}>
           <Fact label="MRN" warning={flag(DETAIL_LABELS.mrn)} value={patient.mrn} className={cx(COLUMN, 'flex-[4]')} />
-          <Fact label="Date of birth" warning={flag(DETAIL_LABELS.dob)} value={formatDate(patient.dob)} className={cx(LATER_COLUMN, 'flex-[4]')} />
-          <Fact label="Sex" warning={flag(DETAIL_LABELS.sex)} value={SEX_NAMES[patient.sex]} className={cx(LATER_COLUMN, 'flex-[3]')} />
+          <Fact
+            label="Date of birth"
+            warning={flag(DETAIL_LABELS.dob)}
+            value={formatDate(patient.dob)}
+            className={cx(LATER_COLUMN, 'flex-[4]')}
+          />
+          <Fact
+            label="Sex"
+            warning={flag(DETAIL_LABELS.sex)}
+            value={SEX_NAMES[patient.sex]}
+            className={cx(LATER_COLUMN, 'flex-[3]')}
+          />
         </View>
         {oneLine || flag(DETAIL_LABELS.diagnosisTitle) ? (
-          <Fact label="Diagnosis" warning={flag(DETAIL_LABELS.diagnosisTitle)} value={diagnosis || 'None recorded'} className={cx(COLUMN, 'border-fill py-2', oneLine ? 'flex-1 border-l' : 'border-t')} />
+          <Fact
+            label="Diagnosis"
+            warning={flag(DETAIL_LABELS.diagnosisTitle)}
+            value={diagnosis || 'None recorded'}
+            className={cx(COLUMN, 'border-fill py-2', oneLine ? 'flex-1 border-l' : 'border-t')}
+          />
         ) : (
           !!diagnosis && (
             <Text variant="subhead" selectable className={cx(COLUMN, 'border-t border-fill py-1.5')}>

@@ -79,7 +79,11 @@ function OpenChart({ chart, patient, room }: { chart: Chart; patient: Patient; r
       </View>
       <PatientChart chart={chart} patient={patient} selection={selection} room={room} onNameHidden={setNameHidden} />
       {!selection.ids && (
-        <View pointerEvents="box-none" className="absolute inset-x-0 items-center" style={{ bottom: bottom + ABOVE_THE_PILL }}>
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-0 items-center"
+          style={{ bottom: bottom + ABOVE_THE_PILL }}
+        >
           <PendingBadge />
         </View>
       )}

@@ -37,7 +37,11 @@ export function useChartMenu({ id: patientId, media }: Chart, selection: Selecti
     },
     canWrite &&
       media.length > 0 && { label: 'Select photos', icon: 'checkmark-circle-outline', onPress: selection.start },
-    canWrite && { label: 'Mole map', icon: 'locate-outline', onPress: () => navigate('Capture', { patientId, overview: 'new' }) },
+    canWrite && {
+      label: 'Mole map',
+      icon: 'locate-outline',
+      onPress: () => navigate('Capture', { patientId, overview: 'new' }),
+    },
     canWrite && {
       label: 'Merge duplicate',
       icon: 'git-merge-outline',
@@ -69,7 +73,12 @@ export function useSelectionActions({ id: patientId }: Chart, { media }: Selecti
       icon: 'compare',
       onPress: () => navigate('Compare', { patientId, beforeId: before.id, afterId: after.id }),
     },
-    media.length === 1 && before?.kind === 'photo' && { label: 'Lesions', icon: 'locate-outline', onPress: () => navigate('Capture', { patientId, overview: before.id }) },
+    media.length === 1 &&
+      before?.kind === 'photo' && {
+        label: 'Lesions',
+        icon: 'locate-outline',
+        onPress: () => navigate('Capture', { patientId, overview: before.id }),
+      },
     media.length > 0 && {
       label: 'Refile',
       icon: 'folder-open-outline',

@@ -55,8 +55,12 @@ export function chartRows(chart: Chart, { columns, width }: ChartShape): ChartRo
     rows.push({ type: 'episode', key: episode.id, episode });
     const glance = glanceAt(chart, episode, courseOf(chart, episode.id), width);
     if (glance.course.rows.length > 0) rows.push({ type: 'course', key: `${episode.id}/course`, episode, glance });
-    const notes = groupBy(chart.records.visitNote.filter((note) => note.episodeId === episode.id && note.text !== ''), ({ date }) => date);
-    const noteRows = (some: readonly VisitNote[] = []): ChartRow[] => some.map((note) => ({ type: 'note', key: note.id, note }));
+    const notes = groupBy(
+      chart.records.visitNote.filter((note) => note.episodeId === episode.id && note.text !== ''),
+      ({ date }) => date,
+    );
+    const noteRows = (some: readonly VisitNote[] = []): ChartRow[] =>
+      some.map((note) => ({ type: 'note', key: note.id, note }));
     for (const visit of visits) {
       rows.push(...visitRows(episode, visit, columns), ...noteRows(notes.get(visit.date)));
       notes.delete(visit.date);

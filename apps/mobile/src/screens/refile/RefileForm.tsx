@@ -24,7 +24,15 @@ import type { Navigation } from '@/navigation/routes';
 import { haptic } from '@/platform/haptics';
 import { ChoiceField } from './ChoiceField';
 import { episodeChoice, orAsTheyAre, PHASE_CHOICES, SIDE_CHOICES, viewChoices } from './choices';
-import { afterMoves, correctionsOf, NONE, OWN_EPISODES, refileFormSchema, sideAfterView, valuesOf } from './refile-values';
+import {
+  afterMoves,
+  correctionsOf,
+  NONE,
+  OWN_EPISODES,
+  refileFormSchema,
+  sideAfterView,
+  valuesOf,
+} from './refile-values';
 import type { RefileValues } from './refile-values';
 import { SiteChips } from './SiteChips';
 
@@ -59,7 +67,17 @@ function Chosen({ chart: { patient }, media, moves, onMove }: ChosenProps): Reac
         {`${formatMediaCount(media)}, now in the chart of ${patient?.fullName}`}
       </Text>
       {media.some(({ kind }) => kind === 'photo') &&
-        MOVES.map(({ move, icon, label }) => <Button key={move} label={label} icon={icon} variant="grey" size="small" className="grow" onPress={() => onMove(move)} />)}
+        MOVES.map(({ move, icon, label }) => (
+          <Button
+            key={move}
+            label={label}
+            icon={icon}
+            variant="grey"
+            size="small"
+            className="grow"
+            onPress={() => onMove(move)}
+          />
+        ))}
     </View>
   );
 }
@@ -79,7 +97,11 @@ export function RefileForm({ chart, media: live }: RefileFormProps): ReactElemen
   const target = useChart(patientId || chart.id).chart;
   const sources = chart.episodes.filter(({ id }) => media.some((file) => file.episodeId === id));
   const episodes = target?.episodes.map(episodeChoice) ?? [];
-  const own = { value: OWN_EPISODES, label: sources.length > 1 ? 'Their own episodes' : 'Their own episode', detail: sources.map(({ title }) => title).join(', ') };
+  const own = {
+    value: OWN_EPISODES,
+    label: sources.length > 1 ? 'Their own episodes' : 'Their own episode',
+    detail: sources.map(({ title }) => title).join(', '),
+  };
 
   function set(field: Exclude<keyof RefileValues, 'moves'>, value: string): void {
     form.setValue(field, value, { shouldDirty: true, shouldValidate: isSubmitted });
@@ -97,7 +119,12 @@ export function RefileForm({ chart, media: live }: RefileFormProps): ReactElemen
 
   return (
     <FormScreen form={form} onSubmit={submit} submitLabel="Refile">
-      <Chosen chart={chart} media={media} moves={moves} onMove={(move) => form.setValue('moves', [...moves, move], { shouldDirty: true })} />
+      <Chosen
+        chart={chart}
+        media={media}
+        moves={moves}
+        onMove={(move) => form.setValue('moves', [...moves, move], { shouldDirty: true })}
+      />
       <PatientPicker
         label="Patient"
         patientId={patientId}
@@ -139,7 +166,13 @@ export function RefileForm({ chart, media: live }: RefileFormProps): ReactElemen
           set('view', id);
         }}
       />
-      <FormTextField control={control} name="bodySite" label="Body site" placeholder={media.some(({ bodySite }) => bodySite) && !opened.bodySite ? 'As they are' : undefined} autoComplete="off" />
+      <FormTextField
+        control={control}
+        name="bodySite"
+        label="Body site"
+        placeholder={media.some(({ bodySite }) => bodySite) && !opened.bodySite ? 'As they are' : undefined}
+        autoComplete="off"
+      />
       <FormSegmentedField control={control} name="side" label="Side" options={orAsTheyAre(opened.side, SIDE_CHOICES)} />
       <SiteChips
         label="Sites in the chart"
@@ -149,7 +182,13 @@ export function RefileForm({ chart, media: live }: RefileFormProps): ReactElemen
           if (!sideOfView(view)) set('side', side ?? NONE);
         }}
       />
-      <FormDateField control={control} name="date" label="Date taken" max={today()} hint="The record keeps the first date too." />
+      <FormDateField
+        control={control}
+        name="date"
+        label="Date taken"
+        max={today()}
+        hint="The record keeps the first date too."
+      />
     </FormScreen>
   );
 }

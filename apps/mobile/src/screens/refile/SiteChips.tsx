@@ -20,7 +20,14 @@ export function SiteChips({ label, sites, onChoose }: SiteChipsProps): ReactElem
     <Field label={label}>
       <View className="flex-row flex-wrap gap-2">
         {sites.slice(0, MOST_OFFERED).map((site) => (
-          <Button key={site.key} label={describeSite(site)} variant="grey" size="small" className="max-w-full" onPress={() => onChoose(site)} />
+          <Button
+            key={site.key}
+            label={describeSite(site)}
+            variant="grey"
+            size="small"
+            className="max-w-full"
+            onPress={() => onChoose(site)}
+          />
         ))}
       </View>
     </Field>

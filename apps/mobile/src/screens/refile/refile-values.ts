@@ -1,4 +1,14 @@
-import { afterFlip, afterTurn, bodySiteSchema, calendarDateOf, groupBy, phaseSchema, reasonSchema, sideOfView, sideSchema } from '@clinic-photos/domain';
+import {
+  afterFlip,
+  afterTurn,
+  bodySiteSchema,
+  calendarDateOf,
+  groupBy,
+  phaseSchema,
+  reasonSchema,
+  sideOfView,
+  sideSchema,
+} from '@clinic-photos/domain';
 import type { Media, Oriented, Refile } from '@clinic-photos/domain';
 import { z } from 'zod';
 import { today } from '@/format/dates';
@@ -29,7 +39,10 @@ export function refileFormSchema(opened: RefileValues): typeof fieldsSchema {
   const isKept = (date: string): boolean => date === opened.date || date === '';
   return fieldsSchema
     .refine(({ date }) => isKept(date) || date >= '1900', { path: ['date'], error: 'The date cannot be before 1900' })
-    .refine(({ date }) => isKept(date) || date <= today(), { path: ['date'], error: 'The date cannot be in the future' })
+    .refine(({ date }) => isKept(date) || date <= today(), {
+      path: ['date'],
+      error: 'The date cannot be in the future',
+    })
     .refine(({ patientId, reason }) => patientId === opened.patientId || reasonSchema.safeParse(reason).success, {
       path: ['reason'],
       error: 'Give the reason for the change of patient, in up to 500 characters',
@@ -60,14 +73,21 @@ export function sideAfterView(before: RefileValues, view: string): string {
 }
 
 export function afterMoves(photo: Oriented, moves: RefileValues['moves']): Oriented {
-  return moves.reduce<Oriented>((now, move) => (move === 'flip' ? afterFlip(now) : afterTurn(now, move === 'left' ? -1 : 1)), photo);
+  return moves.reduce<Oriented>(
+    (now, move) => (move === 'flip' ? afterFlip(now) : afterTurn(now, move === 'left' ? -1 : 1)),
+    photo,
+  );
 }
 
 /**
  * Only what was changed, so that a colleague's correction of another field survives. A new date keeps each file's time
  * of day, and a turn starts from how each is shown, so the files may need more than one correction between them.
  */
-export function correctionsOf(opened: RefileValues, saved: RefileValues, media: readonly Media[]): [Media[], Correction][] {
+export function correctionsOf(
+  opened: RefileValues,
+  saved: RefileValues,
+  media: readonly Media[],
+): [Media[], Correction][] {
   const changed = (field: keyof RefileValues): boolean => saved[field] !== opened[field];
   const common: Correction = {
     ...(changed('patientId') && { patientId: saved.patientId, reason: saved.reason }),
@@ -76,7 +96,10 @@ export function correctionsOf(opened: RefileValues, saved: RefileValues, media: 
     ...(changed('view') && { view: saved.view === NONE ? null : saved.view }),
     ...(changed('bodySite') && { bodySite: saved.bodySite || null }),
     // With a site, the side is the site's, and a profile among the files keeps its own.
-    ...(changed('side') && { side: sideSchema.safeParse(saved.side).data ?? null, ...(media.length > 1 && !changed('view') && { siteId: null }) }),
+    ...(changed('side') && {
+      side: sideSchema.safeParse(saved.side).data ?? null,
+      ...(media.length > 1 && !changed('view') && { siteId: null }),
+    }),
   };
   function ownOf(file: Media): Correction {
     const { rotation, flipped } = afterMoves(file, saved.moves);
@@ -86,7 +109,11 @@ export function correctionsOf(opened: RefileValues, saved: RefileValues, media: 
       ...(isTurned && { rotation: rotation ?? 0, flipped: !!flipped }),
     };
   }
-  const own = [...groupBy(media, (file) => JSON.stringify(ownOf(file))).values()].map((files): [Media[], Correction] => [files, ownOf(files[0])]);
+  const own = [...groupBy(media, (file) => JSON.stringify(ownOf(file))).values()].map(
+    (files): [Media[], Correction] => [files, ownOf(files[0])],
+  );
   // A change of patient comes last, since the others name the chart that the doctor saw.
-  return [...own, [[...media], common] as [Media[], Correction]].filter(([, correction]) => Object.keys(correction).length > 0);
+  return [...own, [[...media], common] as [Media[], Correction]].filter(
+    ([, correction]) => Object.keys(correction).length > 0,
+  );
 }

@@ -26,7 +26,9 @@ export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown 
     'Upload state': useUploadLook(media).label,
     Captured: withZone(media.capturedAt),
     'First dated': firstDate && withZone(firstDate),
-    Shown: isAsTaken(media) ? null : [media.flipped && 'Flipped', media.rotation && `Turned ${media.rotation}°`].filter(Boolean).join(' · '),
+    Shown: isAsTaken(media)
+      ? null
+      : [media.flipped && 'Flipped', media.rotation && `Turned ${media.rotation}°`].filter(Boolean).join(' · '),
     'Received by the server': media.receivedAt && withZone(media.receivedAt),
     'File name': media.fileName,
     Pixels: media.width && media.height ? `${media.width} × ${media.height}` : null,

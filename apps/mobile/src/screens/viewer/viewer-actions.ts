@@ -44,7 +44,12 @@ export function useViewerActions(chart: Chart, media: Media, onExport: () => voi
         icon: 'pencil-outline',
         onPress: () => navigate('PhotoEditor', { patientId, mediaId: id }),
       },
-    photo && (canWrite || sizesOf(chart).has(id)) && { label: 'Measure', icon: 'resize-outline', onPress: () => navigate('Measure', { patientId, mediaId: id }) },
+    photo &&
+      (canWrite || sizesOf(chart).has(id)) && {
+        label: 'Measure',
+        icon: 'resize-outline',
+        onPress: () => navigate('Measure', { patientId, mediaId: id }),
+      },
     canWrite && {
       label: 'Refile',
       icon: 'folder-open-outline',
