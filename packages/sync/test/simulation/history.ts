@@ -147,7 +147,7 @@ export async function simulate({ histories, seed, path = '', restoreOneIn = 3, t
       unbiased: true,
     });
     if (failed) {
-      const replay = `SIMULATION_SEED=${seed} SIMULATION_PATH=${counterexamplePath} SIMULATION_HISTORIES=1`;
+      const replay = `SIMULATION_SEED=${seed} SIMULATION_PATH=${counterexamplePath} SIMULATION_RESTORE_ONE_IN=${restoreOneIn} SIMULATION_HISTORIES=1`;
       throw Object.assign(errorInstance, { message: `${errorInstance.message}\nReplay with ${replay}` });
     }
   } finally {

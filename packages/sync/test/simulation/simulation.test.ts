@@ -3,7 +3,7 @@ import { simulate, tourOperations } from './history';
 import { sharedHospital } from '../../../../apps/server/test/support/test-storage';
 import { OPERATION_NAMES } from './deeds';
 
-const { SIMULATION_HISTORIES, SIMULATION_SEED, SIMULATION_PATH: path } = process.env;
+const { SIMULATION_HISTORIES, SIMULATION_SEED, SIMULATION_RESTORE_ONE_IN, SIMULATION_PATH: path } = process.env;
 const histories = Number(SIMULATION_HISTORIES ?? (sharedHospital ? 8 : 35));
 const seed = Number(SIMULATION_SEED ?? (sharedHospital ? 2 : 1));
 
@@ -11,7 +11,7 @@ test(
   `no photo or edit is lost, doubled or misfiled in ${histories} histories`,
   { timeout: 60_000 + histories * 10_000 },
   async () => {
-    await simulate({ histories, seed, path });
+    await simulate({ histories, seed, path, restoreOneIn: Number(SIMULATION_RESTORE_ONE_IN ?? 3) });
   },
 );
 
