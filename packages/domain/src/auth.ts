@@ -2,6 +2,7 @@ import { hmac } from '@noble/hashes/hmac';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { z } from 'zod';
+import { receiptsSchema } from './changes';
 import { deviceFieldsSchema, deviceProofSchema, deviceStandingSchema } from './device';
 import { idSchema, lineSchema } from './fields';
 import { roleSchema } from './roles';
@@ -61,7 +62,9 @@ export type Recovery = z.infer<typeof recoverySchema>;
 
 export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(500) });
 
-export const sessionEndSchema = z.object({ sessionId: idSchema });
+/** With the receipts of the work that it delivered, a session ends only if the server still has all of that. */
+export const sessionEndSchema = receiptsSchema.partial().extend({ sessionId: idSchema });
+export const sessionEndedSchema = z.object({ ended: z.boolean() });
 
 /** With `userId`, the answer also says how that user's session on the device stands. */
 export const standingQuestionSchema = deviceProofSchema.extend({ userId: idSchema.optional() });

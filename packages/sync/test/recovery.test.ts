@@ -135,6 +135,26 @@ test('a file that a full device gave up and the server then lost says so, and ca
   });
 });
 
+test("a signed-out doctor's photo that the server took and then lost is sent again under the next user", async () => {
+  const { ward, phone, desk, chart } = await wardWithChart({ embedded: true });
+  await ward.signedInDevice('phone', 'therapist', 'therapist');
+  const putBack = await copyData(ward);
+  await Promise.all([phone.goOffline(), desk.goOffline()]);
+  const shot = await shoot(phone, chart);
+  await phone.engine.session.signOut();
+  phone.intercept = ({ line }, pass) => (line === 'POST /auth/end-session' ? Promise.reject(new Error('Cut')) : pass());
+  phone.goOnline();
+  await phone.untilSent();
+  await putBack();
+
+  let isAsked = false;
+  phone.intercept = ({ line }, pass) => pass().finally(() => (isAsked ||= line === 'POST /auth/end-session'));
+  await phone.restart();
+  await until(() => isAsked);
+  await ward.signIn(phone, 'therapist', 'therapist');
+  await expectOnServer(ward, shot);
+});
+
 test('a damaged chart on the device keeps no other from being resent', async () => {
   const { ward, phone, desk, chart } = await wardWithChart({ embedded: true });
   const putBack = await copyData(ward);

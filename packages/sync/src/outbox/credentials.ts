@@ -1,7 +1,9 @@
+import { MAX_RECEIPTS, sessionEndedSchema } from '@clinic-photos/domain';
 import { jwtDecode } from 'jwt-decode';
 import { decodeJson, encodeJson, fromBase64, toBase64 } from '../bytes';
 import { ApiError } from '../errors';
 import type { Connection } from '../net/connection';
+import { readJson } from '../net/transport';
 import type { DurableStore } from '../ports';
 import { Emitter } from '../signals';
 import { deletions, type DeviceKey, openSealed } from '../storage/sealed-store';
@@ -65,21 +67,20 @@ export class UploadCredentials {
   /** Ends, here and on the server, the token of each past session that has nothing left to send. */
   async endSpent(current: Holder | null, entries: readonly Entry[], key: DeviceKey | null): Promise<void> {
     const inUse = current && this.find(current);
-    const spent: { credential: Credential; isEmpty: boolean }[] = [];
+    const spent: { credential: Credential; receipts: string[] }[] = [];
     for (const credential of [...this.held.values()].filter((held) => held !== inUse)) {
       const carried = entries.filter(({ envelope }) => this.find(envelope) === credential);
-      const isEmpty = carried.length === 0;
       if (carried.some(isUnsent)) await this.revive(credential, key);
-      else if (isEmpty || credential.sealedToken) {
+      else if (carried.length === 0 || credential.sealedToken) {
         const erased = { ...credential, token: null };
         if (credential.token) await this.save(erased);
-        spent.push({ credential: erased, isEmpty });
+        spent.push({ credential: erased, receipts: carried.map(({ receipt }) => receipt?.point ?? '') });
       }
     }
     if (!this.connection.online) return;
-    for (const { credential, isEmpty } of spent) {
-      if (!credential.ended) await this.endOnServer(credential);
-      if (isEmpty) await this.drop(credential);
+    for (const { credential, receipts } of spent) {
+      if (!credential.ended && !(await this.endOnServer(credential, receipts))) continue;
+      if (receipts.length === 0) await this.drop(credential);
       else if (!credential.ended) await this.save({ ...credential, ended: true });
     }
   }
@@ -97,10 +98,17 @@ export class UploadCredentials {
     this.gained.emit();
   }
 
-  private async endOnServer({ sessionId }: Credential): Promise<void> {
-    await this.connection.send({ path: '/auth/end-session', body: { sessionId } }).catch((error: unknown) => {
-      if (!(error instanceof ApiError) || error.status >= 500) throw error;
-    });
+  /** False where the server has lost, or cannot yet vouch for, some of what the token delivered. */
+  private async endOnServer({ sessionId }: Credential, receipts: string[]): Promise<boolean> {
+    if (receipts.length > MAX_RECEIPTS) return false;
+    try {
+      const reply = await this.connection.send({ path: '/auth/end-session', body: { sessionId, receipts } });
+      return readJson(reply, sessionEndedSchema).ended;
+    } catch (error) {
+      // A server of release 0.1.0 has no such call.
+      if (error instanceof ApiError && error.status === 404) return true;
+      throw error;
+    }
   }
 
   private async save(credential: Credential): Promise<void> {

@@ -9,6 +9,11 @@ vi.mock('../../../../apps/server/src/features/accounts/auth/passwords', () => ({
 }));
 // It runs on the real clock, and would move the point at which a server dies.
 vi.mock('../../../../apps/server/src/features/oversight/audit/keep-signed', () => ({ keepHeadsSigned: () => {} }));
+// Its timers wait for a socket, which an injected request lacks, and would keep every crashed server in memory.
+vi.mock('../../../../apps/server/src/http/stalls', async (real) => ({
+  ...(await real()),
+  dropStalledBodies: () => {},
+}));
 
 const TOKEN_SECONDS = 24 * 60 * 60;
 /** Long enough for an answer that did not wait for the commit to get out. */

@@ -5,6 +5,7 @@ import {
   ownStandingSchema,
   recoverySchema,
   refreshSchema,
+  sessionEndedSchema,
   sessionEndSchema,
   setupSchema,
   signingSchema,
@@ -118,13 +119,10 @@ export const authRoutes: Feature = (api, services) => {
       schema: {
         summary: 'End a session and its upload token',
         body: sessionEndSchema,
-        response: { 200: z.object({}) },
+        response: { 200: sessionEndedSchema },
       },
     },
-    async ({ body }) => {
-      await endSession(db, body.sessionId);
-      return {};
-    },
+    async ({ body }) => ({ ended: await endSession(db, body.sessionId, body.receipts) }),
   );
 
   api.post(

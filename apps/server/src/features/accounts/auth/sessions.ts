@@ -16,6 +16,7 @@ import { deviceKeyOf } from '../devices/device-key';
 import { updateDevice } from '../devices/store';
 import { getAccount } from '../staff/store';
 import { getRecord } from '../../../storage/records/store';
+import { isInHistory } from '../../../storage/records/history';
 import type { Services } from '../../services';
 import type { StaffWrite } from '../../../storage/writes/write';
 import { currentRole, invalidToken, isSignedIn } from './caller';
@@ -88,8 +89,13 @@ export async function endSessions({ db, clinicId }: Scope, userId: string): Prom
 }
 
 /** Ends all of a session's tokens, the upload token too. Only someone who has held one knows its id. */
-export async function endSession(db: Db, id: string): Promise<void> {
+export async function endSession(db: Db, id: string, receipts: readonly string[] = []): Promise<boolean> {
+  const session = await db.selectFrom('sessions').select('clinicId').where('id', '=', id).executeTakeFirst();
+  if (!session) return true;
+  // After a restore, the token is still needed to send that work again.
+  for (const receipt of receipts) if (!(await isInHistory({ db, ...session }, receipt))) return false;
   await db.updateTable('sessions').set({ refreshHash: ENDED, successorHash: null }).where('id', '=', id).execute();
+  return true;
 }
 
 /** For a locked device, which cannot open its tokens to try them. It learns only of the user who signed in on it last. */
