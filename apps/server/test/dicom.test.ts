@@ -3,7 +3,8 @@ import { decodeDicomFrame, MAX_DICOM_TAGS, mediaSchema } from '@clinic-photos/do
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { hasSharedData, NO_SHARED_DATA, sharedFile } from '../../../e2e/support/pictures';
-import { assertFrameIsExpected, dicomFile, words } from '../../../packages/domain/test/dicom-files';
+import { assertFrameIsExpected, dicomFile, element, words } from '../../../packages/domain/test/dicom-files';
+import { flatPicture } from '../../../packages/domain/test/picture-files';
 import { addChart, addMedia, drawPicture, refusal, useWorld } from './fixtures';
 
 const world = useWorld();
@@ -43,6 +44,16 @@ test('a file that cannot be shown is stored whole and says why, and the next one
   const events = await world.admin.get(`/audit-events?patientId=${sound.patientId}&action=download`);
   expect(events.items).toMatchObject([{ targetId: sound.id }]);
   expect(await askFrame(await upload(jpeg, 'photo'))).toMatchObject(refusal(404, 'not_found'));
+});
+
+test('a JPEG image gets its true colours, whichever space its header states', async () => {
+  const subsampled = await flatPicture([201, 80, 71]).jpeg({ quality: 100 }).toBuffer();
+  for (const photometric of ['RGB', 'YBR_FULL_422']) {
+    const more = [element(0x00280002, 'US', words(3))];
+    const image = { syntax: JPEG, photometric, columns: 64, rows: 48, bits: [8, 8], more, pixels: [even(subsampled)] };
+    const { samples } = decodeDicomFrame((await askFrame(await upload(dicomFile(image)))).body);
+    expect([...samples.subarray(0, 3)]).toEqual([201, 80, 71].map((level) => expect.closeTo(level, -0.7)));
+  }
 });
 
 test('a record with as many tags as are allowed is still one that devices can read', async () => {

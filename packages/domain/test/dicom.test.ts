@@ -37,6 +37,24 @@ function deflated(file) {
   return Buffer.concat([fileHead(`${EXPLICIT}.99`), deflateRawSync(dataset, { level: 1 })]);
 }
 
+test('an enhanced image takes its spacing, rescale and window from the first frame’s functional groups', async () => {
+  const group = (tag, ...elements) => element(tag, 'SQ', item(Buffer.concat(elements)));
+  const shared = group(
+    0x52009229,
+    group(0x00289110, element(0x00280030, 'DS', '0.5\\1')),
+    group(0x00289145, element(0x00281052, 'DS', '-1000'), element(0x00281053, 'DS', '2')),
+  );
+  const frames = ['-699.5', '900'].map((center) => item(group(0x00289132, ...windowTags(center, '201'))));
+  const frame = await frameOf(dicomFile({ more: [shared, delimited(0x52009230, 'SQ', frames)] }));
+  expect(frame).toMatchObject({ aspectRatio: 2, slope: 2, intercept: -1000 });
+  expect(greysOf(frame)).toEqual([0, 0, 255, 255]);
+});
+
+test('a sigmoid window has soft ends, also once it has travelled', async () => {
+  const more = [...windowTags('100', '200'), element(0x00281056, 'CS', 'SIGMOID')];
+  expect(greysOf(decodeDicomFrame(encodeDicomFrame(await frameOf(dicomFile({ more })))))).toEqual([30, 128, 225, 250]);
+});
+
 test.for([
   ['with no window, the values span black to white', {}, [0, 85, 170, 255]],
   ['the first of the file’s windows is used', { more: windowTags('150.5\\9', '201\\9') }, [0, 64, 191, 255]],

@@ -20,6 +20,8 @@ export const frameFactsSchema = z.object({
   /** The least value is white, as on film. */
   inverted: z.boolean(),
   window: windowSchema,
+  /** The window has soft ends. */
+  sigmoid: z.boolean().optional(),
   /** The file's own brightnesses, from one end of the window to the other. */
   curve: z.array(z.number()).nullable(),
 });
@@ -37,13 +39,16 @@ export interface RgbaPicture {
 
 const WIDEST_WINDOW_FACTOR = 64;
 
-/** The brightness of every possible sample, by the standard's linear window. */
+/** The brightness of every possible sample, by the standard's linear or sigmoid window. */
 export function brightnessTable(frame: DicomFrame, { center, width }: DicomWindow): Uint8ClampedArray {
-  const { slope, intercept, inverted, curve, channels } = frame;
+  const { slope, intercept, inverted, curve, sigmoid, channels } = frame;
   // The standard counts in whole values, which would leave nothing of a window narrower than one.
   const [middle, span] = width > 1 ? [center - 0.5, width - 1] : [center, width];
   return new Uint8ClampedArray(channels === 3 ? 0x100 : 0x10000).map((_zero, sample) => {
-    const share = Math.min(1, Math.max(0, (sample * slope + intercept - middle) / span + 0.5));
+    const value = sample * slope + intercept;
+    const share = sigmoid
+      ? 1 / (1 + Math.exp((-4 * (value - center)) / width))
+      : Math.min(1, Math.max(0, (value - middle) / span + 0.5));
     const brightness = curve?.[Math.round(share * (curve.length - 1))] ?? share * 255;
     return inverted ? 255 - brightness : brightness;
   });

@@ -11,7 +11,7 @@ import { lookUp, tableIn } from './tables';
 import { numberOf, TAG, textOf } from './tags';
 
 type Picture = Pick<DicomFrame, 'width' | 'height' | 'channels' | 'samples' | 'reduced'>;
-type Tone = Pick<DicomFrame, 'slope' | 'intercept' | 'inverted' | 'window' | 'curve'>;
+type Tone = Pick<DicomFrame, 'slope' | 'intercept' | 'inverted' | 'window' | 'sigmoid' | 'curve'>;
 
 const UNCOMPRESSED: readonly string[] = [...Object.values(SYNTAX), ...DEFLATED_SYNTAXES];
 const BAND_PIXELS = 512 * 1024;
@@ -84,7 +84,8 @@ function greyTone(header: DicomHeader, layout: PixelLayout, { samples }: Picture
   const tone = { slope, intercept, inverted, curve: null };
 
   const [center, width] = [numberOf(dataset, TAG.windowCenter), numberOf(dataset, TAG.windowWidth)];
-  if (center !== null && width !== null && width > 0) return { ...tone, window: { center, width } };
+  const shape = textOf(dataset, TAG.windowFunction) === 'SIGMOID' && { sigmoid: true };
+  if (center !== null && width !== null && width > 0) return { ...tone, ...shape, window: { center, width } };
   const table = tableIn(header, TAG.displayTable);
   if (!table) return { ...tone, window: windowSpanning(samples, slope, intercept) };
   const { first, entries, top } = table;

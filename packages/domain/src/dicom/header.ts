@@ -20,6 +20,12 @@ const META_AT = PREAMBLE_BYTES + 4;
 const PIXEL_DATA = 0x7fe00010;
 const STANDARD_SYNTAX = /^1\.2\.840\.10008\./;
 const WANTED = new Map(Object.values(TAG).map((tag) => [parseInt(tag, 16), tag]));
+/** Those that all frames share, and each frame's own. */
+const FUNCTIONAL_GROUPS = [0x52009229, 0x52009230];
+/** Pixel measures, the window, and the rescale. */
+const DRAWING_GROUPS = [0x00289110, 0x00289132, 0x00289145];
+const ITEM = 0xfffee000;
+const ITEM_END = 0xfffee00d;
 const MAX_ELEMENT_BYTES = 1024 * 1024;
 
 const hasPreamble = (head: Uint8Array): boolean => ascii(head.subarray(PREAMBLE_BYTES, META_AT)) === 'DICM';
@@ -44,13 +50,27 @@ class DatasetReader {
   }
 
   /** Resolves to where the element ends. */
-  async take(walker: ElementWalker, element: DicomElement, encoding: Encoding): Promise<number> {
+  async take(walker: ElementWalker, element: DicomElement, encoding: Encoding, depth = 0): Promise<number> {
     const end = await walker.endOf(element, encoding);
     const tag = WANTED.get(element.tag);
-    if (tag && !this.dataset[tag] && end - element.start <= MAX_ELEMENT_BYTES) {
+    if (tag && (depth > 0 || !this.dataset[tag]) && end - element.start <= MAX_ELEMENT_BYTES) {
       this.parse(tag, await walker.read(element.start, end - element.start), encoding);
     }
+    if ([FUNCTIONAL_GROUPS, DRAWING_GROUPS][depth]?.includes(element.tag) && end > element.valueAt) {
+      await this.takeFirstItem(walker, element, encoding, depth + 1);
+    }
     return end;
+  }
+
+  /** An enhanced image says how it is drawn two sequences deep, and that outweighs the top level. */
+  private async takeFirstItem(walker: ElementWalker, { vr, valueAt }: DicomElement, outer: Encoding, depth: number): Promise<void> {
+    const encoding = vr === 'UN' ? SYNTAX.implicit : outer;
+    const item = await walker.elementAt(valueAt, encoding);
+    const end = item.tag === ITEM ? item.valueAt + (item.length ?? Infinity) : 0;
+    for (let at = item.valueAt; at < end; ) {
+      const element = await walker.elementAt(at, encoding);
+      at = element.tag === ITEM_END ? end : await this.take(walker, element, encoding, depth);
+    }
   }
 
   private parse(tag: string, bytes: Uint8Array, encoding: Encoding): void {

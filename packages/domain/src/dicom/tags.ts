@@ -1,13 +1,17 @@
 import type { Dataset } from './libraries';
 
-/** The top-level elements that are read. All others are stepped over. */
+/** The elements that are read, at the top level and in the first frame's functional groups. All others are stepped over. */
 export const TAG = {
+  storageClass: '00020002',
   syntax: '00020010',
   characterSet: '00080005',
   studyDate: '00080020',
+  studyTime: '00080030',
   modality: '00080060',
+  utcOffset: '00080201',
   patientName: '00100010',
   patientId: '00100020',
+  birthDate: '00100030',
   samplesPerPixel: '00280002',
   photometric: '00280004',
   planar: '00280006',
@@ -23,6 +27,7 @@ export const TAG = {
   windowWidth: '00281051',
   intercept: '00281052',
   slope: '00281053',
+  windowFunction: '00281056',
   paletteDescriptor: '00281101',
   redPalette: '00281201',
   greenPalette: '00281202',
