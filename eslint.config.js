@@ -23,7 +23,7 @@ const ANOTHER_WORKSPACE_BY_PATH = {
 
 function importsOnly(workspaces, ...forbidden) {
   const others = {
-    regex: `^@clinic-photos/(?!(${workspaces.join('|')})$)`,
+    regex: `^@clinic-photos/(?!(${workspaces.join('|')})(/pictures)?$)`,
     message: 'Imports run one way: mobile, bridge → sync → domain ← server.',
   };
   return { 'no-restricted-imports': ['error', { patterns: [others, ANOTHER_WORKSPACE_BY_PATH, ...forbidden] }] };

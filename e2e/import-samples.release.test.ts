@@ -96,10 +96,11 @@ test('every public photo, PDF and DICOM file imports in one batch, and opens', a
   const files = ['photos', 'pdf', 'dicom'].flatMap(samples);
   const { api } = clinic.doctor;
   await seedChart(clinic);
-  const { page } = await openDevice({ context: { timezoneId: 'Asia/Tokyo' } });
+  const { page } = await openDevice({ context: { timezoneId: 'Asia/Tokyo', viewport: { width: 1440, height: 8000 } } });
   await openPatient(page, PATIENT.fullName);
   const paths = files.map(({ folder, file }) => sharedFile(`${folder}/${file}`));
   await importFiles(page, paths, { date: CONFIRMED_DATE, otherId: true });
+  await page.setViewportSize({ width: 1440, height: 900 });
 
   const stored = async () => (await api.records('media')).filter(({ uploadState }) => uploadState === 'stored');
   await expect.poll(async () => (await stored()).length, { timeout: 120_000, interval: 500 }).toBe(files.length);

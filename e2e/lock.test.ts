@@ -1,5 +1,5 @@
 import { compareScreen, openCompare } from './screens/compare';
-import { button, choose, dialog, field } from './screens/controls';
+import { button, dialog, field } from './screens/controls';
 import { chooseFromChartMenu } from './screens/filing';
 import { chooseFiles, importButton, importScreen } from './screens/import';
 import { countPainted, mediaTiles, patientDetail } from './screens/patient-detail';
@@ -21,7 +21,6 @@ test('chosen files, a note and an export outlast the lock, unseen, and none pass
 
   await button(patientDetail(page), 'Import').click();
   await chooseFiles(page, { 'knee.jpg': Buffer.from(await generatedPhoto(5)) });
-  await choose(importScreen(page), 'Pre');
   await importScreen(page)
     .getByLabel(/^Date taken/)
     .fill('2024-03-01');

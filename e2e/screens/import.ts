@@ -1,5 +1,5 @@
 import type { Locator, Page } from 'playwright-core';
-import { button, choose, dialog, fill, shown } from './controls';
+import { button, dialog, field, shown } from './controls';
 import { patientDetail } from './patient-detail';
 
 /** Paths, or bytes by file name. */
@@ -9,10 +9,25 @@ export function importScreen(page: Page): Locator {
   return shown(page, 'import');
 }
 
-export function importRow(page: Page, name: string): Locator {
+export function importTile(page: Page, name: string): Locator {
   return importScreen(page)
     .getByTestId('import-file')
     .filter({ has: page.getByText(name, { exact: true }) });
+}
+
+/** The fields of the group whose heading has these words. */
+export function importGroup(page: Page, heading: string | RegExp): Locator {
+  return importScreen(page)
+    .getByTestId('import-group')
+    .filter({ has: page.getByRole('heading', { name: heading }) });
+}
+
+export async function chooseFolder(page: Page, folder: string): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(importScreen(page), 'Choose a folder or card').click(),
+  ]);
+  await chooser.setFiles(folder);
 }
 
 export async function chooseFiles(page: Page, files: Files): Promise<void> {
@@ -47,12 +62,12 @@ interface ImportChoices {
   otherId?: boolean;
 }
 
-/** From an open chart with one episode, imports the files into it as Pre, and waits for the chart. */
+/** From an open chart with one episode, imports the files as the app suggests, and waits for the chart. */
 export async function importFiles(page: Page, files: Files, { date, otherId }: ImportChoices = {}): Promise<void> {
   await button(patientDetail(page), 'Import').click();
   await chooseFiles(page, files);
-  await choose(importScreen(page), 'Pre');
-  if (date) await fill(importScreen(page), { 'Date taken or written': date });
+  await button(importScreen(page), /^Import( [\d,]+ files?)?$/).waitFor({ timeout: 150_000 });
+  for (const day of date ? await field(importScreen(page), 'Date taken or written').all() : []) await day.fill(date ?? '');
   await importButton(page).click();
   if (otherId) await button(dialog(page), 'Import anyway').click();
   await importScreen(page).waitFor({ state: 'detached', timeout: 150_000 });

@@ -14,6 +14,7 @@ import type { LiveSession } from './session/live-session';
 import { Sessions } from './session/sessions';
 import { createSignIn } from './session/sign-in';
 import { StandingWatch } from './session/standing-watch';
+import { SealedStore } from './storage/sealed-store';
 import type { Engine, RecordReader, ServerCall } from './types';
 import { readRecords } from './view/chart';
 import { publishOutbox } from './view/outbox-status';
@@ -57,6 +58,8 @@ export function createEngine(ports: Ports): Engine {
     watchChart: (...watcher) => sessions.live?.charts?.watchChart(...watcher) ?? (() => undefined),
   };
 
+  const sealedStore = (): SealedStore => new SealedStore(ports.store, requireCharts().key.cipher);
+  const noteKey = (name: string): string => `note/${requireCharts().key.userId}/${name}`;
   const callServer = async (call: ServerCall): Promise<Reply> => requireSession().tokens.send(call);
   const publishConnection = (): void => status.setState({ online: connection.online, serverUrl: connection.serverUrl });
   connection.changed.on(publishConnection);
@@ -87,6 +90,10 @@ export function createEngine(ports: Ports): Engine {
       write: async (text) => requireCharts().writeDraft(text),
     },
     packParcels: () => packParcels(device, couriers),
+    notes: {
+      read: async <Note>(name: string) => (await sealedStore().read<Note>([noteKey(name)]))[0] ?? null,
+      write: async (name, note) => sealedStore().commit(new Map([[noteKey(name), note]])),
+    },
     retry: (itemId) => sender.retry(({ envelope }) => !itemId || envelope.id === itemId),
     async discard(itemId) {
       const chosen = outbox.entries.filter(({ envelope }) => envelope.id === itemId);

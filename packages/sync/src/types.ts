@@ -307,6 +307,13 @@ export interface ServerApi {
   bytes(call: ServerCall): Promise<Bytes>;
 }
 
+/** Small documents that stay on this device, sealed, for the user who is signed in. Names hold no patient data. */
+export interface DeviceNotes {
+  read<Note>(name: string): Promise<Note | null>;
+  /** Null removes it. */
+  write(name: string, note: unknown): Promise<void>;
+}
+
 export interface Engine {
   status: Live<Status>;
   storage: Live<StorageState>;
@@ -315,6 +322,7 @@ export interface Engine {
   write: RecordWriter;
   files: FileReader;
   server: ServerApi;
+  notes: DeviceNotes;
   /** One sealed text for each user, for work that is not yet saved. It never leaves the device. */
   drafts: { read(): Promise<string | null>; write(text: string | null): Promise<void> };
   /** The unsent work, for the system to send while the app is not running. It needs no key, and changes nothing. */

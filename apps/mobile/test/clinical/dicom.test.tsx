@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { dicomInMemory, localInstant, renderDicomFrame } from '@clinic-photos/domain';
+import { dicomInMemory, dicomSummaryOf, readDicomHeader, localInstant, renderDicomFrame } from '@clinic-photos/domain';
 import { type Chart, createEngine, type Engine } from '@clinic-photos/sync';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { PixelView } from '@/platform/pixel-view';
 import { openPorts } from '@/platform/ports';
 import { loadFrame, NotUploadedYet } from '@/screens/dicom/load-frame';
-import { summarizeDicom } from '@/screens/dicom/summarize';
+import { loadDicomLibraries } from '@/platform/dicom-libraries';
 import {
   assertFrameIsExpected,
   type ExpectedDicom,
@@ -54,7 +54,7 @@ async function importAll(engine: Engine, files: ExpectedDicom[]) {
   const filing = { patientId, episodeId, kind: 'dicom', phase: 'pre', capturedAt: localInstant(Date.now()) } as const;
   for (const expected of files) {
     const content = new Uint8Array(load(expected.file));
-    expect(await summarizeDicom(dicomInMemory(content))).toMatchObject(expectedSummary(expected));
+    expect(dicomSummaryOf(await readDicomHeader(await loadDicomLibraries(), dicomInMemory(content)))).toMatchObject(expectedSummary(expected));
     await engine.write.addFile({ details: { ...filing, fileName: expected.file }, content, thumbnail: null });
   }
   let chart: Chart | undefined;

@@ -54,7 +54,7 @@ export function currentEpisode(chart: ChartCourse, date: string): Episode | null
  * The phase of a new set of one site, given that site's shots in the episode. On the day of a procedure the date
  * cannot tell, so it is Post only once this site has been photographed that day.
  */
-export function suggestPhase(episode: Dated | null, siteShots: readonly Shot[], date: string): Phase {
+export function suggestPhase(episode: Dated | null, siteShots: readonly Pick<Shot, 'date'>[], date: string): Phase {
   if (!episode || kindOf(episode) === 'planned') return 'pre';
   if (kindOf(episode) === 'monitoring') return siteShots.some((shot) => shot.date <= date) ? 'followup' : 'pre';
   const days = daysBetween(episode.procedureDate, date);

@@ -3,7 +3,7 @@ import { edit } from '../charts/conflicts';
 import { chartForNewFile, holdsEpisode, isBoundFor, reopened, requireEpisodeIn, requireShown } from '../charts/intake';
 import type { Ledger } from '../charts/ledger';
 import { change, datesOf, noteNewMedia, recountLastMedia } from '../charts/moves';
-import { ROTATIONS } from '../course/orientation';
+import { isAsTaken, ROTATIONS } from '../course/orientation';
 import { siteFinder, siteFormerlyNamed } from '../course/sites';
 import { idConflict, invalidInput } from '../errors';
 import {
@@ -41,6 +41,10 @@ const dicomTagsSchema = z
   .record(z.string().max(64), z.union([z.string().max(400), z.number(), z.boolean(), z.null()]))
   .refine((tags) => Object.keys(tags).length <= MAX_DICOM_TAGS, `At most ${MAX_DICOM_TAGS} DICOM tags are kept`);
 
+/** Where an imported file's date came from, if not from the camera or the study. */
+const dateSourceSchema = z.enum(['name', 'saved', 'typed'], 'A date’s source must be name, saved or typed');
+export type DateSource = z.infer<typeof dateSourceSchema>;
+
 /** What the device knows of a file before it is hashed. */
 export const mediaDetailsSchema = z.object({
   episodeId: idSchema,
@@ -64,6 +68,11 @@ export const mediaDetailsSchema = z.object({
   /** The photo that this one was framed to match, which pairs shots that have no view. */
   afterOf: idSchema.nullish(),
   fileName: lineSchema('A file name', 1, 255).nullish(),
+  /** Of the file that was imported, by which it is known again although its photo was encoded anew. */
+  sourceSha256: sha256Schema.nullish(),
+  dateSource: dateSourceSchema.nullish(),
+  rotation: rotationSchema.nullish(),
+  flipped: z.boolean().nullish(),
   width: z.int32().positive().nullish(),
   height: z.int32().positive().nullish(),
   dicomTags: dicomTagsSchema.nullish(),
@@ -154,6 +163,8 @@ export const mediaSchema = z.object({
   retakeOf: z.string().nullable(),
   afterOf: z.string().nullable(),
   fileName: z.string().nullable(),
+  sourceSha256: z.string().nullish(),
+  dateSource: dateSourceSchema.nullish(),
   capturedAt: z.string(),
   capturedBy: z.string(),
   deviceId: z.string(),
@@ -223,6 +234,9 @@ export function draftMedia(
     side: input.side ?? null,
     ...(input.siteId && { siteId: input.siteId }),
     ...(input.setKey && { setKey: input.setKey }),
+    ...(input.sourceSha256 && { sourceSha256: input.sourceSha256 }),
+    ...(input.dateSource && { dateSource: input.dateSource }),
+    ...(!isAsTaken(input) && { rotation: input.rotation ?? 0, flipped: !!input.flipped }),
     view: input.view ?? null,
     shotListId: input.shotListId ?? null,
     zoom: input.zoom ?? null,

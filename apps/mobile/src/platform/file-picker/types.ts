@@ -1,11 +1,12 @@
-import type { PictureFormat } from '@clinic-photos/domain';
+import type { PictureFacts } from '@clinic-photos/domain';
 import type { FileSource } from '@clinic-photos/sync';
 import type { PreparedPhoto } from '../photo';
 
 export interface PickedFile extends FileSource {
-  name: string;
+  /** Its name, after those of its folders where a folder was chosen. */
+  path: string;
   /** Takes a picture through the same steps as a shot. */
-  toPhoto(picture: { format: PictureFormat; isDisplayP3: boolean }): Promise<PreparedPhoto>;
+  toPhoto(picture: PictureFacts, longEdge?: number): Promise<PreparedPhoto>;
   /** Deletes the plain copy that a phone's picker made. The user's own file is never touched. */
   release(): void;
 }
@@ -14,4 +15,4 @@ export interface PickedFile extends FileSource {
 export type PickFiles = () => Promise<PickedFile[]>;
 
 /** Takes files dropped on the window while `enabled`, and says whether some are being dragged over it. */
-export type UseFileDrop = (enabled: boolean, onDrop: (files: PickedFile[]) => void) => boolean;
+export type UseFileDrop = (enabled: boolean, onDrop: (files: Promise<PickedFile[]>) => void) => boolean;

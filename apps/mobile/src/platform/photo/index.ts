@@ -44,7 +44,7 @@ async function pixelsOf(image: ImageRef): Promise<Pixels | undefined> {
   return rgba instanceof Uint8Array ? { width, height, rgba } : undefined;
 }
 
-async function develop(shot: RawShot): Promise<PreparedPhoto> {
+async function develop(shot: RawShot, longEdge: number): Promise<PreparedPhoto> {
   // A bitmap is tens of megabytes that the garbage collector cannot see. Steps may share one, so all go at the end.
   const held: { release(): void }[] = 'frame' in shot ? [shot.frame] : [];
   async function render(source: PictureRef | ImageRef | string, steps: Size[]): Promise<ImageRef> {
@@ -59,7 +59,7 @@ async function develop(shot: RawShot): Promise<PreparedPhoto> {
   try {
     // Measured only once it is upright: a source may report its size before rotation.
     const upright = await render('frame' in shot ? shot.frame : shot.picked.uri, []);
-    const photo = await render(upright, reductionSteps(upright, PHOTO_LONG_EDGE));
+    const photo = await render(upright, reductionSteps(upright, longEdge));
     const checked = await render(photo, reductionSteps(photo, CHECKED_LONG_EDGE));
     const small = await render(checked, reductionSteps(checked, THUMBNAIL_LONG_EDGE));
     const jpeg = await encode(photo, PHOTO_QUALITY);
@@ -76,13 +76,13 @@ async function develop(shot: RawShot): Promise<PreparedPhoto> {
 function deleteCopy(uri: string): void {
   if (!uri.startsWith(Paths.cache.uri)) return;
   const copy = new File(uri);
-  if (copy.exists) copy.delete();
+  if (copy.exists && !heldNames.has(copy.name)) copy.delete();
 }
 
-export const preparePhoto: PreparePhoto<PictureRef> = async (shot) => {
+export const preparePhoto: PreparePhoto<PictureRef> = async (shot, longEdge = PHOTO_LONG_EDGE) => {
   photosInProgress += 1;
   try {
-    return await develop(shot);
+    return await develop(shot, longEdge);
   } finally {
     photosInProgress -= 1;
     if ('picked' in shot) deleteCopy(shot.picked.uri);

@@ -30,10 +30,10 @@ function encodeInWorker(worker: Worker, job: EncodingJob): Promise<PreparedPhoto
   });
 }
 
-export const preparePhoto: PreparePhoto<ImageBitmap | VideoFrame> = async (shot) => {
+export const preparePhoto: PreparePhoto<ImageBitmap | VideoFrame> = async (shot, photoEdge = PHOTO_LONG_EDGE) => {
   const source = 'frame' in shot ? shot.frame : shot.picked.file;
   if (!source) throw new Error('The chosen file could not be read');
-  const job = { source, photoEdge: PHOTO_LONG_EDGE, sampleEdge: CHECKED_LONG_EDGE, thumbnailEdge: THUMBNAIL_LONG_EDGE };
+  const job = { source, photoEdge, sampleEdge: CHECKED_LONG_EDGE, thumbnailEdge: THUMBNAIL_LONG_EDGE };
   const worker = readyWorkers[turn++ % readyWorkers.length];
   // A shot never waits for a script that may not arrive.
   return worker ? encodeInWorker(worker, job) : encodePhoto(job);

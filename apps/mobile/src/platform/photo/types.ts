@@ -24,9 +24,9 @@ export interface PreparedPhoto extends Size {
 
 /**
  * Makes the upright, unmirrored JPEG that becomes the original, free of the source's metadata, and its thumbnail.
- * The shot is used up whether or not this succeeds.
+ * The shot is used up whether or not this succeeds, unless its file is held. `longEdge` is for a mere look at it.
  */
-export type PreparePhoto<Frame> = (shot: ShotOf<Frame>) => Promise<PreparedPhoto>;
+export type PreparePhoto<Frame> = (shot: ShotOf<Frame>, longEdge?: number) => Promise<PreparedPhoto>;
 
 /** Deletes the unencrypted files that libraries leave behind. For launch and lock. */
 export type SweepPlainFiles = () => void;

@@ -8,8 +8,8 @@ import type { PickedFile } from '@/platform/file-picker';
 import { handToImport } from './useBatch';
 
 interface DropCoverProps {
-  patient: Patient;
-  onDrop: (files: PickedFile[]) => void;
+  patient: Patient | null;
+  onDrop: (files: Promise<PickedFile[]>) => void;
 }
 
 /** Takes files dropped while its screen is in front, and covers the screen during the drag to say whose they will be. */
@@ -23,8 +23,8 @@ export function DropCover({ patient, onDrop }: DropCoverProps): ReactElement | n
       <EmptyState
         icon="download-outline"
         iconColor="accent"
-        title={`Drop to import for ${patient.fullName}`}
-        message={`MRN ${patient.mrn}`}
+        title={patient ? `Drop to import for ${patient.fullName}` : 'Drop to import'}
+        message={patient ? `MRN ${patient.mrn}` : 'You choose each group’s patient next.'}
       />
     </View>
   );
@@ -33,7 +33,7 @@ export function DropCover({ patient, onDrop }: DropCoverProps): ReactElement | n
 /** Opens Import with the files that are dropped on a chart. */
 export function ChartDrop({ patient }: { patient: Patient }): ReactElement {
   const { navigate } = useNavigation();
-  function openImport(files: PickedFile[]): void {
+  function openImport(files: Promise<PickedFile[]>): void {
     handToImport(patient.id, files);
     navigate('Import', { patientId: patient.id });
   }

@@ -4,14 +4,13 @@ import { ImportScreen } from './ImportScreen';
 declare module '@/navigation/routes' {
   interface RouteParams {
     Import: { patientId: string; episodeId?: string };
+    ImportCard: undefined;
   }
 }
 
-export const routes: RouteTable<'Import'> = {
-  Import: {
-    component: ImportScreen,
-    path: 'patients/:patientId/import',
-    permission: 'writeCharts',
-    options: { title: 'Import', presentation: 'modal' },
-  },
+const screen = { component: ImportScreen, permission: 'writeCharts' } as const;
+
+export const routes: RouteTable<'Import' | 'ImportCard'> = {
+  Import: { ...screen, path: 'patients/:patientId/import', options: { title: 'Import', presentation: 'modal' } },
+  ImportCard: { ...screen, path: 'import', options: { title: 'Import photos' } },
 };

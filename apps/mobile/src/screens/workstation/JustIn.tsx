@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SkeletonRows } from '@/components/Skeleton';
 import { useStatus } from '@/engine';
+import { ImportCardButton } from '@/screens/import/ImportCardButton';
 import { ArrivalCard, usualCardHeight } from './ArrivalCard';
 import { useLatestPatients } from './useLatestPatients';
 
@@ -32,6 +33,7 @@ export function JustIn(): ReactElement {
       className="px-4 pb-8 pt-1"
       onScrollTo={(offset) => setFurthestScroll(Math.max(furthestScroll, offset))}
     >
+      <ImportCardButton />
       <View
         testID="just-in"
         onLayout={({ nativeEvent }) => setWhole(nativeEvent.layout.width || whole)}

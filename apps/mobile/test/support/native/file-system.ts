@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
-import { pathOf, phone, uriOf } from '../phone';
+import { leaveFile, pathOf, phone, uriOf } from '../phone';
 
 export function writeFile(file: string, bytes: Uint8Array, flag = 'w') {
   if (phone.diskIsFull) {
@@ -53,6 +53,10 @@ class FileSystemFile extends Entry {
     return this.exists ? fs.statSync(pathOf(this.uri)).size : 0;
   }
 
+  async copy(destination: Entry) {
+    writeFile(pathOf(destination.uri), fs.readFileSync(pathOf(this.uri)));
+  }
+
   moveSync(destination: Entry) {
     fs.renameSync(pathOf(this.uri), pathOf(destination.uri));
     this.uri = destination.uri;
@@ -91,6 +95,11 @@ class FileSystemDirectory extends Entry {
 export const fileSystemModule = {
   FileSystemFile,
   FileSystemDirectory,
+  async pickDirectoryAsync() {
+    if (!phone.chosenFiles) throw new Error('The file picker was cancelled by the user');
+    for (const [name, bytes] of Object.entries(phone.chosenFiles)) leaveFile(`CARD/${name}`, bytes);
+    return { uri: uriOf(path.join(phone.folder, 'CARD/')) };
+  },
   FileSystemUploadTask: class {},
   FileSystemDownloadTask: class {},
   get documentDirectory() {

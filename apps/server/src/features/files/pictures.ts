@@ -37,7 +37,7 @@ function decodingBytesOf(header: Metadata): number {
 }
 
 /**
- * Decodes a picture within the server's budget, upright. `extraBytes` is what `finish` holds beside the decoder. Null
+ * Decodes a picture within the server's budget, upright and in sRGB. `extraBytes` is what `finish` holds beside the decoder. Null
  * where it is no picture that can be read, or needs more than the whole budget.
  */
 export async function decodePicture(
@@ -45,14 +45,16 @@ export async function decodePicture(
   finish: (picture: Sharp) => Sharp,
   extraBytes = 0,
 ): Promise<Buffer | null> {
-  const open = (): Sharp => sharp(original, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS });
-  const header = await open()
+  const open = (bytes: Uint8Array): Sharp => sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS });
+  const header = await open(original)
     .metadata()
     .catch(() => null);
   const megabytes = header ? (decodingBytesOf(header) + extraBytes) / MEGABYTE : Infinity;
   if (megabytes > DECODING_BUDGET_MB) return null;
+  const mayNameColours = header?.format === 'jpeg' && header.exif && !header.icc;
+  const source = mayNameColours ? (await import('@clinic-photos/domain/pictures')).withStatedColours(original) : original;
   const freeMemory = await reserveMemory(megabytes);
-  return finish(open())
+  return finish(open(source))
     .toBuffer()
     .catch(() => null)
     .finally(freeMemory);

@@ -1,14 +1,11 @@
-import { latestDateOnEarth, localInstant } from './dates';
-import { looksLikeDicom } from './dicom';
-import { viewOf } from './dicom/elements';
-import { instantSchema } from './fields';
+import { looksLikeDicom } from '../dicom';
+import { viewOf } from '../dicom/elements';
 
-export const MAX_IMPORT_FILES = 500;
 /** A PDF's signature may stand anywhere in its first kilobyte. */
 export const FILE_HEAD_BYTES = 1024;
 export const PDF_TAIL_BYTES = 64 * 1024;
 
-export type PictureFormat = 'jpeg' | 'png' | 'webp' | 'heic';
+export type PictureFormat = 'jpeg' | 'png' | 'webp' | 'heic' | 'tiff' | 'bmp';
 export type FileFormat = PictureFormat | 'pdf' | 'dicom';
 
 // In order, since any file may quote a PDF's signature.
@@ -17,6 +14,8 @@ const SIGNATURES: [FileFormat, RegExp][] = [
   ['png', /^\x89PNG\r\n/],
   ['webp', /^RIFF[^]{4}WEBP/],
   ['heic', /^[^]{4}ftyp(hei[cxms]|hev[cx]|(mif1|msf1)([^]{4}){1,12}hei[cx])/],
+  ['tiff', /^(II\*\0|MM\0\*)/],
+  ['bmp', /^BM[^]{12}[\f(48l|]\0\0\0/],
   ['pdf', /^(?!PK)[^]*%PDF-\d/],
 ];
 
@@ -63,11 +62,28 @@ function heicIsWhole(bytes: Uint8Array): boolean {
   return false;
 }
 
+/** Its pages form a chain, which a damaged file may close into a ring. The pages' own data is checked with the header. */
+function tiffIsWhole(bytes: Uint8Array): boolean {
+  const view = viewOf(bytes);
+  const little = bytes[0] === 0x49;
+  const passed = new Set<number>();
+  for (let link = 4; link + 4 <= bytes.length && !passed.has(link); ) {
+    passed.add(link);
+    const page = view.getUint32(link, little);
+    if (page === 0) return passed.size > 1;
+    if (page + 2 > bytes.length) return false;
+    link = page + 2 + 12 * view.getUint16(page, little);
+  }
+  return false;
+}
+
 const IS_WHOLE: Record<PictureFormat, (bytes: Uint8Array) => boolean> = {
   jpeg: jpegIsWhole,
   png: pngIsWhole,
   webp: (bytes) => viewOf(bytes).getUint32(4, true) + 8 <= bytes.length,
   heic: heicIsWhole,
+  tiff: tiffIsWhole,
+  bmp: (bytes) => viewOf(bytes).getUint32(2, true) <= bytes.length,
 };
 
 /** Decoders fill the missing part of a truncated picture with grey, and say nothing. */
@@ -81,17 +97,22 @@ export function pdfIsWhole(tail: Uint8Array): boolean {
   return earlier.length > 0 && !/\d\s+obj\b/.test(afterLastMark ?? '');
 }
 
+const SYSTEM_FOLDER = /(^|\/)(\.[^/]*|__MACOSX|@eaDir|\$RECYCLE\.BIN|System Volume Information)\//i;
+const SYSTEM_FILE = /(^|\/)(\.[^/]*|thumbs\.db|desktop\.ini|[^/]*\.(ctg|thm|xmp|aae|lrv))$/i;
+const DISC_INDEX = /(^|\/)DICOMDIR(\.|;1|\.;1)?$/i;
+
+/** What systems and cameras leave beside photos. Some of it, such as a bin's files and thumbnails, would pass for photos. */
+export const isSystemFile = (path: string): boolean => SYSTEM_FOLDER.test(path) || SYSTEM_FILE.test(path);
+
+export const folderOf = (path: string): string => path.slice(0, path.lastIndexOf('/') + 1);
+export const fileNameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
 /**
- * The instant that a file states, from a date and perhaps a time, such as EXIF's `2027:01:06 23:30:00`.
- * With no offset it is read on this device's clock. Null where it is missing, impossible or in the future.
+ * Tells which of these paths lie on an X-ray disc, which has an index at its top. Its viewer brings icons, previews and
+ * manuals, so only the DICOM files there are the patient's.
  */
-export function statedInstant(written: string | undefined, offset: string | undefined, now: number): string | null {
-  const parts = /^(\d{4})\D?(\d\d)\D?(\d\d)(?:\D(\d\d):(\d\d)(?::(\d\d))?)?/.exec(written?.trim() ?? '');
-  if (!parts) return null;
-  const [, year, month, day, hour = '00', minute = '00', second = '00'] = parts;
-  const date = `${year}-${month}-${day}`;
-  const wallClock = `${date}T${hour}:${minute}:${second}.000`;
-  const isInstant = (zone: string): boolean => instantSchema.safeParse(wallClock + zone).success;
-  if (!isInstant('Z') || date < '1900' || date > latestDateOnEarth(now)) return null;
-  return wallClock + (offset && isInstant(offset) ? offset : localInstant(Date.parse(wallClock)).slice(-6));
+export function discTester(paths: readonly string[]): (path: string) => boolean {
+  const discs = [...new Set(paths.filter((path) => DISC_INDEX.test(path)).map(folderOf))];
+  // A photo that was chosen together with an index, and with no folder, is not the viewer's.
+  return (path) => path.includes('/') && discs.some((disc) => path.startsWith(disc));
 }

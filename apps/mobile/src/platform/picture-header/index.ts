@@ -1,9 +1,0 @@
-import { readHeader } from './read';
-import type { LoadHeaderReader } from './types';
-
-export type { PictureHeader } from './types';
-
-/** A picture is decoded whole, at four bytes a pixel. This admits a phone's own 48 and 50 megapixel modes. */
-export const MAX_MEGAPIXELS = 52;
-
-export const loadHeaderReader: LoadHeaderReader = async () => readHeader;

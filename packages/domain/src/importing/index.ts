@@ -1,0 +1,5 @@
+export * from './capture-dates';
+export * from './filing';
+export * from './formats';
+export * from './identity';
+export * from './inspect';
