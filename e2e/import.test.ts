@@ -33,7 +33,10 @@ test('files dropped on a chart are imported offline, and each bad one says why i
     'notes.dcm': Buffer.from('Not a scan'),
     'huge.dcm': dicomFile(),
     '_DSC1.JPG': await adobeRgbJpeg(),
-    'IMG-20240313-WA0007.tif': await flatPicture([201, 80, 71]).withIccProfile('p3').tiff({ compression: 'lzw' }).toBuffer(),
+    'IMG-20240313-WA0007.tif': await flatPicture([201, 80, 71])
+      .withIccProfile('p3')
+      .tiff({ compression: 'lzw' })
+      .toBuffer(),
   };
   const at = (name: string) => path.join(folder, name);
   for (const [name, bytes] of Object.entries(files)) await writeFile(at(name), bytes);
@@ -43,7 +46,9 @@ test('files dropped on a chart are imported offline, and each bad one says why i
 
   const { api } = clinic.doctor;
   const patient = await api.addPatient(PATIENT);
-  const device = await openDevice({ context: { timezoneId: 'Pacific/Pago_Pago', serviceWorkers: 'allow', viewport: { width: 1280, height: 3000 } } });
+  const device = await openDevice({
+    context: { timezoneId: 'Pacific/Pago_Pago', serviceWorkers: 'allow', viewport: { width: 1280, height: 3000 } },
+  });
   const { page } = device;
   await openPatient(page, PATIENT.fullName);
   await button(patientDetail(page), 'Import').waitFor();

@@ -67,7 +67,8 @@ export async function importFiles(page: Page, files: Files, { date, otherId }: I
   await button(patientDetail(page), 'Import').click();
   await chooseFiles(page, files);
   await button(importScreen(page), /^Import( [\d,]+ files?)?$/).waitFor({ timeout: 150_000 });
-  for (const day of date ? await field(importScreen(page), 'Date taken or written').all() : []) await day.fill(date ?? '');
+  for (const day of date ? await field(importScreen(page), 'Date taken or written').all() : [])
+    await day.fill(date ?? '');
   await importButton(page).click();
   if (otherId) await button(dialog(page), 'Import anyway').click();
   await importScreen(page).waitFor({ state: 'detached', timeout: 150_000 });

@@ -9,6 +9,7 @@ import {
   restoreCommand,
 } from './commands/backup';
 import { bridgeCommand } from './commands/bridge';
+import { importCommand } from './commands/import';
 import { recoverAdminCommand } from './commands/recover-admin';
 import { serveCommand } from './commands/serve';
 import { verifyCommand } from './commands/verify';
@@ -33,6 +34,7 @@ const program = new Command('clinic-photos')
   .addCommand(verifyCommand())
   .addCommand(addClinicCommand())
   .addCommand(recoverAdminCommand())
+  .addCommand(importCommand())
   .addCommand(icdCommand());
 
 try {

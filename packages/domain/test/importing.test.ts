@@ -81,14 +81,19 @@ test('a date is taken from whichever standard field holds it, then from the name
     `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"><rdf:Description xmlns:exif="http://ns.adobe.com/exif/1.0/" xmlns:xmp="http://ns.adobe.com/xap/1.0/" xmlns:photoshop="http://ns.adobe.com/photoshop/1.0/" ${property}="2026-03-05T09:15:00+01:00"/></rdf:RDF></x:xmpmeta>`;
   const own = { instant: '2026-03-05T09:15:00.000+01:00', source: null };
   const dated = [
-    ...['exif:DateTimeOriginal', 'photoshop:DateCreated', 'xmp:CreateDate'].map((name) => flatPicture().withXmp(xmp(name))),
+    ...['exif:DateTimeOriginal', 'photoshop:DateCreated', 'xmp:CreateDate'].map((name) =>
+      flatPicture().withXmp(xmp(name)),
+    ),
     flatPicture().withExif({ IFD2: { DateTimeDigitized: '2026:03:05 09:15:00', OffsetTimeDigitized: '+01:00' } }),
     flatPicture().withExif({ IFD2: { DateTimeOriginal: '2026:03:05 09:15:00+01:00' } }),
   ];
   for (const picture of dated) {
     expect((await inspect('IMG-20260512-WA1.jpg', await picture.jpeg().toBuffer())).date).toEqual(own);
   }
-  const edited = await flatPicture().withExif({ IFD0: { DateTime: '2026:06:01 10:00:00' } }).jpeg().toBuffer();
+  const edited = await flatPicture()
+    .withExif({ IFD0: { DateTime: '2026:06:01 10:00:00' } })
+    .jpeg()
+    .toBuffer();
   expect((await inspect('IMG-20260512-WA1.jpg', edited)).date?.source).toBe('name');
   expect((await inspect('scan.jpg', edited)).date?.source).toBe('saved');
   expect((await inspect('2026-05-12.jpg', await takenAt('1970:01:01 00:03:10'))).date?.source).toBe('name');
@@ -119,29 +124,45 @@ test('a JPEG that names Adobe RGB only in EXIF gets its true colour, and no othe
   expect(await inspect('_DSC1.JPG', untagged)).toMatchObject({ needsCopy: true });
   expect(await colourOf(pictures.decodableCopy(untagged, 'jpeg'))).toEqual(near([201, 80, 71]));
   const tagged = pictures.withStatedColours(untagged);
-  for (const jpeg of [tagged, await takenAt('2026:03:05 09:15:00')]) expect(pictures.withStatedColours(jpeg)).toBe(jpeg);
+  for (const jpeg of [tagged, await takenAt('2026:03:05 09:15:00')])
+    expect(pictures.withStatedColours(jpeg)).toBe(jpeg);
 });
 
 test('a TIFF is decoded upright, however it is packed; one that would lose something is refused', async () => {
   const raw = { width: 3, height: 2, channels: 3 } as const;
-  const source = () => sharp(Uint8Array.from({ length: 18 }, (_zero, at) => at * 14), { raw });
+  const source = () =>
+    sharp(
+      Uint8Array.from({ length: 18 }, (_zero, at) => at * 14),
+      { raw },
+    );
   const compressions = ['none', 'lzw', 'deflate', 'packbits'] as const;
   for (let orientation = 1; orientation <= 8; orientation++) {
-    const tiff = await source().withMetadata({ orientation }).tiff({ compression: compressions[orientation % 4] }).toBuffer();
+    const tiff = await source()
+      .withMetadata({ orientation })
+      .tiff({ compression: compressions[orientation % 4] })
+      .toBuffer();
     const { data, width } = decode(Buffer.from(pictures.decodableCopy(tiff, 'tiff')), { toRGBA: true });
     const upright = await sharp(tiff, { ignoreIcc: true }).autoOrient().raw().toBuffer({ resolveWithObject: true });
     expect([width, [...data].filter((_level, at) => at % 4 < 3)]).toEqual([upright.info.width, [...upright.data]]);
   }
-  const pages = await sharp(Buffer.alloc(18), { raw: { ...raw, pageHeight: 1 } }).tiff().toBuffer();
+  const pages = await sharp(Buffer.alloc(18), { raw: { ...raw, pageHeight: 1 } })
+    .tiff()
+    .toBuffer();
   await expect(inspect('letter.tif', pages)).rejects.toThrow('has 2 pages');
   const whole = await source().tiff({ compression: 'none' }).toBuffer();
   await expect(inspect('cut.tif', whole.subarray(0, 40))).rejects.toThrow('cut short');
   await expect(inspect('DSC_1.NEF', whole)).rejects.toThrow('raw file');
-  await expect(inspect('print.tif', await source().toColourspace('cmyk').tiff({ compression: 'lzw' }).toBuffer())).rejects.toThrow('kind of TIFF');
+  await expect(
+    inspect('print.tif', await source().toColourspace('cmyk').tiff({ compression: 'lzw' }).toBuffer()),
+  ).rejects.toThrow('kind of TIFF');
 });
 
 test('of an X-ray disc only the images are taken, with the study’s time', async () => {
-  const index = Buffer.concat([fileHead('1.2.840.10008.1.2.1'), element(0x00020002, 'UI', '1.2.840.10008.1.3.10'), element(0x00041130, 'CS', 'CD')]);
+  const index = Buffer.concat([
+    fileHead('1.2.840.10008.1.2.1'),
+    element(0x00020002, 'UI', '1.2.840.10008.1.3.10'),
+    element(0x00041130, 'CS', 'CD'),
+  ]);
   const isOnDisc = discTester(['CD/DICOMDIR', 'CD/VIEWER/logo.jpg', 'CD2/photo.jpg']);
   expect(['CD/VIEWER/logo.jpg', 'CD2/photo.jpg'].map(isOnDisc)).toEqual([true, false]);
   await expect(inspect('renamed.dcm', index)).rejects.toThrow('disc’s index');

@@ -54,7 +54,9 @@ async function importAll(engine: Engine, files: ExpectedDicom[]) {
   const filing = { patientId, episodeId, kind: 'dicom', phase: 'pre', capturedAt: localInstant(Date.now()) } as const;
   for (const expected of files) {
     const content = new Uint8Array(load(expected.file));
-    expect(dicomSummaryOf(await readDicomHeader(await loadDicomLibraries(), dicomInMemory(content)))).toMatchObject(expectedSummary(expected));
+    expect(dicomSummaryOf(await readDicomHeader(await loadDicomLibraries(), dicomInMemory(content)))).toMatchObject(
+      expectedSummary(expected),
+    );
     await engine.write.addFile({ details: { ...filing, fileName: expected.file }, content, thumbnail: null });
   }
   let chart: Chart | undefined;

@@ -63,11 +63,16 @@ class DatasetReader {
   }
 
   /** An enhanced image says how it is drawn two sequences deep, and that outweighs the top level. */
-  private async takeFirstItem(walker: ElementWalker, { vr, valueAt }: DicomElement, outer: Encoding, depth: number): Promise<void> {
+  private async takeFirstItem(
+    walker: ElementWalker,
+    { vr, valueAt }: DicomElement,
+    outer: Encoding,
+    depth: number,
+  ): Promise<void> {
     const encoding = vr === 'UN' ? SYNTAX.implicit : outer;
     const item = await walker.elementAt(valueAt, encoding);
     const end = item.tag === ITEM ? item.valueAt + (item.length ?? Infinity) : 0;
-    for (let at = item.valueAt; at < end; ) {
+    for (let at = item.valueAt; at < end;) {
       const element = await walker.elementAt(at, encoding);
       at = element.tag === ITEM_END ? end : await this.take(walker, element, encoding, depth);
     }

@@ -95,12 +95,17 @@ function looksNeverSet({ instant, source }: FileDate): boolean {
 }
 
 /** Why a file's date cannot be taken without asking, in words that follow the date. Null where it can. */
-export function dateDoubt(date: FileDate, patient: Pick<PatientDetails, 'dob' | 'mrn'> | null, now: number): string | null {
+export function dateDoubt(
+  date: FileDate,
+  patient: Pick<PatientDetails, 'dob' | 'mrn'> | null,
+  now: number,
+): string | null {
   const day = calendarDateOf(date.instant);
   if (day > latestDateOnEarth(now)) return 'is in the future';
   if (looksNeverSet(date)) return 'looks like that of a clock that was never set';
   if (!patient) return null;
-  if (daysBetween(day, patient.dob) > (date.source === 'typed' ? PREGNANCY_DAYS : 0)) return 'is before the patient’s birth';
+  if (daysBetween(day, patient.dob) > (date.source === 'typed' ? PREGNANCY_DAYS : 0))
+    return 'is before the patient’s birth';
   if (date.source !== 'name') return null;
   if (day === patient.dob && hasNoTime(date.instant)) return 'is the patient’s date of birth';
   return patient.mrn.replace(/\D/g, '').includes(day.replaceAll('-', '')) ? 'is the patient’s MRN' : null;

@@ -68,7 +68,8 @@ export function twinFinder({
     known.set(sha256, record);
     if (sourceSha256) known.set(sourceSha256, record);
     // Release 0.1.0 kept no hash of the file that a photo was made from.
-    else if (kind === 'photo' && fileName) known.set(nameAndTime(fileName, firstCapturedAt(record) ?? capturedAt), record);
+    else if (kind === 'photo' && fileName)
+      known.set(nameAndTime(fileName, firstCapturedAt(record) ?? capturedAt), record);
   }
   return ({ path, findings: { sha256, date } }) =>
     known.get(sha256) ??
@@ -119,7 +120,8 @@ export class ChartFiling {
 
   /** `phase` is null for a letter or an X-ray, which makes no later photo a follow-up. */
   note(instant: string, episode: FiledEpisode, phase: Phase | null): void {
-    if (phase) this.visits.push({ date: calendarDateOf(instant), time: Date.parse(instant), episodeId: episode.id, phase });
+    if (phase)
+      this.visits.push({ date: calendarDateOf(instant), time: Date.parse(instant), episodeId: episode.id, phase });
     if (this.chart.episodes.some(({ id }) => id === episode.id)) return;
     // A new episode has no photos yet to keep it current, so the day of its creation stands for the latest.
     const begun = { clinicId: '', seq: 0, patientId: '', createdBy: '', ...episode, createdAt: instant };

@@ -67,7 +67,7 @@ function tiffIsWhole(bytes: Uint8Array): boolean {
   const view = viewOf(bytes);
   const little = bytes[0] === 0x49;
   const passed = new Set<number>();
-  for (let link = 4; link + 4 <= bytes.length && !passed.has(link); ) {
+  for (let link = 4; link + 4 <= bytes.length && !passed.has(link);) {
     passed.add(link);
     const page = view.getUint32(link, little);
     if (page === 0) return passed.size > 1;

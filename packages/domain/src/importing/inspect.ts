@@ -57,7 +57,11 @@ function requireSize(kind: MediaKind, { size }: ImportedFile): void {
   if (problem) throw new ImportProblem(`${problem}.`);
 }
 
-async function inspectPicture(file: ImportedFile, format: PictureFormat, inspector: Inspector): Promise<Content & Written> {
+async function inspectPicture(
+  file: ImportedFile,
+  format: PictureFormat,
+  inspector: Inspector,
+): Promise<Content & Written> {
   requireSize('photo', file);
   const [bytes, { readPictureHeader }] = await Promise.all([file.read(0, file.size), inspector.loadPictures()]);
   if (!pictureIsWhole(format, bytes)) throw cutShort('picture');
@@ -99,7 +103,9 @@ async function inspectContent(file: ImportedFile, inspector: Inspector, isOnDisc
   if (isOnDisc && (format !== 'dicom' || /^DICOMDIR/i.test(fileNameOf(file.path)))) throw new ImportProblem(ON_DISC);
   if (head.length === 0) throw new ImportProblem('The file is empty.');
   if (!format) {
-    throw new ImportProblem('This is not a JPEG, PNG, WebP, HEIC, TIFF, BMP, DICOM or PDF file, whatever its name says.');
+    throw new ImportProblem(
+      'This is not a JPEG, PNG, WebP, HEIC, TIFF, BMP, DICOM or PDF file, whatever its name says.',
+    );
   }
   if (format === 'dicom') return inspectDicom(file, inspector);
   return format === 'pdf' ? inspectPdf(file) : inspectPicture(file, format, inspector);
@@ -130,7 +136,8 @@ export function importedDetails(
   findings: Findings,
 ): Pick<MediaDetails, 'kind' | 'fileName' | 'sourceSha256' | 'dicomTags' | 'width' | 'height'> {
   const details = { kind: findings.kind, fileName: keptName(path) };
-  if (findings.kind !== 'dicom') return { ...details, sourceSha256: findings.kind === 'photo' ? findings.sha256 : null };
+  if (findings.kind !== 'dicom')
+    return { ...details, sourceSha256: findings.kind === 'photo' ? findings.sha256 : null };
   const { tags: dicomTags, width, height } = findings.summary;
   return { ...details, dicomTags, width, height };
 }

@@ -36,7 +36,9 @@ const bufferOf = (bytes: Uint8Array): ArrayBuffer =>
 export function tiffPage(bytes: Uint8Array): { page: IFD; width: number; height: number } {
   const [page, ...others] = UTIF.decode(bufferOf(bytes)).filter((each) => numberOf(each, 'subfile', 0) % 2 === 0);
   if (others.length > 0) {
-    throw new ImportProblem(`This TIFF has ${others.length + 1} pages. Save it as a PDF, or as one file for each page.`);
+    throw new ImportProblem(
+      `This TIFF has ${others.length + 1} pages. Save it as a PDF, or as one file for each page.`,
+    );
   }
   const isReadable =
     page &&

@@ -46,7 +46,8 @@ function fromCopy(copy: File, path: string, original?: File): PickedFile {
     sha256: () => copied().then(() => BlobUtil.fs.hash(decodeURIComponent(copy.uri.replace('file://', '')), 'sha256')),
     async toPhoto({ format, needsCopy }, longEdge) {
       await copied();
-      if (!needsCopy || (format === 'tiff' && Platform.OS === 'ios')) return preparePhoto({ picked: { uri: copy.uri } }, longEdge);
+      if (!needsCopy || (format === 'tiff' && Platform.OS === 'ios'))
+        return preparePhoto({ picked: { uri: copy.uri } }, longEdge);
       const bytes = (await loadPictures()).decodableCopy(await read(0, size), format);
       const mended = sweptFile();
       await reportingFullStorage(async () => mended.write(bytes));
@@ -70,7 +71,9 @@ function filesIn(folder: Directory, path: string): PickedFile[] {
   return folder.list().flatMap((entry) => {
     // Android's names are the ends of its documents' ids, such as `primary:DCIM/IMG_1.JPG`.
     const name = entry.name.split(/[:/]/).at(-1);
-    return entry instanceof Directory ? filesIn(entry, `${path}/${name}`) : fromCopy(sweptFile(), `${path}/${name}`, entry);
+    return entry instanceof Directory
+      ? filesIn(entry, `${path}/${name}`)
+      : fromCopy(sweptFile(), `${path}/${name}`, entry);
   });
 }
 

@@ -19,7 +19,11 @@ function ask({ fullName, mrn, dob }: Patient, finding: string, confirmLabel: str
 }
 
 /** Asks before DICOM files that name someone else go into a chart. There is a mismatch for each such file. */
-export async function confirmIdentity(patient: Patient, mismatches: readonly string[], confirmLabel: string): Promise<boolean> {
+export async function confirmIdentity(
+  patient: Patient,
+  mismatches: readonly string[],
+  confirmLabel: string,
+): Promise<boolean> {
   if (mismatches.length === 0) return true;
   const distinct = [...new Set(mismatches)];
   const named = `${distinct.slice(0, MOST_NAMED).join('; ')}${distinct.length > MOST_NAMED ? '; and others' : ''}`;
@@ -31,13 +35,20 @@ export async function confirmIdentity(patient: Patient, mismatches: readonly str
 export async function confirmRefiledDicom(files: FileReader, media: readonly Media[], to: Patient): Promise<boolean> {
   const mismatches: string[] = [];
   for (const file of media.filter(({ kind, patientId }) => kind === 'dicom' && patientId !== to.id)) {
-    const source = { size: file.bytes, read: (offset: number, length: number) => files.readRange(file, offset, length) };
+    const source = {
+      size: file.bytes,
+      read: (offset: number, length: number) => files.readRange(file, offset, length),
+    };
     try {
       const mismatch = identityMismatch(dicomSummaryOf(await readDicomHeader(await loadDicomLibraries(), source)), to);
       if (mismatch) mismatches.push(mismatch);
     } catch {
       if (mismatches.length > 0) break;
-      return ask(to, 'A DICOM file cannot be read now, so the patient named in it has not been checked.', 'Refile anyway');
+      return ask(
+        to,
+        'A DICOM file cannot be read now, so the patient named in it has not been checked.',
+        'Refile anyway',
+      );
     }
   }
   return confirmIdentity(to, mismatches, 'Refile anyway');

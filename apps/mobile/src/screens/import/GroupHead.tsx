@@ -83,8 +83,16 @@ function EpisodeFields({ plan, filing, change }: PlanProps & { filing: Filing })
         </>
       )}
       <Cell>
-        <Field label="Phase" hint={instant && !problems.procedureDate ? describeVisit(episode, calendarDateOf(instant), phase) : ''}>
-          <SegmentedControl label="Phase" options={PHASE_OPTIONS} value={phase} onChange={(chosen) => change({ phase: chosen })} />
+        <Field
+          label="Phase"
+          hint={instant && !problems.procedureDate ? describeVisit(episode, calendarDateOf(instant), phase) : ''}
+        >
+          <SegmentedControl
+            label="Phase"
+            options={PHASE_OPTIONS}
+            value={phase}
+            onChange={(chosen) => change({ phase: chosen })}
+          />
         </Field>
       </Cell>
     </>
@@ -93,9 +101,16 @@ function EpisodeFields({ plan, filing, change }: PlanProps & { filing: Filing })
 
 function ListField({ plan: { list, entries }, change }: PlanProps): ReactElement {
   const lists = [...useClinicLists().filter(({ retired }) => !retired), ...BUILT_IN_SHOT_LISTS];
-  const options = lists.map(({ id, name, views }) => ({ value: id, label: name, detail: formatCount(views.length, 'view') }));
+  const options = lists.map(({ id, name, views }) => ({
+    value: id,
+    label: name,
+    detail: formatCount(views.length, 'view'),
+  }));
   const photos = photosOf(entries).length;
-  const misfit = list && !listFits(list, photos) && `${formatCount(photos, 'photo')} for ${formatCount(list.views.length, 'view')}: check each label.`;
+  const misfit =
+    list &&
+    !listFits(list, photos) &&
+    `${formatCount(photos, 'photo')} for ${formatCount(list.views.length, 'view')}: check each label.`;
   return (
     <Cell>
       <ChoiceField
@@ -165,7 +180,8 @@ export function GroupHead({ batch, plan, earlier, insists }: GroupHeadProps): Re
   const doubted = wanted.find(({ doubt }) => doubt);
   const isOpen = wanted.length > 0;
   const asksDay = isOpen && (undated.length > 0 || group.day !== undefined);
-  const showsSite = siteAsked || !!(group.site ?? filing?.site.bodySite ?? filing?.site.side) || SITED_LISTS.includes(list?.id ?? '');
+  const showsSite =
+    siteAsked || !!(group.site ?? filing?.site.bodySite ?? filing?.site.side) || SITED_LISTS.includes(list?.id ?? '');
   const plain = { variant: 'plain', size: 'small', className: '!px-2' } as const;
 
   return (
@@ -179,10 +195,25 @@ export function GroupHead({ batch, plan, earlier, insists }: GroupHeadProps): Re
         {earlier && <Button {...plain} label="Join above" onPress={() => batch.join(earlier, group)} />}
       </View>
       {twins > 0 && (
-        <Notice className="mb-3" message={`${formatCount(twins, noun)} ${twins === 1 ? 'was' : 'were'} in this chart before, and will be skipped.`} />
+        <Notice
+          className="mb-3"
+          message={`${formatCount(twins, noun)} ${twins === 1 ? 'was' : 'were'} in this chart before, and will be skipped.`}
+        />
       )}
-      {!!mismatch && <Notice tone="warning" className="mb-3" message={`This may not be ${patient?.fullName}. The DICOM file has ${mismatch}.`} />}
-      {doubted && <Notice tone="warning" className="mb-3" message={`The date ${describeDate(doubted)} ${doubted.doubt}. Enter the true one.`} />}
+      {!!mismatch && (
+        <Notice
+          tone="warning"
+          className="mb-3"
+          message={`This may not be ${patient?.fullName}. The DICOM file has ${mismatch}.`}
+        />
+      )}
+      {doubted && (
+        <Notice
+          tone="warning"
+          className="mb-3"
+          message={`The date ${describeDate(doubted)} ${doubted.doubt}. Enter the true one.`}
+        />
+      )}
       <View className="flex-row flex-wrap gap-x-3">
         <Cell>
           <PatientPicker

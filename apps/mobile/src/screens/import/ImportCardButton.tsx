@@ -8,5 +8,17 @@ import { InterruptedImport } from './interrupted';
 export function ImportCardButton(): ReactElement | null {
   const { navigate } = useNavigation();
   if (!useCan('writeCharts')) return null;
-  return <><InterruptedImport /><Button label="Import photos" icon="download-outline" variant="plain" size="small" className="self-end" onPress={() => navigate('ImportCard')} /></>;
+  return (
+    <>
+      <InterruptedImport />
+      <Button
+        label="Import photos"
+        icon="download-outline"
+        variant="plain"
+        size="small"
+        className="self-end"
+        onPress={() => navigate('ImportCard')}
+      />
+    </>
+  );
 }

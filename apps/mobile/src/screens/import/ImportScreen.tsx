@@ -48,7 +48,16 @@ function Sources({ batch }: { batch: Batch }): ReactElement {
       <View className="flex-row flex-wrap gap-3">
         {SOURCES.map(
           ([label, icon, pick]) =>
-            pick && <Button key={label} label={label} icon={icon} variant="tinted" className="grow" onPress={() => addToBatch(batch, pick())} />,
+            pick && (
+              <Button
+                key={label}
+                label={label}
+                icon={icon}
+                variant="tinted"
+                className="grow"
+                onPress={() => addToBatch(batch, pick())}
+              />
+            ),
         )}
       </View>
       <Text variant="footnote" color="secondary" className="text-center">
@@ -77,7 +86,8 @@ function Importer({ patientId = '', episodeId }: Partial<RouteParams['Import']>)
   const batch = useBatch(patientId, episodeId);
   const isSaving = useStore(batch.state, (state) => state.isSaving);
   const patient = records.findPatient(patientId);
-  const leave = (): void => (patientId ? navigation.popTo('PatientDetail', { patientId }) : navigation.popTo('PatientList'));
+  const leave = (): void =>
+    patientId ? navigation.popTo('PatientDetail', { patientId }) : navigation.popTo('PatientList');
 
   async function save(plans: ReadyPlan[]): Promise<void> {
     const before = batch.state.getState();
@@ -116,7 +126,13 @@ function Importer({ patientId = '', episodeId }: Partial<RouteParams['Import']>)
             </Text>
           </Card>
         ) : (
-          <Review batch={batch} presetId={patientId} header={header} onImport={(plans) => void save(plans)} onDone={leave} />
+          <Review
+            batch={batch}
+            presetId={patientId}
+            header={header}
+            onImport={(plans) => void save(plans)}
+            onDone={leave}
+          />
         )}
       </Screen>
       {!isSaving && <DropCover patient={patient} onDrop={(files) => void addToBatch(batch, files)} />}

@@ -45,7 +45,10 @@ function RefusedFiles({ refused }: { refused: readonly Refused[] }): ReactElemen
       {[...groupBy(refused, ({ problem }) => problem)].map(([problem, files]) => (
         <View key={problem} testID="import-refusal" className="gap-0.5">
           <Text variant="subhead">
-            {files.slice(0, MOST_NAMED).map(({ path }) => fileNameOf(path)).join(', ')}
+            {files
+              .slice(0, MOST_NAMED)
+              .map(({ path }) => fileNameOf(path))
+              .join(', ')}
             {files.length > MOST_NAMED && ` and ${files.length - MOST_NAMED} more`}
           </Text>
           <Text variant="footnote" color="secondary">
@@ -130,7 +133,8 @@ export function Review({ batch, presetId, header, onImport, onDone }: ReviewProp
     );
   }
 
-  const label = ready.length > 0 ? `Import ${formatCount(countOf(ready), 'file')}` : waiting.length > 0 ? 'Import' : 'Done';
+  const label =
+    ready.length > 0 ? `Import ${formatCount(countOf(ready), 'file')}` : waiting.length > 0 ? 'Import' : 'Done';
   const { bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1" onLayout={onLayout}>

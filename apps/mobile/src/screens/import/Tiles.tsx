@@ -1,4 +1,13 @@
-import { afterFlip, afterTurn, calendarDateOf, DATE_SOURCE_NAMES, dateDoubt, fileNameOf, hasNoTime, movedToDay } from '@clinic-photos/domain';
+import {
+  afterFlip,
+  afterTurn,
+  calendarDateOf,
+  DATE_SOURCE_NAMES,
+  dateDoubt,
+  fileNameOf,
+  hasNoTime,
+  movedToDay,
+} from '@clinic-photos/domain';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -53,7 +62,10 @@ function Preview({ batch, item }: { batch: Batch; item: Item }): ReactElement {
   return <Icon name={KINDS[findings.kind].icon} size={32} color="secondary" />;
 }
 
-function standingOf({ item, twin, date, doubt, mismatch, view }: Entry, chartId?: string): { text: string; warns?: boolean } {
+function standingOf(
+  { item, twin, date, doubt, mismatch, view }: Entry,
+  chartId?: string,
+): { text: string; warns?: boolean } {
   if (item.isLeftOut) return { text: 'Left out' };
   if (twin?.deleted) return { text: 'Deleted before' };
   if (twin) return { text: twin.patientId === chartId ? 'Already in chart' : 'Refiled before' };
@@ -164,7 +176,16 @@ export function FilePanel({ batch, plan, entry, plans }: EntryProps & { plans: r
       <View className="flex-row flex-wrap gap-2">
         {actions.map(
           (action) =>
-            action && <Button key={action[0]} label={action[0]} icon={action[1]} variant="tinted" size="small" onPress={action[2]} />,
+            action && (
+              <Button
+                key={action[0]}
+                label={action[0]}
+                icon={action[1]}
+                variant="tinted"
+                size="small"
+                onPress={action[2]}
+              />
+            ),
         )}
       </View>
       <View className="flex-row flex-wrap gap-x-3">
@@ -172,7 +193,10 @@ export function FilePanel({ batch, plan, entry, plans }: EntryProps & { plans: r
           <View className="min-w-[220px] flex-1">
             <ChoiceField
               label="View"
-              options={[...list.views.map(({ id, name }) => ({ value: id, label: name })), { value: '', label: 'No view' }]}
+              options={[
+                ...list.views.map(({ id, name }) => ({ value: id, label: name })),
+                { value: '', label: 'No view' },
+              ]}
               value={view?.id ?? ''}
               onChange={(viewId) => change({ viewId })}
               hint="The photos after it go on from there."

@@ -56,7 +56,11 @@ function develop(file: PickedFile, picture: PictureFacts, longEdge?: number): Pr
   });
 }
 
-function detailsOf({ item, date, view }: Entry, { filing, patient, list }: ReadyPlan, capturedAt: string): MediaDetails {
+function detailsOf(
+  { item, date, view }: Entry,
+  { filing, patient, list }: ReadyPlan,
+  capturedAt: string,
+): MediaDetails {
   const { episode, phase, site } = filing;
   const { rotation, flipped } = item;
   return {
@@ -102,7 +106,9 @@ export class Batch {
     const isTooMany = this.items().length + files.length > MAX_IMPORT_FILES;
     for (const file of picked) if (isTooMany || isSystemFile(file.path)) file.release();
     if (isTooMany) {
-      throw new InputError(`Up to ${formatCount(MAX_IMPORT_FILES, 'file')} can be imported at once. Choose one folder at a time.`);
+      throw new InputError(
+        `Up to ${formatCount(MAX_IMPORT_FILES, 'file')} can be imported at once. Choose one folder at a time.`,
+      );
     }
     const isOnDisc = discTester(files.map(({ path }) => path));
     const refused: Refused[] = [];
@@ -176,7 +182,10 @@ export class Batch {
 
   join(earlier: Group, group: Group): void {
     this.replace(group, () => []);
-    this.change(earlier, { items: [...earlier.items, ...group.items], patientId: earlier.patientId || group.patientId });
+    this.change(earlier, {
+      items: [...earlier.items, ...group.items],
+      patientId: earlier.patientId || group.patientId,
+    });
   }
 
   /** A file of another day is of another visit, so it gets a group of its own. */
@@ -207,7 +216,8 @@ export class Batch {
 
   private async importAll(plans: readonly ReadyPlan[], write: RecordWriter): Promise<void> {
     const begun = plans.filter(({ filing }) => filing.isNewEpisode);
-    for (const { filing, patient } of begun) await write.run('createEpisode', { ...filing.episode, kind: kindOf(filing.episode), patientId: patient.id });
+    for (const { filing, patient } of begun)
+      await write.run('createEpisode', { ...filing.episode, kind: kindOf(filing.episode), patientId: patient.id });
 
     // Every place is reserved first, so that a lock or a sign-out stops nothing.
     const spaced = instantSpacer();
@@ -226,7 +236,8 @@ export class Batch {
         item.file.release();
       } catch (error) {
         slot.cancel();
-        if (!(error instanceof StorageFullError)) return void failed.set(item, this.refuse(item.file, errorMessage(error)));
+        if (!(error instanceof StorageFullError))
+          return void failed.set(item, this.refuse(item.file, errorMessage(error)));
         stoppedBy = errorMessage(error);
         left.add(item);
       }
@@ -243,7 +254,10 @@ export class Batch {
     }));
   }
 
-  private async eachInTurn<Input, Result>(inputs: readonly Input[], work: (input: Input) => Promise<Result>): Promise<Result[]> {
+  private async eachInTurn<Input, Result>(
+    inputs: readonly Input[],
+    work: (input: Input) => Promise<Result>,
+  ): Promise<Result[]> {
     this.progress.setState(({ done, total }) =>
       done === total ? { done: 0, total: inputs.length } : { total: total + inputs.length },
     );

@@ -31,13 +31,18 @@ async function writeNote(notes: DeviceNotes, files: readonly NotedFile[]): Promi
 }
 
 /** Keeps the list of an import's files on the device while it runs, for after a crash or a closed tab. */
-export async function whileNoted(notes: DeviceNotes, plans: readonly ReadyPlan[], save: () => Promise<void>): Promise<void> {
+export async function whileNoted(
+  notes: DeviceNotes,
+  plans: readonly ReadyPlan[],
+  save: () => Promise<void>,
+): Promise<void> {
   const files = plans.flatMap(({ patient, wanted }) =>
     wanted.map(({ item }) => ({ patientId: patient.id, name: fileNameOf(item.path), sha256: item.findings.sha256 })),
   );
   const hashes = new Set(files.map(({ sha256 }) => sha256));
   const others = async (): Promise<NotedFile[]> => (await readNote(notes)).filter(({ sha256 }) => !hashes.has(sha256));
-  const count = (step: number): void => useNote.setState(({ importsUnderway }) => ({ importsUnderway: importsUnderway + step }));
+  const count = (step: number): void =>
+    useNote.setState(({ importsUnderway }) => ({ importsUnderway: importsUnderway + step }));
   count(1);
   try {
     await writeNote(notes, [...(await others()), ...files]);
@@ -80,7 +85,13 @@ export function InterruptedImport(): ReactElement | null {
   return (
     <View>
       <Notice tone="warning" message={said.message} />
-      <Button label="Dismiss" variant="plain" size="small" className="self-end" onPress={() => writeNote(engine.notes, [])} />
+      <Button
+        label="Dismiss"
+        variant="plain"
+        size="small"
+        className="self-end"
+        onPress={() => writeNote(engine.notes, [])}
+      />
     </View>
   );
 }

@@ -157,12 +157,20 @@ function file(plan: Plan, chart: Chart, suggestions: ChartFiling, instant: strin
 }
 
 /** A list is suggested only for as many photos as it has views. */
-function listFor({ group, entries, chart, filing }: Plan, lists: readonly ViewList[], lastId?: string): ViewList | undefined {
+function listFor(
+  { group, entries, chart, filing }: Plan,
+  lists: readonly ViewList[],
+  lastId?: string,
+): ViewList | undefined {
   const photos = photosOf(entries);
   const chosenId = group.listId ?? photos.find(({ twin }) => twin?.shotListId)?.twin?.shotListId;
   if (typeof chosenId === 'string') return findShotList(chosenId, lists);
-  const usedId = chart?.media.filter((each) => each.episodeId === filing?.episode.id && each.shotListId).at(-1)?.shotListId;
-  return [usedId, lastId].map((id) => findShotList(id ?? '', lists)).find((list) => list && listFits(list, photos.length));
+  const usedId = chart?.media
+    .filter((each) => each.episodeId === filing?.episode.id && each.shotListId)
+    .at(-1)?.shotListId;
+  return [usedId, lastId]
+    .map((id) => findShotList(id ?? '', lists))
+    .find((list) => list && listFits(list, photos.length));
 }
 
 /** A photo that is in the chart already keeps its turn, so the rest of an interrupted set gets the right views. */

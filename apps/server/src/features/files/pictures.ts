@@ -45,14 +45,17 @@ export async function decodePicture(
   finish: (picture: Sharp) => Sharp,
   extraBytes = 0,
 ): Promise<Buffer | null> {
-  const open = (bytes: Uint8Array): Sharp => sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS });
+  const open = (bytes: Uint8Array): Sharp =>
+    sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS });
   const header = await open(original)
     .metadata()
     .catch(() => null);
   const megabytes = header ? (decodingBytesOf(header) + extraBytes) / MEGABYTE : Infinity;
   if (megabytes > DECODING_BUDGET_MB) return null;
   const mayNameColours = header?.format === 'jpeg' && header.exif && !header.icc;
-  const source = mayNameColours ? (await import('@clinic-photos/domain/pictures')).withStatedColours(original) : original;
+  const source = mayNameColours
+    ? (await import('@clinic-photos/domain/pictures')).withStatedColours(original)
+    : original;
   const freeMemory = await reserveMemory(megabytes);
   return finish(open(source))
     .toBuffer()

@@ -11,6 +11,19 @@ export async function findPatientIdByMrn({ db, clinicId }: Scope, mrn: string): 
   return undefined;
 }
 
+/** The same for many MRNs at once, by `mrnKey`. */
+export async function findPatientIdsByMrn(
+  { db, clinicId }: Scope,
+  mrns: readonly string[],
+): Promise<Map<string | null, string>> {
+  const ids = new Map<string | null, string>();
+  for (const column of ['mergedMrnKey', 'mrnKey'] as const) {
+    const keys = db.selectFrom('patientKeys').select(['patientId', column]).where('clinicId', '=', clinicId);
+    for (const row of await keys.where(column, 'in', mrns.map(mrnKey)).execute()) ids.set(row[column], row.patientId);
+  }
+  return ids;
+}
+
 async function saveKeys(
   { db, clinicId }: Scope,
   patientId: string,

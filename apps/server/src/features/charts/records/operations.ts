@@ -7,6 +7,7 @@ import {
   type Intake,
   isThumbnail,
   type Ledger,
+  mrnKey,
   type Occasion,
   openLedger,
   type OperationName,
@@ -22,7 +23,7 @@ import { parseRecord, saveRecord, selectRecords, selectRow } from '../../../stor
 import type { Actor, Write } from '../../../storage/writes/write';
 import { createFile, saveThumbnail } from '../../files/store';
 import type { FileVault } from '../../files/vault';
-import { findPatientIdByMrn, indexMergedPatient, indexPatient } from '../patients/store';
+import { findPatientIdByMrn, findPatientIdsByMrn, indexMergedPatient, indexPatient } from '../patients/store';
 
 /** A write in a user's name. A command on the server has no device. */
 export type AuthoredWrite = Write<Actor & { userId: string }>;
@@ -94,6 +95,11 @@ class LoadedRecords implements RecordSource {
     return this.mrns.get(mrn);
   }
 
+  async loadMrns(mrns: readonly string[]): Promise<void> {
+    const ids = await findPatientIdsByMrn(this.scope, mrns);
+    for (const mrn of mrns) this.mrns.set(mrn, ids.get(mrnKey(mrn)));
+  }
+
   noteSaved(type: ChangeType, record: AnyRecord, origin: string): void {
     this.records.set(`${type} ${record.id}`, { record, origin });
     this.charts.clear();
@@ -148,13 +154,15 @@ export interface Circumstances {
   changeId?: string;
   /** For a recovery, whose records keep their time and are not taken for changes made since. */
   changedAt?: string;
+  /** For work that asks after many MRNs, which are then loaded together. */
+  mrns?: readonly string[];
 }
 
 /** Does pure work on a ledger and commits what it wrote. `read` then sees the records as they were stamped. */
 export async function commitLedger<Result = undefined>(
   write: AuthoredWrite,
   vault: FileVault,
-  { intake = { handOver: null, queued: false }, changeId = randomUUID(), changedAt }: Circumstances,
+  { intake = { handOver: null, queued: false }, changeId = randomUUID(), changedAt, mrns }: Circumstances,
   work: (ledger: Ledger) => void,
   read?: (ledger: Ledger) => Result,
 ): Promise<Result | undefined> {
@@ -162,6 +170,7 @@ export async function commitLedger<Result = undefined>(
   const { at } = write;
   const occasion: Occasion = { clinicId, userId, deviceId: deviceId ?? '', at, madeAt: at, changeId, intake };
   const loaded = new LoadedRecords(write);
+  if (mrns) await loaded.loadMrns(mrns);
   const ledger = await loaded.run(() => {
     const attempt = openLedger(loaded, occasion);
     work(attempt);

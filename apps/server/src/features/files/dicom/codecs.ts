@@ -63,7 +63,7 @@ async function decode(decoder: Decoder, layout: PixelLayout, encodedBuffer: Uint
 function jpegColours(jpeg: Uint8Array): 'RGB' | 'YBR_FULL' | undefined {
   const bytes = Buffer.from(jpeg.buffer, jpeg.byteOffset, jpeg.length);
   const segments = new Map<number | undefined, Buffer>();
-  for (let at = 2; at + 4 <= bytes.length && bytes[at] === 0xff && bytes[at + 1] !== MARKER.scan; ) {
+  for (let at = 2; at + 4 <= bytes.length && bytes[at] === 0xff && bytes[at + 1] !== MARKER.scan;) {
     const end = at + 2 + bytes.readUInt16BE(at + 2);
     segments.set(bytes[at + 1], bytes.subarray(at + 4, end));
     at = end;
