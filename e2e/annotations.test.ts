@@ -63,8 +63,17 @@ test('acceptance check 5: two points and a label are saved as version 1, and the
     )
     .toContain('scale(4)');
   await tap(0.58, 0.62);
-  await drag(page, await onPhoto(page, 0.58, 0.62), await onPhoto(page, 0.62, 0.65));
+  await page.mouse.move(...(await onPhoto(page, 0.58, 0.62)));
+  await page.mouse.down();
+  await page.mouse.move(...(await onPhoto(page, 0.62, 0.65)), { steps: 5 });
+  await editor(page).getByTestId('loupe').locator('img').waitFor();
+  await screenshot(page, 'editor-loupe');
+  await page.mouse.up();
   await expect.poll(() => drawnPins(editor(page))).toEqual([at(0.25, 0.3), at(0.62, 0.65)]);
+  await button(editor(page), /^Same note/).click();
+  expect(await field(editor(page), 'Note for point 2').inputValue()).toBe(MARKUP);
+  await field(editor(page), 'Note for point 2').fill('');
+  await page.keyboard.press('Enter');
   await page.keyboard.press('0');
   await choose(editor(page), 'Label');
   await tap(0.8, 0.2);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { button, field, shown } from './screens/controls';
 import { patientList, patientRows, searchPatients } from './screens/patient-list';
-import { accessibilityProblems, expect, screenshot, seedChart, test } from './support';
+import { accessibilityProblems, expect, generatedPhoto, screenshot, seedChart, test } from './support';
 
 test('patients are found offline by their care, listed and sorted, and their comparisons fill the Album', async ({
   clinic,
@@ -59,6 +59,21 @@ test('patients are found offline by their care, listed and sorted, and their com
   expect(await patientRows(page).and(page.locator(':focus')).count()).toBe(0);
 
   await page.setViewportSize({ width: 1440, height: 900 });
+  await device.goOnline();
+  const bundle = await api.post('/bundles', { id: randomUUID() });
+  await api.addFile(
+    await api.addEpisode(bundle, { title: 'Visit', procedureDate: '2025-01-01' }),
+    await generatedPhoto(7),
+  );
+  await shown(page, 'arrival').filter({ hasText: 'Which patient?' }).locator('img').waitFor();
+  await button(page, 'Blur pictures').click();
+  const filters = () =>
+    shown(page, 'just-in')
+      .locator('img')
+      .evaluateAll((all) => all.map((each) => each.style.filter));
+  await expect.poll(filters).toEqual(Array(3).fill(expect.stringContaining('blur(24px)')));
+  await screenshot(page, 'just-in-blurred');
+
   await button(patientList(page), 'Album').click();
   await shown(page, 'album-card').waitFor();
   await screenshot(page, 'album-workstation');

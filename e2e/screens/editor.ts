@@ -27,14 +27,14 @@ export async function onPhoto(page: Page, x: number, y: number): Promise<[number
   return [box.x + x * box.width, box.y + y * box.height];
 }
 
-/** Each pin's centre as the page draws it, in fractions of the picture, and the width of its core in pixels. */
+/** Each pin's centre as the page draws it, in fractions of the picture, and the width of its dot in pixels. */
 export function drawnPins(screen: Locator): Promise<{ x: number; y: number; size: number }[]> {
   return screen.getByTestId('annotation-overlay').evaluateAll((overlays) =>
     overlays.flatMap((overlay) => {
       const picture = overlay.closest('[data-testid="zoom-box"]')?.getBoundingClientRect() ?? new DOMRect();
       const numbers = [...overlay.querySelectorAll('text')].filter((text) => /^\d+$/.test(text.textContent));
       return numbers.map((number) => {
-        const { x, y, width, height } = number.previousElementSibling?.getBoundingClientRect() ?? new DOMRect();
+        const { x, y, width, height } = number.nextElementSibling?.getBoundingClientRect() ?? new DOMRect();
         return {
           x: (x + width / 2 - picture.x) / picture.width,
           y: (y + height / 2 - picture.y) / picture.height,

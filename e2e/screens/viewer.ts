@@ -8,6 +8,7 @@ export function viewer(page: Page): Locator {
 /** Reads the SHA-256 of the photo on show from its details. */
 export async function shownHash(page: Page): Promise<string> {
   await button(viewer(page), 'Details').click();
+  await button(dialog(page), 'Technical details').click();
   const hash = await shown(page, 'media-sha256').innerText();
   await button(dialog(page), 'Close').click();
   return hash.replace(/\s/g, '');

@@ -1,6 +1,6 @@
 import type { AnnotationItem } from './records/annotation';
 import { type Box, type InkMark, type PathMark, setLines, widthInEms, wrapText } from './drawing';
-import { movePoint, type PixelSize, type Point, scaleOf, type Similarity } from './similarity';
+import { distance, movePoint, type PixelSize, type Point, scaleOf, type Similarity } from './similarity';
 
 /** Of the photo's long edge, for a stroke that states none. */
 export const USUAL_STROKE_WIDTH = 0.006;
@@ -10,6 +10,14 @@ const GROUND = '#1C1C1E';
 const SHADOW = '#00000059';
 const LABEL_EMS = 14;
 const LABEL_LINES = 3;
+/** Radii, as shares of the pin size. */
+const PIN = { dot: 0.16, number: 0.27 };
+/** From a point to the places for its number, in the order tried: close to it, then further off. */
+const NUMBER_SIDES = [0.48, 0.95].flatMap((reach) =>
+  [-45, -135, 45, 135, -90, 0, 180, 90]
+    .map((degrees) => (degrees * Math.PI) / 180)
+    .map((angle) => ({ x: reach * Math.cos(angle), y: reach * Math.sin(angle) })),
+);
 
 export interface AnnotationLayout {
   /** The photo's own pixels. */
@@ -18,7 +26,7 @@ export interface AnnotationLayout {
   placement: Similarity;
   /** The part of the drawing that shows, which labels keep inside. */
   frame: Box;
-  /** A pin's diameter, which also sizes the labels. */
+  /** About the width of a point with its number. It also sizes the labels. */
   pinSize: number;
   /** The index of an item to ring. */
   highlighted?: number | null;
@@ -59,14 +67,28 @@ function roundedBox({ x, y, width, height }: Box, radius: number, color: string)
   return { kind: 'path', path: `M${pair({ x: x + r, y })}${sides}Z`, color };
 }
 
-/** White on a dark core inside the chosen colour, which reads on any skin and with any colour. */
-function pin(at: Point, number: number, color: string, diameter: number): InkMark[] {
-  const size = diameter * (number < 10 ? 0.46 : number < 100 ? 0.38 : 0.28);
+/** The first side of a point where its number covers least of the other points and numbers, and stays in the frame. */
+function placeNumber(at: Point, taken: readonly Point[], { frame, pinSize }: AnnotationLayout): Point {
+  const [room, edge] = [2 * PIN.number * pinSize, PIN.number * pinSize];
+  const near = taken.filter((other) => distance(at, other) < 3 * room);
+  const sides = NUMBER_SIDES.map(({ x, y }) => ({ x: at.x + x * pinSize, y: at.y + y * pinSize }));
+  const crowding = sides.map(({ x, y }) => {
+    const isInside = Math.min(x - frame.x, y - frame.y, frame.x + frame.width - x, frame.y + frame.height - y) >= edge;
+    return near.reduce((sum, other) => sum + Math.max(0, room - distance({ x, y }, other)), isInside ? 0 : 2 * room);
+  });
+  return sides[crowding.indexOf(Math.min(...crowding))] ?? at;
+}
+
+/** A small dot on the exact spot, and beside it the number: white on dark, which reads on any skin. */
+function pin(at: Point, beside: Point, number: number, color: string, pinSize: number): InkMark[] {
+  const size = pinSize * (number < 10 ? 0.42 : number < 100 ? 0.36 : 0.26);
+  const [x, y] = [beside.x, beside.y + size * 0.36];
   return [
-    disc(at, diameter * 0.5, WHITE),
-    disc(at, diameter * 0.455, color),
-    disc(at, diameter * 0.32, GROUND),
-    { kind: 'text', text: `${number}`, x: at.x, y: at.y + size * 0.36, size, bold: true, centered: true, color: WHITE },
+    line([at, beside], pinSize * 0.05, color),
+    disc(beside, pinSize * PIN.number, GROUND),
+    { kind: 'text', text: `${number}`, x, y, size, bold: true, centered: true, color: WHITE },
+    disc(at, pinSize * PIN.dot, WHITE),
+    disc(at, pinSize * PIN.dot * 0.72, color),
   ];
 }
 
@@ -102,6 +124,7 @@ export function drawAnnotation(items: readonly AnnotationItem[], layout: Annotat
   const longEdge = Math.max(size.width, size.height) * scaleOf(placement);
   const place = ({ x, y }: Point): Point => movePoint(placement, { x: x * size.width, y: y * size.height });
   const numbers = pointNumbers(items);
+  const taken = items.filter(({ type }) => type === 'point').map(place);
   const layers: Record<AnnotationItem['type'], InkMark[]> = { stroke: [], label: [], point: [] };
 
   for (const [index, item] of items.entries()) {
@@ -117,10 +140,16 @@ export function drawAnnotation(items: readonly AnnotationItem[], layout: Annotat
     const at = place(item);
     const number = numbers[index];
     if (ringed) {
-      const radius = pinSize * (number ? 0.68 : 0.38);
+      const radius = pinSize * 0.38;
       layer.push(disc(at, radius, SHADOW), { ...disc(at, radius, WHITE), lineWidth: pinSize * 0.07 });
     }
-    layer.push(...(number ? pin(at, number, item.color, pinSize) : label(at, item.text ?? '', item.color, layout)));
+    if (!number) {
+      layer.push(...label(at, item.text ?? '', item.color, layout));
+      continue;
+    }
+    const beside = placeNumber(at, taken, layout);
+    taken.push(beside);
+    layer.push(...pin(at, beside, number, item.color, pinSize));
   }
   return [...layers.stroke, ...layers.label, ...layers.point];
 }

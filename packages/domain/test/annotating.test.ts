@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { drawAnnotatedPhoto, drawAnnotation, drawComparison, drawingAsSvg, originsOf } from '../src';
+import { distance, drawAnnotatedPhoto, drawAnnotation, drawComparison, drawingAsSvg, originsOf } from '../src';
 import type { Annotation, AnnotationItem, InkMark } from '../src';
 
 const SIZE = { width: 1600, height: 1200 };
@@ -12,6 +12,32 @@ const mark = (type: AnnotationItem['type'], x: number, y: number, text?: string)
   color: 'red',
 });
 const textsOf = (marks: InkMark[] = []) => marks.filter((each) => each.kind === 'text');
+/** Each number's place, and that of its point, where its leader line starts. */
+const pinsOf = (marks = []) =>
+  marks.flatMap((each, at) => {
+    if (each.kind !== 'text') return [];
+    const [x, y, numberX, numberY] = marks[at - 2].path.match(/-?[\d.]+/g).map(Number);
+    return { text: each.text, dot: { x, y }, number: { x: numberX, y: numberY } };
+  });
+
+test('thirteen points on a forehead each keep their spot, and no number hides a point or another number', () => {
+  const spots = Array.from({ length: 13 }, (_, at) => [0.4 + 0.025 * (at % 5), 0.2 + 0.035 * Math.floor(at / 5)]);
+  const pins = pinsOf(
+    drawAnnotation(
+      spots.map(([x, y]) => mark('point', x, y)),
+      LAYOUT,
+    ),
+  );
+  expect(pins.map(({ dot }) => [dot.x, dot.y])).toEqual(
+    spots.map(([x, y]) => [Math.round(x * 1600), Math.round(y * 1200)]),
+  );
+  for (const pin of pins) {
+    for (const other of pins) {
+      expect(distance(pin.number, other.dot)).toBeGreaterThan(0.43 * LAYOUT.pinSize);
+      if (other !== pin) expect(distance(pin.number, other.number)).toBeGreaterThan(0.53 * LAYOUT.pinSize);
+    }
+  }
+});
 
 test('points are numbered among themselves, and follow an alignment', () => {
   const items = [mark('stroke', 0, 0), mark('point', 0.25, 0.5), mark('label', 0.5, 0.5), mark('point', 0.5, 0.5)];
@@ -26,8 +52,8 @@ test('points are numbered among themselves, and follow an alignment', () => {
   });
   const pins = marks.flatMap((each) =>
     each.kind === 'photo'
-      ? textsOf(each.overlay).map(
-          ({ text, x }) => `${text} at ${Math.round(((x - each.clip.x) / each.clip.width) * 1760)}`,
+      ? pinsOf(each.overlay).map(
+          ({ text, dot }) => `${text} at ${Math.round(((dot.x - each.clip.x) / each.clip.width) * 176) * 10}`,
         )
       : [],
   );

@@ -10,8 +10,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = { success: 3000, error: 8000 } as const;
-/** A toast must cover neither the offline banner nor the header that names the patient. */
+/** On a black screen the controls are at the foot, so a toast goes under the offline banner and the header. */
 const ROOM_ABOVE = { online: 68, offline: 102 } as const;
+/** Elsewhere it stays clear of the title, just over the floating buttons. */
+const ROOM_BELOW = 92;
 
 // An error is red, so that it also stands out on the camera's black.
 const LOOKS = {
@@ -46,9 +48,9 @@ export function clearToast(): void {
   useToast.setState(null, true);
 }
 
-export function ToastHost(): ReactElement {
+export function ToastHost({ atTop }: { atTop: boolean }): ReactElement {
   const shown = useToast();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const online = useStatus((status) => status.online);
   useEffect(() => {
     if (!shown) return undefined;
@@ -63,7 +65,7 @@ export function ToastHost(): ReactElement {
       aria-live="polite"
       pointerEvents="none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ top: top + ROOM_ABOVE[online ? 'online' : 'offline'] }}
+      style={atTop ? { top: top + ROOM_ABOVE[online ? 'online' : 'offline'] } : { bottom: bottom + ROOM_BELOW }}
     >
       {shown && (
         <View

@@ -7,7 +7,7 @@ import { KeyCap } from '@/components/KeyCap';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useCan } from '@/engine';
-import { scannerReading } from '@/platform/keyboard';
+import { scannerReading } from './scanner-reading';
 import { activeShortcuts } from './shortcuts';
 import type { Shortcut } from './shortcuts';
 

@@ -58,7 +58,7 @@ export function Frame({ header, focused = true, black = false, children }: Frame
           <ErrorBoundary>
             <ReportShapeContext value={setShape}>{children}</ReportShapeContext>
           </ErrorBoundary>
-          {focused && <ToastHost />}
+          {focused && <ToastHost atTop={black} />}
           {focused && <ConfirmHost />}
         </Main>
       </KeyboardAvoidingView>

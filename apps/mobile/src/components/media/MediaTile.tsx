@@ -58,7 +58,7 @@ function Tick({ selected }: { selected: boolean }): ReactElement {
   );
 }
 
-/** A thumbnail as wide as its parent. Stored is a quiet sign; any other upload state is spelt out. */
+/** A thumbnail as wide as its parent. Only a file that is not stored shows its upload state. */
 export const MediaTile = memo(function MediaTile({
   media,
   onPress,
@@ -126,11 +126,6 @@ export const MediaTile = memo(function MediaTile({
             {flags.map(({ label, tone }) => (
               <Flag key={label} label={label} tone={tone} />
             ))}
-          </View>
-        )}
-        {stored && selected === undefined && (
-          <View className="absolute right-1 top-1 h-[18px] w-[18px] items-center justify-center rounded-full bg-black/40">
-            <Icon name="cloud-done" size={11} color="on-fill" />
           </View>
         )}
         {selected !== undefined && <Tick selected={selected} />}

@@ -1,9 +1,15 @@
 import { isAsTaken, isSideways, shownSize } from '@clinic-photos/domain';
 import type { Oriented } from '@clinic-photos/domain';
 import { Image } from 'expo-image';
+import { createContext, useContext } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+
+const BLUR_RADIUS = 24;
+
+/** Whether the pictures inside are blurred past recognition. */
+export const BlurContext = createContext(false);
 
 interface PictureProps {
   uri: string;
@@ -34,9 +40,11 @@ function Turned({ orientation, children }: { orientation: Oriented; children: Re
 
 /** Fills its parent with a decrypted picture, which no cache of expo-image may keep past a lock. */
 export function Picture({ uri, fit, orientation, label = '', zoomable = false, onShape }: PictureProps): ReactElement {
+  const blurred = useContext(BlurContext);
   const image = (
     <Image
       source={{ uri }}
+      blurRadius={blurred ? BLUR_RADIUS : 0}
       contentFit={fit}
       allowDownscaling={!zoomable}
       onLoad={onShape && (({ source }) => onShape(source.width / source.height))}

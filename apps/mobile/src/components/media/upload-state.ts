@@ -7,13 +7,13 @@ export const UPLOAD_LOOKS = {
   uploading: { label: 'Uploading', tone: 'accent', icon: 'cloud-upload-outline' },
   stored: { label: 'Stored', tone: 'success', icon: 'cloud-done-outline' },
   failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
-  elsewhere: { label: 'Still uploading', tone: 'accent', icon: 'cloud-upload-outline' },
+  elsewhere: { label: 'Not arrived yet', tone: 'warning', icon: 'time-outline' },
   lost: { label: 'Original lost', tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 
 export type UploadLook = (typeof UPLOAD_LOOKS)[keyof typeof UPLOAD_LOOKS];
 
-/** How to show a file's upload state. Of another device's queue, only that it is unfinished is known. */
+/** How to show a file's upload state. Of another device's queue, only that the file has not arrived is known: it may have failed. */
 export function useUploadLook(media: Media): UploadLook {
   const { deviceId, uploadState } = media;
   const fromHere = useStatus((status) => status.deviceId === deviceId);

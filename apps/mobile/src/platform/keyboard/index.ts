@@ -1,4 +1,4 @@
-import type { FieldAfter, HoldFocus, OnKeyPress, OnPointerPress, Setting } from './types';
+import type { FieldAfter, HoldFocus, OnKeyPress, OnPointerPress } from './types';
 
 // React Native reports keys only to a focused field.
 export const onKeyPress: OnKeyPress = () => () => {};
@@ -7,7 +7,6 @@ export const fieldAfter: FieldAfter = (action) => {
   void action();
   return null;
 };
-export const scannerReading: Setting = { get: () => null, set() {} };
 
 // The native stack moves the focus by itself.
 export const holdFocus: HoldFocus = () => () => {};

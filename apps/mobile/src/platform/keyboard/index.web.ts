@@ -1,8 +1,7 @@
 import { flushSync } from 'react-dom';
-import type { FieldAfter, HoldFocus, KeyPress, OnKeyPress, OnPointerPress, Setting, TypingField } from './types';
+import type { FieldAfter, HoldFocus, KeyPress, OnKeyPress, OnPointerPress, TypingField } from './types';
 
 const GROUP_SEPARATOR = '\x1d';
-const SCANNER_READING = 'clinic-photos.scanner-reading';
 
 type FieldElement = HTMLInputElement | HTMLTextAreaElement;
 
@@ -38,12 +37,6 @@ function typingField(field: EventTarget | null): TypingField | null {
 export const fieldAfter: FieldAfter = (action) => {
   void flushSync(action);
   return typingField(document.activeElement);
-};
-
-export const scannerReading: Setting = {
-  get: () => localStorage.getItem(SCANNER_READING),
-  set: (value) =>
-    value === null ? localStorage.removeItem(SCANNER_READING) : localStorage.setItem(SCANNER_READING, value),
 };
 
 /** Null for the browser's own shortcuts. AltGr, which types characters, reads as Ctrl with Alt. */

@@ -36,12 +36,6 @@ export type OnKeyPress = (listener: (press: KeyPress) => void) => () => void;
 /** Runs an action, draws its result at once, and gives the field that then has the caret. */
 export type FieldAfter = (action: () => unknown) => TypingField | null;
 
-/** One word that a computer keeps for all its users. */
-export interface Setting {
-  get(): string | null;
-  set(value: string | null): void;
-}
-
 /** Hears a mouse button or a finger come down, until the returned function is called. */
 export type OnPointerPress = (listener: () => void) => () => void;
 

@@ -10,11 +10,12 @@ import { AIM_HINT, Crosshair, fitInside, isOnPicture, TAP_SLOP, useAim, useZoom 
 import type { Drag } from '@/components/zoom';
 import { useShortcuts } from '@/keyboard/shortcuts';
 import { extended, markAt, storedSpot } from './geometry';
+import { Loupe } from './Loupe';
 import type { Editing } from './useEditing';
 
 const PEN_SLOP = 3;
-/** Of a pin's diameter. A tap just beside a pin places another, while a drag from there still takes hold of it. */
-const REACH = { tap: 0.55, drag: 0.8 };
+/** Of the pin size. A tap just beside a pin places another, while a drag from there still takes hold of it. */
+const REACH = { tap: 0.4, drag: 0.8 };
 
 /** A stroke or a move under the finger, which enters the history only once it ends. */
 interface Unfinished {
@@ -117,6 +118,9 @@ export function EditorCanvas({ media, room, editing }: EditorCanvasProps): React
         {(photoBox) => (
           <>
             {shown && <AnnotationOverlay items={drawn} highlighted={selected} box={photoBox} orientation={media} />}
+            {unfinished && unfinished.item.type !== 'stroke' && (
+              <Loupe media={media} spot={unfinished.item} box={photoBox} />
+            )}
             {aim.at && <Crosshair at={aim.at} />}
           </>
         )}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { MarkChip } from '@/components/annotations/MarkRow';
 import { markName } from '@/components/annotations/words';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -85,6 +86,7 @@ export function MarkOptions({ editing }: { editing: Editing }): ReactElement {
   const number = pointNumbers(items)[selected];
   const name = markName(item, number);
   const isLabel = item.type === 'label';
+  const lastNote = items.filter(({ type, text }) => type === item.type && text?.trim()).at(-1)?.text;
   return (
     <View className="min-h-12 flex-row items-center gap-2 pl-1">
       <MarkChip item={item} number={number} />
@@ -104,6 +106,15 @@ export function MarkOptions({ editing }: { editing: Editing }): ReactElement {
           autoComplete="off"
           returnKeyType="done"
           className="min-h-11 min-w-0 flex-1 rounded-card border border-outline bg-surface px-3 text-body text-label web:font-system"
+        />
+      )}
+      {!!lastNote && !item.text && (
+        <Button
+          label="Same note"
+          aria-label={`Same note: ${lastNote}`}
+          variant="tinted"
+          size="small"
+          onPress={() => editing.change(selected, { text: lastNote })}
         />
       )}
       <IconButton icon="trash-outline" label={`Remove ${name.toLowerCase()}`} color="danger" onPress={editing.remove} />

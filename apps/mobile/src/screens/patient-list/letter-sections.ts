@@ -1,6 +1,6 @@
 import type { Listing } from '@clinic-photos/sync';
 
-export const PATIENT_ROW_HEIGHT = 72;
+export const PATIENT_ROW_HEIGHT = 76;
 export const LETTER_ROW_HEIGHT = 28;
 
 const OTHER_SCRIPTS = '#';

@@ -6,7 +6,7 @@ import type { HeardScan } from '@/keyboard/key-router';
 import { chooseReading, mrnIn } from '@/keyboard/layouts';
 import type { Reading, Readings } from '@/keyboard/layouts';
 import { useOpenChart } from '@/navigation/open-chart';
-import { scannerReading } from '@/platform/keyboard';
+import { scannerReading } from '@/keyboard/scanner-reading';
 import { suggestedMrn } from '@/screens/patient-form/suggested-mrn';
 import { createLabel, describeMiss, lookUpWristband } from './look-up';
 

@@ -1,6 +1,8 @@
 import { firstCapturedAt, isAsTaken, viewName } from '@clinic-photos/domain';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Fact } from '@/components/chart/Fact';
 import { PatientChangeNote } from '@/components/chart/PatientChangeNote';
 import { useUploadLook } from '@/components/media/upload-state';
@@ -16,6 +18,7 @@ const withZone = (instant: string): string => `${formatCaptureTime(instant)} ${f
 
 export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown }): ReactElement {
   const lists = useClinicLists();
+  const [showsIds, setShowsIds] = useState(false);
   const firstDate = firstCapturedAt(media);
   const facts = {
     Episode: episode?.title,
@@ -49,8 +52,20 @@ export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown 
         )}
       </View>
       {media.uploadState === 'stored' && <DeliveredTo mediaId={media.id} />}
-      <Fact label="SHA-256" value={media.sha256} testID="media-sha256" />
-      <Fact label="Device" value={media.deviceId} />
+      {showsIds ? (
+        <>
+          <Fact label="SHA-256" value={media.sha256} testID="media-sha256" />
+          <Fact label="Device" value={media.deviceId} />
+        </>
+      ) : (
+        <Button
+          label="Technical details"
+          variant="plain"
+          size="small"
+          className="self-start"
+          onPress={() => setShowsIds(true)}
+        />
+      )}
     </View>
   );
 }

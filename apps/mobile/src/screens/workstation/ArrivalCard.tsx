@@ -7,6 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { MediaTile } from '@/components/media/MediaTile';
 import { useUploadLook } from '@/components/media/upload-state';
 import { Text } from '@/components/Text';
@@ -61,33 +62,47 @@ function Summary({ latest, visit }: { latest: Media; visit: Media[] }): ReactEle
 }
 
 interface ArrivalCardProps {
-  patient: Patient;
+  chartId: string;
+  /** Null for photos that were shot before their patient was known. */
+  patient: Patient | null;
   width: number;
   /** It has been in sight, so its pictures count as a view of the patient, as a chart's do. */
   seen: boolean;
 }
 
-export const ArrivalCard = memo(function ArrivalCard({ patient, width, seen }: ArrivalCardProps): ReactElement {
+export const ArrivalCard = memo(function ArrivalCard({
+  chartId,
+  patient,
+  width,
+  seen,
+}: ArrivalCardProps): ReactElement {
   const navigation = useNavigation();
-  const patientId = patient.id;
-  const media = useChart(patientId).chart?.media;
+  const media = useChart(chartId).chart?.media;
   const visit = useMemo(() => latestVisit(media ?? []), [media]);
   const { across, side } = tilesIn(width);
-  useViewLog({ targetType: 'patient', targetId: patientId, patientId }, seen && visit.length > 0);
-  const open = ({ id }: Media): void => navigation.navigate('MediaViewer', { patientId, mediaId: id });
+  useViewLog({ targetType: 'patient', targetId: chartId, patientId: chartId }, seen && visit.length > 0);
+  const openChart = (): void =>
+    patient
+      ? navigation.navigate('PatientDetail', { patientId: chartId })
+      : navigation.navigate('FileBundle', { bundleId: chartId });
+  const open = ({ id }: Media): void =>
+    patient ? navigation.navigate('MediaViewer', { patientId: chartId, mediaId: id }) : openChart();
 
   return (
     <Card testID="arrival" style={{ width }}>
-      <Touchable
-        onPress={() => navigation.navigate('PatientDetail', { patientId })}
-        className="flex-row items-center gap-3 rounded-t-card bg-surface px-4 py-3"
-      >
-        <Avatar name={patient.fullName} size={40} />
+      <Touchable onPress={openChart} className="flex-row items-center gap-3 rounded-t-card bg-surface px-4 py-3">
+        {patient ? <Avatar name={patient.fullName} size={40} /> : <IconTile icon="help" tone="warning" />}
         <View className="flex-1 gap-0.5">
           <Text variant="headline" numberOfLines={1}>
-            {patient.fullName}
+            {patient?.fullName ?? 'Which patient?'}
           </Text>
-          <Identifiers patient={patient} />
+          {patient ? (
+            <Identifiers patient={patient} />
+          ) : (
+            <Text variant="footnote" color="secondary">
+              Shot first, and not yet filed
+            </Text>
+          )}
         </View>
         <Icon name="chevron-forward" size={16} color="outline" />
       </Touchable>

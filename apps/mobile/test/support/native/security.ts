@@ -7,6 +7,8 @@ export const secureStoreModule = {
   async setValueWithKeyAsync(value: string, key: string, options: { keychainAccessible?: number }) {
     phone.keychain.set(key, { value, accessible: options.keychainAccessible });
   },
+  getValueWithKeySync: (key: string) => phone.keychain.get(key)?.value ?? null,
+  setValueWithKeySync: (value: string, key: string) => void phone.keychain.set(key, { value, accessible: undefined }),
   deleteValueWithKeyAsync: async (key: string) => void phone.keychain.delete(key),
 };
 
