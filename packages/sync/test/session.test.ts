@@ -105,6 +105,16 @@ test.each([
   expect(phone.status.session).toEqual({ phase: 'signedOut', reason: 'expired' });
 });
 
+test('a device too full to take the next user keeps the one that it has', async () => {
+  const ward = await openWard({ inMemory: true });
+  const phone = await ward.signedInDevice();
+  phone.disk.full = true;
+  await expect(ward.signIn(phone, 'therapist', 'therapist')).rejects.toThrow('out of storage space');
+  phone.disk.full = false;
+  await addChart(phone);
+  await phone.untilRetired();
+});
+
 test('unsent photos keep their author across a change of user', async () => {
   const ward = await openWard();
   const desk = await ward.signedInDevice('workstation');

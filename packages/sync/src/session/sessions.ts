@@ -57,11 +57,12 @@ export class Sessions {
     // Until the session is saved, its token would pass for that of one that has ended.
     const release = outbox.expectAdd();
     return this.oneAtATime(async () => {
-      const replaced = this.live;
-      await this.closeLive();
       const key = await deviceKeyOf(ports.crypto, this.identity.keyIdFor(user.clinicId), saved);
       if (uploadToken && key) await credentials.keep(uploadToken, key);
       await this.saved.create(saved, password);
+      // Only now, so that a device too full to save the new session keeps the old one.
+      const replaced = this.live;
+      await this.closeLive();
       this.hold(saved);
       replaced?.tokens.signOut();
       await this.open(saved, result.accessToken);
