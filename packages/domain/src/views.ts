@@ -47,7 +47,9 @@ const VIEWS = {
 
 export type BuiltInViewId = keyof typeof VIEWS;
 
-export const isBuiltInView = (viewId: string): viewId is BuiltInViewId => Object.keys(VIEWS).includes(viewId);
+const VIEW_IDS = new Set(Object.keys(VIEWS));
+
+export const isBuiltInView = (viewId: string): viewId is BuiltInViewId => VIEW_IDS.has(viewId);
 
 /** A set is complete without these. */
 export const isOptionalView = (viewId: string): boolean => viewId === 'lesion.dermoscopy';

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../limits';
 import type { Media } from '../records/media';
 import type { Site } from '../records/site';
 import { sideOfView } from '../views';
-import { type ChartSite, isSameName, siteFinder, type SiteLabel } from './sites';
+import { type ChartSite, siteFinder, type SiteLabel } from './sites';
 
 /** After a longer pause, the same view again is a second round. */
 export const SITTING_MS = 60 * MINUTE_MS;
@@ -90,20 +90,26 @@ const sittingOf = ({ episodeId, phase, capturedAt }: Media): string =>
 /** A left profile is marked left whatever its site's side, which the other views of its set tell. */
 function siteLabels(photos: readonly Media[]): (photo: Media) => SiteLabel {
   const isSided = ({ view }: Media): boolean => !!view && !!sideOfView(view);
-  const setOf = (photo: Media): string => photo.setKey ?? `${sittingOf(photo)} ${photo.shotListId}`;
+  const nameOf = ({ bodySite }: Media): string => bodySite?.toLowerCase() ?? '';
+  const setOf = (photo: Media): string => `${photo.setKey ?? sittingOf(photo) + photo.shotListId} ${nameOf(photo)}`;
+  const listOf = (photo: Media): string => `${photo.shotListId} ${nameOf(photo)}`;
   const plainViews = photos.filter((photo) => photo.view && !isSided(photo));
-  const bySet = groupBy(plainViews, setOf);
-  const byList = groupBy(plainViews, ({ shotListId }) => shotListId ?? '');
+  const byList = groupBy(plainViews, listOf);
+  // Only a change of side within a set tells anything new.
+  const bySet = new Map(
+    [...groupBy(plainViews, setOf)].map(([key, set]) => [
+      key,
+      set.filter(({ side }, at) => side !== set[at - 1]?.side),
+    ]),
+  );
   return (photo) => {
     if (!isSided(photo)) return photo;
-    const isAlike = (other: Media): boolean => isSameName(other.bodySite ?? '', photo.bodySite ?? '');
-    const time = Date.parse(photo.capturedAt);
-    const siblings = bySet.get(setOf(photo))?.filter(isAlike) ?? [];
+    const siblings = bySet.get(setOf(photo)) ?? [];
     const told =
-      siblings.filter(({ capturedAt }) => Date.parse(capturedAt) <= time).at(-1) ??
+      siblings.filter(({ capturedAt }) => Date.parse(capturedAt) <= Date.parse(photo.capturedAt)).at(-1) ??
       siblings[0] ??
-      (photo.shotListId ? byList.get(photo.shotListId)?.find(isAlike) : undefined);
-    return { ...photo, side: told?.side ?? null };
+      (photo.shotListId ? byList.get(listOf(photo))?.[0] : undefined);
+    return { bodySite: photo.bodySite, siteId: photo.siteId, side: told?.side ?? null };
   };
 }
 
@@ -130,7 +136,8 @@ function build({ media, deletedMedia = [], movedMedia = [], ...chart }: ChartPho
   const records = new Map([...movedMedia, ...deletedMedia, ...photos].map((photo) => [photo.id, photo]));
   const siteOf = siteFinder(sites);
   const labelOf = siteLabels(photos);
-  const ownSite = (photo: Media): ChartSite => siteOf(labelOf(photo));
+  const ownSites = new Map(photos.map((photo) => [photo, siteOf(labelOf(photo))]));
+  const ownSite = (photo: Media): ChartSite => ownSites.get(photo) ?? siteOf(labelOf(photo));
 
   // The camera of 0.1.0 kept the link when the doctor moved on to the other knee.
   const seriesStart = chainStarts((photo) => {

@@ -40,7 +40,7 @@ export function siteFinder(records: readonly Site[]): (label: SiteLabel) => Char
   const byName = new Map(standing.map((record) => [nameKey(record), record]));
   const known = new Map<string, ChartSite>();
 
-  return (label) => {
+  function find(label: SiteLabel): ChartSite {
     let named = byId.get(label.siteId ?? '');
     for (let steps = records.length; named?.mergedIntoId && steps > 0; steps--) named = byId.get(named.mergedIntoId);
     // Two pins are two lesions, whatever their names.
@@ -49,6 +49,15 @@ export function siteFinder(records: readonly Site[]): (label: SiteLabel) => Char
     const key = record?.pin ? record.id : nameKey({ name, side });
     const site = known.get(key) ?? { key, name, side, record };
     known.set(key, site);
+    return site;
+  }
+
+  // A long chart asks thousands of times about a few labels.
+  const asked = new Map<string, ChartSite>();
+  return (label) => {
+    const question = `${label.siteId ?? ''} ${label.side ?? ''} ${label.bodySite ?? ''}`;
+    const site = asked.get(question) ?? find(label);
+    asked.set(question, site);
     return site;
   };
 }

@@ -1,4 +1,4 @@
-import { type Change, CHART_TYPES, HELD_VERSION, type Media } from '@clinic-photos/domain';
+import { byCapture, type Change, CHART_TYPES, HELD_VERSION, type Media } from '@clinic-photos/domain';
 import type { Entry } from '../outbox/entry';
 import { RecordSet } from '../replica/record-set';
 import type { Replica } from '../replica/replica';
@@ -19,9 +19,9 @@ export function linkedChartIds(chartId: string, directory: RecordSet, entries: r
 
 function inOrderOfCapture(all: readonly Media[]): Media[] {
   return all
-    .map((media) => ({ media, at: Date.parse(media.capturedAt) }))
-    .sort((first, second) => first.at - second.at || (first.media.id < second.media.id ? -1 : 1))
-    .map(({ media }) => media);
+    .map((photo) => ({ photo, time: Date.parse(photo.capturedAt) }))
+    .sort((first, second) => byCapture(first, second) || (first.photo.id < second.photo.id ? -1 : 1))
+    .map(({ photo }) => photo);
 }
 
 type ChartSource = Pick<Replica, 'directory' | 'readCharts' | 'bookmark'>;

@@ -40,6 +40,8 @@ export interface FlawedShot {
   kind: ShotFlaw;
 }
 
+export const FLAW_WORDS = { blur: 'looks blurred', glare: 'has burnt highlights' } as const;
+
 /** No patient turns to the next view this fast, so a press within it is a slip of the thumb. */
 const DOUBLE_TAP_MS = 500;
 
@@ -88,6 +90,7 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
   const [presses, setPresses] = useState<readonly Press[]>([]);
   const saves = useRef(new Map<number, Promise<string | null>>());
   const exposure = useExposure();
+  const navigation = useNavigation();
 
   const [flaw, setFlaw] = useState<FlawedShot | null>(null);
   const [flawedIds, setFlawedIds] = useState<ReadonlySet<string>>(new Set());
@@ -103,6 +106,9 @@ export function useShots(camera: RefObject<CameraHandle | null>, subject: Subjec
   function check({ id, sample }: SavedShot): string {
     const kind = sample && flawOf(sample);
     if (!kind) return id;
+    // On a ward round the camera may already be at the next bed, while the patient is still within reach.
+    const whose = subject.chart.patient ? ` of ${subject.chart.patient.fullName}` : '';
+    if (!navigation.isFocused()) toast(`The last photo${whose} ${FLAW_WORDS[kind]}.`, 'error');
     setFlaw({ id, kind });
     setFlawedIds((ids) => new Set(ids).add(id));
     return id;

@@ -4,6 +4,7 @@ import {
   catalogueOf,
   describeSize,
   describeVisit,
+  groupBy,
   latestUpTo,
   sizesOf,
 } from '@clinic-photos/domain';
@@ -38,17 +39,19 @@ interface CoursePairsProps extends ShownCourse {
 }
 
 /** The overviews with their pins, then each site with its views, `abreast` to a line. */
-function itemsOf({ chart, episode, course, onlySite }: CoursePairsProps, abreast: number): Item[] {
+function itemsOf(
+  { chart, episode, course }: Omit<ShownCourse, 'width'>,
+  onlySite: ChartSite | null,
+  abreast: number,
+): Item[] {
   const { sites, shotOf } = catalogueOf(chart);
   const overviews = new Set(onlySite ? [] : sites.map(({ record }) => shotOf(record?.overviewId)?.photo));
   const maps = [...overviews].flatMap((map) => (map?.episodeId === episode.id ? [{ key: map.id, map }] : []));
-  const bySite = new Map<ChartSite, CourseRow[]>(onlySite ? [[onlySite, []]] : []);
-  for (const row of course.rows) {
-    const isOnMap = row.photos.length === 1 && overviews.has(row.photos[0]);
-    if (!isOnMap) bySite.set(row.site, [...(bySite.get(row.site) ?? []), row]);
-  }
-  const items: Item[] = [...maps];
-  for (const [site, rows] of bySite) {
+  const offTheMaps = course.rows.filter(({ photos }) => photos.length > 1 || !overviews.has(photos[0]));
+  const items: Item[] =
+    onlySite && offTheMaps.length === 0 ? [{ key: onlySite.key, site: onlySite, rows: [] }] : [...maps];
+  for (const rows of groupBy(offTheMaps, ({ site }) => site.key).values()) {
+    const [{ site }] = rows;
     if (site.key || rows.some(({ photos }) => photos.some(({ id }) => sizesOf(chart).has(id))))
       items.push({ key: `site ${site.key}`, site, rows });
     for (let at = 0; at < rows.length; at += abreast)
@@ -58,8 +61,7 @@ function itemsOf({ chart, episode, course, onlySite }: CoursePairsProps, abreast
 }
 
 /** Each view's baseline beside its photo at one visit, which is the latest until the doctor steps back. */
-export function CoursePairs(props: CoursePairsProps): ReactElement {
-  const { chart, episode, course, width, onlySite, onCapture } = props;
+export function CoursePairs({ chart, episode, course, width, onlySite, onCapture }: CoursePairsProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const lists = useClinicLists();
   const canWrite = useCan('writeCharts');
@@ -68,8 +70,10 @@ export function CoursePairs(props: CoursePairsProps): ReactElement {
   const index = found < 0 ? course.visits.length - 1 : found;
   const visit = course.visits[index];
   const abreast = width >= TWO_ABREAST_FROM ? 2 : 1;
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- `course` changes with the chart, the episode and the site
-  const items = useMemo(() => itemsOf(props, abreast), [course, abreast]);
+  const items = useMemo(
+    () => itemsOf({ chart, episode, course }, onlySite, abreast),
+    [chart, episode, course, onlySite, abreast],
+  );
   const step = (by: number): void => choose(course.visits[index + by]?.key ?? visit?.key);
   useShortcuts({
     ArrowLeft: { label: 'Earlier visit', run: () => step(-1) },

@@ -14,7 +14,7 @@ import { useCan, useEngine } from '@/engine';
 import { today } from '@/format/dates';
 import { formatEpisodeDate } from '@/format/visit';
 
-/** Such as "Procedure date 6 Oct 2026 · Day 18 today". */
+/** Such as "Procedure date 6 Oct 2026 · day 18 today". */
 function standingOf(episode: Episode): string {
   const date = formatEpisodeDate(episode);
   if (kindOf(episode) === 'planned') return `${date} · no date yet`;

@@ -13,6 +13,7 @@ import { cx } from '@/theme';
 import { settleUnnamed } from '../plan/plan';
 import { shotsOfSet } from '../plan/shot-set';
 import type { Planner } from '../usePlan';
+import { FLAW_WORDS } from '../useShots';
 import type { FlawedShot } from '../useShots';
 
 interface QuestionProps {
@@ -48,8 +49,6 @@ function Question({ text, warns = false, refusal, onRefuse, children }: Question
   );
 }
 
-const FLAWS = { blur: 'looks blurred', glare: 'has burnt highlights' } as const;
-
 interface FlawNoticeProps {
   flaw: FlawedShot | null;
   planner: Planner;
@@ -67,7 +66,7 @@ export function FlawNotice({ flaw, planner: { sitting }, onRetake, onKeep }: Fla
       ? viewName(view, sitting.clinicLists)
       : 'That photo';
   return (
-    <Question warns text={`${name} ${FLAWS[flaw.kind]}`} refusal="Keep the photo" onRefuse={onKeep}>
+    <Question warns text={`${name} ${FLAW_WORDS[flaw.kind]}`} refusal="Keep the photo" onRefuse={onKeep}>
       <Button label="Retake" icon="refresh" variant="capture" size="small" onPress={() => onRetake(flaw.id)} />
     </Question>
   );

@@ -106,7 +106,7 @@ export function startOverview(sitting: Sitting, plan: Plan): Plan {
 export function chooseSite(sitting: Sitting, plan: Plan, site: Site): Plan {
   const { episodeId, list } = plan.set;
   const isKnown = shotsOfSite(sitting, episodeId, site).length > 0;
-  const keepsPhase = plan.fresh.phase || plan.chosenPhase === 'intra' || isKnown;
+  const keepsPhase = plan.fresh.phase || plan.chosenPhase === 'intra' || (isKnown && plan.chosenPhase !== 'pre');
   const phase = (keepsPhase && plan.chosenPhase) || undefined;
   const usualList = list ?? (site.siteId && !isKnown && !plan.listIsChosen ? LESION_CLOSE_UP : null);
   return {
