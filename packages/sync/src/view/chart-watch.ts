@@ -5,6 +5,8 @@ import type { Replica } from '../replica/replica';
 import type { Chart } from '../types';
 import { buildChart, linkedChartIds } from './chart';
 
+const MANY_FILES = 20;
+
 /** Keeps the objects that did not change, so that a screen redraws only what did. */
 function reuseUnchanged(previous: Chart | null, next: Chart): Chart {
   if (!previous) return next;
@@ -41,6 +43,8 @@ export class ChartWatch {
   private shown: Chart | null = null;
   /** Whether `shown` holds every change so far. */
   private isCurrent = false;
+  /** Changes that wait for the next reading. */
+  private deferred = 0;
   private state: 'idle' | 'reading' | 'readAgain' = 'idle';
   /** Each with the chart that it was last given. */
   private readonly watchers = new Map<ChartWatcher, Chart | null>();
@@ -56,18 +60,19 @@ export class ChartWatch {
     this.subscriptions = [
       replica.changed.on(({ changes, chartIds }) => {
         this.stored = null;
-        if (changes)
-          this.reloadIfTouched([
-            ...chartIds,
-            ...changes.flatMap(({ type, record }) => [
-              record.id,
-              chartIdOf(type, record) ?? '',
-              ...(record.formerChartIds ?? []),
-            ]),
-          ]);
-        else this.reload();
+        const ids = changes?.flatMap(({ type, record }) => [
+          record.id,
+          chartIdOf(type, record) ?? '',
+          ...(record.formerChartIds ?? []),
+        ]);
+        if (!ids || this.isTouchedBy([...chartIds, ...ids])) this.reload();
       }),
-      outbox.changed.on(({ entry: { envelope } }) => this.reloadIfTouched([envelope.id, ...envelope.chartIds])),
+      outbox.changed.on(({ entry: { envelope, operation } }) => {
+        const isImported = operation?.kind === 'createMedia' && !!operation.body.fileName;
+        const isAmongMany = isImported && outbox.addsUnderWay > MANY_FILES;
+        if (this.isTouchedBy([envelope.id, ...envelope.chartIds])) this.reload(isAmongMany);
+      }),
+      outbox.addsEnded.on(() => this.deferred > 0 && this.reload()),
     ];
   }
 
@@ -101,14 +106,17 @@ export class ChartWatch {
     }
   }
 
-  private reloadIfTouched(ids: readonly string[]): void {
+  private isTouchedBy(ids: readonly string[]): boolean {
     const { directory } = this.replica;
     const linked = linkedChartIds(this.chartId, directory, this.outbox.entries);
-    if (ids.some((id) => linked.has(directory.resolvePatientId(id)))) this.reload();
+    return ids.some((id) => linked.has(directory.resolvePatientId(id)));
   }
 
-  private reload(): void {
+  /** During an import, a chart that was built again for each file would make the time grow with the square of their number. */
+  private reload(mayWait = false): void {
     this.isCurrent = false;
+    if (mayWait && ++this.deferred < Math.max(MANY_FILES, (this.shown?.media.length ?? 0) / 2)) return;
+    this.deferred = 0;
     if (this.state !== 'idle') this.state = 'readAgain';
     else if (this.isWatched) void this.read();
   }
@@ -120,7 +128,7 @@ export class ChartWatch {
     this.state = 'reading';
     try {
       this.shown = reuseUnchanged(this.shown, await buildChart(this.chartId, source, this.outbox.entries));
-      this.isCurrent = this.state === 'reading';
+      this.isCurrent = this.state === 'reading' && this.deferred === 0;
       this.publish(waiting);
     } catch (error) {
       this.stored = this.shown = null;

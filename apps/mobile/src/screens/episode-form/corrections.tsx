@@ -17,6 +17,7 @@ import { toast } from '@/components/toast';
 import { useEngine } from '@/engine';
 import { formatMediaCount } from '@/format/media';
 import type { Navigation, ScreenProps } from '@/navigation/routes';
+import { confirmRefiledDicom } from '../dicom/identity';
 import { ChoiceField } from '../refile/ChoiceField';
 import { episodeChoice, orAsTheyAre, PHASE_CHOICES } from '../refile/choices';
 import { MIXED } from '../refile/refile-values';
@@ -85,14 +86,16 @@ function MergeForm({ chart, episode }: CorrectionProps): ReactElement {
 const moveSchema = z.object({ patientId: z.string().min(1, 'Choose the patient'), reason: reasonSchema });
 
 function MoveForm({ chart, episode }: CorrectionProps): ReactElement {
-  const { write, records } = useEngine();
+  const { write, records, files } = useEngine();
   const navigation = useNavigation<Navigation>();
   const [opened] = useState(episode);
   const form = useForm({ resolver: zodResolver(moveSchema), defaultValues: { patientId: '', reason: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'patientId' });
   const submit = useSubmit(form, async (move) => {
+    const patient = records.findPatient(move.patientId);
+    if (patient && !(await confirmRefiledDicom(files, filesOf({ chart, episode }), patient))) return;
     await write.run('moveEpisode', move, opened);
-    toast(`Moved to ${records.findPatient(move.patientId)?.fullName ?? 'the patient'}`);
+    toast(`Moved to ${patient?.fullName ?? 'the patient'}`);
     navigation.popTo('PatientDetail', { patientId: chart.id });
   });
   return (

@@ -22,6 +22,7 @@ import { useChart } from '@/hooks/useChart';
 import { useDirectory } from '@/hooks/useDirectory';
 import type { Navigation } from '@/navigation/routes';
 import { haptic } from '@/platform/haptics';
+import { confirmRefiledDicom } from '../dicom/identity';
 import { ChoiceField } from './ChoiceField';
 import { episodeChoice, orAsTheyAre, PHASE_CHOICES, SIDE_CHOICES, viewChoices } from './choices';
 import {
@@ -85,7 +86,7 @@ function Chosen({ chart: { patient }, media, moves, onMove }: ChosenProps): Reac
 export function RefileForm({ chart, media: live }: RefileFormProps): ReactElement {
   // A correction says what its author saw, whatever has synced since.
   const [media] = useState(live);
-  const { write } = useEngine();
+  const { write, files: reader } = useEngine();
   const navigation = useNavigation<Navigation>();
   const shotLists = useDirectory((directory) => directory.shotLists);
   const [opened] = useState(() => valuesOf(chart.id, media));
@@ -108,6 +109,7 @@ export function RefileForm({ chart, media: live }: RefileFormProps): ReactElemen
   }
 
   const submit = useSubmit(form, async (values) => {
+    if (moving && target?.patient && !(await confirmRefiledDicom(reader, media, target.patient))) return;
     const corrections = correctionsOf(opened, values, media);
     for (const [files, correction] of corrections) await write.refile(files, correction);
     if (corrections.length > 0) {

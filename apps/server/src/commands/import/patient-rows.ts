@@ -40,7 +40,7 @@ const keyOf = (cell: Cell): string => foldText(String(cell).replace(/[([].*[)\]]
 /** Exports guard a value from spreadsheets as `="00123"` or `'00123`. */
 function tidy(cell: Cell | undefined): Cell {
   if (cell instanceof Date) return cell;
-  const text = (cell ?? '').replace(/[\u200b\ufeff\x1a]/g, '').trim(); // eslint-disable-line no-control-regex -- DOS ends a file so
+  const text = (cell ?? '').replace(/[\u200b\ufeff]|(?!\s)\p{Cc}/gu, '').trim();
   return text.replace(/^="(.*)"$|^'(?=[\d=+@-])(.*)$/s, '$1$2');
 }
 
@@ -134,6 +134,7 @@ export async function readPatientRows(file: string, options: PatientOptions): Pr
     const sex = optional('sex') ? SEXES.find(([, words]) => words.test(foldText(text('sex'))))?.[0] : 'unknown';
     if (!sex) return refused(`The sex “${text('sex')}” is not F, M or X.`);
     const fullName = fullNameOf(text, columns);
+    if (NO_VALUE.test(fullName.trim())) return refused('It has no name.');
     if (fullName.includes('\ufffd')) return refused('A letter of the name cannot be read. Try --encoding.');
     const diagnosis = { diagnosisCode: optional('code'), diagnosisTitle: optional('diagnosis') };
     const { data: details, error } = patientDetailsSchema.safeParse({ mrn, fullName, sex, ...date, ...diagnosis });
