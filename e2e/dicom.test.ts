@@ -1,5 +1,6 @@
 import { dicomFile, element } from '../packages/domain/test/dicom-files';
-import { button, shown } from './screens/controls';
+import { button, dialog, fill, shown } from './screens/controls';
+import { chooseFromChartMenu, pickPatient } from './screens/filing';
 import { dicomImage, shownBrightness, shownWindow } from './screens/dicom';
 import { importFiles } from './screens/import';
 import { countPainted, storedTiles } from './screens/patient-detail';
@@ -63,4 +64,16 @@ test('acceptance check 8: an imported DICOM file shows with no WebGL, and a drag
   await page.keyboard.press('ArrowRight');
   await viewer(page).getByText('Preview unavailable').waitFor();
   expect(await dicomImage(page).count()).toBe(0);
+
+  await seedChart(clinic, { mrn: 'B-2', fullName: 'Bram Fictional' });
+  await button(viewer(page), 'Close').click();
+  await chooseFromChartMenu(page, 'Select photos');
+  await storedTiles(page).first().click();
+  await button(shown(page, 'selection-bar'), 'Refile').click();
+  const refile = shown(page, 'refile');
+  await button(refile, 'Change patient').click();
+  await pickPatient(refile, 'Bram Fictional', 'b-2');
+  await fill(refile, { Reason: 'Wrong chart' });
+  await button(refile, 'Refile').click();
+  expect(await dialog(page).innerText()).toMatch(/1 DICOM file has patient ID QC-157204.*Bram Fictional/);
 });

@@ -188,6 +188,9 @@ test('an orthodontist’s card of 80 photos of 10 patients becomes 10 sets in at
   await openCard();
   await givePatient(0);
   await form.getByText('8 photos were in this chart before, and will be skipped.').waitFor();
+  await page.setViewportSize({ width: 375, height: 800 });
+  await importTile(page, 'IMG_81.JPG').click();
+  await screenshot(page, 'import-phone');
   await page.evaluate(() => (Blob.prototype.arrayBuffer = Worker.prototype.postMessage = () => new Promise(() => {})));
   await button(form, 'Import 1 file').click();
   await form.getByText('Importing 1 file, 1 to go').waitFor();

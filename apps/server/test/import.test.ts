@@ -62,6 +62,7 @@ describe('a list of patients', () => {
       '\ufeffmrn,full_name,birth_date,sex\n\'00123, "Zoë Müller",3 Apr 1980,f\n7,Jan Sample,27753,U',
       'utf16le',
     ),
+    Buffer.from('MRN;Name;DOB;Sex\n00123;Zoë Müller;19800403;F\n7;Jan Sample;19751225;', 'latin1'),
   ])('is read however it was saved: %#', async (content) => {
     expect(await read(content)).toEqual(wanted);
   });
@@ -82,6 +83,9 @@ describe('a list of patients', () => {
     await expect(read(unclear)).rejects.toThrow(/row 2 has 03\/04\/1980.*--dates dmy/);
     expect((await read(unclear, { dates: 'mdy' }))[0]).toContain('1980-03-04');
     await expect(read(`${unclear}3,E F,13/01/1980\n4,G H,01/13/1980`)).rejects.toThrow('two orders');
+    const cyrillic = Buffer.from('MRN,Name,DOB\n1,\xc8\xe2\xe0\xed,1980-04-03', 'latin1');
+    await expect(read(cyrillic)).rejects.toThrow('--encoding');
+    expect(await read(cyrillic, { encoding: 'windows-1251' })).toEqual(['1,Иван,1980-04-03,unknown']);
     await expect(read('Card,Name,DOB\n1,A B,1980-04-03')).rejects.toThrow('--column mrn=');
     expect(await read('Card,Name,DOB\n1,A B,1980-04-03', { column: { mrn: 'card' } })).toHaveLength(1);
     await expect(read('MRN,Name,DOB\n1,"A B,1980-04-03\n2,C D,1980-04-03')).rejects.toThrow('Row 2');

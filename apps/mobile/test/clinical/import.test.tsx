@@ -138,8 +138,9 @@ test('a card is imported in its true colours, and what a full device stops is le
 
 test('files that are never imported leave no copy: too many, or left behind; the lock’s sweep spares chosen ones', async () => {
   const letter = samplePdf('Letter');
-  const many = Array.from({ length: MAX_IMPORT_FILES + 1 }, (_, index) => [`${index}.pdf`, letter]);
-  await expect(batchOf(Object.fromEntries(many))).rejects.toThrow('Up to 3,000 files');
+  phone.chosenFiles = { letter };
+  const many = Array(MAX_IMPORT_FILES + 1).fill((await pickFiles())[0]);
+  await expect(new Batch({ patientId: 'p' }).add(many)).rejects.toThrow('Up to 3,000 files');
   (await batchOf({ letter })).close();
   expect(filesAtRest()).toEqual([]);
 

@@ -1,4 +1,4 @@
-import { firstCapturedAt, isAsTaken, viewName } from '@clinic-photos/domain';
+import { DATE_SOURCE_NAMES, firstCapturedAt, hasNoTime, isAsTaken, type Media, viewName } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { Fact } from '@/components/chart/Fact';
 import { PatientChangeNote } from '@/components/chart/PatientChangeNote';
 import { useUploadLook } from '@/components/media/upload-state';
 import { Notice } from '@/components/Notice';
-import { formatCaptureTime, formatUtcOffset } from '@/format/dates';
+import { formatCaptureDate, formatCaptureTime, formatUtcOffset } from '@/format/dates';
 import { formatSite, PHASE_NAMES } from '@/format/media';
 import { formatBytes } from '@/format/numbers';
 import { useClinicLists, useStaffName } from '@/hooks/useDirectory';
@@ -15,6 +15,13 @@ import { DeliveredTo } from '@/screens/bridge/DeliveredTo';
 import type { Shown } from './MediaCaption';
 
 const withZone = (instant: string): string => `${formatCaptureTime(instant)} ${formatUtcOffset(instant)}`;
+
+/** An imported file may give only its day, and perhaps only through its name. */
+function describeCapture(media: Media): string {
+  const { capturedAt, fileName, dateSource } = media;
+  const when = fileName && hasNoTime(capturedAt) ? formatCaptureDate(capturedAt) : withZone(capturedAt);
+  return dateSource && !firstCapturedAt(media) ? `${when} (${DATE_SOURCE_NAMES[dateSource]})` : when;
+}
 
 export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown }): ReactElement {
   const lists = useClinicLists();
@@ -25,9 +32,9 @@ export function MediaFacts({ shown: { media, episode, marks } }: { shown: Shown 
     Phase: PHASE_NAMES[media.phase],
     View: media.view && viewName(media.view, lists),
     'Body site': formatSite(media),
-    'Captured by': useStaffName(media.capturedBy),
+    [media.fileName ? 'Imported by' : 'Captured by']: useStaffName(media.capturedBy),
     'Upload state': useUploadLook(media).label,
-    Captured: withZone(media.capturedAt),
+    [media.kind === 'dicom' && !media.dateSource ? 'Study' : 'Captured']: describeCapture(media),
     'First dated': firstDate && withZone(firstDate),
     Shown: isAsTaken(media)
       ? null

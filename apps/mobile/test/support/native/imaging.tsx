@@ -17,6 +17,14 @@ const sharp = (...input: unknown[]): Sharp => require('sharp')(...input);
 const edit = ({ data, info: { width, height, channels } }: Pixels) => sharp(data, { raw: { width, height, channels } });
 const pixelsOf = (image: Sharp) => image.raw().toBuffer({ resolveWithObject: true });
 
+/** Both systems decode BMP, which sharp does not. */
+async function decode(file: string): Promise<Pixels> {
+  const bytes = fs.readFileSync(file);
+  if (bytes.toString('latin1', 0, 2) !== 'BM') return pixelsOf(sharp(bytes).rotate());
+  const { data, width, height } = require('bmp-ts').decode(bytes, { toRGBA: true });
+  return pixelsOf(edit({ data, info: { width, height, channels: 4 } }).removeAlpha());
+}
+
 class Bitmap {
   width: number;
   height: number;
@@ -56,7 +64,7 @@ class Context {
 
   async renderAsync() {
     const { source } = this;
-    let pixels = typeof source === 'string' ? await pixelsOf(sharp(pathOf(source)).rotate()) : source.pixels;
+    let pixels = typeof source === 'string' ? await decode(pathOf(source)) : source.pixels;
     for (const size of this.sizes) pixels = await pixelsOf(edit(pixels).resize({ ...size, fit: 'fill' }));
     return new Bitmap(pixels);
   }

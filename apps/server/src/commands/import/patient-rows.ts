@@ -109,9 +109,12 @@ function fullNameOf(text: (field: Field) => string, { first, last }: Columns): s
   return [first === undefined ? name : '', ...parts, last === undefined ? name : ''].join(' ');
 }
 
+/** A name in the wrong encoding shows signs, capitals inside a word, or a run of accents. Other scripts show nothing. */
+const MISREAD_NAME = /[^ -~’\u00a0\u00b4À-ÖØ-öø-ÿŠšŽžŒœ]|\p{Ll}[À-ÞŠŽ]|[À-ÿ]{4}/u;
+
 /** The rows of a list of patients, each with its details or with what is wrong. Stops where a whole column is unclear. */
 export async function readPatientRows(file: string, options: PatientOptions): Promise<PatientRow[]> {
-  const { rows, headingAt, columns } = await findLayout(file, options);
+  const { rows, headingAt, columns, guessed } = await findLayout(file, options);
   const headings = rows[headingAt] ?? [];
   const cellOf = (cells: readonly Cell[], field: Field): Cell => tidy(cells[columns[field] ?? -1]);
   const mrnHeading = cellOf(headings, 'mrn');
@@ -135,6 +138,11 @@ export async function readPatientRows(file: string, options: PatientOptions): Pr
     if (!sex) return refused(`The sex “${text('sex')}” is not F, M or X.`);
     const fullName = fullNameOf(text, columns);
     if (NO_VALUE.test(fullName.trim())) return refused('It has no name.');
+    if (guessed && MISREAD_NAME.test(fullName)) {
+      throw new OperatorError(
+        `${file} does not say its encoding. As ${guessed}, row ${number} reads “${fullName.trim()}”. Give --encoding ${guessed} if that is right, or else the true one.`,
+      );
+    }
     if (fullName.includes('\ufffd')) return refused('A letter of the name cannot be read. Try --encoding.');
     const diagnosis = { diagnosisCode: optional('code'), diagnosisTitle: optional('diagnosis') };
     const { data: details, error } = patientDetailsSchema.safeParse({ mrn, fullName, sex, ...date, ...diagnosis });

@@ -19,6 +19,8 @@ export interface Table {
   rows: Cell[][];
   /** The index of a row that opens a quote and does not close it. */
   brokenRow?: number;
+  /** The encoding that it was read in, where that is an old one and only a guess. */
+  guessed?: string;
 }
 
 export function splitText(text: string, delimiter: string): Table & { rows: string[][] } {
@@ -104,6 +106,7 @@ export async function* tablesIn(file: string, encoding?: string): AsyncGenerator
   const charset = encoding ?? chardet.detect(bytes) ?? 'utf-8';
   if (!iconv.encodingExists(charset))
     throw new OperatorError(`${file} cannot be read as ${charset}. Give another --encoding.`);
+  const guessed = encoding || /^(UTF|ASCII)/i.test(charset) ? undefined : charset;
   const text = iconv.decode(bytes, charset);
-  for (const delimiter of DELIMITERS) if (text.includes(delimiter)) yield splitText(text, delimiter);
+  for (const delimiter of DELIMITERS) if (text.includes(delimiter)) yield { ...splitText(text, delimiter), guessed };
 }
