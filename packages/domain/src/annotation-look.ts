@@ -55,8 +55,8 @@ function disc({ x, y }: Point, radius: number, color: string): PathMark {
 }
 
 function line(spots: readonly Point[], lineWidth: number, color: string): PathMark {
-  // A line of no length still shows its round ends.
-  const through = spots.length === 1 ? [...spots, ...spots] : spots;
+  // A canvas leaves out a line of no length, so a dot gets the least that shows its round ends.
+  const through = spots.length === 1 ? [...spots, ...spots.map(({ x, y }) => ({ x: x + 0.02, y }))] : spots;
   return { kind: 'path', path: `M${through.map(pair).join('L')}`, color, lineWidth };
 }
 

@@ -69,10 +69,13 @@ export function PairStrip({ chart, steps: { views, visits }, upright, onPair }: 
         const subject = subjectOf(pair.after, shotLists);
         const { view, bodySite } = pair.after;
         const isVisit = visits.pairs.length > 1 && visits.pairs.includes(pair);
+        const word = isVisit
+          ? visitOf(pair.after, chart)?.replace(/ \(.*/, '')
+          : subjectOf({ view, bodySite: oneSite && view ? null : bodySite }, shotLists);
         return (
           <Touchable
             testID="pair-choice"
-            aria-label={`${subject}, ${intervalOf(pair)}`}
+            aria-label={[subject, isVisit && word, intervalOf(pair)].filter(Boolean).join(', ')}
             aria-current={pair === shown}
             accessibilityState={{ selected: pair === shown }}
             onPress={() => onPair(pair)}
@@ -95,9 +98,7 @@ export function PairStrip({ chart, steps: { views, visits }, upright, onPair }: 
                 numberOfLines={1}
                 className="px-0.5"
               >
-                {isVisit
-                  ? visitOf(pair.after, chart)?.replace(/ \(.*/, '')
-                  : subjectOf({ view, bodySite: oneSite && view ? null : bodySite }, shotLists)}
+                {word}
               </Text>
             )}
           </Touchable>

@@ -80,7 +80,7 @@ function Actions({ job, state }: { job: ExportJob; state: Export }): ReactElemen
     const middle = { x: width * 0.4, y: height * 0.4, width: width * 0.2, height: width * 0.06 };
     const ready = !!masks && !!preview.uri;
     return (
-      <View className="flex-row gap-2">
+      <View key="masks" className="flex-row gap-2">
         <Button
           label="Add mask"
           variant="grey"
