@@ -4,7 +4,7 @@ import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { onTestFinished, vi } from 'vitest';
-import { filesIn, newPhoto, photosIn } from '../apps/bridge/test/support';
+import { filesIn, newPhoto, photosIn } from '../apps/bridge/test/files';
 import { launchOrthanc, ORTHANC_AS_PACS } from '../bench/orthanc/orthanc';
 import { seededRandom } from '../demo/drawings/svg';
 import { BridgeProcess, enrolBridge } from '../scripts/clinic/bridge-process';

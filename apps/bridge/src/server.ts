@@ -65,7 +65,7 @@ export class Server {
   async changes(cursor: string | undefined, holds: boolean): Promise<Page> {
     const query = new URLSearchParams({ wait: String(holds ? HOLD_SECONDS : 0), ...(cursor && { since: cursor }) });
     const timeoutMs = holds ? (HOLD_SECONDS + 20) * 1000 : TRANSFER_TIMEOUT_MS;
-    return readJson(await this.send({ path: `/bridge/changes?${query}`, timeoutMs }), pageSchema);
+    return readJson(await this.send({ path: `/bridge/changes?${query.toString()}`, timeoutMs }), pageSchema);
   }
 
   /** The whole file, once its hash has matched. */

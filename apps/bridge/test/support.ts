@@ -1,47 +1,16 @@
 /* eslint-disable @typescript-eslint/no-explicit-any -- tests assert on the shapes themselves */
-import { createHash, randomUUID } from 'node:crypto';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 import { createTestClinic, startTestServer, type TestServerOptions } from '@clinic-photos/server/testing';
-import sharp from 'sharp';
 import { onTestFinished, vi } from 'vitest';
 import { type BridgeOptions, runBridge } from '../src';
 
 export { addChart, addMedia, sha256 } from '../../server/test/fixtures';
+export * from './files';
 
 export const until = <Result>(check: () => Result | Promise<Result>) => vi.waitFor(check, { timeout: 40_000 });
-
-/** No two are alike. Its left half is red and its right half blue. */
-export function drawPhoto(width = 64, height = 48) {
-  const right = { create: { width: width / 2, height, channels: 3, background: 'blue' } } as const;
-  return sharp({ create: { width, height, channels: 3, background: 'red' } })
-    .composite([{ input: right, gravity: 'east' }])
-    .withExif({ IFD0: { ImageDescription: randomUUID() } })
-    .jpeg();
-}
-
-export const newPhoto = () => drawPhoto().toBuffer();
-
-/** Each file's hash by its path, without the bridge's own. */
-export function filesIn(folder: string, pattern = /./) {
-  const entries = existsSync(folder) ? readdirSync(folder, { recursive: true, withFileTypes: true }) : [];
-  const paths = entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
-  return Object.fromEntries(
-    paths
-      .map((path) => path.slice(folder.length + 1))
-      .filter((path) => !path.startsWith('.clinic-photos') && pattern.test(path))
-      .map((path) => [
-        path,
-        createHash('sha256')
-          .update(readFileSync(join(folder, path)))
-          .digest('hex'),
-      ]),
-  );
-}
-
-export const photosIn = (folder: string) => filesIn(folder, /\.jpg$/);
 
 /** A clinic with a doctor, and a bridge that has its code. */
 export async function openHospital(serverOptions?: TestServerOptions) {
