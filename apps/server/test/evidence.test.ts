@@ -31,6 +31,10 @@ function exportOf(api, patientId: string, fields = {}): Promise<Buffer> {
   return api.post('/exports', { id: randomUUID(), patientId, annotations: true, ...fields });
 }
 
+async function exportReasons(patientId: string) {
+  return (await world.admin.get(`/audit-events?action=export&patientId=${patientId}`)).items.map(({ reason }) => reason);
+}
+
 async function unzip(zip: Buffer, password?: string) {
   const files: Record<string, Buffer> = {};
   for (const entry of await new ZipReader(new Uint8ArrayReader(new Uint8Array(zip)), { password }).getEntries()) {
@@ -102,6 +106,21 @@ test("a doctor's export holds the chart, names what it lacks, and passes sha256s
     expect(content.toString(), name).not.toMatch(/Otto|Hidden mark/);
     if (/\.(html|svg)$/.test(name)) expect(content.toString(), name).toMatch(/^(?![^]*<img src=x)/);
   }
+});
+
+test('the index tells every time in one zone, and names devices', async () => {
+  const { api, admin, doctor } = world;
+  const own = await addChart(api);
+  const photo = await addMedia(api, own, await jpeg(405), { capturedAt: '2025-03-01T23:30:00-05:00' });
+  await api.post('/media/refile', { mediaIds: [photo.id], capturedAt: '2025-03-01T10:00:00+01:00', reason: 'Clock' });
+  const { shortCode } = await admin.patch(`/devices/${doctor.device.deviceId}`, { label: 'Theatre 2' });
+  const indexIn = async (timeZone) => String((await unzip(await exportOf(api, own.patientId, { timeZone })))['index.html']);
+
+  const index = await indexIn('Asia/Tokyo');
+  expect(new Set(index.match(/(?<=\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d)[^<\n]*/g))).toEqual(new Set([' UTC+09:00']));
+  for (const text of ['Asia/Tokyo', '2025-03-02 13:30:00', '2025-03-01 18:00:00']) expect(index).toContain(text);
+  expect(index.split('Audit trail').map((part) => part.includes(`Theatre 2 (${shortCode})`))).toEqual([true, true]);
+  for (const zone of [undefined, 'Etc/Unknown']) expect(await indexIn(zone)).toContain('2025-03-01 09:00:00 UTC<');
 });
 
 test('with annotations off, no mark or note is exported', async () => {
@@ -236,6 +255,20 @@ test('only a few exports are made at once, and one that is given up frees its pl
   await first.body.cancel();
   const next = await vi.waitUntil(() => start().then((answer) => answer.ok && answer), { timeout: 30_000 });
   await Promise.all([next, ...rest].map(({ body }) => body.cancel()));
+  await expect
+    .poll(async () => (await exportReasons(other.patientId)).filter(Boolean), { timeout: 30_000 })
+    .toEqual(Array(MAX_OPEN_EXPORTS + 1).fill('The download was cut short'));
+});
+
+test('a device can report, once, an export that the server sent whole but that did not arrive', async () => {
+  const { api, admin } = world;
+  const [{ patientId }, id] = [await addChart(api), randomUUID()];
+  const report = (by) => by.call('POST', `/exports/${id}/cut-short`, { patientId });
+  await exportOf(api, patientId, { id });
+  expect((await report(admin)).status).toBe(404);
+  expect(await exportReasons(patientId)).toEqual([null]);
+  await Promise.all([report(api), report(api)]);
+  expect(await exportReasons(patientId)).toEqual(['The device reports that the download was cut short', null]);
 });
 
 test("an export tells of merges, corrections and Needs filing, and an admin's holds what was deleted there", async () => {

@@ -40,6 +40,24 @@ test.for([
   expect((await codesFor(query))[0]).toBe(code);
 });
 
+test('a word finds its diagnoses at every letter as it is typed', async () => {
+  for (const word of ['tumour', 'tumor', 'naevus', 'haemangioma', 'oedema']) {
+    const [code] = await codesFor(word);
+    for (let length = 2; length <= word.length; length++) {
+      const { items } = await world.api.get(`/icd/search?limit=200&q=${word.slice(0, length)}`);
+      expect(items, word.slice(0, length)).toContainEqual(expect.objectContaining({ code }));
+    }
+  }
+});
+
+test('the pages of a search hold every match once', async () => {
+  const whole = await world.api.get('/icd/search?q=ulcer&limit=200');
+  const first = await world.api.get('/icd/search?q=ulcer&limit=6');
+  const rest = await world.api.get(`/icd/search?q=ulcer&cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest.items]).toEqual(whole.items);
+  expect([first.items.length, first.total, rest.nextCursor]).toEqual([6, whole.items.length, null]);
+});
+
 test('a search for nothing, or for signs that mean something to a database, finds nothing', async () => {
   for (const query of ['', ' ', '%', '.*', "'; --", 'zzzz']) expect(await codesFor(query)).toEqual([]);
   expect(await world.api.call('GET', `/icd/search?q=${'a'.repeat(401)}`)).toMatchObject(refusal(400, 'invalid_input'));

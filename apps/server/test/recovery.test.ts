@@ -115,3 +115,20 @@ test("what release 0.1.0 held has no proof: its doctor's own work comes back, an
   expect(await api.get(`/media/${shot.id}`)).toMatchObject({ ...lost, recovered: true });
   expect(await openConflicts()).toEqual([]);
 });
+
+test('someone who is invited again is in Staff once, whether a device gives their account back before or after', async () => {
+  const { api, admin, anonymous, clinic, putBack } = await clinicWithBackup();
+  const [early, late] = [await clinic.addAccount('doctor'), await clinic.addAccount('doctor')];
+  const [{ resend }] = await putBack(api);
+  const invite = ({ email }) => admin.post('/users', { email, displayName: 'Invited Again', role: 'doctor' });
+  await invite(early);
+  await resend();
+  const { id, inviteCode: code } = await invite(late);
+  expect(id).toBe(late.id);
+  await anonymous.post('/auth/accept-invite', { code, password: late.password });
+
+  const staff = (await admin.get('/users')).items;
+  expect(staff.map(({ active }) => active)).toEqual(Array(5).fill(true));
+  const known = (await api.get('/sync')).changes.map(({ record }) => record.id);
+  expect(known, 'old work keeps its author').toContain(early.id);
+});

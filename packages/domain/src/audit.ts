@@ -56,7 +56,7 @@ export const auditEventSchema = z.object({
   at: z.string(),
   /** The server's clock; later than `at` for what happened offline. */
   receivedAt: z.string(),
-  /** What its author gave for a deletion, a refile or a merge, or what an export was for. */
+  /** What its author gave for a deletion, a refile or a merge, what an export was for, or what an account or device changed from and to. */
   reason: z.string().nullish(),
   /** When its target was captured, where that is a photo or file. It tells which, and shows nothing of it. */
   capturedAt: z.string().optional(),

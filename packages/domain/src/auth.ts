@@ -56,6 +56,12 @@ export const inviteAcceptanceSchema = z.object({ code: oneTimeCodeSchema, passwo
 export type InviteAcceptance = z.infer<typeof inviteAcceptanceSchema>;
 export const acceptedInviteSchema = z.object({ email: z.string() });
 
+export const passwordChangeSchema = z.object({
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 /** Sets a locked-out admin's password and approves the device that they are on. */
 export const recoverySchema = inviteAcceptanceSchema.extend(deviceFieldsSchema.shape);
 export type Recovery = z.infer<typeof recoverySchema>;

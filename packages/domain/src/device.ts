@@ -24,6 +24,9 @@ export type DeviceFields = z.infer<typeof deviceFieldsSchema>;
 export const deviceStandingSchema = z.object({ status: deviceStatusSchema, stolen: z.boolean() });
 export type DeviceStanding = z.infer<typeof deviceStandingSchema>;
 
+export const deviceEditSchema = z.object({ label: deviceFieldsSchema.shape.deviceLabel });
+export type DeviceEdit = z.infer<typeof deviceEditSchema>;
+
 export const deviceRevocationSchema = z.object({ stolen: z.boolean().optional() });
 
 export const deviceSchema = deviceStandingSchema.extend({

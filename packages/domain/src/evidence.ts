@@ -16,7 +16,13 @@ export const evidenceSummarySchema = z.object({
 });
 export type EvidenceSummary = z.infer<typeof evidenceSummarySchema>;
 
-export const newExportSchema = z.object({ id: idSchema, patientId: idSchema, annotations: z.boolean() });
+export const newExportSchema = z.object({
+  id: idSchema,
+  patientId: idSchema,
+  annotations: z.boolean(),
+  /** Such as "Europe/Paris": the zone of every time that a person reads in it. */
+  timeZone: z.string().max(100).optional(),
+});
 export type NewExport = z.infer<typeof newExportSchema>;
 
 /** An admin's export, as doctors see it. */

@@ -9,5 +9,12 @@ export type IcdEntry = z.infer<typeof icdEntrySchema>;
 
 export const icdQuerySchema = z.object({
   q: z.string().max(400, 'A search may have up to 400 characters').default(''),
+  limit: z.coerce.number().int().min(1).max(200).default(20),
+  cursor: z.coerce.number().int().min(0).default(0),
 });
-export const icdResultsSchema = z.object({ items: z.array(icdEntrySchema) });
+export const icdResultsSchema = z.object({
+  items: z.array(icdEntrySchema),
+  /** How many entries match, over all pages. */
+  total: z.number(),
+  nextCursor: z.string().nullable(),
+});

@@ -20,6 +20,7 @@ import type {
   NewComparison,
   NewShotList,
   OperationName,
+  PasswordChange,
   Patient,
   PatientAlias,
   PatientDetails,
@@ -47,11 +48,12 @@ export interface SessionUser {
   clinicName: string;
 }
 
-export type SignOutReason = 'revoked' | 'deactivated' | 'expired' | 'roleChanged';
+/** `approved`: the wait for approval outlasted the app, which kept no password with which to sign in. */
+export type SignOutReason = 'revoked' | 'deactivated' | 'expired' | 'roleChanged' | 'approved';
 
 export type SessionState =
   | { phase: 'starting' }
-  | { phase: 'signedOut'; reason: SignOutReason | null }
+  | { phase: 'signedOut'; reason: SignOutReason | null; email?: string }
   /** The engine asks the server by itself, and signs in once the device is approved. */
   | { phase: 'pending'; shortCode: string }
   | { phase: 'locked'; user: SessionUser }
@@ -180,6 +182,8 @@ export interface SessionApi {
   acceptInvite(acceptance: InviteAcceptance): Promise<void>;
   /** Uses an admin recovery code, which also approves this device. */
   recoverAdmin(acceptance: InviteAcceptance): Promise<void>;
+  /** This session goes on, and unlocks with the new password. The user's other sessions end. */
+  changePassword(change: PasswordChange): Promise<void>;
   /** Hides the clinic's data until `unlock`; syncing goes on. */
   lock(): void;
   /** Needs no network. A workstation takes the password; a phone asks the system. */

@@ -22,6 +22,12 @@ test('a passkey opens its own session after a restart, and no later one', async 
   await second.save({ ...(await second.unlock('')), refreshToken: 'renewed' });
   expect(await launch().unlock('her password')).toMatchObject({ refreshToken: 'renewed' });
 
+  await second.rewrap(sessionOf('dana'), 'her new password');
+  await expect(launch().unlock('her password')).rejects.toThrow('Wrong password');
+  const third = launch();
+  await third.save({ ...(await third.unlock('')), refreshToken: 'renewed again' });
+  expect(await launch().unlock('her new password')).toMatchObject({ refreshToken: 'renewed again' });
+
   given = nodeCrypto.randomBytes(32);
   await expect(launch().unlock('')).rejects.toThrow('did not confirm');
   given = made.secret;

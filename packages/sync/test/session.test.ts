@@ -16,6 +16,50 @@ test('a workstation opens offline with the password, and with nothing else', asy
   expect(desk.patients).toHaveLength(1);
 });
 
+test('a changed password unlocks offline, keeps unsent work going, and signs out the other devices', async () => {
+  const ward = await openWard({ inMemory: true });
+  const [desk, phone] = [await ward.signedInDevice('workstation'), await ward.signedInDevice()];
+  desk.intercept = ({ line }, pass) =>
+    line === 'POST /patients' ? Promise.resolve(new Response(null, { status: 503 })) : pass();
+  const chart = await addChart(desk);
+  await shoot(desk, chart);
+  const newPassword = 'another long password';
+  await desk.engine.session.changePassword({ currentPassword: PASSWORD, newPassword });
+  await until(() => phone.status.session.phase === 'signedOut');
+
+  await desk.goOffline();
+  await desk.restart();
+  await expect(desk.engine.session.unlock(PASSWORD)).rejects.toThrow('Wrong password');
+  await desk.engine.session.unlock(newPassword);
+  expect([desk.patients.length, desk.status.pendingFiles]).toEqual([1, 1]);
+
+  // Locked, so that the work goes by its signature.
+  await desk.restart();
+  desk.intercept = null;
+  desk.goOnline();
+  await desk.engine.retry();
+  await phone.engine.session.signIn({ email: 'doctor@clinic.example', password: newPassword });
+  await untilChart(phone, chart.patientId, holdsStored(1));
+});
+
+test('the wait for approval outlasts a restart, and keeps no password', async () => {
+  const ward = await openWard({ inMemory: true });
+  const [desk, leaver] = [await ward.newDevice('workstation'), await ward.newDevice()];
+  const email = 'admin@clinic.example';
+  for (const { engine } of [desk, leaver]) await engine.session.signIn({ email, password: PASSWORD });
+  await leaver.engine.session.signOut();
+  const waiting = desk.status.session;
+  for (const device of [desk, leaver]) await device.restart();
+  expect([desk.status.session, leaver.status.session.phase]).toEqual([waiting, 'signedOut']);
+  expect(desk.disk.contents().includes(PASSWORD)).toBe(false);
+
+  await ward.asAdmin('POST', `/devices/${desk.status.deviceId}/approve`, {});
+  await until(() => desk.status.session.phase !== 'pending');
+  expect(desk.status.session).toEqual({ phase: 'signedOut', reason: 'approved', email });
+  await desk.engine.session.signIn({ email, password: PASSWORD });
+  expect(desk.status.session.phase).toBe('active');
+});
+
 const ENDINGS = [
   ['deactivated', 'deactivated', (ward, id) => ward.asAdmin('PATCH', `/users/${id}`, { active: false })],
   ['given a reset code', 'expired', (ward, id) => ward.asAdmin('POST', `/users/${id}/reset-password`, {})],

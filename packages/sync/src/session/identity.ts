@@ -7,6 +7,8 @@ const IDENTITY_SECRET = 'identity';
 interface StoredIdentity extends DeviceProof {
   /** Whether a server has been told of this device, and so may revoke it. */
   enrolled: boolean;
+  /** Who waits here for the device's approval. */
+  waiting?: { email: string; shortCode: string };
 }
 
 /** The id and secret by which the server knows this device. */
@@ -31,6 +33,10 @@ export class Identity {
     return this.stored.enrolled;
   }
 
+  get waiting(): StoredIdentity['waiting'] {
+    return this.stored.waiting;
+  }
+
   get proof(): DeviceProof {
     return { deviceId: this.stored.deviceId, deviceSecret: this.stored.deviceSecret };
   }
@@ -49,8 +55,8 @@ export class Identity {
     return keyId.endsWith(`.${this.deviceId}`);
   }
 
-  async markEnrolled(): Promise<void> {
-    if (!this.enrolled) await this.save({ ...this.stored, enrolled: true });
+  async markEnrolled(waiting?: StoredIdentity['waiting']): Promise<void> {
+    if (!this.enrolled || waiting || this.waiting) await this.save({ ...this.stored, enrolled: true, waiting });
   }
 
   /** A wiped device enrols again as a new one. */

@@ -24,9 +24,16 @@ interface SessionOwner {
 
 export type SavedSession = SessionOwner & SessionSecrets;
 
-type StoredSession = SessionOwner & ({ secrets: SessionSecrets } | { salt: string; sealed: string });
+/** How the password gives the session's key. Both in base64. */
+interface PasswordLock {
+  salt: string;
+  /** Once the password has been changed, it gives only the key that opens this one. */
+  sealedKey?: string;
+}
 
-/** The password's key, sealed by a passkey's secret. Both in base64. */
+type StoredSession = SessionOwner & ({ secrets: SessionSecrets } | (PasswordLock & { sealed: string }));
+
+/** The session's key, sealed by a passkey's secret. Both in base64. */
 interface StoredPasskey {
   id: string;
   sealedKey: string;
@@ -34,7 +41,7 @@ interface StoredPasskey {
 
 /** Keeps the session between launches: as it is in a keystore, and wrapped by the password anywhere else. */
 export class SavedSessions {
-  private wrapping: { salt: string; key: Bytes; cipher: Cipher } | null = null;
+  private wrapping: { lock: PasswordLock; key: Bytes; cipher: Cipher } | null = null;
 
   constructor(private readonly ports: Ports) {}
 
@@ -48,7 +55,17 @@ export class SavedSessions {
 
   async create(session: SavedSession, password: string): Promise<void> {
     await this.removePasskey();
-    this.wrapping = await this.wrappingFor(password, toBase64(this.ports.crypto.randomBytes(16)));
+    this.wrapping = await this.newWrapping(password);
+    await this.save(session);
+  }
+
+  /** The session's key stays, so that its passkey still opens it, and the change is a single write. */
+  async rewrap(session: SavedSession, password: string): Promise<void> {
+    const { wrapping } = this;
+    const outer = await this.newWrapping(password);
+    if (!wrapping || !outer) return;
+    const sealedKey = toBase64(await outer.cipher.seal(wrapping.key, SESSION_SECRET));
+    this.wrapping = { ...wrapping, lock: { ...outer.lock, sealedKey } };
     await this.save(session);
   }
 
@@ -59,7 +76,7 @@ export class SavedSessions {
       ? {
           user,
           sessionId,
-          salt: wrapping.salt,
+          ...wrapping.lock,
           sealed: toBase64(await wrapping.cipher.seal(encodeJson(secrets), SESSION_SECRET)),
         }
       : { user, sessionId, secrets };
@@ -77,10 +94,9 @@ export class SavedSessions {
       if (!confirmed) throw new InputError('The device did not confirm who you are. Try again.');
       return { user, sessionId, ...stored.secrets };
     }
+    const lock = { salt: stored.salt, sealedKey: stored.sealedKey };
     const passkey = password === '' ? await this.readPasskey() : null;
-    const wrapping = await (passkey
-      ? this.wrappingFrom(passkey, stored.salt)
-      : this.wrappingFor(password, stored.salt));
+    const wrapping = await (passkey ? this.wrappingFrom(passkey, lock) : this.wrappingFor(password, lock));
     const opened = await wrapping?.cipher.open(fromBase64(stored.sealed), SESSION_SECRET).catch(() => null);
     if (!opened) throw new InputError('Wrong password', 'password');
     this.wrapping = wrapping;
@@ -104,8 +120,8 @@ export class SavedSessions {
     // Passkeys follow their owner to other devices, where one under the same id would replace this one.
     const ownerId = await ports.crypto.sha256(encodeJson([userId, deviceId]));
     const { id, secret } = await passkeys.create({ id: ownerId, name: email, displayName });
-    const sealedKey = await (await ports.crypto.cipher(secret)).seal(wrapping.key, wrapping.salt);
-    if (wrapping.salt !== this.wrapping?.salt) throw new InputError('The session has ended. Sign in again.');
+    const sealedKey = await (await ports.crypto.cipher(secret)).seal(wrapping.key, PASSKEY_SECRET);
+    if (wrapping.lock.salt !== this.wrapping?.lock.salt) throw new InputError('The session has ended. Sign in again.');
     const stored: StoredPasskey = { id: toBase64(id), sealedKey: toBase64(sealedKey) };
     await ports.secrets.set(PASSKEY_SECRET, JSON.stringify(stored));
   }
@@ -124,13 +140,13 @@ export class SavedSessions {
     return saved ? (JSON.parse(saved) as StoredPasskey) : null;
   }
 
-  private async wrappingFrom({ id, sealedKey }: StoredPasskey, salt: string): Promise<SavedSessions['wrapping']> {
+  private async wrappingFrom({ id, sealedKey }: StoredPasskey, lock: PasswordLock): Promise<SavedSessions['wrapping']> {
     const { passkeys, ports } = this;
     if (!passkeys) return null;
     try {
       const opener = await ports.crypto.cipher(await passkeys.secretOf(fromBase64(id)));
-      const key = await opener.open(fromBase64(sealedKey), salt);
-      return { salt, key, cipher: await ports.crypto.cipher(key) };
+      const key = await opener.open(fromBase64(sealedKey), PASSKEY_SECRET);
+      return { lock, key, cipher: await ports.crypto.cipher(key) };
     } catch {
       throw new InputError('The device did not confirm who you are. Try again, or use your password.');
     }
@@ -141,10 +157,17 @@ export class SavedSessions {
     return saved ? (JSON.parse(saved) as StoredSession) : null;
   }
 
-  private async wrappingFor(password: string, salt: string): Promise<SavedSessions['wrapping']> {
+  private newWrapping(password: string): Promise<SavedSessions['wrapping']> {
+    return this.wrappingFor(password, { salt: toBase64(this.ports.crypto.randomBytes(16)) });
+  }
+
+  private async wrappingFor(password: string, lock: PasswordLock): Promise<SavedSessions['wrapping']> {
     const { keyGuard, crypto } = this.ports;
     if (keyGuard.kind !== 'password') return null;
-    const key = await keyGuard.deriveKey(normalizePassword(password), fromBase64(salt));
-    return { salt, key, cipher: await crypto.cipher(key) };
+    const derived = await keyGuard.deriveKey(normalizePassword(password), fromBase64(lock.salt));
+    const cipher = await crypto.cipher(derived);
+    if (!lock.sealedKey) return { lock, key: derived, cipher };
+    const key = await cipher.open(fromBase64(lock.sealedKey), SESSION_SECRET).catch(() => null);
+    return key && { lock, key, cipher: await crypto.cipher(key) };
   }
 }

@@ -44,7 +44,9 @@ export class Sessions {
       if (saved?.secrets) await this.open({ user: saved.user, sessionId: saved.sessionId, ...saved.secrets }, null);
       // Still sealed, it comes off the disk while the password is typed.
       else if (saved) await this.device.ports.store.readAhead(ROSTER_PREFIX);
-      this.show(saved ? { phase: 'locked', user: saved.user } : { phase: 'signedOut', reason: null });
+      if (saved) this.show({ phase: 'locked', user: saved.user });
+      else if (this.identity.waiting) this.showPending(this.identity.waiting.shortCode);
+      else this.show({ phase: 'signedOut', reason: null });
     });
   }
 
@@ -85,6 +87,13 @@ export class Sessions {
     });
   }
 
+  /** Once the server has taken the new password. */
+  usePassword(session: LiveSession, password: string): Promise<void> {
+    return this.oneAtATime(async () => {
+      if (session === this.live) await this.saved.rewrap(session.saved, password);
+    });
+  }
+
   readonly passkey: SessionApi['passkey'] = {
     state: () => this.saved.passkeyState(),
     add: async () => {
@@ -104,17 +113,19 @@ export class Sessions {
   end(reason: SignOutReason | null, stillApplies = (): boolean => true): Promise<void> {
     return this.oneAtATime(async () => {
       if (!stillApplies()) return;
+      const { waiting } = this.identity;
       try {
         const { live } = this;
         await this.closeLive();
         await this.saved.clear();
         this.holder = null;
+        if (waiting) await this.identity.markEnrolled();
         if (reason === null) live?.tokens.signOut();
         if (reason === 'revoked' || reason === 'roleChanged') await this.wipe();
         // Last, so that a crash before it leaves a device that learns of its revocation again.
         if (reason === 'revoked') await this.identity.renew();
       } finally {
-        this.show({ phase: 'signedOut', reason });
+        this.show({ phase: 'signedOut', reason, ...(reason === 'approved' && { email: waiting?.email }) });
       }
     });
   }

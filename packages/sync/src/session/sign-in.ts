@@ -5,9 +5,10 @@ import {
   credentialsSchema,
   ERROR_CODES,
   inviteAcceptanceSchema,
+  passwordChangeSchema,
   signInResultSchema,
 } from '@clinic-photos/domain';
-import { ApiError, parseInput } from '../errors';
+import { ApiError, InputError, parseInput } from '../errors';
 import type { Connection } from '../net/connection';
 import { readJson } from '../net/transport';
 import type { SessionApi } from '../types';
@@ -38,9 +39,9 @@ export function createSignIn(
   async function enter(path: string, fields: { password: string; signsWork?: boolean }): Promise<void> {
     const reply = await connection.send({ path, body: { ...fields, ...identity.fields } });
     const result = readJson(reply, signInResultSchema);
-    waiting = null;
     await identity.markEnrolled();
     await sessions.begin(result, fields.password);
+    waiting = null;
   }
 
   async function signIn(typed: Credentials): Promise<void> {
@@ -50,16 +51,19 @@ export function createSignIn(
     } catch (error) {
       if (hasCode(error, ERROR_CODES.deviceRevoked)) await sessions.end('revoked');
       if (!hasCode(error, ERROR_CODES.devicePending)) throw error;
-      await identity.markEnrolled();
+      const { shortCode = '' } = error.body;
       if (sessions.state.phase === 'locked' || sessions.live) await sessions.end(null);
+      await identity.markEnrolled({ email: credentials.email, shortCode });
       waiting = credentials;
-      sessions.showPending(error.body.shortCode ?? '');
+      sessions.showPending(shortCode);
     }
   }
 
   return {
     async finishPending() {
-      if (!waiting || sessions.state.phase !== 'pending') return;
+      const asked = sessions.state;
+      if (asked.phase !== 'pending') return;
+      if (!waiting) return sessions.end('approved', () => sessions.state === asked);
       await signIn(waiting).catch(async (error: unknown) => {
         // The password or the account changed during the wait.
         if (!(error instanceof ApiError) || error.status !== 401) throw error;
@@ -78,6 +82,13 @@ export function createSignIn(
         await signIn({ email: readJson(reply, acceptedInviteSchema).email, password: acceptance.password });
       },
       recoverAdmin: async (typed) => enter('/auth/recover', parseInput(inviteAcceptanceSchema, typed)),
+      async changePassword(typed) {
+        const body = parseInput(passwordChangeSchema, typed);
+        const { live, state } = sessions;
+        if (!live || state.phase !== 'active') throw new InputError('Unlock the app first.');
+        await live.tokens.send({ path: '/auth/change-password', body });
+        await sessions.usePassword(live, body.newPassword);
+      },
       lock: () => sessions.lock(),
       unlock: (password = '') => sessions.unlock(password, standing.askBriefly()),
       passkey: sessions.passkey,

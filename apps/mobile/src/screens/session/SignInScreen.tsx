@@ -26,6 +26,7 @@ const SIGN_OUT_REASONS: Record<SignOutReason, string> = {
     'An admin revoked this device, so you were signed out and the clinic’s records were removed from it. Signing in asks for a new approval.',
   deactivated: 'Your account was deactivated. Ask your clinic’s admin if you need it back.',
   expired: 'Your session has ended. Sign in again to go on.',
+  approved: 'This device is now approved. Sign in with your password.',
   roleChanged: 'Your role was changed. Sign in again to go on.',
 };
 

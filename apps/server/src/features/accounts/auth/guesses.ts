@@ -1,8 +1,9 @@
 import { type Login, MINUTE_MS } from '@clinic-photos/domain';
 import type { Clock } from '../../../runtime/clock';
 import { hashSecret } from '../../../storage/crypto/keyring';
-import type { Db } from '../../../storage/db/schema';
+import type { Db, UserRow } from '../../../storage/db/schema';
 import { findApprovingClinic } from '../devices/store';
+import { findAccountByEmail } from '../staff/store';
 import { Refusal } from '../../../runtime/errors';
 import { type Allowance, dropForgottenTries, giveTryBack, takeTry } from './guess-store';
 
@@ -26,6 +27,15 @@ export class TooManyTries extends Refusal {
 
 const subjectOf = (...parts: string[]): string => hashSecret(JSON.stringify(parts));
 
+/** Tries count against one password, so the wrong ones do not keep out someone who has just set a new one. */
+function passwordAllowances(email: string, account: UserRow | undefined, group: string, source: string): Allowance[] {
+  const guessed = [email, account?.passwordHash ?? '', group];
+  return [
+    { ...PASSWORDS_FROM_ONE_SOURCE, subject: subjectOf(...guessed, source) },
+    { ...PASSWORDS_FROM_ONE_GROUP, subject: subjectOf(...guessed) },
+  ];
+}
+
 /** Slows the guessing of passwords and codes. The counts are in the database, which all processes share. */
 export class Guesses {
   private readonly lastInLine = new Map<string, Promise<unknown>>();
@@ -43,15 +53,19 @@ export class Guesses {
   async password<Found>(login: Login, address: string, check: () => Promise<Found | null>): Promise<Found | null> {
     const clinicId = await findApprovingClinic(this.db, login);
     const [group, source] = clinicId ? [clinicId, login.deviceId] : ['strangers', address];
-    const allowances = [
-      { ...PASSWORDS_FROM_ONE_SOURCE, subject: subjectOf(login.email, group, source) },
-      { ...PASSWORDS_FROM_ONE_GROUP, subject: subjectOf(login.email, group) },
-    ];
+    const allowances = passwordAllowances(login.email, await findAccountByEmail(this.db, login.email), group, source);
     const judgeInTurn = (all: Allowance[]): Promise<Found | null> =>
       this.inTurn(subjectOf(login.email, group), () => this.judge(all, check));
     if (clinicId) return judgeInTurn(allowances);
     const subject = subjectOf(group, address);
     return this.inTurn(subject, () => judgeInTurn([{ ...PASSWORDS_FROM_ONE_ADDRESS, subject }, ...allowances]));
+  }
+
+  /** Asked of someone who is signed in. It shares the tries that their device has for signing in. */
+  ownPassword(account: UserRow, deviceId: string, check: () => Promise<boolean>): Promise<true | null> {
+    const { email, clinicId } = account;
+    const allowances = passwordAllowances(email, account, clinicId, deviceId);
+    return this.inTurn(subjectOf(email, clinicId), () => this.judge(allowances, async () => (await check()) || null));
   }
 
   code<Found>(address: string, check: () => Promise<Found | null>): Promise<Found | null> {

@@ -10,13 +10,13 @@ import { invalidCode, type IssuedCode, issueCode, spendCode } from './codes';
 import { hashPassword } from './passwords';
 import { endSessions, grantSession, openSession } from './sessions';
 
-interface PasswordChange {
+interface PreparedChange {
   owner: { clinicId: string; userId: string };
   apply: (write: Write) => Promise<UserRow>;
 }
 
 /** Hashes the password before any lock is taken. */
-async function preparePasswordChange(code: CodeRow, password: string): Promise<PasswordChange> {
+async function preparePasswordChange(code: CodeRow, password: string): Promise<PreparedChange> {
   const { clinicId, userId } = code;
   if (!clinicId || !userId) throw invalidCode();
   const passwordHash = await hashPassword(password);

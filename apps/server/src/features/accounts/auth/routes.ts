@@ -3,6 +3,7 @@ import {
   inviteAcceptanceSchema,
   loginSchema,
   ownStandingSchema,
+  passwordChangeSchema,
   recoverySchema,
   refreshSchema,
   sessionEndedSchema,
@@ -22,6 +23,7 @@ import { EDIT_CHARTS, PUBLIC } from '../access';
 import type { Feature } from '../../api';
 import { findCode, invalidCode } from './codes';
 import { Guesses, TooManyTries } from './guesses';
+import { changeOwnPassword } from './own-password';
 import { acceptInvite, recoverAdmin } from './password-codes';
 import { endSession, refreshSession, sessionStanding, signOut } from './sessions';
 import { setUpClinic } from './setup';
@@ -87,6 +89,18 @@ export const authRoutes: Feature = (api, services) => {
       },
     },
     async (request) => acceptInvite(services, await provenCode(request, 'password'), request.body.password),
+  );
+
+  api.post(
+    '/auth/change-password',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: "Change one's own password", body: passwordChangeSchema, response: { 200: z.object({}) } },
+    },
+    async ({ caller, body }) => {
+      await changeOwnPassword(services, guesses, caller, body);
+      return {};
+    },
   );
 
   api.post(

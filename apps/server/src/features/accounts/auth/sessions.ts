@@ -79,11 +79,12 @@ export async function grantSession(
   };
 }
 
-export async function endSessions({ db, clinicId }: Scope, userId: string): Promise<void> {
+export async function endSessions({ db, clinicId }: Scope, userId: string, sparedId = ''): Promise<void> {
   await db
     .deleteFrom('sessions')
     .where('clinicId', '=', clinicId)
     .where('userId', '=', userId)
+    .where('id', '!=', sparedId)
     .where('refreshHash', '!=', ENDED)
     .execute();
 }

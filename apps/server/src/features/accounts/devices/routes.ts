@@ -1,8 +1,8 @@
-import { deviceRevocationSchema, deviceSchema } from '@clinic-photos/domain';
+import { deviceEditSchema, deviceRevocationSchema, deviceSchema } from '@clinic-photos/domain';
 import type { Access } from '../access';
 import { type Feature, idParamsSchema } from '../../api';
 import { pageQuerySchema, pageSchema } from '../../../storage/db/paging';
-import { approveDevice, revokeDevice } from './service';
+import { approveDevice, renameDevice, revokeDevice } from './service';
 import { listDevices } from './store';
 
 const config: Access = { access: 'manageDevices' };
@@ -27,6 +27,15 @@ export const deviceRoutes: Feature = (api, { presence }) => {
       await savePresence();
       return listDevices(scope, query);
     },
+  );
+
+  api.patch(
+    '/devices/:id',
+    {
+      config,
+      schema: { summary: 'Name a device', params: idParamsSchema, body: deviceEditSchema, response: { 200: deviceSchema } },
+    },
+    ({ commit, params, body }) => commit((write) => renameDevice(write, params.id, body.label)),
   );
 
   api.post(

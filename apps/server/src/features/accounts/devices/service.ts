@@ -76,6 +76,15 @@ export async function approveDevice(write: StaffWrite, id: string): Promise<Devi
   return toDevice({ ...device, status: 'approved' });
 }
 
+export async function renameDevice(write: StaffWrite, id: string, label: string): Promise<Device> {
+  const device = await getDevice(write, id);
+  if (label !== device.label) {
+    await updateDevice(write, id, { label });
+    await write.audit('edit', 'device', id, { reason: `From “${device.label}” to “${label}”` });
+  }
+  return toDevice({ ...device, label });
+}
+
 /** Revocation is final, and so is marking a device as stolen, which may come later. */
 export async function revokeDevice(write: StaffWrite, id: string, stolen: boolean): Promise<Device> {
   const device = await getDevice(write, id);

@@ -4,6 +4,7 @@ import { type Feature, idParamsSchema } from '../../api';
 import { pageQuerySchema, pageSchema } from '../../../storage/db/paging';
 import { listRecords } from '../../../storage/records/store';
 import { editUser, inviteUser, resetPassword } from './service';
+import { supersededAddress } from './store';
 
 const config: Access = { access: 'manageStaff' };
 
@@ -14,7 +15,10 @@ export const staffRoutes: Feature = (api) => {
       config,
       schema: { summary: 'List staff', querystring: pageQuerySchema, response: { 200: pageSchema(userSchema) } },
     },
-    ({ scope, query }) => listRecords(scope, 'user', query),
+    async ({ scope, query }) => {
+      const { items, nextCursor } = await listRecords(scope, 'user', query);
+      return { items: items.filter(({ id, email, active }) => active || email !== supersededAddress(id)), nextCursor };
+    },
   );
 
   api.post(
@@ -31,7 +35,7 @@ export const staffRoutes: Feature = (api) => {
     {
       config,
       schema: {
-        summary: 'Rename, change role, deactivate or reactivate',
+        summary: 'Correct a name or e-mail address, change role, deactivate or reactivate',
         params: idParamsSchema,
         body: userEditSchema,
         response: { 200: userSchema },

@@ -7,10 +7,14 @@ import { Refusal } from '../../../runtime/errors';
 import type { StaffWrite, Write } from '../../../storage/writes/write';
 import { findAccountByEmail, getAccount, hasWorkingAdminBesides, saveAccount } from './store';
 
-export async function addAccount(write: Write, account: NewUser & Pick<UserRow, 'id' | 'passwordHash'>): Promise<User> {
-  if (await findAccountByEmail(write.db, account.email)) {
+async function requireFreeAddress({ db }: Write, email: string): Promise<void> {
+  if (await findAccountByEmail(db, email)) {
     throw new Refusal(409, 'duplicate_email', 'This e-mail address already has an account', { field: 'email' });
   }
+}
+
+export async function addAccount(write: Write, account: NewUser & Pick<UserRow, 'id' | 'passwordHash'>): Promise<User> {
+  await requireFreeAddress(write, account.email);
   return saveAccount(write, { ...account, clinicId: write.clinicId, active: 1, passwordResetAt: null });
 }
 
@@ -19,7 +23,13 @@ async function withPasswordCode(write: Write, user: User): Promise<InvitedUser> 
   return { ...user, inviteCode: code, inviteExpiresAt: expiresAt };
 }
 
+/** An account that nobody can use, such as one that came back after a restore, is opened again with the work under it. */
 export async function inviteUser(write: StaffWrite, details: NewUser): Promise<InvitedUser> {
+  const closed = await findAccountByEmail(write.db, details.email);
+  if (closed?.clinicId === write.clinicId && !closed.active && !closed.passwordHash) {
+    await editUser(write, closed.id, { ...details, active: true });
+    return resetPassword(write, closed.id);
+  }
   const user = await addAccount(write, { ...details, id: randomUUID(), passwordHash: null });
   await write.audit('invite', 'user', user.id);
   return withPasswordCode(write, user);
@@ -38,7 +48,7 @@ export async function editUser(write: StaffWrite, id: string, edit: UserEdit): P
     if (id === write.actor.userId)
       throw new Refusal(403, 'own_role', 'Nobody can change their own role', { field: 'role' });
     await keepAnAdminBesides(write, before);
-    await write.audit('change_role', 'user', id);
+    await write.audit('change_role', 'user', id, { reason: `From ${before.role} to ${after.role}` });
   }
   if (before.active && !after.active) {
     await keepAnAdminBesides(write, before);
@@ -47,7 +57,11 @@ export async function editUser(write: StaffWrite, id: string, edit: UserEdit): P
   // Until now the old sessions told their devices why they were refused.
   if (after.active && !before.active) await endSessions(write, id);
   if (after.active !== before.active) await write.audit(after.active ? 'reactivate' : 'deactivate', 'user', id);
-  if (after.displayName !== before.displayName) await write.audit('edit', 'user', id);
+  if (after.email !== before.email) await requireFreeAddress(write, after.email);
+  for (const field of ['displayName', 'email'] as const) {
+    if (after[field] === before[field]) continue;
+    await write.audit('edit', 'user', id, { reason: `From “${before[field]}” to “${after[field]}”` });
+  }
   return saveAccount(write, after);
 }
 

@@ -4,6 +4,11 @@ import { notFound } from '../../../runtime/errors';
 import { saveRecord } from '../../../storage/records/store';
 import type { Write } from '../../../storage/writes/write';
 
+/** Given to an account that came back after a restore to find its address taken. It only names the author of old work. */
+export function supersededAddress(id: string): string {
+  return `${id}@recovered.invalid`;
+}
+
 /** An e-mail address names one account across all clinics, so signing in needs no clinic. */
 export function findAccountByEmail(db: Db, email: string): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();

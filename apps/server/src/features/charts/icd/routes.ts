@@ -19,7 +19,10 @@ export const icdRoutes: Feature = (api, { db }) => {
     async ({ query }) => {
       const digest = await releaseDigest(db);
       if (!loaded || loaded.digest !== digest) loaded = { digest, index: new IcdIndex(await loadEntries(db)) };
-      return { items: loaded.index.search(query.q) };
+      const matches = loaded.index.search(query.q);
+      const end = query.cursor + query.limit;
+      const nextCursor = end < matches.length ? String(end) : null;
+      return { items: matches.slice(query.cursor, end), total: matches.length, nextCursor };
     },
   );
 };

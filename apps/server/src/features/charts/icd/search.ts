@@ -1,22 +1,28 @@
 import { foldText, type IcdEntry } from '@clinic-photos/domain';
 
-const MAX_RESULTS = 20;
-
 interface IndexedEntry {
   entry: IcdEntry;
   code: string;
   /** The title's words, each after a space, so that a word's start can be found as text. */
   words: string;
+  /** The same in the common spelling. */
+  respelt: string;
+}
+
+function wordsOf(text: string): string[] {
+  return foldText(text.replace(/[’']s\b|[-–/,()]/g, ' '))
+    .split(/\s+/)
+    .filter(Boolean);
 }
 
 /** WHO spells as in Britain, so "nevus", "edema" and "tumor" are folded to meet "naevus", "oedema" and "tumour". */
-function wordsOf(text: string): string[] {
-  return foldText(text.replace(/[’']s\b|[-–/,()]/g, ' '))
-    .replace(/[ao]e/g, 'e')
-    .replace(/our/g, 'or')
-    .replace(/iz/g, 'is')
-    .split(/\s+/)
-    .filter(Boolean);
+function respell(text: string): string {
+  return text.replace(/[ao]e/g, 'e').replace(/our/g, 'or').replace(/iz/g, 'is');
+}
+
+function indexed(entry: IcdEntry): IndexedEntry {
+  const words = ` ${wordsOf(entry.title).join(' ')} `;
+  return { entry, code: foldText(entry.code), words, respelt: respell(words) };
 }
 
 /** Finds diagnoses by the start of their code, or by the starts of words of their title in any order. */
@@ -26,15 +32,15 @@ export class IcdIndex {
   constructor(entries: readonly IcdEntry[]) {
     // A shorter title is the more general diagnosis, and so the likelier one.
     this.entries = entries
-      .map((entry) => ({ entry, code: foldText(entry.code), words: ` ${wordsOf(entry.title).join(' ')} ` }))
-      .sort((first, second) => first.words.length - second.words.length);
+      .map(indexed)
+      .sort((first, second) => first.respelt.length - second.respelt.length);
   }
 
   search(query: string): IcdEntry[] {
     const typed = wordsOf(query);
     if (typed.length === 0) return [];
     const found = new Set([...this.byCode(query), ...this.byWords(typed)]);
-    return [...found].slice(0, MAX_RESULTS).map(({ entry }) => entry);
+    return [...found].map(({ entry }) => entry);
   }
 
   /** Every code has a digit, which keeps "ea" for "ear". A title may follow the code, as when it was pasted. */
@@ -48,8 +54,11 @@ export class IcdIndex {
 
   /** Titles that hold the words whole come first: "burn" before "burning". */
   private byWords(typed: string[]): IndexedEntry[] {
-    const starts = [...new Set(typed)].map((word) => ` ${word}`);
-    const matches = this.entries.filter(({ words }) => starts.every((start) => words.includes(start)));
-    return [...matches.filter(({ words }) => starts.every((start) => words.includes(`${start} `))), ...matches];
+    const starts = [...new Set(typed)].map((word) => [` ${word}`, respell(` ${word}`)] as const);
+    // A word that is still being typed, such as "tumou", may end in the middle of what is respelt.
+    const matches = this.entries.filter(({ words, respelt }) =>
+      starts.every(([asTyped, common]) => respelt.includes(common) || words.includes(asTyped)),
+    );
+    return [...matches.filter(({ respelt }) => starts.every(([, common]) => respelt.includes(`${common} `))), ...matches];
   }
 }

@@ -17,7 +17,7 @@ import type { Db, Scope } from '../../../storage/db/schema';
 import { findRecord } from '../../../storage/records/store';
 import type { StaffWrite } from '../../../storage/writes/write';
 import type { Caller } from '../../accounts/auth/caller';
-import { findAccountByEmail, saveAccount } from '../../accounts/staff/store';
+import { findAccountByEmail, saveAccount, supersededAddress } from '../../accounts/staff/store';
 import type { FileVault } from '../../files/vault';
 import { commitLedger } from '../records/operations';
 import { clinicHistory, type Cursor, type Issue, isStale } from './cursor';
@@ -63,7 +63,7 @@ async function recoverUser(write: StaffWrite, lost: User, { isProven, isByDoctor
   const { id } = lost;
   const details = newUserSchema.safeParse(lost).data;
   if (!details || !(isProven || isByDoctor) || (await findRecord(write, 'user', id))) return;
-  const email = (await findAccountByEmail(write.db, details.email)) ? `${id}@recovered.invalid` : details.email;
+  const email = (await findAccountByEmail(write.db, details.email)) ? supersededAddress(id) : details.email;
   const closed = { active: 0, passwordHash: null, passwordResetAt: null } as const;
   await saveAccount(write, { clinicId: write.clinicId, id, ...details, email, ...closed });
   await write.audit('restore', 'user', id);

@@ -7,6 +7,7 @@ import {
   type Consent,
   drawingAsSvg,
   drawSignature,
+  instantSchema,
   type Ledger,
   makerOf,
   openLedger,
@@ -19,7 +20,7 @@ import {
 } from '@clinic-photos/domain';
 import { type Content, facts, html, Markup } from './html';
 import type { PatientRecord } from './record';
-import { byline, numberFiles } from './wording';
+import { byline, numberFiles, timeOf } from './wording';
 
 /** These have parts of their own in an export. Any other type is written out from its definition. */
 const LAID_OUT: readonly ChangeType[] = ['patient', 'episode', 'media', 'annotation', 'comparison'];
@@ -47,8 +48,9 @@ function ledgerOf({ changes, patient, order }: PatientRecord): Ledger {
   return openLedger(source, { clinicId: patient.clinicId, userId, deviceId: '', at, madeAt: at, changeId, intake });
 }
 
-function titleOf<Type extends ChangeType>(type: Type, record: RecordOf<Type>): string {
+function titleOf<Type extends ChangeType>(page: PatientRecord, type: Type, record: RecordOf<Type>): string {
   const { name } = RECORDS[type];
+  if (type === 'media') return `File ${numberFiles(page.media).get(record.id)}`;
   return `${name.charAt(0).toUpperCase()}${name.slice(1)}: ${RECORDS[type].describe(record)}`;
 }
 
@@ -56,6 +58,11 @@ function inWords(ledger: Ledger, type: ChangeType, values: Values): Record<strin
   return Object.fromEntries(
     [...byLabel(ledger, type, values)].map(([label, group]) => [label, phraseOf(ledger, type, group)]),
   );
+}
+
+/** A corrected time is stored with the offset of the device that gave it. */
+function inZone(page: PatientRecord, value = ''): string {
+  return instantSchema.safeParse(value).success ? timeOf(page, value) : value;
 }
 
 function consentFacts(page: PatientRecord, consent: Consent): Record<string, Content> {
@@ -73,7 +80,7 @@ function consentFacts(page: PatientRecord, consent: Consent): Record<string, Con
 }
 
 function factsOf(page: PatientRecord, ledger: Ledger, { type, record }: Change): Record<string, Content> {
-  const told = ({ text, by, at }: ConflictSide): string => `${text}\n${byline(page, by, at)}`;
+  const told = ({ text, by, at }: ConflictSide): string => `${inZone(page, text)}\n${byline(page, by, at)}`;
   if (type === 'consent') return consentFacts(page, record);
   if (type === 'conflict') {
     const { subject, current, proposed, status, settledBy, settledAt } = record;
@@ -100,7 +107,7 @@ function correctionRows(page: PatientRecord, ledger: Ledger): Markup[] {
     .flatMap(({ type, record, edit: { from, to, by, at } }) => {
       const earlier = inWords(ledger, type, from);
       return Object.entries(inWords(ledger, type, to)).map(([label, value]) => {
-        const cells = [titleOf(type, record), label, earlier[label], value, byline(page, by, at)];
+        const cells = [titleOf(page, type, record), label, inZone(page, earlier[label]), inZone(page, value), byline(page, by, at)];
         return html`<tr>
           ${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}
         </tr>`;
@@ -114,7 +121,7 @@ export function historyParts(page: PatientRecord): Content {
   const others = otherRecords(page).map(
     (change) =>
       html`<section>
-        <h3><bdi>${titleOf(change.type, change.record)}</bdi></h3>
+        <h3><bdi>${titleOf(page, change.type, change.record)}</bdi></h3>
         ${facts(factsOf(page, ledger, change))}
       </section>`,
   );

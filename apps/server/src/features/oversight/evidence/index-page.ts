@@ -15,7 +15,7 @@ import { historyParts } from './history';
 import { type Content, facts, html, type Markup, PAGE_STYLE } from './html';
 import type { Absence } from './originals';
 import type { PatientRecord } from './record';
-import { byline, numberFiles, PHASE_WORDS, serial, timeOf } from './wording';
+import { byline, deviceNameOf, numberFiles, PHASE_WORDS, serial, timeOf } from './wording';
 
 const ABSENCES: Record<Absence | 'lost', string> = {
   lost: 'Its original was lost when the server was restored from a backup. A reduced copy is here if a device had one.',
@@ -69,9 +69,10 @@ function filePart(page: Page, media: Media): Markup {
     'Body site': [media.bodySite, media.side].filter(Boolean).join(', '),
     'File name': media.fileName,
     Captured: byline(page, media.capturedBy, media.capturedAt),
-    'First dated': firstDate && timeOf(firstDate),
+    Device: deviceNameOf(page, media.deviceId),
+    'First dated': firstDate && timeOf(page, firstDate),
     Shown: [media.flipped && 'mirrored', media.rotation && `turned ${media.rotation}°`].filter(Boolean).join(', '),
-    Received: media.receivedAt && timeOf(media.receivedAt),
+    Received: media.receivedAt && timeOf(page, media.receivedAt),
     Clock: media.clockSkewed && 'The device’s clock was wrong, so the time of capture is in doubt.',
     Recovered: media.recovered && 'A device sent it again after the server was restored.',
     'Retake of': media.retakeOf && fileLink(page, media.retakeOf),
@@ -136,15 +137,15 @@ function comparisonPart(page: Page, comparison: Comparison, index: number): Mark
 }
 
 function eventRow(page: Page, event: PlacedEvent): Markup {
-  const { at, receivedAt, action, targetType, targetId, userName, deviceLabel, reason } = event;
-  const target = targetType === 'media' ? fileLink(page, targetId) : (recordName(targetType) ?? targetType);
+  const { at, receivedAt, action, targetType, targetId, userName, deviceId, reason } = event;
+  const target = targetType === 'media' ? fileLink(page, targetId) : (recordName(targetType) ?? targetType.replaceAll('_', ' '));
   const isLate = Date.parse(receivedAt) - Date.parse(at) > MINUTE_MS;
   const cells = [
-    `${timeOf(at)}${isLate ? `\nreceived ${timeOf(receivedAt)}` : ''}`,
+    `${timeOf(page, at)}${isLate ? `\nreceived ${timeOf(page, receivedAt)}` : ''}`,
     action,
     target,
     userName,
-    deviceLabel,
+    deviceNameOf(page, deviceId),
     reason,
   ];
   return html`<tr>
@@ -183,6 +184,7 @@ function heading(page: Page): Markup {
     Deleted: patient.deleted && patient.deleteReason,
     Clinic: page.clinicName,
     Exported: byline(page, order.by, order.at),
+    'Time zone': order.clock.resolvedOptions().timeZone,
     Files: `${page.media.length - absences.size} of ${page.media.length + unfiledCount}`,
     Annotations: order.annotations ? 'Every version, drawn on copies' : 'Left out of this export',
   });

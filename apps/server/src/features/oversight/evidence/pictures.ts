@@ -40,16 +40,17 @@ export async function annotatedPicture(
 }
 
 export async function comparisonPicture(
-  { patient, annotations }: PatientRecord,
+  record: PatientRecord,
   comparison: Comparison,
   pair: { before: Media; after: Media },
   readPreview: ReadPreview,
 ): Promise<Buffer | null> {
+  const { patient, annotations } = record;
   if (!pixelSizeOf(pair.before) || !pixelSizeOf(pair.after)) return null;
   const captioned = (photo: Media): CaptionedPhoto => {
     const marks = comparedMarks(annotations, photo.id, comparison);
     const items = marks?.shown ? marks.annotation.items : [];
-    return { photo, title: PHASE_WORDS[photo.phase], subtitle: timeOf(photo.capturedAt), items };
+    return { photo, title: PHASE_WORDS[photo.phase], subtitle: timeOf(record, photo.capturedAt), items };
   };
   const drawing = drawComparison({
     before: captioned(pair.before),

@@ -16,7 +16,8 @@ import {
   type User,
 } from '@clinic-photos/domain';
 import { findEvents, type PlacedEvent } from '../audit/store';
-import type { Scope } from '../../../storage/db/schema';
+import { selectDevices } from '../../accounts/devices/store';
+import type { DeviceRow, Scope } from '../../../storage/db/schema';
 import { chartIdsOf, readChart } from '../../charts/records/charts';
 import { chartRecords, parseRecord, selectRecords } from '../../../storage/records/store';
 
@@ -27,6 +28,8 @@ export interface ExportOrder {
   annotations: boolean;
   /** An admin's export is encrypted, and also holds deleted files. */
   locked: boolean;
+  /** Tells every time that a person reads in the export. */
+  clock: Intl.DateTimeFormat;
 }
 
 /** One patient's chart and audit trail, each list oldest first. */
@@ -49,6 +52,7 @@ export interface PatientRecord {
   events: PlacedEvent[];
   shotLists: ShotList[];
   staff: Map<string, User>;
+  devices: Map<string, DeviceRow>;
 }
 
 export function isExported(media: Media, { locked }: Pick<ExportOrder, 'locked'>): boolean {
@@ -141,5 +145,6 @@ export async function readRecord(scope: Scope, patient: Patient, order: ExportOr
     events: events.reverse().map((event) => (event.action === 'refile' ? { ...event, reason: null } : event)),
     shotLists: await clinicRecords(scope, 'shotList'),
     staff: new Map((await clinicRecords(scope, 'user')).map((user) => [user.id, user])),
+    devices: new Map((await selectDevices(scope).execute()).map((device) => [device.id, device])),
   };
 }

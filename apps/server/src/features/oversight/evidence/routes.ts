@@ -23,9 +23,11 @@ import { type Feature, idParamsSchema } from '../../api';
 import { findPatientIdByMrn } from '../../charts/patients/store';
 import { getPatient } from '../../charts/records/charts';
 import { contentsOf } from './contents';
+import { logCutShort } from './cut-short';
 import { listLockedExports, lockExport } from './locked-exports';
 import { readOriginal } from './originals';
 import { readRecord, summarise } from './record';
+import { clockIn } from './wording';
 import { MAX_OPEN_EXPORTS, zipOf } from './zip';
 
 const EXPORT: Access = { access: 'exportEvidence' };
@@ -36,7 +38,7 @@ function getsLockedExport({ role }: Caller): boolean {
   return !roleCan(role, 'readCharts');
 }
 
-export const evidenceRoutes: Feature = (api, { keys, vault }) => {
+export const evidenceRoutes: Feature = (api, { keys, vault, writer }) => {
   const signingKey = signingKeyOf(keys);
   const passphraseKey = deriveKey(keys.fileKeys, 'export passphrases');
   const previews = new Previews(vault, api.log);
@@ -73,7 +75,7 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
       config: EXPORT,
       schema: { summary: "A patient's record as a signed ZIP", body: newExportSchema, response: { 200: bytesOf(ZIP) } },
     },
-    async ({ scope, caller, commit, body: { id, patientId, annotations } }, reply) => {
+    async ({ scope, caller, commit, body: { id, patientId, annotations, timeZone } }, reply) => {
       if (openExports >= MAX_OPEN_EXPORTS) {
         throw new Refusal(503, 'busy', `The server is already making ${MAX_OPEN_EXPORTS} exports. Try again shortly`);
       }
@@ -89,7 +91,13 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
           passphrase: locked ? await lockExport(write, passphraseKey, id, patient.id) : undefined,
         };
       });
-      const order = { id, at, by: caller.userId, annotations, locked };
+      finished(reply.raw, (error) => {
+        if (!error && reply.statusCode === 200) return;
+        writer
+          .write(caller, (write) => logCutShort(write, { id, patientId: patient.id }, 'server'))
+          .catch((err: unknown) => api.log.warn({ err }, 'an export that was cut short was not logged as such'));
+      });
+      const order = { id, at, by: caller.userId, annotations, locked, clock: clockIn(timeZone) };
       const contents = contentsOf(await readRecord(scope, patient, order), {
         readOriginal: (media) => readOriginal(scope, vault, media, order),
         readPreview: (media) => previews.read(scope, media),
@@ -98,6 +106,24 @@ export const evidenceRoutes: Feature = (api, { keys, vault }) => {
         .type(ZIP)
         .header('content-disposition', `attachment; filename="${exportFileName(id)}"`)
         .send(endWhenUnread(zipOf(contents, signingKey, passphrase)));
+    },
+  );
+
+  api.post(
+    '/exports/:id/cut-short',
+    {
+      config: EXPORT,
+      schema: {
+        summary: 'Log that an export did not arrive whole',
+        params: idParamsSchema,
+        body: newExportSchema.pick({ patientId: true }),
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ scope, commit, params, body }) => {
+      const patient = await getPatient(scope, body.patientId);
+      await commit((write) => logCutShort(write, { id: params.id, patientId: patient.id }, 'device'));
+      return {};
     },
   );
 

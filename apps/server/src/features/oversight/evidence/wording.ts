@@ -9,9 +9,29 @@ export const PHASE_WORDS: Record<Phase, string> = {
   followup: 'Follow-up',
 };
 
-/** As it was recorded, with its own offset: "2025-03-01 23:30:00 UTC+09:00". */
-export function timeOf(instant: string): string {
-  return instant.replace('T', ' ').replace(/(?:\.\d+)?(?:Z|([+-][\d:]+))$/, ' UTC$1');
+/** A device may know a zone that this server does not. The index names its zone, so UTC then misleads nobody. */
+export function clockIn(timeZone = 'UTC'): Intl.DateTimeFormat {
+  const date = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const time = { hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' } as const;
+  try {
+    return new Intl.DateTimeFormat('en', { ...date, ...time, timeZone, timeZoneName: 'longOffset' });
+  } catch {
+    return clockIn('UTC');
+  }
+}
+
+/** In the export's one zone: "2025-03-01 23:30:00 UTC+09:00". */
+export function timeOf({ order }: PatientRecord, instant: string): string {
+  if (!instant) return 'at an unknown time';
+  const parts = Object.fromEntries(order.clock.formatToParts(new Date(instant)).map(({ type, value }) => [type, value]));
+  const { year, month, day, hour, minute, second, timeZoneName = '' } = parts;
+  return `${year}-${month}-${day} ${hour}:${minute}:${second} ${timeZoneName.replace(/^GMT(\+00:00)?/, 'UTC')}`;
+}
+
+/** With its code, since many devices carry the same label. */
+export function deviceNameOf({ devices }: PatientRecord, deviceId: string | null): string | undefined {
+  const device = devices.get(deviceId ?? '');
+  return device && `${device.label} (${device.shortCode})`;
 }
 
 export function nameOf({ staff }: PatientRecord, userId: string): string {
@@ -19,7 +39,7 @@ export function nameOf({ staff }: PatientRecord, userId: string): string {
 }
 
 export function byline(record: PatientRecord, userId: string, instant: string): string {
-  return `${nameOf(record, userId)}, ${timeOf(instant)}`;
+  return `${nameOf(record, userId)}, ${timeOf(record, instant)}`;
 }
 
 export function serial(index: number): string {
