@@ -4,7 +4,8 @@ import { TEST_PASSWORD } from './support';
 
 const world = useWorld();
 const NEW_PASSWORD = 'another long password';
-const logIn = ({ email, device }, password) => world.anonymous.call('POST', '/auth/login', { email, password, ...device });
+const logIn = ({ email, device }, password) =>
+  world.anonymous.call('POST', '/auth/login', { email, password, ...device });
 const change = ({ api }, currentPassword, newPassword = NEW_PASSWORD) =>
   api.call('POST', '/auth/change-password', { currentPassword, newPassword });
 const reasonsFor = async (action, id) =>

@@ -32,7 +32,9 @@ function exportOf(api, patientId: string, fields = {}): Promise<Buffer> {
 }
 
 async function exportReasons(patientId: string) {
-  return (await world.admin.get(`/audit-events?action=export&patientId=${patientId}`)).items.map(({ reason }) => reason);
+  return (await world.admin.get(`/audit-events?action=export&patientId=${patientId}`)).items.map(
+    ({ reason }) => reason,
+  );
 }
 
 async function unzip(zip: Buffer, password?: string) {
@@ -114,7 +116,8 @@ test('the index tells every time in one zone, and names devices', async () => {
   const photo = await addMedia(api, own, await jpeg(405), { capturedAt: '2025-03-01T23:30:00-05:00' });
   await api.post('/media/refile', { mediaIds: [photo.id], capturedAt: '2025-03-01T10:00:00+01:00', reason: 'Clock' });
   const { shortCode } = await admin.patch(`/devices/${doctor.device.deviceId}`, { label: 'Theatre 2' });
-  const indexIn = async (timeZone) => String((await unzip(await exportOf(api, own.patientId, { timeZone })))['index.html']);
+  const indexIn = async (timeZone) =>
+    String((await unzip(await exportOf(api, own.patientId, { timeZone })))['index.html']);
 
   const index = await indexIn('Asia/Tokyo');
   expect(new Set(index.match(/(?<=\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d)[^<\n]*/g))).toEqual(new Set([' UTC+09:00']));

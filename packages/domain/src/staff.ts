@@ -37,7 +37,9 @@ const CELL = /"([^"]*)"|<([^<>]*)>|([^,;<"]+)/g;
 function cellsOf(entry: string): string[] {
   // A mail program writes the name whole before the brackets, commas and all.
   const quoted = entry.replace(/^([^"<]+)</, '"$1"<');
-  const cells = entry.includes('\t') ? entry.split('\t') : [...quoted.matchAll(CELL)].map(([, ...forms]) => forms.join(''));
+  const cells = entry.includes('\t')
+    ? entry.split('\t')
+    : [...quoted.matchAll(CELL)].map(([, ...forms]) => forms.join(''));
   return cells.flatMap((cell) => cell.split(/(\S+@\S+)/)).flatMap((cell) => cell.trim() || []);
 }
 

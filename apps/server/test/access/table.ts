@@ -128,7 +128,10 @@ export const ROWS: Record<string, Row> = {
   'GET /stray-copies': own(ADMIN),
   'POST /stray-copies/{id}/done': ours(ADMIN, async (scene) => ({ id: await strayCopyId(scene) })),
   'GET /devices': own(ADMIN),
-  'PATCH /devices/{id}': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene), body: { label: 'Theatre' } })),
+  'PATCH /devices/{id}': ours(ADMIN, async (scene) => ({
+    id: await pendingDeviceId(scene),
+    body: { label: 'Theatre' },
+  })),
   'POST /devices/{id}/approve': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),
   'POST /devices/{id}/revoke': ours(ADMIN, async (scene) => ({ id: await pendingDeviceId(scene) })),
   'GET /audit-events': own(ADMIN, ({ mrn }) => ({ query: { mrn, downloads: 'true' } })),
@@ -138,7 +141,8 @@ export const ROWS: Record<string, Row> = {
   'GET /evidence': ours(EXPORTERS, ({ mrn }) => ({ query: { mrn } })),
   'POST /exports': ours(EXPORTERS, ({ patientId }) => create({ patientId, annotations: true })),
   'POST /exports/{id}/cut-short': ours(EXPORTERS, async ({ api, admin, patientId }) => {
-    for (const exporter of [api, admin]) await exporter.post('/exports', create({ patientId, annotations: false }).body);
+    for (const exporter of [api, admin])
+      await exporter.post('/exports', create({ patientId, annotations: false }).body);
     return { id: randomUUID(), body: { patientId } };
   }),
   'GET /patients/{id}/exports': ours(DOCTOR, ({ patientId }) => ({ id: patientId })),

@@ -33,7 +33,12 @@ export const deviceRoutes: Feature = (api, { presence }) => {
     '/devices/:id',
     {
       config,
-      schema: { summary: 'Name a device', params: idParamsSchema, body: deviceEditSchema, response: { 200: deviceSchema } },
+      schema: {
+        summary: 'Name a device',
+        params: idParamsSchema,
+        body: deviceEditSchema,
+        response: { 200: deviceSchema },
+      },
     },
     ({ commit, params, body }) => commit((write) => renameDevice(write, params.id, body.label)),
   );

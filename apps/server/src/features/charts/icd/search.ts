@@ -31,9 +31,7 @@ export class IcdIndex {
 
   constructor(entries: readonly IcdEntry[]) {
     // A shorter title is the more general diagnosis, and so the likelier one.
-    this.entries = entries
-      .map(indexed)
-      .sort((first, second) => first.respelt.length - second.respelt.length);
+    this.entries = entries.map(indexed).sort((first, second) => first.respelt.length - second.respelt.length);
   }
 
   search(query: string): IcdEntry[] {
@@ -59,6 +57,9 @@ export class IcdIndex {
     const matches = this.entries.filter(({ words, respelt }) =>
       starts.every(([asTyped, common]) => respelt.includes(common) || words.includes(asTyped)),
     );
-    return [...matches.filter(({ respelt }) => starts.every(([, common]) => respelt.includes(`${common} `))), ...matches];
+    return [
+      ...matches.filter(({ respelt }) => starts.every(([, common]) => respelt.includes(`${common} `))),
+      ...matches,
+    ];
   }
 }

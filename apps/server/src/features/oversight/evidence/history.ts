@@ -107,7 +107,13 @@ function correctionRows(page: PatientRecord, ledger: Ledger): Markup[] {
     .flatMap(({ type, record, edit: { from, to, by, at } }) => {
       const earlier = inWords(ledger, type, from);
       return Object.entries(inWords(ledger, type, to)).map(([label, value]) => {
-        const cells = [titleOf(page, type, record), label, inZone(page, earlier[label]), inZone(page, value), byline(page, by, at)];
+        const cells = [
+          titleOf(page, type, record),
+          label,
+          inZone(page, earlier[label]),
+          inZone(page, value),
+          byline(page, by, at),
+        ];
         return html`<tr>
           ${cells.map((cell) => html`<td><bdi>${cell}</bdi></td>`)}
         </tr>`;

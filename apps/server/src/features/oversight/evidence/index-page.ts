@@ -138,7 +138,8 @@ function comparisonPart(page: Page, comparison: Comparison, index: number): Mark
 
 function eventRow(page: Page, event: PlacedEvent): Markup {
   const { at, receivedAt, action, targetType, targetId, userName, deviceId, reason } = event;
-  const target = targetType === 'media' ? fileLink(page, targetId) : (recordName(targetType) ?? targetType.replaceAll('_', ' '));
+  const target =
+    targetType === 'media' ? fileLink(page, targetId) : (recordName(targetType) ?? targetType.replaceAll('_', ' '));
   const isLate = Date.parse(receivedAt) - Date.parse(at) > MINUTE_MS;
   const cells = [
     `${timeOf(page, at)}${isLate ? `\nreceived ${timeOf(page, receivedAt)}` : ''}`,

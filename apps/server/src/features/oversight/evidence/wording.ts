@@ -23,7 +23,9 @@ export function clockIn(timeZone = 'UTC'): Intl.DateTimeFormat {
 /** In the export's one zone: "2025-03-01 23:30:00 UTC+09:00". */
 export function timeOf({ order }: PatientRecord, instant: string): string {
   if (!instant) return 'at an unknown time';
-  const parts = Object.fromEntries(order.clock.formatToParts(new Date(instant)).map(({ type, value }) => [type, value]));
+  const parts = Object.fromEntries(
+    order.clock.formatToParts(new Date(instant)).map(({ type, value }) => [type, value]),
+  );
   const { year, month, day, hour, minute, second, timeZoneName = '' } = parts;
   return `${year}-${month}-${day} ${hour}:${minute}:${second} ${timeZoneName.replace(/^GMT(\+00:00)?/, 'UTC')}`;
 }
