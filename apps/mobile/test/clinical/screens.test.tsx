@@ -72,7 +72,7 @@ test('on a phone, a shot goes from the shutter to the viewer, and Take after rep
   await press(/side and recent sites$/);
   await press('Chin');
   await screen.findByDisplayValue('Chin');
-  expect(screen.queryByTestId('before-overlay')).toBeNull();
+  await screen.findByLabelText(/^Overlay: Pre photo, .*, Chin$/);
 
   await press('Done');
   await press(/^Pre photo, .*, Chin, Stored$/);
@@ -84,10 +84,10 @@ test('on a phone, a shot goes from the shutter to the viewer, and Take after rep
   await screen.findByLabelText(/^Overlay: Pre photo, .*, Chin$/);
   expect(camera().zoom).toBe(0.25);
   await press('Take photo');
-  await screen.findByText('1 photo saved');
+  await screen.findByText('1 of 1 view saved');
 
   const { media } = await engine.records.readChart(engine.records.findByMrn(PATIENT.mrn)!.id);
-  expect(media.at(-1)).toMatchObject({ phase: 'post', bodySite: 'Chin', view: null, afterOf: media[0]!.id });
+  expect(media.at(-1)).toMatchObject({ phase: 'followup', bodySite: 'Chin', view: null, afterOf: media[0]!.id });
   expect(plainJpegs()).toEqual([]);
   expect(phone.bitmaps.size).toBe(0);
 }, 300_000);
