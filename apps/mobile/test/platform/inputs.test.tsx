@@ -88,7 +88,8 @@ test('on iOS a question is answered only once its dialog has gone, and another c
   act(() => void askTwice());
 
   fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
-  await Promise.resolve();
+  // Promises settle, but no timer runs.
+  for (let turn = 0; turn < 20; turn++) await Promise.resolve();
   expect(answers).toEqual(Platform.OS === 'ios' ? [] : [true]);
 
   await screen.findByText('Sign out?');
