@@ -11,7 +11,8 @@ export const DAMAGED_PICTURE = 'This picture is damaged, and could not be opened
 const MAX_NAME_LENGTH = 255;
 const RAW_NAME = /\.(3fr|arw|cr[23w]|dng|erf|iiq|nef|nrw|orf|pef|raf|rw[2l]|sr[2fw])$/i;
 const RAW_PICTURE = 'A camera’s raw file cannot be imported. Import its JPEG.';
-const ON_DISC = 'This belongs to the disc’s viewer or index, and is not one of its images.';
+const ON_DISC =
+  'This is taken for an X-ray disc’s index or viewer. If it is the patient’s, copy it out of the disc’s folder.';
 
 /** A file that cannot be imported, with the reason in words for the doctor. */
 export class ImportProblem extends Error {}

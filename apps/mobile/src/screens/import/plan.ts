@@ -12,8 +12,19 @@ import {
   movedToDay,
   twinFinder,
 } from '@clinic-photos/domain';
-import type { Episode, FileDate, FiledEpisode, Findings, Media, Oriented, Patient } from '@clinic-photos/domain';
-import type { Phase, ShotView, SiteLabel, ViewList } from '@clinic-photos/domain';
+import type {
+  Episode,
+  FileDate,
+  FiledEpisode,
+  Findings,
+  Media,
+  Oriented,
+  Patient,
+  Phase,
+  ShotView,
+  SiteLabel,
+  ViewList,
+} from '@clinic-photos/domain';
 import type { Chart } from '@clinic-photos/sync';
 import type { PickedFile } from '@/platform/file-picker';
 

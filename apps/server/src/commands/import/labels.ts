@@ -112,8 +112,8 @@ export function labelsFromFolders(files: readonly FoundFile[], patientId: string
       const title = [...(folder.trim() || LOOSE_FILES_TITLE)].slice(0, MAX_TITLE_LENGTH).join('');
       const id = derivedId('import', patientId, folder);
       const episode =
-        filing.episodes.find((each) => each.id === (earlier.get(folder) ?? id)) ??
-        (folder ? filing.episodes.find((each) => isSameName(each.title, title)) : filing.episodeAt(instant)) ??
+        (folder ? filing.episodes.find((each) => each.id === earlier.get(folder)) : filing.episodeAt(instant)) ??
+        filing.episodes.find((each) => each.id === id || isSameName(each.title, title)) ??
         ({ id, title, kind: 'monitoring', procedureDate: calendarDateOf(instant) } as const);
       const phase = phaseInPath(found.path) ?? filing.phaseAt(instant, episode);
       filing.note(instant, episode, found.findings.kind === 'photo' ? phase : null);

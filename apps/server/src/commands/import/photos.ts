@@ -118,7 +118,16 @@ class FolderImport {
       let problem = typeof findings === 'string' ? findings : null;
       if (marked.has(path.normalize('NFC'))) problem = 'This is the bridge’s marked copy of a photo.';
       if (!problem && typeof findings !== 'string') {
-        const each = { file, path, findings, row: rows.get(path.normalize('NFC')), twin: findTwin({ path, findings }) };
+        const row = rows.get(path.normalize('NFC'));
+        // The bridge's copy differs from its original where it took a location out.
+        const original = row && { path, findings: { ...findings, sha256: row['SHA-256'] } };
+        const each = {
+          file,
+          path,
+          findings,
+          row,
+          twin: findTwin({ path, findings }) ?? (original && findTwin(original)),
+        };
         const question = await questionOn(each, this.patient, options);
         const first = firsts.get(findings.sha256);
         if (question && each.twin) this.run.noteKnown();

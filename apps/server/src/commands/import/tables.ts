@@ -8,6 +8,8 @@ import readWorkbook from 'read-excel-file/node';
 import { OperatorError } from '../../runtime/errors';
 
 const MAX_MEGABYTES = 100;
+/** Of xlsx, and of the older xls and workbooks with a password. */
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Only a workbook has dates that are not text. */
@@ -84,7 +86,11 @@ async function readSheets(bytes: Buffer): Promise<Table[]> {
     rows: data.map((cells, row) =>
       cells.map((cell: unknown, column) => {
         const format = typeof cell === 'number' && padded[at]?.get(`${columnName(column)}${row + 1}`);
-        return format ? shownAs(format, cell) : cell instanceof Date ? cell : String(cell ?? '');
+        return format
+          ? shownAs(format, cell)
+          : cell instanceof Date
+            ? cell
+            : String((cell as string | number | null) ?? '');
       }),
     ),
   }));
@@ -96,8 +102,7 @@ export async function* tablesIn(file: string, encoding?: string): AsyncGenerator
     throw new OperatorError(`A list can be up to ${MAX_MEGABYTES} MB, and ${file} is larger. Split it.`);
   }
   const bytes = await readFile(file);
-  if (/^(PK\x03\x04|\xd0\xcf\x11\xe0)/.test(bytes.toString('latin1', 0, 4))) {
-    // eslint-disable-line no-control-regex -- a workbook's signatures
+  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
     yield* await readSheets(bytes).catch(() => {
       throw new OperatorError(`${file} is damaged, has a password, or is not xlsx. Save it again as xlsx or CSV.`);
     });
