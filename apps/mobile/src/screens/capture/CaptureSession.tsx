@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '@/components/Badge';
 import { PendingBadge } from '@/components/media/PendingBadge';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useLocked } from '@/engine/lock';
 import { PHASE_NAMES } from '@/format/media';
 import type { CameraHandle } from '@/platform/camera';
 import { useStorage } from '@/screens/uploads/storage-summary';
@@ -56,7 +57,9 @@ export function CaptureSession({ subject, request, onDone }: CaptureSessionProps
   const map = useLesionMap(planner, request.overview);
   const shooting = reviewKey === null;
   // Annotating can take minutes, and the wristband reader needs the camera for itself.
-  const paused = !useIsFocused() && !shots.exposing;
+  // After a lock, the shutter must wait until the camera has started again.
+  const [focused, locked] = [useIsFocused(), useLocked()];
+  const paused = (!focused || locked) && !shots.exposing;
   const whileExposing = shots.exposing ? 'none' : 'auto';
   const lowOnSpace = useStorage(({ low }) => low);
   const latestPhoto = shotsOfSet(sitting, plan.set).at(-1)?.photo ?? null;
