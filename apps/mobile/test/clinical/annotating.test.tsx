@@ -1,5 +1,5 @@
 import type { Chart, Engine } from '@clinic-photos/sync';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import sharp from 'sharp';
 import { endApp, layOut, openApp, openSignedIn, press } from '../support/app';
@@ -132,4 +132,23 @@ test('on a phone, unsaved marks outlast the app, and Skia draws them in the edit
   await screen.findByLabelText('Note');
   await pressLast('File');
   await waitFor(() => expect(seen.chart?.comparisons).toMatchObject([{ mode: 'opacity' }]));
+
+  await press('Export picture');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Teaching' }));
+  await press('Record consent');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^Teaching/ }));
+  await layOut('signature');
+  await within(screen.getByTestId('signature')).findByTestId('skia-picture');
+  act(() => fireGestureHandler(getByGestureTestId('signing'), path));
+  await screen.findByRole('button', { name: 'Clear the signature' });
+  await press('Save consent');
+  await waitFor(() => expect(seen.chart?.records.consent).toMatchObject([{ purposes: ['teaching'] }]));
+  await press('Export picture');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Teaching' }));
+  await press('Add mask');
+  await press('Confirm masks');
+  await pressLast('Export');
+  await waitFor(() => expect(mockShared).toHaveLength(1));
+  const { width, height } = await sharp(mockShared[0]).metadata();
+  expect(await colourAt(mockShared[0]!, Math.round(width / 2), Math.round(height * 0.43))).toEqual(near(0, 0, 0));
 }, 300_000);
