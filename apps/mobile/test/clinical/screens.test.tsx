@@ -70,7 +70,9 @@ test('on a phone, a shot goes from the shutter to the viewer, and Take after rep
   fireEvent.press(screen.getByRole('radio', { name: 'Post' }));
   await screen.findByTestId('before-overlay');
   await press(/side and recent sites$/);
-  await press('Chin');
+  // The row of sites that are due names it too, with its state.
+  const named = await screen.findAllByRole('button', { name: 'Chin' });
+  fireEvent.press(named.find(({ props }) => !props.accessibilityLabel)!);
   await screen.findByDisplayValue('Chin');
   await screen.findByLabelText(/^Overlay: Pre photo, .*, Chin$/);
 
