@@ -4,7 +4,7 @@ import { mediaTiles, patientDetail } from './screens/patient-detail';
 import { openPatient, patientList, patientRows, searchPatients } from './screens/patient-list';
 import { acceptInvite, pendingCode, signIn, waitUntilSignedIn } from './screens/session';
 import { viewer } from './screens/viewer';
-import { accessibilityProblems, expect, PASSWORD, seedChart, test } from './support';
+import { accessibilityProblems, expect, PASSWORD, screenshot, seedChart, test } from './support';
 
 const AWKWARD = `=1+1 <img src=x onerror="alert(1)"> O'Neil ../a\\b`;
 
@@ -117,6 +117,12 @@ test('an admin resets, changes and deactivates staff, marks a device as stolen, 
   await openTab(admin, 'Audit Log');
   for (const verb of ['Invited', 'Reset the password of', 'Changed the role of', 'Deactivated', 'Reactivated'])
     await auditEvents(admin).getByText(`${verb} ${AWKWARD}`, { exact: true }).waitFor();
+  await button(admin, /^Filter by action/).click();
+  await button(dialog(admin), 'Changed a role').click();
+  await expect.poll(() => auditEvents(admin).allInnerTexts()).toEqual([expect.stringContaining('From doctor to therapist')]);
+  await screenshot(admin, 'audit-by-action');
+  await button(admin, /^Filter by action/).click();
+  await button(dialog(admin), 'All actions').click();
   await button(admin, /^Filter by user/).click();
   await button(dialog(admin), /^Dr Dana/).click();
   await expect

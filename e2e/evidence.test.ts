@@ -55,6 +55,15 @@ test('a doctor exports a record, and opens an admin’s export with its passphra
   await admin.getByText('No patient has this MRN').waitFor();
   await fill(admin, { MRN: patient.mrn.toLowerCase() });
   await button(admin, 'Find record').click();
+  await admin.route('**/exports', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.body()).subarray(0, 1000) });
+  }, { times: 1 });
+  await button(admin, 'Export').click();
+  await admin.getByText('nothing was saved').waitFor();
+  await expect
+    .poll(async () => (await clinic.admin.api.get('/audit-events?action=export')).items[0].reason)
+    .toContain('cut short');
   const locked = await exported(admin);
   await screenshot(admin, 'export-admin');
 

@@ -31,6 +31,11 @@ test('acceptance check 2: an unknown wristband starts a patient, who is given a 
   await page.route('**/lookup', (route) => route.request().postData().includes('q=slow') || route.continue());
   await fill(form, { Diagnosis: 'slow' });
   await form.getByText('ICD-11 search is unavailable').waitFor();
+  await fill(form, { Diagnosis: 'ulcer' });
+  await button(form, /^Show more/).waitFor();
+  await screenshot(page, 'diagnosis-more');
+  await button(form, /^Show more/).click();
+  await form.getByTestId('diagnosis-match').nth(6).waitFor();
   await fill(form, { Diagnosis: 'scar' });
   await form.getByText('World Health Organization').waitFor();
   await screenshot(page, 'diagnosis-search');

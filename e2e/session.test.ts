@@ -1,10 +1,13 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { samplePdf } from '../apps/mobile/test/support/sample-files';
 import { ROOT } from '../scripts/bootstrap/run.js';
-import { approveDevice, inviteFirstDoctor } from './screens/admin';
-import { button, field, fill, heading, shown } from './screens/controls';
+import { approveDevice, inviteFirstDoctor, openTab } from './screens/admin';
+import { button, dialog, field, fill, heading, shown } from './screens/controls';
+import { mediaTiles } from './screens/patient-detail';
+import { openPatient } from './screens/patient-list';
 import { acceptInvite, offlineBanner, pendingCode, signIn, unlock, waitUntilSignedIn } from './screens/session';
-import { accessibilityProblems, expect, PASSWORD, PATIENT, seedChart, test } from './support';
+import { accessibilityProblems, expect, PASSWORD, PATIENT, screenshot, seedChart, test } from './support';
 
 const pathOf = (page: { url(): string }) => page.url().replace(/^http:\/\/[^/]+/, '');
 
@@ -35,11 +38,21 @@ test('the setup link leads to a doctor on an approved device, and revoking it sa
   const { page: phone } = await openNewDevice({ size: 'phone', context: { colorScheme: 'dark' } });
   await acceptInvite(phone, invite, PASSWORD);
   const shortCode = await pendingCode(phone);
+  await phone.reload();
+  expect(await pendingCode(phone)).toBe(shortCode);
   expect(await accessibilityProblems(phone)).toEqual([]);
   await button(admin, /^1 device is waiting/).waitFor();
   expect(await accessibilityProblems(admin)).toEqual([]);
   await approveDevice(admin, shortCode);
+  await phone.getByText('This device is now approved').waitFor();
+  await fill(phone, { Password: PASSWORD });
+  await button(phone, 'Sign in').click();
   await waitUntilSignedIn(phone);
+
+  await button(admin, /^Revoke /).and(admin.getByRole('button', { name: new RegExp(`^(?!.*${shortCode})`) })).click();
+  await dialog(admin).getByText(/only admin.*recover-admin admin@clinic.example/).waitFor();
+  await screenshot(admin, 'revoke-own-device');
+  await button(dialog(admin), 'Cancel').click();
 
   await admin.getByRole('heading', { name: 'Waiting for approval' }).waitFor({ state: 'hidden' });
   await button(admin, new RegExp(`^Revoke .* ${shortCode}$`)).click();
@@ -57,12 +70,32 @@ test('a refused sign-in says why and keeps what was typed, also offline', async 
   await page.getByText('Enter an e-mail address such as').waitFor();
   await signIn(page, { email: clinic.doctor.email, password: 'not the password' });
   await page.getByText('Wrong e-mail or password').waitFor();
+  await button(page, 'Forgot your password?').click();
+  await page.getByText(/Ask an admin for a reset code.*restored/s).waitFor();
+  await screenshot(page, 'forgotten-password');
 
   await device.goOffline();
   await offlineBanner(page).waitFor();
   await button(page, 'Sign in').click();
   await page.getByRole('alert').getByText('cannot be reached').waitFor();
   expect(await field(page, 'E-mail').inputValue()).toBe(clinic.doctor.email);
+});
+
+test('a PDF that could not be fetched offline opens once the server is back', async ({ clinic, openDevice }) => {
+  const { episode } = await seedChart(clinic);
+  const device = await openDevice({ size: 'phone' });
+  const { page, context } = device;
+  // Or the device might fetch it ahead.
+  await context.route('**/media/*/content*', (route) => route.fulfill({ status: 503 }));
+  await clinic.doctor.api.addFile(episode, samplePdf('Referral'), { kind: 'document' });
+  await openPatient(page, PATIENT.fullName);
+  await mediaTiles(page).waitFor();
+  await device.goOffline();
+  await context.unroute('**/media/*/content*');
+  await mediaTiles(page).click();
+  await page.getByText('The PDF did not open').waitFor();
+  await device.goOnline();
+  await page.getByText('Page 1 of 1').waitFor();
 });
 
 test('Back, Forward, a reload and the lock keep the place, and show nothing while locked', async ({
@@ -80,11 +113,24 @@ test('Back, Forward, a reload and the lock keep the place, and show nothing whil
   await button(page, 'New episode').waitFor();
   expect(await page.title()).toBe('Clinic Photo Records');
 
+  const changed = 'another long password';
+  await button(page, 'Account').click();
+  await button(page, 'Change password').click();
+  await fill(page, { 'Current password': 'not the password', 'New password': changed, 'Repeat it': changed });
+  await field(page, 'Repeat it').press('Enter');
+  await page.getByText('This is not your current password').waitFor();
+  await screenshot(page, 'change-password');
+  await fill(page, { 'Current password': PASSWORD });
+  await field(page, 'Repeat it').press('Enter');
+  await page.getByText('Password changed').waitFor();
+
   await page.reload();
-  await unlock(page, 'not the password');
-  await page.getByText('Wrong password').waitFor();
-  expect(await accessibilityProblems(page)).toEqual([]);
   await unlock(page, PASSWORD);
+  await page.getByText('Wrong password').waitFor();
+  await button(page, 'Forgot your password?').click();
+  await page.getByText('Then choose “Change user”').waitFor();
+  expect(await accessibilityProblems(page)).toEqual([]);
+  await unlock(page, changed);
   await button(page, 'New episode').waitFor();
   expect(pathOf(page)).toBe(chart);
 
@@ -103,7 +149,7 @@ test('Back, Forward, a reload and the lock keep the place, and show nothing whil
   await heading(page, 'Staff').waitFor();
 });
 
-test('a form shows the server’s refusal, and asks before dropping typed text', async ({ clinic, openDevice }) => {
+test('an admin’s forms show refusals, keep typed text, invite a list and correct names', async ({ clinic, openDevice }) => {
   const { page } = await openDevice({ role: 'admin', size: 'phone' });
   await button(page, 'Invite staff').click();
   await fill(page, { Name: 'Second Dana', 'E-mail': clinic.doctor.email });
@@ -117,6 +163,30 @@ test('a form shows the server’s refusal, and asks before dropping typed text',
   await button(page, 'Cancel').click();
   await button(page, 'Discard').click();
   await heading(page, 'Staff').waitFor();
+
+  await button(page, 'Invite staff').click();
+  await button(page, 'Paste a list of people instead').click();
+  await fill(page, { People: `Ida Example\tida@clinic.example\tTherapist\nJo Example <${clinic.doctor.email}>` });
+  await button(page, 'Create invites').click();
+  await page.getByText(/^Jo Example.*already has an account/).waitFor();
+  await screenshot(page, 'invite-list');
+  await fill(page, { People: 'Jo Exmaple <jo@clinic.example>' });
+  await button(page, 'Create invites').click();
+  await expect.poll(() => shown(page, 'invite-code').count()).toBe(2);
+  await button(page, 'Done').click();
+  await button(page, /Jo Exmaple/).click();
+  await button(page, 'Correct name or e-mail').click();
+  await fill(page, { Name: 'Jo Example', 'E-mail': 'jo.example@clinic.example' });
+  await screenshot(page, 'correct-staff');
+  await button(page, 'Save').click();
+  await heading(page, 'Jo Example').waitFor();
+  await button(page, 'Back').click();
+  await openTab(page, 'Devices');
+  await button(page, /^Rename /).first().click();
+  await fill(page, { Name: 'Theatre 2' });
+  await button(page, 'Save').click();
+  await button(page, /^Rename Theatre 2/).waitFor();
+  await screenshot(page, 'devices');
 
   await button(page, 'Account').click();
   await page.getByRole('dialog').waitFor();

@@ -12,6 +12,7 @@ import { host } from '@/platform/host';
 import { useIsWide } from '@/theme';
 import { ActionSheet } from './ActionSheet';
 import { Avatar } from './Avatar';
+import { ChangePasswordDialog } from './ChangePasswordDialog';
 import { confirm, type Question } from './confirm';
 import { errorMessage } from './error-message';
 import { IconButton } from './IconButton';
@@ -74,6 +75,7 @@ export function AccountMenu(): ReactElement {
   const passkey = usePasskey();
   const turnTo = passkey.state === 'on' ? 'off' : passkey.state === 'off' && 'on';
   const [open, setOpen] = useState(false);
+  const [changesPassword, setChangesPassword] = useState(false);
   return (
     <>
       <IconButton icon="person-circle-outline" label="Account" onPress={() => setOpen(true)} />
@@ -121,6 +123,7 @@ export function AccountMenu(): ReactElement {
                 } as const,
               ]
             : []),
+          { label: 'Change password', icon: 'key-outline', onPress: () => setChangesPassword(true) },
           { label: 'Lock', icon: 'lock-closed-outline', onPress: () => engine.session.lock() },
           { label: 'Sign out', icon: 'log-out-outline', destructive: true, onPress: () => signOut(engine) },
         ]}
@@ -132,6 +135,7 @@ export function AccountMenu(): ReactElement {
           className="mx-4 mb-2 min-h-[72px] rounded-card bg-fill/50"
         />
       </ActionSheet>
+      {changesPassword && <ChangePasswordDialog onClose={() => setChangesPassword(false)} />}
     </>
   );
 }

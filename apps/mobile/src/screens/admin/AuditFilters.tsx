@@ -1,13 +1,55 @@
-import type { User } from '@clinic-photos/domain';
+import type { AuditAction, User } from '@clinic-photos/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
+import type { IconName } from '@/components/Icon';
 import { SearchField } from '@/components/SearchField';
+import { ACTION_NAMES } from './audit-wording';
 import type { AuditFilter } from './queries';
 
-const EVERYONE = 'All staff';
+interface ChoiceProps<Value extends string> {
+  title: string;
+  icon: IconName;
+  /** What a blank value is called. */
+  all: string;
+  options: readonly { value: Value; name: string; detail?: string }[];
+  value: Value | '';
+  onChange: (value: Value | '') => void;
+}
+
+function Choice<Value extends string>({ title, icon, all, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.name ?? all;
+  return (
+    <>
+      <Button
+        label={chosen}
+        aria-label={`${title}: ${chosen}`}
+        icon={icon}
+        size="small"
+        variant={value ? 'tinted' : 'grey'}
+        className="max-w-full"
+        onPress={() => setChoosing(true)}
+      />
+      <ActionSheet
+        visible={choosing}
+        title={title}
+        onClose={() => setChoosing(false)}
+        actions={[
+          { label: all, onPress: () => onChange('') },
+          ...options.map((option) => ({
+            label: option.detail ? `${option.name} (${option.detail})` : option.name,
+            onPress: () => onChange(option.value),
+          })),
+        ]}
+      />
+    </>
+  );
+}
+
+const ACTIONS = Object.entries(ACTION_NAMES).map(([value, name]) => ({ value: value as AuditAction, name }));
 
 interface AuditFiltersProps {
   filter: AuditFilter;
@@ -16,13 +58,6 @@ interface AuditFiltersProps {
 }
 
 export function AuditFilters({ filter, staff, onChange }: AuditFiltersProps): ReactElement {
-  const [choosing, setChoosing] = useState(false);
-  const chosenName = staff.find(({ id }) => id === filter.userId)?.displayName;
-  const choices = [
-    { label: EVERYONE, userId: '' },
-    // The address tells namesakes apart.
-    ...staff.map(({ id, displayName, email }) => ({ label: `${displayName} (${email})`, userId: id })),
-  ];
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <SearchField
@@ -31,30 +66,34 @@ export function AuditFilters({ filter, staff, onChange }: AuditFiltersProps): Re
         onChangeText={(mrn) => onChange({ ...filter, mrn })}
         className="shrink grow basis-72"
       />
-      <Button
-        label={chosenName ?? EVERYONE}
-        aria-label={`Filter by user: ${chosenName ?? EVERYONE}`}
-        icon="person-outline"
-        size="small"
-        variant={chosenName ? 'tinted' : 'grey'}
-        className="max-w-full"
-        onPress={() => setChoosing(true)}
-      />
-      <Button
-        label="Downloads"
-        role="checkbox"
-        aria-checked={filter.downloads}
-        icon={filter.downloads ? 'checkbox' : 'square-outline'}
-        size="small"
-        variant={filter.downloads ? 'tinted' : 'grey'}
-        onPress={() => onChange({ ...filter, downloads: !filter.downloads })}
-      />
-      <ActionSheet
-        visible={choosing}
+      <Choice
         title="Filter by user"
-        onClose={() => setChoosing(false)}
-        actions={choices.map(({ label, userId }) => ({ label, onPress: () => onChange({ ...filter, userId }) }))}
+        icon="person-outline"
+        all="All staff"
+        // The address tells namesakes apart.
+        options={staff.map(({ id, displayName, email }) => ({ value: id, name: displayName, detail: email }))}
+        value={filter.userId}
+        onChange={(userId) => onChange({ ...filter, userId })}
       />
+      <Choice
+        title="Filter by action"
+        icon="funnel-outline"
+        all="All actions"
+        options={ACTIONS}
+        value={filter.action}
+        onChange={(action) => onChange({ ...filter, action })}
+      />
+      {!filter.action && (
+        <Button
+          label="Downloads"
+          role="checkbox"
+          aria-checked={filter.downloads}
+          icon={filter.downloads ? 'checkbox' : 'square-outline'}
+          size="small"
+          variant={filter.downloads ? 'tinted' : 'grey'}
+          onPress={() => onChange({ ...filter, downloads: !filter.downloads })}
+        />
+      )}
     </View>
   );
 }

@@ -41,7 +41,7 @@ function EventPages({ filter, names }: { filter: AuditFilter; names: Names }): R
           <EmptyState
             icon="search"
             title="No events"
-            message={filter.mrn ? 'An MRN has to be typed in full, with any leading zeros.' : 'Choose another user.'}
+            message={filter.mrn ? 'An MRN has to be typed in full, with any leading zeros.' : 'Choose another user or action.'}
           />
         ) : (
           <>
@@ -72,7 +72,7 @@ function EventPages({ filter, names }: { filter: AuditFilter; names: Names }): R
 }
 
 export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactElement {
-  const [typed, setTyped] = useState<AuditFilter>({ mrn: '', userId: '', downloads: false });
+  const [typed, setTyped] = useState<AuditFilter>({ mrn: '', userId: '', action: '', downloads: false });
   const filter = { ...typed, mrn: typed.mrn.trim() };
   const problem = filter.mrn && mrnSchema.safeParse(filter.mrn).error?.issues[0]?.message;
   const staff = useStaff().data ?? [];

@@ -29,7 +29,7 @@ export function AuditRow({
   const { icon, tone } = AUDIT_WORDING[event.action];
   const details = [
     event.capturedAt && `Taken ${formatCaptureTime(event.capturedAt)} · file ${event.targetId.slice(0, 8)}`,
-    event.reason && `Reason: ${event.reason}`,
+    event.reason && (['user', 'device'].includes(event.targetType) ? event.reason : `Reason: ${event.reason}`),
   ].filter(Boolean);
   return (
     <View testID="audit-event" className={cx('flex-row gap-3 px-4 py-3', divider && 'border-b border-divider/60')}>

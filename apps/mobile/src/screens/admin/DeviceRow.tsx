@@ -1,4 +1,5 @@
-import type { Device, DeviceKind } from '@clinic-photos/domain';
+import type { Device, DeviceKind, User } from '@clinic-photos/domain';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
@@ -7,13 +8,15 @@ import { confirm } from '@/components/confirm';
 import type { Question } from '@/components/confirm';
 import { errorMessage } from '@/components/error-message';
 import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { useStatus } from '@/engine';
+import { useSessionUser, useStatus } from '@/engine';
 import { formatCount } from '@/format/numbers';
 import { cx } from '@/theme';
-import { useDeviceDecision, useServerStatus } from './queries';
+import { DeviceNameDialog } from './corrections';
+import { useDeviceDecision, useServerStatus, useStaff } from './queries';
 import type { DeviceDecision } from './queries';
 import { describeContact, isBridgeInTrouble } from './status-wording';
 
@@ -37,7 +40,16 @@ function decisionsFor({ status, stolen, bridge }: Device): DeviceDecision[] {
   return stolen ? [] : ['markStolen'];
 }
 
-function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boolean): Question {
+function lockOutWarning(email: string, staff: User[]): string {
+  const isOnlyAdmin = staff.filter(({ role, active, hasPassword }) => role === 'admin' && active && hasPassword).length < 2;
+  const elsewhere = 'sign in on another approved device';
+  const wayBack = isOnlyAdmin
+    ? `you are the only admin, so nobody else can approve it again. To get back in, ${elsewhere}, or have “clinic-photos recover-admin ${email}” run on the server and choose “Recover admin access”`
+    : `you are signed out at once. To get back in, ${elsewhere}, or have another admin approve this one again`;
+  return `This is the device that you are using, and ${wayBack}.\n\n`;
+}
+
+function questionFor(decision: DeviceDecision, device: Device, warning: string): Question {
   if (decision === 'approve') {
     const effect = device.bridge
       ? 'This bridge then copies every patient’s photos and details, unencrypted, to a folder or PACS.'
@@ -48,7 +60,6 @@ function questionFor(decision: DeviceDecision, device: Device, isThisDevice: boo
       confirmLabel: 'Approve',
     };
   }
-  const warning = isThisDevice ? 'This is the device that you are using. ' : '';
   if (decision === 'markStolen') {
     const unsent =
       device.unsentCount > 0 ? ` It had ${formatCount(device.unsentCount, 'unsent item')} at its last sync.` : '';
@@ -78,12 +89,16 @@ interface DeviceRowProps {
 
 export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactElement {
   const isThisDevice = useStatus((status) => status.deviceId === device.id);
+  const { email } = useSessionUser();
+  const staff = useStaff({ polls: false }).data ?? [];
+  const [naming, setNaming] = useState(false);
   const { mutate, isPending, variables } = useDeviceDecision(device.id);
   const now = useServerStatus({ polls: false }).data?.now;
   const kind = device.bridge ? BRIDGE : KINDS[device.kind];
 
   async function decide(decision: DeviceDecision): Promise<void> {
-    if (!(await confirm(questionFor(decision, device, isThisDevice)))) return;
+    const warning = isThisDevice ? lockOutWarning(email, staff) : '';
+    if (!(await confirm(questionFor(decision, device, warning)))) return;
     mutate(decision, {
       onSuccess: () => toast(DECISIONS[decision].outcome),
       onError: (error) => toast(errorMessage(error), 'error'),
@@ -135,7 +150,11 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-1">{decisionsFor(device).map(decisionButton)}</View>
+      <View className="flex-row items-center gap-1">
+        <IconButton icon="create-outline" label={`Rename ${device.label} ${device.shortCode}`} onPress={() => setNaming(true)} />
+        {decisionsFor(device).map(decisionButton)}
+      </View>
+      {naming && <DeviceNameDialog device={device} onClose={() => setNaming(false)} />}
     </View>
   );
 }

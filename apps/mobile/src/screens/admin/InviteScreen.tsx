@@ -4,6 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
 import { FormSegmentedField, FormTextField, useSubmit } from '@/components/form';
 import { FormScreen } from '@/components/FormScreen';
 import { INPUT_KINDS } from '@/components/input-kinds';
@@ -37,6 +38,13 @@ export function InviteScreen({ navigation }: ScreenProps<'InviteStaff'>): ReactE
       <FormTextField control={control} name="displayName" label="Name" autoFocus {...INPUT_KINDS.name} />
       <FormTextField control={control} name="email" label="E-mail" {...INPUT_KINDS.email} autoComplete="off" />
       <FormSegmentedField control={control} name="role" label="Role" options={ROLE_OPTIONS} hint={ROLE_HINTS[role]} />
+      <Button
+        label="Paste a list of people instead"
+        variant="plain"
+        size="small"
+        className="self-center"
+        onPress={() => navigation.replace('InviteList')}
+      />
     </FormScreen>
   );
 }

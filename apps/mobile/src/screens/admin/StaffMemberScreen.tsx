@@ -1,7 +1,9 @@
 import type { Role, User, UserEdit } from '@clinic-photos/domain';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/confirm';
 import type { Question } from '@/components/confirm';
@@ -18,6 +20,7 @@ import { toast } from '@/components/toast';
 import { useSessionUser } from '@/engine';
 import type { ScreenProps } from '@/navigation/routes';
 import { Loaded } from './AdminPage';
+import { StaffDetailsDialog } from './corrections';
 import { InviteCode } from './InviteCode';
 import { usePasswordReset, useStaff, useUserEdit } from './queries';
 import { ROLE_HINTS, ROLE_OPTIONS } from './roles';
@@ -111,6 +114,7 @@ function Controls({ user, onReset, resetting }: { user: User; onReset: () => voi
 function Member({ user }: { user: User }): ReactElement {
   const isMe = useSessionUser().id === user.id;
   const { data: invited, mutate: resetPassword, isPending, reset: dropCode } = usePasswordReset(user.id);
+  const [correcting, setCorrecting] = useState(false);
   if (invited) return <InviteCode invited={invited} onDone={dropCode} />;
   return (
     <View className="gap-6 px-5">
@@ -123,6 +127,8 @@ function Member({ user }: { user: User }): ReactElement {
           {user.email}
         </Text>
         <StandingBadge user={user} />
+        <Button label="Correct name or e-mail" variant="plain" size="small" onPress={() => setCorrecting(true)} />
+        {correcting && <StaffDetailsDialog user={user} onClose={() => setCorrecting(false)} />}
       </View>
       {isMe ? (
         <Text variant="subhead" color="secondary" className="text-center">

@@ -62,6 +62,7 @@ export const AUDIT_WORDING: Record<AuditAction, Wording> = {
     say: verb('Exported', {
       clinic: () => 'Began to export every chart',
       patient: () => 'Exported a patient’s record',
+      unfinished_export: () => 'Did not receive the whole export',
     }),
   },
   signin: { icon: 'log-in-outline', tone: 'neutral', say: () => 'Signed in' },
@@ -94,6 +95,30 @@ export const AUDIT_WORDING: Record<AuditAction, Wording> = {
   approve: { icon: 'shield-checkmark-outline', tone: 'success', say: verb('Approved') },
   revoke: { icon: 'close-circle-outline', tone: 'danger', say: verb('Revoked') },
   mark_stolen: { icon: 'alert-circle-outline', tone: 'danger', say: (device) => `Marked ${device} as stolen` },
+};
+
+/** For the filter. Downloads have a switch of their own. */
+export const ACTION_NAMES: Record<Exclude<AuditAction, 'download'>, string> = {
+  view: 'Viewed',
+  export: 'Exported',
+  delete: 'Deleted',
+  create: 'Created',
+  upload: 'Uploaded',
+  edit: 'Edited',
+  annotate: 'Annotated',
+  refile: 'Refiled',
+  merge: 'Merged or filed',
+  restore: 'Brought back',
+  signin: 'Signed in',
+  invite: 'Invited',
+  set_password: 'Set a password',
+  reset_password: 'Reset a password',
+  change_role: 'Changed a role',
+  deactivate: 'Deactivated',
+  reactivate: 'Reactivated',
+  approve: 'Approved a device',
+  revoke: 'Revoked a device',
+  mark_stolen: 'Marked a device as stolen',
 };
 
 /** What staff and devices are called, by id. Patients have no names here. */

@@ -7,8 +7,10 @@ import {
   userSchema,
 } from '@clinic-photos/domain';
 import type {
+  AuditAction,
   AuditEvent,
   Device,
+  DeviceEdit,
   InvitedUser,
   ListedCopy,
   NewUser,
@@ -45,6 +47,7 @@ function useList<Item>(
   path: string,
   itemSchema: z.ZodType<Item>,
   nameOf: (item: Item) => string,
+  polls = true,
 ): UseQueryResult<Item[]> {
   const { server } = useEngine();
   return useQuery({
@@ -59,12 +62,12 @@ function useList<Item>(
       } while (cursor);
       return items.sort((one, other) => nameOf(one).localeCompare(nameOf(other)));
     },
-    refetchInterval: REFRESH_MS,
+    refetchInterval: polls && REFRESH_MS,
   });
 }
 
-export function useStaff(): UseQueryResult<User[]> {
-  return useList('/users', userSchema, (user) => user.displayName);
+export function useStaff({ polls = true } = {}): UseQueryResult<User[]> {
+  return useList('/users', userSchema, (user) => user.displayName, polls);
 }
 
 export function useDevices(): UseQueryResult<Device[]> {
@@ -90,10 +93,11 @@ export function useStrayCopies(): UseQueryResult<Page<ListedCopy>> {
   });
 }
 
-/** A blank `mrn` or `userId` matches all. */
+/** A blank `mrn`, `userId` or `action` matches all. */
 export interface AuditFilter {
   mrn: string;
   userId: string;
+  action: AuditAction | '';
   downloads: boolean;
 }
 
@@ -146,6 +150,10 @@ export function useTickOff(id: string): UseMutationResult<unknown, Error, void> 
     () => ({ method: 'POST', path: `/stray-copies/${id}/done`, body: {} }),
     z.unknown(),
   );
+}
+
+export function useDeviceEdit(id: string): UseMutationResult<Device, Error, DeviceEdit> {
+  return useChange('/devices', (body) => ({ method: 'PATCH', path: `/devices/${id}`, body }), deviceSchema);
 }
 
 const DECISION_CALLS = {

@@ -3,6 +3,7 @@ import type { RouteTable } from '@/navigation/routes';
 import { AdminActions, ClinicName } from './AdminPage';
 import { AuditLogScreen } from './AuditLogScreen';
 import { DevicesScreen } from './DevicesScreen';
+import { InviteListScreen } from './InviteListScreen';
 import { InviteScreen } from './InviteScreen';
 import { StaffMemberScreen } from './StaffMemberScreen';
 import { StaffScreen } from './StaffScreen';
@@ -15,6 +16,7 @@ declare module '@/navigation/routes' {
     AuditLog: undefined;
     AdminStatus: undefined;
     InviteStaff: undefined;
+    InviteList: undefined;
     StaffMember: { userId: string };
   }
 }
@@ -27,7 +29,7 @@ const TAB_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export const routes: RouteTable<
-  'AdminStaff' | 'AdminDevices' | 'AuditLog' | 'AdminStatus' | 'InviteStaff' | 'StaffMember'
+  'AdminStaff' | 'AdminDevices' | 'AuditLog' | 'AdminStatus' | 'InviteStaff' | 'InviteList' | 'StaffMember'
 > = {
   AdminStaff: {
     component: StaffScreen,
@@ -58,6 +60,12 @@ export const routes: RouteTable<
     path: 'staff/member/:userId',
     permission: 'manageStaff',
     options: { title: 'Member of staff' },
+  },
+  InviteList: {
+    component: InviteListScreen,
+    path: 'staff/invite-list',
+    permission: 'manageStaff',
+    options: { title: 'Invite a list', presentation: 'modal' },
   },
   InviteStaff: {
     component: InviteScreen,

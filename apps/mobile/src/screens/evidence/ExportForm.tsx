@@ -1,4 +1,5 @@
-import type { EvidenceSummary } from '@clinic-photos/domain';
+import type { EvidenceSummary, NewExport } from '@clinic-photos/domain';
+import { OfflineError } from '@clinic-photos/sync';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
@@ -42,13 +43,20 @@ export function ExportForm({ summary, afterwards }: ExportFormProps): ReactEleme
   // Leaving or signing out ends the export, so that it is never handed to the next person.
   useEffect(() => () => running.current?.abort(), []);
 
+  // The server cannot see what was lost once it had sent the last byte.
+  const { mutate: reportCutShort } = useMutation({
+    mutationFn: ({ id, patientId }: NewExport) => server.bytes({ path: `/exports/${id}/cut-short`, body: { patientId } }),
+    retry: (_tries, error) => error instanceof OfflineError,
+  });
+
   const saving = useMutation({
     mutationFn: () => {
       running.current = new AbortController();
       setPercent(0);
-      const order = { id: randomUUID(), patientId: summary.patientId, annotations: annotations === 'on' };
+      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+      const order = { id: randomUUID(), patientId: summary.patientId, annotations: annotations === 'on', timeZone };
       const onProgress = (bytes: number): void => setPercent(Math.min(99, Math.floor((100 * bytes) / summary.bytes)));
-      return saveExport(server, order, { onProgress, signal: running.current.signal });
+      return saveExport(server, order, { onProgress, onCutShort: () => reportCutShort(order), signal: running.current.signal });
     },
   });
 

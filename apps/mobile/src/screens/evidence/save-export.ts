@@ -10,6 +10,8 @@ const LONGEST_SILENCE_MS = 2 * MINUTE_MS;
 
 interface Watcher {
   onProgress: (receivedBytes: number) => void;
+  /** The download began, and did not end whole. */
+  onCutShort?: () => void;
   signal?: AbortSignal;
 }
 
@@ -17,10 +19,10 @@ interface Watcher {
 export async function saveExport(
   server: Engine['server'],
   order: NewExport,
-  { onProgress, signal }: Watcher,
+  { onProgress, onCutShort, signal }: Watcher,
 ): Promise<string> {
-  async function produce(write: (piece: Bytes) => void): Promise<void> {
-    let received = 0;
+  let received = 0;
+  async function download(write: (piece: Bytes) => void): Promise<void> {
     let tail: number[] = [];
     let writeFailure: unknown;
     function onPiece(piece: Bytes): void {
@@ -44,6 +46,12 @@ export async function saveExport(
       throw new Error(CUT_SHORT);
     }
   }
+
+  const produce: typeof download = (write) =>
+    download(write).catch((error: unknown) => {
+      if (received > 0) onCutShort?.();
+      throw error;
+    });
 
   const name = exportFileName(order.id);
   await saveStreamedFile({ name, mimeType: 'application/zip', produce });

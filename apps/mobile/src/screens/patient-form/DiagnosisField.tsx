@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/form';
 import { ListRow } from '@/components/ListRow';
@@ -13,8 +14,6 @@ import { Text } from '@/components/Text';
 import type { PatientValues } from './patient-values';
 import { useDiagnosisSearch } from './useDiagnosisSearch';
 import type { DiagnosisSearch } from './useDiagnosisSearch';
-
-const SHOWN_ENTRIES = 6;
 
 const HINTS: Record<DiagnosisSearch['state'], string | undefined> = {
   idle: undefined,
@@ -29,7 +28,7 @@ export function DiagnosisField({ form }: { form: UseFormReturn<PatientValues> })
   const { control, setValue } = form;
   const [code, title] = useWatch({ control, name: ['diagnosisCode', 'diagnosisTitle'] });
   const [typing, setTyping] = useState(false);
-  const { state, entries } = useDiagnosisSearch(typing ? title : '');
+  const { state, entries, more } = useDiagnosisSearch(typing ? title : '');
   const withMatches = useRoomBelow(entries.length > 0);
 
   function setDiagnosis(diagnosis: Partial<IcdEntry> & { title: string }): void {
@@ -52,16 +51,17 @@ export function DiagnosisField({ form }: { form: UseFormReturn<PatientValues> })
       />
       {entries.length > 0 && (
         <Card className="mb-2">
-          {entries.slice(0, SHOWN_ENTRIES).map((entry, index, shown) => (
+          {entries.map((entry, index) => (
             <ListRow
               key={entry.code}
               testID="diagnosis-match"
               title={entry.title}
               subtitle={entry.code}
-              divider={index < shown.length - 1}
+              divider={!!more || index < entries.length - 1}
               onPress={() => setDiagnosis(entry)}
             />
           ))}
+          {more && <Button label={`Show more (${more.count} left)`} variant="plain" size="small" onPress={more.show} />}
         </Card>
       )}
       {(!!code || entries.length > 0) && (

@@ -31,7 +31,7 @@ export function PendingScreen({ shortCode }: { shortCode: string }): ReactElemen
       <View className="my-5 flex-row items-center justify-center gap-2">
         <ActivityIndicator color={colors.secondary} aria-hidden />
         <Text variant="subhead" color="secondary" className="shrink">
-          The app opens once it is approved.
+          This page moves on once it is approved.
         </Text>
       </View>
       <Button label="Back to sign-in" variant="plain" onPress={() => signOut(engine)} />

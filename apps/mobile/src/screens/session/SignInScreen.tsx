@@ -18,6 +18,7 @@ import { UnsentNotice } from '@/screens/uploads/UnsentNotice';
 import { AppMark } from './AppMark';
 import { readyToSignIn, useDraft } from './draft';
 import { InstallScreen } from './InstallScreen';
+import { PasswordHelp } from './PasswordHelp';
 import { ServerAddressField } from './ServerAddressField';
 import { SessionLayout } from './SessionLayout';
 
@@ -25,7 +26,7 @@ const SIGN_OUT_REASONS: Record<SignOutReason, string> = {
   revoked:
     'An admin revoked this device, so you were signed out and the clinic’s records were removed from it. Signing in asks for a new approval.',
   deactivated: 'Your account was deactivated. Ask your clinic’s admin if you need it back.',
-  expired: 'Your session has ended. Sign in again to go on.',
+  expired: 'Your session has ended. Sign in again to go on. If your password no longer works, it was reset or the server was restored: ask an admin for a new code.',
   approved: 'This device is now approved. Sign in with your password.',
   roleChanged: 'Your role was changed. Sign in again to go on.',
 };
@@ -34,6 +35,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const engine = useEngine();
   const serverUrl = useStatus((status) => status.serverUrl);
   const reason = useStatus(({ session }) => (session.phase === 'signedOut' ? session.reason : null));
+  const email = useStatus(({ session }) => (session.phase === 'signedOut' && session.email) || '');
   const health = useQuery({
     queryKey: ['health', serverUrl],
     queryFn: () => engine.session.health(),
@@ -47,7 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     if (leadsTo) navigation.navigate(leadsTo);
   }, [leadsTo, navigation]);
 
-  const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
+  const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email, password: '' } });
   const submit = useSubmit(form, async (credentials) => {
     if (await readyToSignIn(engine)) await engine.session.signIn(credentials);
   });
@@ -58,7 +60,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <SessionLayout emblem={<AppMark />} title={APP_NAME} message="Use the account that your clinic gave you.">
-      {reason && <Notice tone="warning" message={SIGN_OUT_REASONS[reason]} className="mb-5" />}
+      {reason && <Notice tone={reason === 'approved' ? 'accent' : 'warning'} message={SIGN_OUT_REASONS[reason]} className="mb-5" />}
       <UnsentNotice className="mb-5" />
       <Form form={form} onSubmit={submit} submitLabel="Sign in">
         <ServerAddressField />
@@ -71,7 +73,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         className="mt-3"
         onPress={() => navigation.navigate('AcceptInvite')}
       />
-      <View className="-mx-5 mt-4 flex-row flex-wrap justify-center wide:-mx-8">
+      <PasswordHelp screen="signIn" />
+      <View className="-mx-5 flex-row flex-wrap justify-center wide:-mx-8">
         <Button label="Set up a new clinic" variant="plain" size="small" onPress={() => navigation.navigate('Setup')} />
         <Button
           label="Recover admin access"

@@ -14,6 +14,7 @@ import { wasLockedUnasked } from '@/engine/guards';
 import { useRuntime } from '@/engine/runtime';
 import { usePasskey } from '@/hooks/usePasskey';
 import { UnsentNotice } from '@/screens/uploads/UnsentNotice';
+import { PasswordHelp } from './PasswordHelp';
 import { SessionLayout } from './SessionLayout';
 
 const passwordOnlySchema = credentialsSchema.pick({ password: true });
@@ -76,6 +77,7 @@ export function UnlockScreen({ user }: { user: SessionUser }): ReactElement {
       <UnsentNotice className="mb-5" />
       {withPassword ? <BrowserUnlock /> : <SystemUnlock label="Unlock" />}
       <Button label="Change user" variant="plain" className="mt-3" onPress={() => signOut(engine)} />
+      {withPassword && <PasswordHelp screen="lock" />}
     </SessionLayout>
   );
 }
