@@ -119,7 +119,9 @@ test('an admin resets, changes and deactivates staff, marks a device as stolen, 
     await auditEvents(admin).getByText(`${verb} ${AWKWARD}`, { exact: true }).waitFor();
   await button(admin, /^Filter by action/).click();
   await button(dialog(admin), 'Changed a role').click();
-  await expect.poll(() => auditEvents(admin).allInnerTexts()).toEqual([expect.stringContaining('From doctor to therapist')]);
+  await expect
+    .poll(() => auditEvents(admin).allInnerTexts())
+    .toEqual([expect.stringContaining('From doctor to therapist')]);
   await screenshot(admin, 'audit-by-action');
   await button(admin, /^Filter by action/).click();
   await button(dialog(admin), 'All actions').click();

@@ -55,10 +55,14 @@ test('a doctor exports a record, and opens an admin’s export with its passphra
   await admin.getByText('No patient has this MRN').waitFor();
   await fill(admin, { MRN: patient.mrn.toLowerCase() });
   await button(admin, 'Find record').click();
-  await admin.route('**/exports', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, body: (await response.body()).subarray(0, 1000) });
-  }, { times: 1 });
+  await admin.route(
+    '**/exports',
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, body: (await response.body()).subarray(0, 1000) });
+    },
+    { times: 1 },
+  );
   await button(admin, 'Export').click();
   await admin.getByText('nothing was saved').waitFor();
   await expect
@@ -72,7 +76,7 @@ test('a doctor exports a record, and opens an admin’s export with its passphra
   await button(page, /^Exported by an admin/).waitFor();
   await screenshot(page, 'export-note');
   await button(page, /^Exported by an admin/).click();
-  const passphrase = await shown(page, 'export-passphrase').innerText();
+  const passphrase = await shown(page, 'export-passphrase').first().innerText();
   await screenshot(page, 'export-passphrase');
   await button(page, 'Close').click();
   await chooseFromChartMenu(page, 'Export record');

@@ -49,8 +49,12 @@ test('the setup link leads to a doctor on an approved device, and revoking it sa
   await button(phone, 'Sign in').click();
   await waitUntilSignedIn(phone);
 
-  await button(admin, /^Revoke /).and(admin.getByRole('button', { name: new RegExp(`^(?!.*${shortCode})`) })).click();
-  await dialog(admin).getByText(/only admin.*recover-admin admin@clinic.example/).waitFor();
+  await button(admin, /^Revoke /)
+    .and(admin.getByRole('button', { name: new RegExp(`^(?!.*${shortCode})`) }))
+    .click();
+  await dialog(admin)
+    .getByText(/only admin.*recover-admin admin@clinic.example/)
+    .waitFor();
   await screenshot(admin, 'revoke-own-device');
   await button(dialog(admin), 'Cancel').click();
 
@@ -149,7 +153,10 @@ test('Back, Forward, a reload and the lock keep the place, and show nothing whil
   await heading(page, 'Staff').waitFor();
 });
 
-test('an admin’s forms show refusals, keep typed text, invite a list and correct names', async ({ clinic, openDevice }) => {
+test('an admin’s forms show refusals, keep typed text, invite a list and correct names', async ({
+  clinic,
+  openDevice,
+}) => {
   const { page } = await openDevice({ role: 'admin', size: 'phone' });
   await button(page, 'Invite staff').click();
   await fill(page, { Name: 'Second Dana', 'E-mail': clinic.doctor.email });
@@ -182,7 +189,9 @@ test('an admin’s forms show refusals, keep typed text, invite a list and corre
   await heading(page, 'Jo Example').waitFor();
   await button(page, 'Back').click();
   await openTab(page, 'Devices');
-  await button(page, /^Rename /).first().click();
+  await button(page, /^Rename /)
+    .first()
+    .click();
   await fill(page, { Name: 'Theatre 2' });
   await button(page, 'Save').click();
   await button(page, /^Rename Theatre 2/).waitFor();

@@ -39,7 +39,13 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
     >
       <FormTextField control={control} name="currentPassword" label="Current password" {...INPUT_KINDS.password} />
       <FormTextField control={control} name="newPassword" label="New password" {...INPUT_KINDS.newPassword} />
-      <FormTextField control={control} name="repeated" label="Repeat it" {...INPUT_KINDS.newPassword} hint={undefined} />
+      <FormTextField
+        control={control}
+        name="repeated"
+        label="Repeat it"
+        {...INPUT_KINDS.newPassword}
+        hint={undefined}
+      />
     </FormDialog>
   );
 }

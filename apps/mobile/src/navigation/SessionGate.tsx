@@ -29,6 +29,9 @@ function SignedIn({ user, locked }: { user: SessionUser; locked: boolean }): Rea
 export function SessionGate(): ReactElement {
   const session = useStatus((status) => status.session);
   usePasswordResetNotice(session);
+  // The page's address may still be that of the form whose code was spent.
+  const [hasWaited, setHasWaited] = useState(false);
+  if (session.phase === 'pending' && !hasWaited) setHasWaited(true);
 
   switch (session.phase) {
     case 'starting':
@@ -36,7 +39,7 @@ export function SessionGate(): ReactElement {
     case 'signedOut':
       return (
         <SessionScope key="signedOut" user={null}>
-          <Navigator role={null} />
+          <Navigator role={null} initialState={hasWaited ? { routes: [{ name: 'SignIn' }] } : undefined} />
         </SessionScope>
       );
     case 'pending':

@@ -19,7 +19,14 @@ interface ChoiceProps<Value extends string> {
   onChange: (value: Value | '') => void;
 }
 
-function Choice<Value extends string>({ title, icon, all, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+function Choice<Value extends string>({
+  title,
+  icon,
+  all,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const chosen = options.find((option) => option.value === value)?.name ?? all;
   return (

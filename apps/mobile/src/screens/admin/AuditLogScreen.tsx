@@ -41,7 +41,9 @@ function EventPages({ filter, names }: { filter: AuditFilter; names: Names }): R
           <EmptyState
             icon="search"
             title="No events"
-            message={filter.mrn ? 'An MRN has to be typed in full, with any leading zeros.' : 'Choose another user or action.'}
+            message={
+              filter.mrn ? 'An MRN has to be typed in full, with any leading zeros.' : 'Choose another user or action.'
+            }
           />
         ) : (
           <>

@@ -41,7 +41,8 @@ function decisionsFor({ status, stolen, bridge }: Device): DeviceDecision[] {
 }
 
 function lockOutWarning(email: string, staff: User[]): string {
-  const isOnlyAdmin = staff.filter(({ role, active, hasPassword }) => role === 'admin' && active && hasPassword).length < 2;
+  const isOnlyAdmin =
+    staff.filter(({ role, active, hasPassword }) => role === 'admin' && active && hasPassword).length < 2;
   const elsewhere = 'sign in on another approved device';
   const wayBack = isOnlyAdmin
     ? `you are the only admin, so nobody else can approve it again. To get back in, ${elsewhere}, or have “clinic-photos recover-admin ${email}” run on the server and choose “Recover admin access”`
@@ -151,7 +152,11 @@ export function DeviceRow({ device, userName, divider }: DeviceRowProps): ReactE
         </View>
       </View>
       <View className="flex-row items-center gap-1">
-        <IconButton icon="create-outline" label={`Rename ${device.label} ${device.shortCode}`} onPress={() => setNaming(true)} />
+        <IconButton
+          icon="create-outline"
+          label={`Rename ${device.label} ${device.shortCode}`}
+          onPress={() => setNaming(true)}
+        />
         {decisionsFor(device).map(decisionButton)}
       </View>
       {naming && <DeviceNameDialog device={device} onClose={() => setNaming(false)} />}

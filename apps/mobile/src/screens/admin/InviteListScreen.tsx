@@ -22,7 +22,10 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useInvite } from './queries';
 import { ROLE_OPTIONS } from './roles';
 
-const formSchema = z.object({ list: z.string().max(50_000, 'Paste up to 50,000 characters at a time'), role: roleSchema });
+const formSchema = z.object({
+  list: z.string().max(50_000, 'Paste up to 50,000 characters at a time'),
+  role: roleSchema,
+});
 
 function Codes({ invited }: { invited: InvitedUser[] }): ReactElement | null {
   const { serverUrl } = useSharedServerUrl();
@@ -73,7 +76,8 @@ export function InviteListScreen({ navigation }: ScreenProps<'InviteList'>): Rea
     }
     form.setValue('list', left.map(({ entry }) => entry).join('\n'), { shouldDirty: true });
     setIsDone(left.length === 0);
-    if (left.length > 0) throw new InputError(left.map(({ entry, problem }) => `${entry}: ${problem}`).join('\n'), 'list');
+    if (left.length > 0)
+      throw new InputError(left.map(({ entry, problem }) => `${entry}: ${problem}`).join('\n'), 'list');
   });
 
   if (isDone) {
@@ -99,7 +103,12 @@ export function InviteListScreen({ navigation }: ScreenProps<'InviteList'>): Rea
         textAlignVertical="top"
         className="h-40"
       />
-      <FormSegmentedField control={form.control} name="role" label="Role, where a line gives none" options={ROLE_OPTIONS} />
+      <FormSegmentedField
+        control={form.control}
+        name="role"
+        label="Role, where a line gives none"
+        options={ROLE_OPTIONS}
+      />
     </FormScreen>
   );
 }

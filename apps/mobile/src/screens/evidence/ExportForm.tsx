@@ -45,7 +45,8 @@ export function ExportForm({ summary, afterwards }: ExportFormProps): ReactEleme
 
   // The server cannot see what was lost once it had sent the last byte.
   const { mutate: reportCutShort } = useMutation({
-    mutationFn: ({ id, patientId }: NewExport) => server.bytes({ path: `/exports/${id}/cut-short`, body: { patientId } }),
+    mutationFn: ({ id, patientId }: NewExport) =>
+      server.bytes({ path: `/exports/${id}/cut-short`, body: { patientId } }),
     retry: (_tries, error) => error instanceof OfflineError,
   });
 
@@ -56,7 +57,11 @@ export function ExportForm({ summary, afterwards }: ExportFormProps): ReactEleme
       const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
       const order = { id: randomUUID(), patientId: summary.patientId, annotations: annotations === 'on', timeZone };
       const onProgress = (bytes: number): void => setPercent(Math.min(99, Math.floor((100 * bytes) / summary.bytes)));
-      return saveExport(server, order, { onProgress, onCutShort: () => reportCutShort(order), signal: running.current.signal });
+      return saveExport(server, order, {
+        onProgress,
+        onCutShort: () => reportCutShort(order),
+        signal: running.current.signal,
+      });
     },
   });
 

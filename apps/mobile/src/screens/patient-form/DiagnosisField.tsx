@@ -29,6 +29,7 @@ export function DiagnosisField({ form }: { form: UseFormReturn<PatientValues> })
   const [code, title] = useWatch({ control, name: ['diagnosisCode', 'diagnosisTitle'] });
   const [typing, setTyping] = useState(false);
   const { state, entries, more } = useDiagnosisSearch(typing ? title : '');
+  const matches = more ? `${entries.length + more.count} matches. ` : '';
   const withMatches = useRoomBelow(entries.length > 0);
 
   function setDiagnosis(diagnosis: Partial<IcdEntry> & { title: string }): void {
@@ -45,7 +46,7 @@ export function DiagnosisField({ form }: { form: UseFormReturn<PatientValues> })
         name="diagnosisTitle"
         label="Diagnosis"
         placeholder="Optional: words or an ICD-11 code"
-        hint={code ? `ICD-11 ${code}` : HINTS[state]}
+        hint={code ? `ICD-11 ${code}` : HINTS[state] && matches + HINTS[state]}
         autoComplete="off"
         onChangeText={(text) => setDiagnosis({ title: text })}
       />

@@ -23,7 +23,10 @@ export function useDiagnosisSearch(typed: string): DiagnosisSearch {
   const { data, isError, fetchNextPage } = useInfiniteQuery({
     queryKey: ['/icd/search', query],
     queryFn: ({ pageParam }) =>
-      server.json({ path: `/icd/search?q=${encodeURIComponent(query)}&${pageParam}`, timeoutMs: PATIENCE_MS }, icdResultsSchema),
+      server.json(
+        { path: `/icd/search?q=${encodeURIComponent(query)}&${pageParam}`, timeoutMs: PATIENCE_MS },
+        icdResultsSchema,
+      ),
     initialPageParam: FIRST_PAGE,
     getNextPageParam: ({ nextCursor }) => nextCursor && `cursor=${nextCursor}`,
     enabled: wanted && online,

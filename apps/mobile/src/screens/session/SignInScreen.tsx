@@ -26,7 +26,8 @@ const SIGN_OUT_REASONS: Record<SignOutReason, string> = {
   revoked:
     'An admin revoked this device, so you were signed out and the clinic’s records were removed from it. Signing in asks for a new approval.',
   deactivated: 'Your account was deactivated. Ask your clinic’s admin if you need it back.',
-  expired: 'Your session has ended. Sign in again to go on. If your password no longer works, it was reset or the server was restored: ask an admin for a new code.',
+  expired:
+    'Your session has ended. Sign in again to go on. If your password no longer works, it was reset or the server was restored: ask an admin for a new code.',
   approved: 'This device is now approved. Sign in with your password.',
   roleChanged: 'Your role was changed. Sign in again to go on.',
 };
@@ -60,7 +61,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <SessionLayout emblem={<AppMark />} title={APP_NAME} message="Use the account that your clinic gave you.">
-      {reason && <Notice tone={reason === 'approved' ? 'accent' : 'warning'} message={SIGN_OUT_REASONS[reason]} className="mb-5" />}
+      {reason && (
+        <Notice
+          tone={reason === 'approved' ? 'accent' : 'warning'}
+          message={SIGN_OUT_REASONS[reason]}
+          className="mb-5"
+        />
+      )}
       <UnsentNotice className="mb-5" />
       <Form form={form} onSubmit={submit} submitLabel="Sign in">
         <ServerAddressField />
