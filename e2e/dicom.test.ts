@@ -3,7 +3,7 @@ import { button, dialog, fill, shown } from './screens/controls';
 import { chooseFromChartMenu, pickPatient } from './screens/filing';
 import { dicomImage, shownBrightness, shownWindow } from './screens/dicom';
 import { importFiles } from './screens/import';
-import { countPainted, storedTiles } from './screens/patient-detail';
+import { countPainted, mediaTiles, storedTiles } from './screens/patient-detail';
 import { openPatient } from './screens/patient-list';
 import { drag, viewer } from './screens/viewer';
 import { accessibilityProblems, expect, PATIENT, seedChart, test } from './support';
@@ -31,7 +31,7 @@ test('acceptance check 8: an imported DICOM file shows with no WebGL, and a drag
 }) => {
   const { patient, episode } = await seedChart(clinic);
   const video = dicomFile({ syntax: '1.2.840.10008.1.2.4.102', pixels: [Buffer.alloc(8)] });
-  await clinic.doctor.api.addFile(episode, video, { kind: 'dicom', phase: 'post' });
+  await clinic.doctor.api.addFile(episode, video, { kind: 'dicom', phase: 'followup' });
   const { page } = await openDevice({ size: 'workstation' });
   await openPatient(page, patient.fullName);
   await importFiles(page, { 'ramp.dcm': compressedRamp() });
@@ -68,7 +68,7 @@ test('acceptance check 8: an imported DICOM file shows with no WebGL, and a drag
   await seedChart(clinic, { mrn: 'B-2', fullName: 'Bram Fictional' });
   await button(viewer(page), 'Close').click();
   await chooseFromChartMenu(page, 'Select photos');
-  await storedTiles(page).first().click();
+  await mediaTiles(page).first().click();
   await button(shown(page, 'selection-bar'), 'Refile').click();
   const refile = shown(page, 'refile');
   await button(refile, 'Change patient').click();
