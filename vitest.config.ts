@@ -13,6 +13,7 @@ export default defineConfig({
       'apps/mobile/test/rules/**/*.test.ts',
     ],
     exclude: ['apps/server/test/hospital/**', ...RELEASE_ONLY],
+    globalSetup: 'apps/server/test/support/build-command.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

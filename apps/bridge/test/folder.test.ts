@@ -116,6 +116,7 @@ test('episodes whose names differ only in case, and work in Needs filing, get fo
   const ana = await addChart(api, ANA);
   const again = { id: randomUUID(), patientId: ana.patientId, title: 'RHINOPLASTY', procedureDate: '2025-06-01' };
   await addMedia(api, ana, await newPhoto());
+  await catchUp();
   await api.post('/episodes', again);
   await addMedia(api, { ...ana, episodeId: again.id }, await newPhoto());
   const bundle = await api.post('/bundles', { id: randomUUID() });

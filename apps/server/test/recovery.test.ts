@@ -132,3 +132,17 @@ test('someone who is invited again is in Staff once, whether a device gives thei
   const known = (await api.get('/sync')).changes.map(({ record }) => record.id);
   expect(known, 'old work keeps its author').toContain(early.id);
 });
+
+test('a resent record is held to the limits of a new one, and a bad one holds back no other', async () => {
+  const { api, first, photo, putBack } = await clinicWithBackup();
+  const lost = await addMedia(api, first);
+  const [{ resend, recordOf }] = await putBack(api);
+  const spoilt = [{ id: 'any' }, { bytes: 1e12 }, { capturedAt: '/../../../' }].map((fields) => ({
+    ...recordOf(lost.id),
+    id: randomUUID(),
+    ...fields,
+  }));
+  const answer = await resend([...spoilt, recordOf(lost.id)].map((record) => ({ type: 'media', record })));
+  expect(answer.body).toEqual({ missingFiles: [lost.id] });
+  expect((await api.get('/media')).items.map(({ id }) => id).sort()).toEqual([photo.id, lost.id].sort());
+});

@@ -8,7 +8,7 @@ import { afterAll, onTestFinished, vi } from 'vitest';
 import type { StorageSettings } from '../src/storage';
 import { storageFlags } from './support/test-storage';
 
-const cli = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
+const cli = fileURLToPath(new URL('../../../dist/cli.js', import.meta.url));
 
 /** A folder that lasts as long as the test file. */
 export function useFolder() {
@@ -17,10 +17,10 @@ export function useFolder() {
   return folder;
 }
 
-/** Runs `clinic-photos` from its source, until the test ends at the latest. */
+/** Runs the built `clinic-photos`, until the test ends at the latest. */
 export function runCommand(storage: StorageSettings, command: string | string[], ...args: string[]) {
   const env = { PATH: process.env.PATH, CLINIC_PHOTOS_PORT: '0' };
-  const child = spawn(process.execPath, ['--import', 'tsx', cli, command, storageFlags(storage), args].flat(), { env });
+  const child = spawn(process.execPath, [cli, command, storageFlags(storage), args].flat(), { env });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const ended = once(child, 'close').then(([status]) => ({ status, output }));

@@ -17,7 +17,7 @@ export default defineConfig({
   test: {
     include: process.env.RELEASE ? WHOLE_SERVER : TOUCH_STORAGE,
     exclude: RELEASE_ONLY,
-    globalSetup: 'apps/server/test/hospital/global-setup.ts',
+    globalSetup: ['apps/server/test/support/build-command.ts', 'apps/server/test/hospital/global-setup.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

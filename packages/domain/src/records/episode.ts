@@ -132,7 +132,7 @@ const operations = {
   }),
   editEpisode: defineOperation({
     label: 'Episode edit',
-    summary: 'Change an episode. A date without a kind makes a planned episode a procedure',
+    summary: 'Change an episode',
     route: 'PATCH /episodes/:id',
     target: 'episode',
     input: episodeDetailsSchema.partial().extend(seenField),

@@ -109,7 +109,7 @@ function mergeSite(ledger: Ledger, { intoSiteId }: { intoSiteId: string }, id: s
 const operations = {
   createSite: defineOperation({
     label: 'New site',
-    summary: 'Create a site. One with a pin and no name is numbered',
+    summary: 'Create a site',
     route: 'POST /sites',
     creates: 'site',
     input: newSiteSchema,

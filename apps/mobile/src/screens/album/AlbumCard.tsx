@@ -61,10 +61,10 @@ export const AlbumCard = memo(function AlbumCard({
       </View>
       <View className="gap-0.5 p-2.5">
         <Text variant="headline" numberOfLines={1}>
-          {[episode?.title, intervalOf(filed.pair)].filter(Boolean).join(' · ')}
+          {episode?.title ?? 'Comparison'}
         </Text>
         <Text variant="subhead" numberOfLines={1}>
-          {chart.patient.fullName}
+          {`${intervalOf(filed.pair)} · ${chart.patient.fullName}`}
         </Text>
         <Identifiers patient={chart.patient} />
         <Badge

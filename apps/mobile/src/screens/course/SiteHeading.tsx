@@ -8,6 +8,7 @@ import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { formatCaptureDate } from '@/format/dates';
 import { useCan } from '@/engine';
 import { useColors } from '@/theme';
 
@@ -45,12 +46,14 @@ function Sparkline({ points }: Trend): ReactElement {
 
 export function SizeTrend({ trend }: { trend: Trend }): ReactElement {
   const { latest, change } = describeTrend(trend);
+  // The latest visit may not have been measured, and an older size must not pass for its.
+  const measuredAt = trend.points.at(-1)?.photo.capturedAt;
   return (
     <View testID="size-trend" className="flex-row items-center gap-3 rounded-card bg-page px-3 py-2">
       <View className="flex-1">
         <Text variant="headline">{`${latest} (estimate)`}</Text>
         <Text variant="footnote" color="secondary">
-          {change}
+          {[measuredAt && `On ${formatCaptureDate(measuredAt)}`, change].filter(Boolean).join(' · ')}
         </Text>
       </View>
       {trend.points.length > 1 && <Sparkline {...trend} />}
