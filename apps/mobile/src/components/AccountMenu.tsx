@@ -61,7 +61,13 @@ export async function signOut(engine: Engine): Promise<void> {
   if (hasDrafts() && !(await confirm(DROP_DRAFT))) return;
   const warning = await warningFor(engine);
   if (warning && !(await confirm({ ...warning, confirmLabel: 'Sign out', showsWhenLocked: true }))) return;
-  await engine.session.signOut().catch((error: unknown) => toast(errorMessage(error), 'error'));
+  try {
+    // A stored draft would come back at this user's next sign-in.
+    if (hasDrafts()) await engine.drafts.write(null);
+    await engine.session.signOut();
+  } catch (error) {
+    toast(errorMessage(error), 'error');
+  }
 }
 
 export function AccountMenu(): ReactElement {
