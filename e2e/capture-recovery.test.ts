@@ -9,6 +9,7 @@ import {
   generatedPhoto,
   PASSWORD,
   PATIENT,
+  releaseTest,
   screenshot,
   seedChart,
   test,
@@ -83,32 +84,32 @@ test('a set outlasts a lock, a full disk, a lost database connection and a crash
   await expect.poll(async () => (await stored()).sort()).toEqual(['face.front stored', 'face.oblique-right stored']);
 });
 
-test('a missing or forbidden camera is explained, and the shutter works once it is allowed', async ({
-  clinic,
-  openDevice,
-}) => {
-  await seedChart(clinic);
-  const scene = await generatedPhoto(2);
-  const device = await openDevice({ size: 'phone', camera: scene, context: { permissions: [] } });
-  const { page } = device;
-  // Chromium's fake camera cannot be unplugged.
-  const plugIn = await page.evaluateHandle(() => {
-    const { mediaDevices } = navigator;
-    mediaDevices.enumerateDevices = async () => [];
-    return () => Reflect.deleteProperty(mediaDevices, 'enumerateDevices');
-  });
-  await openPatient(page, PATIENT.fullName);
-  await openCapture(page);
-  await capture(page).getByText('No camera available').waitFor();
+releaseTest(
+  'a missing or forbidden camera is explained, and the shutter works once it is allowed',
+  async ({ clinic, openDevice }) => {
+    await seedChart(clinic);
+    const scene = await generatedPhoto(2);
+    const device = await openDevice({ size: 'phone', camera: scene, context: { permissions: [] } });
+    const { page } = device;
+    // Chromium's fake camera cannot be unplugged.
+    const plugIn = await page.evaluateHandle(() => {
+      const { mediaDevices } = navigator;
+      mediaDevices.enumerateDevices = async () => [];
+      return () => Reflect.deleteProperty(mediaDevices, 'enumerateDevices');
+    });
+    await openPatient(page, PATIENT.fullName);
+    await openCapture(page);
+    await capture(page).getByText('No camera available').waitFor();
 
-  await plugIn.evaluate((restore) => restore());
-  await button(capture(page), 'Try again').click();
-  await capture(page).getByText('Camera access is off').waitFor();
-  expect(await button(page, 'Take photo').isDisabled()).toBe(true);
-  await screenshot(page, 'capture-denied');
-  expect(await accessibilityProblems(page)).toEqual([]);
+    await plugIn.evaluate((restore) => restore());
+    await button(capture(page), 'Try again').click();
+    await capture(page).getByText('Camera access is off').waitFor();
+    expect(await button(page, 'Take photo').isDisabled()).toBe(true);
+    await screenshot(page, 'capture-denied');
+    expect(await accessibilityProblems(page)).toEqual([]);
 
-  await device.context.grantPermissions(['camera']);
-  await takeShots(device, [scene]);
-  await prompt(page).getByText('1 photo saved').waitFor();
-});
+    await device.context.grantPermissions(['camera']);
+    await takeShots(device, [scene]);
+    await prompt(page).getByText('1 photo saved').waitFor();
+  },
+);

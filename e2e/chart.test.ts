@@ -3,7 +3,16 @@ import { button, dialog, shown } from './screens/controls';
 import { chartList, mediaTiles, openCourse, patientDetail } from './screens/patient-detail';
 import { openPatient } from './screens/patient-list';
 import { drag, shownPhoto, viewer } from './screens/viewer';
-import { accessibilityProblems, expect, generatedPhoto, PATIENT, seedChart, sha256, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PATIENT,
+  releaseTest,
+  seedChart,
+  sha256,
+  test,
+} from './support';
 
 const on = (date: string, minute = 0) => `${date}T10:${String(minute).padStart(2, '0')}:00.000+01:00`;
 const COURSE = [
@@ -57,58 +66,58 @@ test('the course shows gaps, and the viewer zooms, steps and exports by mouse an
   expect(page.url()).toContain(`afterOf=${photos[1]?.id}`);
 });
 
-test('an open chart keeps its place and selection, and tells of retakes and refiles', async ({
-  clinic,
-  openDevice,
-}) => {
-  const { api } = clinic.doctor;
-  const { episode } = await seedChart(clinic);
-  const other = await seedChart(clinic, { mrn: 'QC-2', fullName: 'Other Placeholder', photos: [{ phase: 'pre' }] });
-  const picture = await generatedPhoto(1);
-  const add = (details: object) => api.addFile(episode, picture, details);
-  const spots = await Promise.all(
-    Array.from({ length: 30 }, (_spot, at) =>
-      add({ phase: 'post', bodySite: `Spot ${at}`, capturedAt: on('2024-03-13', at) }),
-    ),
-  );
-  const { page } = await openDevice({ size: 'phone' });
-  await openPatient(page, PATIENT.fullName);
-  const tile = (words: string) => mediaTiles(page).and(page.getByLabel(words));
+releaseTest(
+  'an open chart keeps its place and selection, and tells of retakes and refiles',
+  async ({ clinic, openDevice }) => {
+    const { api } = clinic.doctor;
+    const { episode } = await seedChart(clinic);
+    const other = await seedChart(clinic, { mrn: 'QC-2', fullName: 'Other Placeholder', photos: [{ phase: 'pre' }] });
+    const picture = await generatedPhoto(1);
+    const add = (details: object) => api.addFile(episode, picture, details);
+    const spots = await Promise.all(
+      Array.from({ length: 30 }, (_spot, at) =>
+        add({ phase: 'post', bodySite: `Spot ${at}`, capturedAt: on('2024-03-13', at) }),
+      ),
+    );
+    const { page } = await openDevice({ size: 'phone' });
+    await openPatient(page, PATIENT.fullName);
+    const tile = (words: string) => mediaTiles(page).and(page.getByLabel(words));
 
-  await tile('Spot 0,').click();
-  await shownPhoto(page, /Spot 0$/).waitFor();
-  await drag(page, [320, 350], [60, 350]);
-  await expect.poll(async () => (await shownPhoto(page, /Spot 1$/).boundingBox())?.x).toBe(0);
-  await drag(page, [200, 250], [200, 600]);
-  await viewer(page).waitFor({ state: 'hidden' });
+    await tile('Spot 0,').click();
+    await shownPhoto(page, /Spot 0$/).waitFor();
+    await drag(page, [320, 350], [60, 350]);
+    await expect.poll(async () => (await shownPhoto(page, /Spot 1$/).boundingBox())?.x).toBe(0);
+    await drag(page, [200, 250], [200, 600]);
+    await viewer(page).waitFor({ state: 'hidden' });
 
-  await button(page, 'More').click();
-  await button(dialog(page), 'Select photos').click();
-  await chartList(page).evaluate((list) => void (list.scrollTop = 800));
-  await tile('Spot 13,').click();
-  await tile('Spot 14,').press('Space');
-  const top = async () => (await tile('Spot 13,').boundingBox())?.y ?? NaN;
-  const before = await top();
+    await button(page, 'More').click();
+    await button(dialog(page), 'Select photos').click();
+    await chartList(page).evaluate((list) => void (list.scrollTop = 800));
+    await tile('Spot 13,').click();
+    await tile('Spot 14,').press('Space');
+    const top = async () => (await tile('Spot 13,').boundingBox())?.y ?? NaN;
+    const before = await top();
 
-  const misfiled = { mediaIds: [other.photos[0]?.id], patientId: episode.patientId, episodeId: episode.id };
-  await api.send('POST', '/media/refile', JSON.stringify({ ...misfiled, reason: 'Wrong chart open' }));
-  await add({ phase: 'pre', capturedAt: on('2024-03-01') });
-  await add({ phase: 'post', retakeOf: spots[12]?.id, capturedAt: on('2024-03-13', 59) });
-  await tile('Spot 12, Retaken').waitFor();
-  await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(2);
-  await shown(page, 'selection-bar').getByText('2 selected').waitFor();
-  expect(await accessibilityProblems(page)).toEqual([]);
+    const misfiled = { mediaIds: [other.photos[0]?.id], patientId: episode.patientId, episodeId: episode.id };
+    await api.send('POST', '/media/refile', JSON.stringify({ ...misfiled, reason: 'Wrong chart open' }));
+    await add({ phase: 'pre', capturedAt: on('2024-03-01') });
+    await add({ phase: 'post', retakeOf: spots[12]?.id, capturedAt: on('2024-03-13', 59) });
+    await tile('Spot 12, Retaken').waitFor();
+    await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(2);
+    await shown(page, 'selection-bar').getByText('2 selected').waitFor();
+    expect(await accessibilityProblems(page)).toEqual([]);
 
-  await chartList(page).evaluate((list) => void (list.scrollTop = 0));
-  await tile('Refiled').waitFor();
-  await page.keyboard.press('Escape');
-  await button(page, 'Back').click();
-  await openPatient(page, other.patient.fullName);
-  await patientDetail(page)
-    .getByText(/^1 photo of .* moved to another patient$/)
-    .waitFor();
-  await patientDetail(page)
-    .getByText(/Reason: Wrong chart open$/)
-    .waitFor();
-  expect(await mediaTiles(page).count()).toBe(0);
-});
+    await chartList(page).evaluate((list) => void (list.scrollTop = 0));
+    await tile('Refiled').waitFor();
+    await page.keyboard.press('Escape');
+    await button(page, 'Back').click();
+    await openPatient(page, other.patient.fullName);
+    await patientDetail(page)
+      .getByText(/^1 photo of .* moved to another patient$/)
+      .waitFor();
+    await patientDetail(page)
+      .getByText(/Reason: Wrong chart open$/)
+      .waitFor();
+    expect(await mediaTiles(page).count()).toBe(0);
+  },
+);

@@ -5,28 +5,31 @@ import { countPainted, mediaTiles, patientDetail, storedTiles } from './screens/
 import { patientForm } from './screens/patient-form';
 import { openPatient, patientList, patientRows } from './screens/patient-list';
 import { shownPhoto, viewer } from './screens/viewer';
-import { accessibilityProblems, expect, generatedPhoto, PATIENT, seedChart, test } from './support';
+import { accessibilityProblems, expect, generatedPhoto, PATIENT, releaseTest, seedChart, test } from './support';
 
 async function typeMrn(page: Page, mrn: string): Promise<void> {
   await fill(shown(page, 'scan'), { MRN: mrn });
   await button(page, 'Find patient').click();
 }
 
-test('a typed MRN opens its patient, and an unknown one starts a new patient', async ({ clinic, openDevice }) => {
-  await seedChart(clinic, { mrn: 'A-00123' });
-  const { page } = await openDevice({ size: 'phone' });
-  await patientRows(page).waitFor();
-  await button(page, 'Scan wristband').click();
-  await typeMrn(page, ' a-00123 ');
-  await heading(patientDetail(page), PATIENT.fullName).waitFor();
+releaseTest(
+  'a typed MRN opens its patient, and an unknown one starts a new patient',
+  async ({ clinic, openDevice }) => {
+    await seedChart(clinic, { mrn: 'A-00123' });
+    const { page } = await openDevice({ size: 'phone' });
+    await patientRows(page).waitFor();
+    await button(page, 'Scan wristband').click();
+    await typeMrn(page, ' a-00123 ');
+    await heading(patientDetail(page), PATIENT.fullName).waitFor();
 
-  await button(page, 'Back').click();
-  await button(page, 'Scan wristband').click();
-  await typeMrn(page, 'A-123');
-  await button(page, 'Create patient with MRN A-123').click();
-  expect(await field(patientForm(page), 'MRN').inputValue()).toBe('A-123');
-  expect(page.url()).not.toContain('A-123');
-});
+    await button(page, 'Back').click();
+    await button(page, 'Scan wristband').click();
+    await typeMrn(page, 'A-123');
+    await button(page, 'Create patient with MRN A-123').click();
+    expect(await field(patientForm(page), 'MRN').inputValue()).toBe('A-123');
+    expect(page.url()).not.toContain('A-123');
+  },
+);
 
 test('an edit keeps a colleague’s change, and dates stay put in any zone', async ({ clinic, openDevice }) => {
   const { patient } = await seedChart(clinic, { photos: [{ capturedAt: '2024-03-10T00:30:00.000+09:00' }] });
@@ -45,7 +48,7 @@ test('an edit keeps a colleague’s change, and dates stay put in any zone', asy
     .toMatchObject([{ fullName: 'Zoë Renamed', dob: '1980-01-06', diagnosisTitle: 'Keloid' }]);
 });
 
-test('shots go to the episode and phase chosen at the shutter', async ({ clinic, openDevice }) => {
+releaseTest('shots go to the episode and phase chosen at the shutter', async ({ clinic, openDevice }) => {
   const { episode: earlier } = await seedChart(clinic);
   const picture = await generatedPhoto(1);
   const device = await openDevice({ size: 'phone', camera: picture });

@@ -10,7 +10,17 @@ import { countPainted, mediaTiles, openCourse, patientDetail } from './screens/p
 import { unlock } from './screens/session';
 import { chooseFromChartMenu } from './screens/filing';
 import { openPatient } from './screens/patient-list';
-import { accessibilityProblems, expect, generatedPhoto, PASSWORD, PATIENT, seedChart, sha256, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PASSWORD,
+  PATIENT,
+  releaseTest,
+  seedChart,
+  sha256,
+  test,
+} from './support';
 
 /** A pre photo, an unrelated post photo, and a follow-up that is the pre photo with known changes. */
 async function seedCourse(clinic, details = {}) {
@@ -102,6 +112,7 @@ test('acceptance check 7: a comparison aligns, is filed and exported, and a ther
   await page.keyboard.press('s');
   await screen.getByRole('alert').getByText('captured later').waitFor();
   await page.keyboard.press('s');
+  await screen.getByRole('alert').getByText('captured later').waitFor({ state: 'hidden' });
 
   await choose(screen, 'Split');
   await screen.getByRole('slider').press('End');
@@ -159,48 +170,48 @@ test('acceptance check 7: a comparison aligns, is filed and exported, and a ther
   await compareScreen(second).getByText('Withdrawn: Wrong visit').waitFor();
 });
 
-test('offline, a pair opens aligned, two spots align it by hand, and the filing arrives later', async ({
-  clinic,
-  openDevice,
-}) => {
-  const { api } = clinic.doctor;
-  const { patient, scene, changed } = await seedCourse(clinic);
-  await expect.poll(() => api.records('alignment'), { timeout: 60_000 }).toHaveLength(2);
-  const device = await openDevice({ role: 'doctor', size: 'phone' });
-  const { page } = device;
-  const screen = compareScreen(page);
-  await openPatient(page, patient.fullName);
-  await expect.poll(() => countPainted(mediaTiles(page))).toBe(3);
-  await device.goOffline();
-  await openCompare(page);
-  await alignedSwitch(page).waitFor();
-  await screen.getByTestId('after-caption').click();
-  await button(dialog(page), /^Post, /).click();
-  await button(screen, 'Align by hand').waitFor();
-  await button(screen, /45 days apart/).click();
+releaseTest(
+  'offline, a pair opens aligned, two spots align it by hand, and the filing arrives later',
+  async ({ clinic, openDevice }) => {
+    const { api } = clinic.doctor;
+    const { patient, scene, changed } = await seedCourse(clinic);
+    await expect.poll(() => api.records('alignment'), { timeout: 60_000 }).toHaveLength(2);
+    const device = await openDevice({ role: 'doctor', size: 'phone' });
+    const { page } = device;
+    const screen = compareScreen(page);
+    await openPatient(page, patient.fullName);
+    await expect.poll(() => countPainted(mediaTiles(page))).toBe(3);
+    await device.goOffline();
+    await openCompare(page);
+    await alignedSwitch(page).waitFor();
+    await screen.getByTestId('after-caption').click();
+    await button(dialog(page), /^Post, /).click();
+    await button(screen, 'Align by hand').waitFor();
+    await button(screen, /45 days apart/).click();
 
-  await fromMore(page, 'Align by hand');
-  for (const share of [0.3, 0.7]) {
-    const spot = { x: share * changed.width, y: share * changed.height };
-    for (const [role, { x, y }, { width }] of [
-      ['before', changed.inScene(spot), scene],
-      ['after', spot, changed],
-    ]) {
-      const pane = await screen.getByTestId(`${role}-pane`).boundingBox();
-      await page.mouse.click(pane.x + (x * pane.width) / width, pane.y + (y * pane.width) / width);
+    await fromMore(page, 'Align by hand');
+    for (const share of [0.3, 0.7]) {
+      const spot = { x: share * changed.width, y: share * changed.height };
+      for (const [role, { x, y }, { width }] of [
+        ['before', changed.inScene(spot), scene],
+        ['after', spot, changed],
+      ]) {
+        const pane = await screen.getByTestId(`${role}-pane`).boundingBox();
+        await page.mouse.click(pane.x + (x * pane.width) / width, pane.y + (y * pane.width) / width);
+      }
     }
-  }
-  expect(await accessibilityProblems(page)).toEqual([]);
-  await button(screen, 'Align').click();
-  await fromMore(page, 'Match sizes');
-  await fileComparison(page);
-  expect(await api.records('comparison')).toEqual([]);
+    expect(await accessibilityProblems(page)).toEqual([]);
+    await button(screen, 'Align').click();
+    await fromMore(page, 'Match sizes');
+    await fileComparison(page);
+    expect(await api.records('comparison')).toEqual([]);
 
-  await device.goOnline();
-  await expect.poll(() => api.records('comparison')).toHaveLength(1);
-  const [{ alignment }] = await api.records('comparison');
-  expect(alignmentError(alignment, changed, scene)).toBeLessThan(0.03);
-});
+    await device.goOnline();
+    await expect.poll(() => api.records('comparison')).toHaveLength(1);
+    const [{ alignment }] = await api.records('comparison');
+    expect(alignmentError(alignment, changed, scene)).toBeLessThan(0.03);
+  },
+);
 
 test('a teaching picture needs consent and has its masks burnt in; the course prints; Show patient ends in the lock', async ({
   clinic,

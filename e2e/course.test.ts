@@ -7,7 +7,16 @@ import { openCourse, patientDetail } from './screens/patient-detail';
 import { submitPatient } from './screens/patient-form';
 import { openPatient } from './screens/patient-list';
 import { viewer } from './screens/viewer';
-import { accessibilityProblems, expect, generatedPhoto, PATIENT, screenshot, seedChart, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PATIENT,
+  releaseTest,
+  screenshot,
+  seedChart,
+  test,
+} from './support';
 import { barcodePicture } from './support/barcode';
 
 const PORTRAIT = { width: 960, height: 1280 };
@@ -93,7 +102,8 @@ test('six moles take 16 taps, a five-view follow-up 8, and each further patient 
   await button(capture(page), 'Retake').click();
   await shutter.dblclick();
   await fill(capture(page), { 'Body site': 'Shin' });
-  await button(capture(page), 'Apply').click();
+  // It is busy until the retake is saved.
+  await button(capture(page), 'Apply').and(page.locator('[aria-busy=false]')).click();
 
   const photosOf = async ({ id }) => (await api.records('media')).filter(({ patientId }) => patientId === id);
   await expect
@@ -197,48 +207,48 @@ test('a wound is measured on a turned photo within 2%, and its course shows the 
   for (const error of [lengthMm / 40, areaMm2 / (Math.PI * 200)]) expect(Math.abs(error - 1)).toBeLessThan(0.02);
 });
 
-test('shooting goes on when an offline patient’s MRN turns out to be taken, and the photos are then split by scanning', async ({
-  clinic,
-  openDevice,
-}) => {
-  const { api } = clinic.doctor;
-  const scene = await generatedPhoto(2);
-  const device = await openDevice({ size: 'phone', camera: scene });
-  const { page } = device;
-  await device.goOffline();
-  const holder = await api.addPatient(PATIENT);
-  const operation = await api.addEpisode(holder, { title: 'Graft', procedureDate: daysAgo(5).slice(0, 10) });
-  const other = await api.addPatient({ ...PATIENT, mrn: 'B-2', fullName: 'Bram Fictional' });
-  await button(page, 'New patient').click();
-  await submitPatient(page, { ...PATIENT, fullName: 'Mistyped Fictional' });
-  await button(patientDetail(page), 'Capture').click();
-  await takeShots(device, [scene]);
-  await device.goOnline();
-  await capture(page).getByText('This MRN is taken').waitFor();
-  await takeShots(device, [scene, scene]);
-  await button(capture(page), 'Done').click();
-  await button(page, 'File it').click();
+releaseTest(
+  'shooting goes on when an offline patient’s MRN turns out to be taken, and the photos are then split by scanning',
+  async ({ clinic, openDevice }) => {
+    const { api } = clinic.doctor;
+    const scene = await generatedPhoto(2);
+    const device = await openDevice({ size: 'phone', camera: scene });
+    const { page } = device;
+    await device.goOffline();
+    const holder = await api.addPatient(PATIENT);
+    const operation = await api.addEpisode(holder, { title: 'Graft', procedureDate: daysAgo(5).slice(0, 10) });
+    const other = await api.addPatient({ ...PATIENT, mrn: 'B-2', fullName: 'Bram Fictional' });
+    await button(page, 'New patient').click();
+    await submitPatient(page, { ...PATIENT, fullName: 'Mistyped Fictional' });
+    await button(patientDetail(page), 'Capture').click();
+    await takeShots(device, [scene]);
+    await device.goOnline();
+    await capture(page).getByText('This MRN is taken').waitFor();
+    await takeShots(device, [scene, scene]);
+    await button(capture(page), 'Done').click();
+    await button(page, 'File it').click();
 
-  const filing = shown(page, 'file-bundle');
-  await button(filing, 'They are of several patients').click();
-  await filing.getByTestId('media-tile').first().click();
-  await device.pointCameraAt(await barcodePicture('B-2', 'QRCode'), 'contain');
-  await button(filing, 'Scan wristband').click();
-  await filing.getByText('Bram Fictional').waitFor();
-  await button(filing, 'File 1 photo to this patient').click();
-  await expect.poll(() => filing.getByTestId('media-tile').count()).toBe(2);
-  await filing.getByTestId('patient-choice').click();
-  await filing.getByRole('radio', { name: 'Post', checked: true }).waitFor();
-  await screenshot(page, 'file-into-episode');
-  await button(filing, 'File to this patient').click();
+    const filing = shown(page, 'file-bundle');
+    await button(filing, 'They are of several patients').click();
+    await filing.getByTestId('media-tile').first().click();
+    await device.pointCameraAt(await barcodePicture('B-2', 'QRCode'), 'contain');
+    await button(filing, 'Scan wristband').click();
+    await filing.getByText('Bram Fictional').waitFor();
+    await button(filing, 'File 1 photo to this patient').click();
+    await expect.poll(() => filing.getByTestId('media-tile').count()).toBe(2);
+    await filing.getByTestId('patient-choice').click();
+    await filing.getByRole('radio', { name: 'Post', checked: true }).waitFor();
+    await screenshot(page, 'file-into-episode');
+    await button(filing, 'File to this patient').click();
 
-  const filed = async () =>
-    (await api.records('media')).map(
-      ({ patientId, episodeId, phase }) => `${patientId} ${episodeId === operation.id} ${phase}`,
-    );
-  await expect
-    .poll(async () => (await filed()).sort())
-    .toEqual([`${holder.id} true post`, `${holder.id} true post`, `${other.id} false pre`].sort());
-  await heading(patientDetail(page), 'Graft').waitFor();
-  expect(await heading(patientDetail(page), 'Visit').count()).toBe(0);
-});
+    const filed = async () =>
+      (await api.records('media')).map(
+        ({ patientId, episodeId, phase }) => `${patientId} ${episodeId === operation.id} ${phase}`,
+      );
+    await expect
+      .poll(async () => (await filed()).sort())
+      .toEqual([`${holder.id} true post`, `${holder.id} true post`, `${other.id} false pre`].sort());
+    await heading(patientDetail(page), 'Graft').waitFor();
+    expect(await heading(patientDetail(page), 'Visit').count()).toBe(0);
+  },
+);

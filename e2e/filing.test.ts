@@ -4,7 +4,16 @@ import { button, choose, dialog, fill, heading, shown } from './screens/controls
 import { chooseFromChartMenu, openNeedsFiling, pickPatient } from './screens/filing';
 import { countPainted, mediaTiles, patientDetail, storedTiles } from './screens/patient-detail';
 import { openPatient, patientRows } from './screens/patient-list';
-import { accessibilityProblems, expect, generatedPhoto, PATIENT, screenshot, seedChart, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PATIENT,
+  releaseTest,
+  screenshot,
+  seedChart,
+  test,
+} from './support';
 
 /** The keys of everything that the app keeps in the browser's databases. */
 function storedKeys(page: Page): Promise<string[]> {
@@ -70,59 +79,59 @@ test('acceptance check 10: a revoked device signs out and is empty, and its unse
   await expectWiped(page);
 });
 
-test('two photos are refiled to another patient with a reason, and a duplicate is merged', async ({
-  clinic,
-  openDevice,
-}) => {
-  const zoe = await seedChart(clinic, { photos: [{ phase: 'pre' }, { phase: 'pre' }, { phase: 'pre' }] });
-  const bram = await seedChart(clinic, { mrn: 'B-2', fullName: 'Bram Fictional', dob: '1971-05-02' });
-  const { page } = await openDevice({ size: 'tablet' });
-  const counts = async () => {
-    const media = await clinic.doctor.api.records('media');
-    return [zoe, bram].map(({ patient }) => media.filter(({ patientId }) => patientId === patient.id).length);
-  };
-  await openPatient(page, PATIENT.fullName);
-  await chooseFromChartMenu(page, 'Select photos');
-  for (const index of [0, 1]) await mediaTiles(page).nth(index).click();
-  await button(shown(page, 'selection-bar'), 'Refile').click();
-  const refile = shown(page, 'refile');
-  await button(refile, 'Change patient').click();
-  await pickPatient(refile, 'Bram Fictional', 'b-2');
-  await button(refile, 'Refile').click();
-  await refile.getByText(/^Give the reason/).waitFor();
-  await screenshot(page, 'refile');
-  expect(await accessibilityProblems(page)).toEqual([]);
-  await button(refile, /^Episode:/).click();
-  await button(dialog(page), /^Scar revision/).click();
-  await fill(refile, { Reason: 'Wrong chart was open' });
-  await choose(refile, 'Post');
-  await button(refile, 'Refile').click();
-  await patientDetail(page)
-    .getByText(/^2 photos .* moved to another patient/)
-    .waitFor();
-  await patientDetail(page)
-    .getByText(/Reason: Wrong chart was open/)
-    .waitFor();
-  await screenshot(page, 'refiled');
-  await expect.poll(counts).toEqual([1, 2]);
-  const moved = (await clinic.doctor.api.records('media')).filter(({ patientId }) => patientId === bram.patient.id);
-  expect(moved).toMatchObject(moved.map(() => ({ episodeId: bram.episode.id, phase: 'post' })));
+releaseTest(
+  'two photos are refiled to another patient with a reason, and a duplicate is merged',
+  async ({ clinic, openDevice }) => {
+    const zoe = await seedChart(clinic, { photos: [{ phase: 'pre' }, { phase: 'pre' }, { phase: 'pre' }] });
+    const bram = await seedChart(clinic, { mrn: 'B-2', fullName: 'Bram Fictional', dob: '1971-05-02' });
+    const { page } = await openDevice({ size: 'tablet' });
+    const counts = async () => {
+      const media = await clinic.doctor.api.records('media');
+      return [zoe, bram].map(({ patient }) => media.filter(({ patientId }) => patientId === patient.id).length);
+    };
+    await openPatient(page, PATIENT.fullName);
+    await chooseFromChartMenu(page, 'Select photos');
+    for (const index of [0, 1]) await mediaTiles(page).nth(index).click();
+    await button(shown(page, 'selection-bar'), 'Refile').click();
+    const refile = shown(page, 'refile');
+    await button(refile, 'Change patient').click();
+    await pickPatient(refile, 'Bram Fictional', 'b-2');
+    await button(refile, 'Refile').click();
+    await refile.getByText(/^Give the reason/).waitFor();
+    await screenshot(page, 'refile');
+    expect(await accessibilityProblems(page)).toEqual([]);
+    await button(refile, /^Episode:/).click();
+    await button(dialog(page), /^Scar revision/).click();
+    await fill(refile, { Reason: 'Wrong chart was open' });
+    await choose(refile, 'Post');
+    await button(refile, 'Refile').click();
+    await patientDetail(page)
+      .getByText(/^2 photos .* moved to another patient/)
+      .waitFor();
+    await patientDetail(page)
+      .getByText(/Reason: Wrong chart was open/)
+      .waitFor();
+    await screenshot(page, 'refiled');
+    await expect.poll(counts).toEqual([1, 2]);
+    const moved = (await clinic.doctor.api.records('media')).filter(({ patientId }) => patientId === bram.patient.id);
+    expect(moved).toMatchObject(moved.map(() => ({ episodeId: bram.episode.id, phase: 'post' })));
 
-  await seedChart(clinic, { mrn: 'B-22', fullName: 'Bram Fictionl', dob: '1971-05-02', photos: [{ phase: 'pre' }] });
-  await openPatient(page, 'Bram Fictionl');
-  await heading(patientDetail(page), 'Bram Fictionl').waitFor();
-  await chooseFromChartMenu(page, 'Merge duplicate');
-  const merge = shown(page, 'merge-patient');
-  await merge.getByText('Choose a possible match').waitFor();
-  await screenshot(page, 'merge');
-  await pickPatient(merge, 'Bram Fictional');
-  await fill(merge, { Reason: 'MRN mistyped' });
-  expect(await accessibilityProblems(page)).toEqual([]);
-  await button(merge, 'Merge').click();
-  await dialog(page).getByText('1 episode and 1 photo will move from MRN B-22 to MRN B-2').waitFor();
-  await button(dialog(page), 'Merge').click();
-  await heading(patientDetail(page), 'Bram Fictional').waitFor();
-  await expect.poll(counts).toEqual([1, 3]);
-  await expect.poll(() => patientRows(page).count()).toBe(2);
-  await screenshot(page, 'merged');
-});
+    await seedChart(clinic, { mrn: 'B-22', fullName: 'Bram Fictionl', dob: '1971-05-02', photos: [{ phase: 'pre' }] });
+    await openPatient(page, 'Bram Fictionl');
+    await heading(patientDetail(page), 'Bram Fictionl').waitFor();
+    await chooseFromChartMenu(page, 'Merge duplicate');
+    const merge = shown(page, 'merge-patient');
+    await merge.getByText('Choose a possible match').waitFor();
+    await screenshot(page, 'merge');
+    await pickPatient(merge, 'Bram Fictional');
+    await fill(merge, { Reason: 'MRN mistyped' });
+    expect(await accessibilityProblems(page)).toEqual([]);
+    await button(merge, 'Merge').click();
+    await dialog(page).getByText('1 episode and 1 photo will move from MRN B-22 to MRN B-2').waitFor();
+    await button(dialog(page), 'Merge').click();
+    await heading(patientDetail(page), 'Bram Fictional').waitFor();
+    await expect.poll(counts).toEqual([1, 3]);
+    await expect.poll(() => patientRows(page).count()).toBe(2);
+    await screenshot(page, 'merged');
+  },
+);

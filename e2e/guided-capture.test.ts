@@ -8,7 +8,16 @@ import { openNeedsFiling } from './screens/filing';
 import { mediaTiles, patientDetail } from './screens/patient-detail';
 import { submitPatient } from './screens/patient-form';
 import { openPatient } from './screens/patient-list';
-import { accessibilityProblems, expect, generatedPhoto, PATIENT, screenshot, seedChart, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PATIENT,
+  releaseTest,
+  screenshot,
+  seedChart,
+  test,
+} from './support';
 
 const VIEWS = ['face.front', 'face.oblique-right', 'face.profile-right', 'face.oblique-left', 'face.profile-left'];
 const GRID = 200;
@@ -155,44 +164,44 @@ for (const [shape, width, height] of [
   });
 }
 
-test('shots taken before the patient is known are filed later on another device, which also gets the new list', async ({
-  clinic,
-  openDevice,
-}) => {
-  await seedChart(clinic);
-  const scene = await generatedPhoto(1);
-  const [device, { page: desk }] = await Promise.all([openDevice({ size: 'tablet', camera: scene }), openDevice()]);
-  const { page } = device;
-  await button(page, 'Shoot first, identify later').click();
-  await chooseShotList(page, 'New list');
-  await fill(shown(page, 'shot-list-form'), { 'List name': 'Eyelids' });
-  await page.getByRole('checkbox', { name: 'Face: Front' }).click();
-  await fill(shown(page, 'shot-list-form'), { 'View name': 'Eyes closed' });
-  await screenshot(page, 'shot-list-form');
-  await button(page, 'Save list').click();
-  await button(dialog(page), /^Eyelids/).click();
-  expect(await clinic.doctor.api.records('bundle')).toEqual([]);
-  await button(prompt(page), 'Skip').click();
-  await takeShots(device, [scene, scene]);
+releaseTest(
+  'shots taken before the patient is known are filed later on another device, which also gets the new list',
+  async ({ clinic, openDevice }) => {
+    await seedChart(clinic);
+    const scene = await generatedPhoto(1);
+    const [device, { page: desk }] = await Promise.all([openDevice({ size: 'tablet', camera: scene }), openDevice()]);
+    const { page } = device;
+    await button(page, 'Shoot first, identify later').click();
+    await chooseShotList(page, 'New list');
+    await fill(shown(page, 'shot-list-form'), { 'List name': 'Eyelids' });
+    await page.getByRole('checkbox', { name: 'Face: Front' }).click();
+    await fill(shown(page, 'shot-list-form'), { 'View name': 'Eyes closed' });
+    await screenshot(page, 'shot-list-form');
+    await button(page, 'Save list').click();
+    await button(dialog(page), /^Eyelids/).click();
+    expect(await clinic.doctor.api.records('bundle')).toEqual([]);
+    await button(prompt(page), 'Skip').click();
+    await takeShots(device, [scene, scene]);
 
-  await expect.poll(async () => (await clinic.doctor.api.records('media')).length).toBe(2);
-  const [bundle, ...others] = await clinic.doctor.api.records('bundle');
-  expect(others).toEqual([]);
-  const media = await clinic.doctor.api.records('media');
-  expect(media.sort((one, other) => one.capturedAt.localeCompare(other.capturedAt))).toMatchObject([
-    { patientId: bundle?.id, view: 'named:eyes closed' },
-    { patientId: bundle?.id, view: null },
-  ]);
+    await expect.poll(async () => (await clinic.doctor.api.records('media')).length).toBe(2);
+    const [bundle, ...others] = await clinic.doctor.api.records('bundle');
+    expect(others).toEqual([]);
+    const media = await clinic.doctor.api.records('media');
+    expect(media.sort((one, other) => one.capturedAt.localeCompare(other.capturedAt))).toMatchObject([
+      { patientId: bundle?.id, view: 'named:eyes closed' },
+      { patientId: bundle?.id, view: null },
+    ]);
 
-  await (await openNeedsFiling(desk)).getByText('Patient not identified').click();
-  await button(desk, 'File to a new patient').click();
-  await submitPatient(desk, { ...PATIENT, mrn: 'ER-1', fullName: 'Erin Fictional' });
-  await expect.poll(() => mediaTiles(desk).count()).toBe(2);
-  await capture(page).getByText('Erin Fictional').waitFor();
-  await button(patientDetail(desk), 'Capture').click();
-  await chooseShotList(desk, 'Eyelids');
-  await button(capture(desk), /^Eyes closed, /).waitFor();
-});
+    await (await openNeedsFiling(desk)).getByText('Patient not identified').click();
+    await button(desk, 'File to a new patient').click();
+    await submitPatient(desk, { ...PATIENT, mrn: 'ER-1', fullName: 'Erin Fictional' });
+    await expect.poll(() => mediaTiles(desk).count()).toBe(2);
+    await capture(page).getByText('Erin Fictional').waitFor();
+    await button(patientDetail(desk), 'Capture').click();
+    await chooseShotList(desk, 'Eyelids');
+    await button(capture(desk), /^Eyes closed, /).waitFor();
+  },
+);
 
 test('a shot that is still saving stays with its patient when another is opened', async ({ clinic, openDevice }) => {
   const { patient } = await seedChart(clinic);

@@ -13,7 +13,16 @@ import { mediaTiles, patientDetail, storedTiles } from './screens/patient-detail
 import { openPatient } from './screens/patient-list';
 import { unlock } from './screens/session';
 import { viewer } from './screens/viewer';
-import { accessibilityProblems, expect, generatedPhoto, PASSWORD, PATIENT, screenshot, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PASSWORD,
+  PATIENT,
+  releaseTest,
+  screenshot,
+  test,
+} from './support';
 
 test('files dropped on a chart are imported offline, and each bad one says why it was not', async ({
   clinic,
@@ -121,81 +130,87 @@ test('files dropped on a chart are imported offline, and each bad one says why i
   }
 });
 
-test('an orthodontist’s card of 80 photos of 10 patients becomes 10 sets in at most 50 clicks', async ({
-  clinic,
-  openDevice,
-  onTestFinished,
-}) => {
-  const card = await mkdtemp(path.join(os.tmpdir(), 'clinic-card-'));
-  onTestFinished(() => rm(card, { recursive: true }));
-  await mkdir(path.join(card, 'DCIM/100CANON'), { recursive: true });
-  const { api } = clinic.doctor;
-  const views = findShotList('dental')!.views.map(({ id }) => id);
-  const patients = [];
-  for (let visit = 0; visit < 10; visit++) {
-    const patient = await api.addPatient({ ...PATIENT, mrn: `OR-${visit}`, fullName: `Sample ${'ABCDEFGHIJ'[visit]}` });
-    await api.addEpisode(patient, { title: 'Braces', procedureDate: visit % 2 ? '2025-09-01' : '2026-03-20' });
-    patients.push(patient);
-    for (const shot of views.keys()) {
-      const photo = await takenAt(`2026:03:05 ${10 + visit}:0${shot}:00`, [25 * visit, 30 * shot, 120]);
-      await writeFile(path.join(card, `DCIM/100CANON/IMG_${visit * 8 + shot + 1}.JPG`), photo);
+releaseTest(
+  'an orthodontist’s card of 80 photos of 10 patients becomes 10 sets in at most 50 clicks',
+  async ({ clinic, openDevice, onTestFinished }) => {
+    const card = await mkdtemp(path.join(os.tmpdir(), 'clinic-card-'));
+    onTestFinished(() => rm(card, { recursive: true }));
+    await mkdir(path.join(card, 'DCIM/100CANON'), { recursive: true });
+    const { api } = clinic.doctor;
+    const views = findShotList('dental')!.views.map(({ id }) => id);
+    const patients = [];
+    for (let visit = 0; visit < 10; visit++) {
+      const patient = await api.addPatient({
+        ...PATIENT,
+        mrn: `OR-${visit}`,
+        fullName: `Sample ${'ABCDEFGHIJ'[visit]}`,
+      });
+      await api.addEpisode(patient, { title: 'Braces', procedureDate: visit % 2 ? '2025-09-01' : '2026-03-20' });
+      patients.push(patient);
+      for (const shot of views.keys()) {
+        const photo = await takenAt(`2026:03:05 ${10 + visit}:0${shot}:00`, [25 * visit, 30 * shot, 120]);
+        await writeFile(path.join(card, `DCIM/100CANON/IMG_${visit * 8 + shot + 1}.JPG`), photo);
+      }
     }
-  }
-  const { page } = await openDevice();
-  await page.evaluate(() => addEventListener('pointerdown', () => (window.clicks = (window.clicks ?? 0) + 1), true));
-  const form = importScreen(page);
-  async function openCard() {
-    await button(page, 'Import photos').click();
-    await chooseFolder(page, card);
-  }
-  async function givePatient(visit) {
-    const group = importGroup(page, `, ${10 + visit}:00`);
-    await group.getByRole('searchbox').click();
-    await page.keyboard.insertText(`OR-${visit}`);
-    await group.getByTestId('patient-choice').click();
-  }
-
-  await openCard();
-  for (const visit of patients.keys()) {
-    await givePatient(visit);
-    if (visit > 0) continue;
-    await button(form, /^Shot list/).click();
-    await button(dialog(page), /^Dental/).click();
-    await importTile(page, 'IMG_2.JPG').click();
-    await button(form, 'Earlier').click();
-  }
-  await importTile(page, 'IMG_79.JPG').click();
-  await button(form, 'Flip').click();
-  await screenshot(page, 'import-card');
-  await button(form, 'Same for every Upper occlusal').click();
-  await button(form, 'Import 80 files').click();
-  await form.waitFor({ state: 'detached', timeout: 90_000 });
-  // Two more are made in the system's own dialog.
-  expect((await page.evaluate(() => window.clicks)) + 2).toBeLessThanOrEqual(50);
-
-  await expect.poll(async () => (await api.records('media')).length, { timeout: 60_000 }).toBe(80);
-  const stored = new Map((await api.records('media')).map((media) => [media.fileName, media]));
-  for (const [visit, { id: patientId }] of patients.entries()) {
-    for (const [shot, view] of views.entries()) {
-      const taken = visit === 0 && shot < 2 ? 1 - shot : shot;
-      const media = stored.get(`IMG_${visit * 8 + taken + 1}.JPG`)!;
-      expect(media).toMatchObject({ patientId, view, shotListId: 'dental', phase: visit % 2 ? 'followup' : 'pre' });
-      expect(!!media.flipped).toBe(view === 'dental.occlusal-upper');
+    const { page } = await openDevice();
+    await page.evaluate(() => addEventListener('pointerdown', () => (window.clicks = (window.clicks ?? 0) + 1), true));
+    const form = importScreen(page);
+    async function openCard() {
+      await button(page, 'Import photos').click();
+      await chooseFolder(page, card);
     }
-  }
+    async function givePatient(visit) {
+      const group = importGroup(page, `, ${10 + visit}:00`);
+      await group.getByRole('searchbox').click();
+      await page.keyboard.insertText(`OR-${visit}`);
+      await group.getByTestId('patient-choice').click();
+    }
 
-  await writeFile(path.join(card, 'DCIM/100CANON/IMG_81.JPG'), await takenAt('2026:03:05 10:09:00'));
-  await openCard();
-  await givePatient(0);
-  await form.getByText('8 photos were in this chart before, and will be skipped.').waitFor();
-  await page.setViewportSize({ width: 375, height: 800 });
-  await importTile(page, 'IMG_81.JPG').click();
-  await screenshot(page, 'import-phone');
-  await page.evaluate(() => (Blob.prototype.arrayBuffer = Worker.prototype.postMessage = () => new Promise(() => {})));
-  await button(form, 'Import 1 file').click();
-  await form.getByText('Importing 1 file, 1 to go').waitFor();
-  page.on('dialog', (leaving) => void leaving.accept());
-  await page.reload();
-  await unlock(page, PASSWORD);
-  await form.getByText(/An import was interrupted, and 1 file is left\. Sample A: IMG_81\.JPG/).waitFor();
-}, 180_000);
+    await openCard();
+    for (const visit of patients.keys()) {
+      await givePatient(visit);
+      if (visit > 0) continue;
+      await button(form, /^Shot list/).click();
+      await button(dialog(page), /^Dental/).click();
+      await importTile(page, 'IMG_2.JPG').click();
+      await button(form, 'Earlier').click();
+    }
+    await importTile(page, 'IMG_79.JPG').click();
+    await button(form, 'Flip').click();
+    await screenshot(page, 'import-card');
+    await button(form, 'Same for every Upper occlusal').click();
+    await button(form, 'Import 80 files').click();
+    await form.waitFor({ state: 'detached', timeout: 90_000 });
+    // Two more are made in the system's own dialog.
+    expect((await page.evaluate(() => window.clicks)) + 2).toBeLessThanOrEqual(50);
+
+    await expect.poll(async () => (await api.records('media')).length, { timeout: 60_000 }).toBe(80);
+    const stored = new Map((await api.records('media')).map((media) => [media.fileName, media]));
+    for (const [visit, { id: patientId }] of patients.entries()) {
+      for (const [shot, view] of views.entries()) {
+        const taken = visit === 0 && shot < 2 ? 1 - shot : shot;
+        const media = stored.get(`IMG_${visit * 8 + taken + 1}.JPG`)!;
+        expect(media).toMatchObject({ patientId, view, shotListId: 'dental', phase: visit % 2 ? 'followup' : 'pre' });
+        expect(!!media.flipped).toBe(view === 'dental.occlusal-upper');
+      }
+    }
+
+    await writeFile(path.join(card, 'DCIM/100CANON/IMG_81.JPG'), await takenAt('2026:03:05 10:09:00'));
+    await openCard();
+    await givePatient(0);
+    await form.getByText('8 photos were in this chart before, and will be skipped.').waitFor();
+    await page.setViewportSize({ width: 375, height: 800 });
+    await importTile(page, 'IMG_81.JPG').click();
+    await screenshot(page, 'import-phone');
+    await page.evaluate(
+      () => (Blob.prototype.arrayBuffer = Worker.prototype.postMessage = () => new Promise(() => {})),
+    );
+    await button(form, 'Import 1 file').click();
+    await form.getByText('Importing 1 file, 1 to go').waitFor();
+    page.on('dialog', (leaving) => void leaving.accept());
+    await page.reload();
+    await unlock(page, PASSWORD);
+    await form.getByText(/An import was interrupted, and 1 file is left\. Sample A: IMG_81\.JPG/).waitFor();
+  },
+  180_000,
+);

@@ -7,7 +7,7 @@ import { button, dialog, field, fill, heading, shown } from './screens/controls'
 import { mediaTiles } from './screens/patient-detail';
 import { openPatient } from './screens/patient-list';
 import { acceptInvite, offlineBanner, pendingCode, signIn, unlock, waitUntilSignedIn } from './screens/session';
-import { accessibilityProblems, expect, PASSWORD, PATIENT, screenshot, seedChart, test } from './support';
+import { accessibilityProblems, expect, PASSWORD, PATIENT, releaseTest, screenshot, seedChart, test } from './support';
 
 const pathOf = (page: { url(): string }) => page.url().replace(/^http:\/\/[^/]+/, '');
 
@@ -67,7 +67,7 @@ test('the setup link leads to a doctor on an approved device, and revoking it sa
   expect(await accessibilityProblems(phone)).toEqual([]);
 });
 
-test('a refused sign-in says why and keeps what was typed, also offline', async ({ clinic, openNewDevice }) => {
+releaseTest('a refused sign-in says why and keeps what was typed, also offline', async ({ clinic, openNewDevice }) => {
   const device = await openNewDevice();
   const { page } = device;
   await signIn(page, { email: 'doctor', password: PASSWORD });
@@ -85,7 +85,7 @@ test('a refused sign-in says why and keeps what was typed, also offline', async 
   expect(await field(page, 'E-mail').inputValue()).toBe(clinic.doctor.email);
 });
 
-test('a PDF that could not be fetched offline opens once the server is back', async ({ clinic, openDevice }) => {
+releaseTest('a PDF that could not be fetched offline opens once the server is back', async ({ clinic, openDevice }) => {
   const { episode } = await seedChart(clinic);
   const device = await openDevice({ size: 'phone' });
   const { page, context } = device;
@@ -153,58 +153,58 @@ test('Back, Forward, a reload and the lock keep the place, and show nothing whil
   await heading(page, 'Staff').waitFor();
 });
 
-test('an admin’s forms show refusals, keep typed text, invite a list and correct names', async ({
-  clinic,
-  openDevice,
-}) => {
-  const { page } = await openDevice({ role: 'admin', size: 'phone' });
-  await button(page, 'Invite staff').click();
-  await fill(page, { Name: 'Second Dana', 'E-mail': clinic.doctor.email });
-  await button(page, 'Create invite').click();
-  await expect.poll(() => field(page, 'E-mail').getAttribute('aria-invalid')).toBe('true');
+releaseTest(
+  'an admin’s forms show refusals, keep typed text, invite a list and correct names',
+  async ({ clinic, openDevice }) => {
+    const { page } = await openDevice({ role: 'admin', size: 'phone' });
+    await button(page, 'Invite staff').click();
+    await fill(page, { Name: 'Second Dana', 'E-mail': clinic.doctor.email });
+    await button(page, 'Create invite').click();
+    await expect.poll(() => field(page, 'E-mail').getAttribute('aria-invalid')).toBe('true');
 
-  await page.goBack();
-  await button(page, 'Keep editing').click();
-  expect(await field(page, 'Name').inputValue()).toBe('Second Dana');
-  await expect.poll(() => pathOf(page)).toBe('/app/staff/invite');
-  await button(page, 'Cancel').click();
-  await button(page, 'Discard').click();
-  await heading(page, 'Staff').waitFor();
+    await page.goBack();
+    await button(page, 'Keep editing').click();
+    expect(await field(page, 'Name').inputValue()).toBe('Second Dana');
+    await expect.poll(() => pathOf(page)).toBe('/app/staff/invite');
+    await button(page, 'Cancel').click();
+    await button(page, 'Discard').click();
+    await heading(page, 'Staff').waitFor();
 
-  await button(page, 'Invite staff').click();
-  await button(page, 'Paste a list of people instead').click();
-  await fill(page, { People: `Ida Example\tida@clinic.example\tTherapist\nJo Example <${clinic.doctor.email}>` });
-  await button(page, 'Create invites').click();
-  await page.getByText(/^Jo Example.*already has an account/).waitFor();
-  await screenshot(page, 'invite-list');
-  await fill(page, { People: 'Jo Exmaple <jo@clinic.example>' });
-  await button(page, 'Create invites').click();
-  await expect.poll(() => shown(page, 'invite-code').count()).toBe(2);
-  await button(page, 'Done').click();
-  await button(page, /Jo Exmaple/).click();
-  await button(page, 'Correct name or e-mail').click();
-  await fill(page, { Name: 'Jo Example', 'E-mail': 'jo.example@clinic.example' });
-  await screenshot(page, 'correct-staff');
-  await button(page, 'Save').click();
-  await heading(page, 'Jo Example').waitFor();
-  await button(page, 'Back').click();
-  await openTab(page, 'Devices');
-  await button(page, /^Rename /)
-    .first()
-    .click();
-  await fill(page, { Name: 'Theatre 2' });
-  await button(page, 'Save').click();
-  await button(page, /^Rename Theatre 2/).waitFor();
-  await screenshot(page, 'devices');
+    await button(page, 'Invite staff').click();
+    await button(page, 'Paste a list of people instead').click();
+    await fill(page, { People: `Ida Example\tida@clinic.example\tTherapist\nJo Example <${clinic.doctor.email}>` });
+    await button(page, 'Create invites').click();
+    await page.getByText(/^Jo Example.*already has an account/).waitFor();
+    await screenshot(page, 'invite-list');
+    await fill(page, { People: 'Jo Exmaple <jo@clinic.example>' });
+    await button(page, 'Create invites').click();
+    await expect.poll(() => shown(page, 'invite-code').count()).toBe(2);
+    await button(page, 'Done').click();
+    await button(page, /Jo Exmaple/).click();
+    await button(page, 'Correct name or e-mail').click();
+    await fill(page, { Name: 'Jo Example', 'E-mail': 'jo.example@clinic.example' });
+    await screenshot(page, 'correct-staff');
+    await button(page, 'Save').click();
+    await heading(page, 'Jo Example').waitFor();
+    await button(page, 'Back').click();
+    await openTab(page, 'Devices');
+    await button(page, /^Rename /)
+      .first()
+      .click();
+    await fill(page, { Name: 'Theatre 2' });
+    await button(page, 'Save').click();
+    await button(page, /^Rename Theatre 2/).waitFor();
+    await screenshot(page, 'devices');
 
-  await button(page, 'Account').click();
-  await page.getByRole('dialog').waitFor();
-  expect(await accessibilityProblems(page)).toEqual([]);
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-});
+    await button(page, 'Account').click();
+    await page.getByRole('dialog').waitFor();
+    expect(await accessibilityProblems(page)).toEqual([]);
+    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  },
+);
 
-test('one tab runs the app, and “Use here” moves it either way', async ({ openDevice }) => {
+releaseTest('one tab runs the app, and “Use here” moves it either way', async ({ openDevice }) => {
   const { page: first, context } = await openDevice();
   const second = await context.newPage();
   await second.goto('/');
@@ -219,25 +219,24 @@ test('one tab runs the app, and “Use here” moves it either way', async ({ op
   }
 });
 
-test('a recovery code from the server lets an admin in on a new device, whose list shows each device’s sync', async ({
-  server,
-  clinic,
-  openNewDevice,
-}) => {
-  const storage = ['--data', server.dataFolder, '--key-file', server.keyFile];
-  const command = ['dist/cli.js', 'recover-admin', clinic.admin.email, ...storage];
-  const { stdout } = await promisify(execFile)(process.execPath, command, { cwd: ROOT });
-  await clinic.doctor.api.get('/sync?unsent=3');
-  const { page } = await openNewDevice();
-  await button(page, 'Recover admin access').click();
-  await fill(page, {
-    'Recovery code': /Recovery code: (\S+)/.exec(stdout)[1],
-    'New password': 'another long password',
-  });
-  await button(page, 'Recover access').click();
-  await page.getByRole('tab', { name: 'Devices' }).click();
-  await page.getByText('3 unsent').waitFor();
-  await page.getByText('Last sync').first().waitFor();
-  await page.getByRole('img', { name: 'QR code of the server’s address' }).waitFor();
-  expect(await accessibilityProblems(page)).toEqual([]);
-});
+releaseTest(
+  'a recovery code from the server lets an admin in on a new device, whose list shows each device’s sync',
+  async ({ server, clinic, openNewDevice }) => {
+    const storage = ['--data', server.dataFolder, '--key-file', server.keyFile];
+    const command = ['dist/cli.js', 'recover-admin', clinic.admin.email, ...storage];
+    const { stdout } = await promisify(execFile)(process.execPath, command, { cwd: ROOT });
+    await clinic.doctor.api.get('/sync?unsent=3');
+    const { page } = await openNewDevice();
+    await button(page, 'Recover admin access').click();
+    await fill(page, {
+      'Recovery code': /Recovery code: (\S+)/.exec(stdout)[1],
+      'New password': 'another long password',
+    });
+    await button(page, 'Recover access').click();
+    await page.getByRole('tab', { name: 'Devices' }).click();
+    await page.getByText('3 unsent').waitFor();
+    await page.getByText('Last sync').first().waitFor();
+    await page.getByRole('img', { name: 'QR code of the server’s address' }).waitFor();
+    expect(await accessibilityProblems(page)).toEqual([]);
+  },
+);

@@ -5,7 +5,16 @@ import { patientDetail } from './screens/patient-detail';
 import { patientForm } from './screens/patient-form';
 import { openPatient } from './screens/patient-list';
 import { openUploads, uploadRows } from './screens/uploads';
-import { accessibilityProblems, expect, generatedPhoto, PATIENT, screenshot, seedChart, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PATIENT,
+  releaseTest,
+  screenshot,
+  seedChart,
+  test,
+} from './support';
 
 test('acceptance check 12: an upload fails after five tries, and Retry stores it', async ({ clinic, openDevice }) => {
   await seedChart(clinic);
@@ -52,50 +61,50 @@ test('acceptance check 12: an upload fails after five tries, and Retry stores it
   expect(await pendingBadge(page).count()).toBe(0);
 });
 
-test('a refused change is discarded after a question, and an unreadable record shows as set aside', async ({
-  clinic,
-  openDevice,
-}) => {
-  await seedChart(clinic);
-  const device = await openDevice({ size: 'phone' });
-  const { page } = device;
-  await openPatient(page, PATIENT.fullName);
-  await device.goOffline();
-  await button(page, 'Edit patient').click();
-  await fill(patientForm(page), { MRN: 'B-2' });
-  await button(patientForm(page), 'Save').click();
-  await patientDetail(page).getByText('B-2').first().waitFor();
-  await seedChart(clinic, { mrn: 'B-2', fullName: 'Bram Fictional' });
-  await device.goOnline();
+releaseTest(
+  'a refused change is discarded after a question, and an unreadable record shows as set aside',
+  async ({ clinic, openDevice }) => {
+    await seedChart(clinic);
+    const device = await openDevice({ size: 'phone' });
+    const { page } = device;
+    await openPatient(page, PATIENT.fullName);
+    await device.goOffline();
+    await button(page, 'Edit patient').click();
+    await fill(patientForm(page), { MRN: 'B-2' });
+    await button(patientForm(page), 'Save').click();
+    await patientDetail(page).getByText('B-2').first().waitFor();
+    await seedChart(clinic, { mrn: 'B-2', fullName: 'Bram Fictional' });
+    await device.goOnline();
 
-  const uploads = await openUploads(page);
-  await uploadRows(page).getByText('MRN B-2 belongs to Bram Fictional').waitFor();
-  await page.route(
-    '**/sync?*',
-    async (route) => {
-      const json = await (await route.fetch()).json();
-      json.changes.unshift({ type: 'patient', record: { id: 'from a later version' } });
-      await route.fulfill({ json });
-    },
-    { times: 1 },
-  );
-  // A held call is answered only when something changes.
-  await expect
-    .poll(async () => {
-      await clinic.doctor.api.addPatient({ ...PATIENT, mrn: `E-${Date.now()}`, fullName: 'Later Fictional' });
-      return uploads.innerText();
-    })
-    .toContain('1 record set aside');
-  await screenshot(page, 'uploads-refused');
-  expect(await accessibilityProblems(page)).toEqual([]);
+    const uploads = await openUploads(page);
+    await uploadRows(page).getByText('MRN B-2 belongs to Bram Fictional').waitFor();
+    await page.route(
+      '**/sync?*',
+      async (route) => {
+        const json = await (await route.fetch()).json();
+        json.changes.unshift({ type: 'patient', record: { id: 'from a later version' } });
+        await route.fulfill({ json });
+      },
+      { times: 1 },
+    );
+    // A held call is answered only when something changes.
+    await expect
+      .poll(async () => {
+        await clinic.doctor.api.addPatient({ ...PATIENT, mrn: `E-${Date.now()}`, fullName: 'Later Fictional' });
+        return uploads.innerText();
+      })
+      .toContain('1 record set aside');
+    await screenshot(page, 'uploads-refused');
+    expect(await accessibilityProblems(page)).toEqual([]);
 
-  await button(uploads, 'Discard').click();
-  await button(dialog(page), 'Keep').click();
-  await button(uploads, 'Discard').click();
-  await heading(dialog(page), 'Discard this patient edit?').waitFor();
-  await button(dialog(page), 'Discard').click();
-  await uploads.getByText('Everything is stored').waitFor();
-  await button(page, 'Back').click();
-  await patientDetail(page).getByText(PATIENT.mrn).first().waitFor();
-  await pendingBadge(page).getByText('1 set aside').waitFor();
-});
+    await button(uploads, 'Discard').click();
+    await button(dialog(page), 'Keep').click();
+    await button(uploads, 'Discard').click();
+    await heading(dialog(page), 'Discard this patient edit?').waitFor();
+    await button(dialog(page), 'Discard').click();
+    await uploads.getByText('Everything is stored').waitFor();
+    await button(page, 'Back').click();
+    await patientDetail(page).getByText(PATIENT.mrn).first().waitFor();
+    await pendingBadge(page).getByText('1 set aside').waitFor();
+  },
+);

@@ -7,7 +7,16 @@ import { arrivals } from './screens/just-in';
 import { createPatient } from './screens/patient-form';
 import { signIn, unlock } from './screens/session';
 import { viewer } from './screens/viewer';
-import { accessibilityProblems, expect, generatedPhoto, PASSWORD, PATIENT, seedChart, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PASSWORD,
+  PATIENT,
+  releaseTest,
+  seedChart,
+  test,
+} from './support';
 import { TestDevice } from './support/device';
 import { Guard } from './support/guard';
 
@@ -116,74 +125,71 @@ async function startProxy(target) {
   return { state, newEntry, close, url: `http://127.0.0.1:${proxy.address().port}` };
 }
 
-test('unsent work outlives a new version and a sign-out, and both ask first', async ({
-  server,
-  clinic,
-  sharedBrowser,
-  onTestFinished,
-}) => {
-  const proxy = await startProxy(server.url);
-  const guard = new Guard(proxy.url);
-  const device = await TestDevice.create({ url: proxy.url, guard, sharedBrowser }, { context: WITH_WORKER });
-  onTestFinished(() => device.dispose().then(proxy.close));
-  await device.open();
-  const { page } = device;
-  const login = page.waitForRequest('**/auth/login');
-  await signIn(page, clinic.doctor);
-  await enrolDevice(clinic.admin.api, (await login).postDataJSON());
-  await expect.poll(() => appIsKept(page), { timeout: 90_000 }).toBe(true);
+releaseTest(
+  'unsent work outlives a new version and a sign-out, and both ask first',
+  async ({ server, clinic, sharedBrowser, onTestFinished }) => {
+    const proxy = await startProxy(server.url);
+    const guard = new Guard(proxy.url);
+    const device = await TestDevice.create({ url: proxy.url, guard, sharedBrowser }, { context: WITH_WORKER });
+    onTestFinished(() => device.dispose().then(proxy.close));
+    await device.open();
+    const { page } = device;
+    const login = page.waitForRequest('**/auth/login');
+    await signIn(page, clinic.doctor);
+    await enrolDevice(clinic.admin.api, (await login).postDataJSON());
+    await expect.poll(() => appIsKept(page), { timeout: 90_000 }).toBe(true);
 
-  proxy.state.refusesWrites = true;
-  await createPatient(page, PATIENT);
-  proxy.state.upgraded = true;
-  await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
-  const questions = [];
-  page.on('dialog', (question) => (questions.push(question.type()), question.accept()));
-  await button(page, /^Start the new version/).click();
-  await unlock(page, PASSWORD);
-  expect(questions).toEqual(['beforeunload']);
-  expect(await page.locator('script[defer]').first().getAttribute('src')).toBe(proxy.newEntry);
+    proxy.state.refusesWrites = true;
+    await createPatient(page, PATIENT);
+    proxy.state.upgraded = true;
+    await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
+    const questions = [];
+    page.on('dialog', (question) => (questions.push(question.type()), question.accept()));
+    await button(page, /^Start the new version/).click();
+    await unlock(page, PASSWORD);
+    expect(questions).toEqual(['beforeunload']);
+    expect(await page.locator('script[defer]').first().getAttribute('src')).toBe(proxy.newEntry);
 
-  await button(page, 'Account').click();
-  await button(page, 'Sign out').click();
-  await dialog(page).getByText('not been sent yet').waitFor();
-  await button(dialog(page), 'Sign out').click();
-  await button(page, 'Sign in').waitFor();
-  expect(await clinic.doctor.api.records('patient')).toEqual([]);
-  proxy.state.refusesWrites = false;
-  await page.evaluate(() => window.dispatchEvent(new Event('online')));
-  await expect.poll(() => clinic.doctor.api.records('patient'), { timeout: 90_000 }).toMatchObject([PATIENT]);
-  expect(guard.faults).toEqual([]);
-});
+    await button(page, 'Account').click();
+    await button(page, 'Sign out').click();
+    await dialog(page).getByText('not been sent yet').waitFor();
+    await button(dialog(page), 'Sign out').click();
+    await button(page, 'Sign in').waitFor();
+    expect(await clinic.doctor.api.records('patient')).toEqual([]);
+    proxy.state.refusesWrites = false;
+    await page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await expect.poll(() => clinic.doctor.api.records('patient'), { timeout: 90_000 }).toMatchObject([PATIENT]);
+    expect(guard.faults).toEqual([]);
+  },
+);
 
-test('the start explains an address without HTTPS, and storage that will not open', async ({
-  server,
-  sharedBrowser,
-  onTestFinished,
-}) => {
-  const context = await (await sharedBrowser()).newContext();
-  onTestFinished(() => context.close());
-  const page = await context.newPage();
-  // Answered from our own server without a look-up, so the page has an insecure address and nothing leaves this machine.
-  await page.route('http://clinic.test/**', async (route) => {
-    const reply = await fetch(server.url + new URL(route.request().url()).pathname);
-    await route.fulfill({
-      contentType: reply.headers.get('content-type'),
-      body: Buffer.from(await reply.arrayBuffer()),
+releaseTest(
+  'the start explains an address without HTTPS, and storage that will not open',
+  async ({ server, sharedBrowser, onTestFinished }) => {
+    const context = await (await sharedBrowser()).newContext();
+    onTestFinished(() => context.close());
+    const page = await context.newPage();
+    // Answered from our own server without a look-up, so the page has an insecure address and nothing leaves this machine.
+    await page.route('http://clinic.test/**', async (route) => {
+      const reply = await fetch(server.url + new URL(route.request().url()).pathname);
+      await route.fulfill({
+        contentType: reply.headers.get('content-type'),
+        body: Buffer.from(await reply.arrayBuffer()),
+      });
     });
-  });
-  await page.goto('http://clinic.test/');
-  await heading(page, 'This address needs HTTPS').waitFor();
-  expect(await accessibilityProblems(page)).toEqual([]);
+    await page.goto('http://clinic.test/');
+    await heading(page, 'This address needs HTTPS').waitFor();
+    expect(await accessibilityProblems(page)).toEqual([]);
 
-  await page.addInitScript(() => {
-    indexedDB.open = () => {
-      throw new DOMException('Storage is blocked by policy', 'SecurityError');
-    };
-  });
-  await page.goto(server.url);
-  await heading(page, 'This device’s storage could not be opened').waitFor();
-  await page.evaluate(() => delete indexedDB.open);
-  await button(page, 'Try again').click();
-  await heading(page, 'Set up your clinic').waitFor();
-});
+    await page.addInitScript(() => {
+      indexedDB.open = () => {
+        throw new DOMException('Storage is blocked by policy', 'SecurityError');
+      };
+    });
+    await page.goto(server.url);
+    await heading(page, 'This device’s storage could not be opened').waitFor();
+    await page.evaluate(() => delete indexedDB.open);
+    await button(page, 'Try again').click();
+    await heading(page, 'Set up your clinic').waitFor();
+  },
+);

@@ -9,7 +9,16 @@ import { openPatient, patientList } from './screens/patient-list';
 import { scanBand } from './screens/scanner';
 import { unlock } from './screens/session';
 import { viewer } from './screens/viewer';
-import { accessibilityProblems, expect, generatedPhoto, PASSWORD, PATIENT, seedChart, test } from './support';
+import {
+  accessibilityProblems,
+  expect,
+  generatedPhoto,
+  PASSWORD,
+  PATIENT,
+  releaseTest,
+  seedChart,
+  test,
+} from './support';
 
 const FIVE_MBIT = 5_000_000 / 8;
 const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
@@ -122,7 +131,7 @@ test('the keyboard and a USB scanner run the desk, with WebGL off', async ({ cli
   expect(await field(page, 'MRN').inputValue()).toBe('00123');
 });
 
-test('the idle lock and a second tab lose neither typed text nor a shot', async ({ clinic, openDevice }) => {
+releaseTest('the idle lock and a second tab lose neither typed text nor a shot', async ({ clinic, openDevice }) => {
   await seedChart(clinic);
   const device = await openDevice({ camera: await generatedPhoto(1) });
   const { page: first, context } = device;
@@ -164,28 +173,31 @@ test('the idle lock and a second tab lose neither typed text nor a shot', async 
   await expect.poll(states).toEqual(['stored']);
 });
 
-test('a click on a photo holds while its thumbnail arrives, and low space is told', async ({ clinic, openDevice }) => {
-  const { episode } = await seedChart(clinic);
-  const { page } = await openDevice();
-  const content = await generatedPhoto(1);
-  const { uploadUrl } = await clinic.doctor.api.post('/media', {
-    id: randomUUID(),
-    episodeId: episode.id,
-    patientId: episode.patientId,
-    kind: 'photo',
-    phase: 'pre',
-    capturedAt: inDays(0),
-    sha256: sha256(content),
-    bytes: content.length,
-  });
-  const tile = arrivals(page).getByTestId('media-tile');
-  await tile.locator('[aria-hidden]').first().waitFor();
-  await tile.hover();
-  await page.mouse.down();
-  await page.evaluate(() => void (navigator.storage.estimate = async () => ({ quota: 2 ** 20, usage: 0 })));
-  await clinic.doctor.api.send('PUT', uploadUrl, content);
-  await expect.poll(() => countPainted(tile)).toBe(1);
-  await patientList(page).getByText('This device is low on space').waitFor();
-  await page.mouse.up();
-  await expect.poll(() => countPainted(viewer(page))).toBe(1);
-});
+releaseTest(
+  'a click on a photo holds while its thumbnail arrives, and low space is told',
+  async ({ clinic, openDevice }) => {
+    const { episode } = await seedChart(clinic);
+    const { page } = await openDevice();
+    const content = await generatedPhoto(1);
+    const { uploadUrl } = await clinic.doctor.api.post('/media', {
+      id: randomUUID(),
+      episodeId: episode.id,
+      patientId: episode.patientId,
+      kind: 'photo',
+      phase: 'pre',
+      capturedAt: inDays(0),
+      sha256: sha256(content),
+      bytes: content.length,
+    });
+    const tile = arrivals(page).getByTestId('media-tile');
+    await tile.locator('[aria-hidden]').first().waitFor();
+    await tile.hover();
+    await page.mouse.down();
+    await page.evaluate(() => void (navigator.storage.estimate = async () => ({ quota: 2 ** 20, usage: 0 })));
+    await clinic.doctor.api.send('PUT', uploadUrl, content);
+    await expect.poll(() => countPainted(tile)).toBe(1);
+    await patientList(page).getByText('This device is low on space').waitFor();
+    await page.mouse.up();
+    await expect.poll(() => countPainted(viewer(page))).toBe(1);
+  },
+);

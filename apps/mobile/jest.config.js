@@ -16,6 +16,9 @@ const UNCOMPILED_PACKAGES = [
   'yocto-queue',
 ];
 
+// Loading the whole app for a system takes minutes. Every run does it here for iOS, and bundles it for Android.
+const WHOLE_APP_TESTS = ['test/app.test', 'test/clinical/(annotating|dicom|screens).test'];
+
 function phoneProject(system) {
   // Watch plugins are not a project's to set.
   const { watchPlugins, ...preset } = require(`jest-expo/${system}/jest-preset`);
@@ -26,7 +29,10 @@ function phoneProject(system) {
     rootDir: __dirname,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['<rootDir>/test/rules/'],
+    testPathIgnorePatterns: [
+      '<rootDir>/test/rules/',
+      ...(system === 'android' && !process.env.RELEASE ? WHOLE_APP_TESTS : []),
+    ],
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': [

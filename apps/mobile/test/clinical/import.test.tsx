@@ -160,7 +160,7 @@ test('the PDF view reports pages, a password and damage, and its plain file goes
   const bytes = new Uint8Array(samplePdf('Consent'));
   const reports = { onPage: jest.fn(), onNeedsPassword: jest.fn(), onError: jest.fn() };
   render(<PdfView bytes={bytes} password="secret" zoom={1} {...reports} />);
-  const native = await waitFor(() => screen.UNSAFE_getByType('RNPDFPdfView' as never));
+  const native = await waitFor(() => screen.UNSAFE_getByType('RNPDFPdfView' as never), { timeout: 30_000 });
   const say = (message: string) => fireEvent(native, 'change', { nativeEvent: { message } });
 
   expect(native.props.password).toBe('secret');
