@@ -14,6 +14,8 @@ export default defineConfig({
     ],
     exclude: ['apps/server/test/hospital/**', ...RELEASE_ONLY],
     globalSetup: 'apps/server/test/support/build-command.ts',
+    // `npm test` runs the browser and phone tests beside these.
+    maxWorkers: '50%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -5,5 +5,5 @@ import { allSteps, main, npm } from './bootstrap/run.js';
 await main(async () => {
   await prepare();
   await ensureBrowser();
-  await allSteps([npm(['run', 'test:browser']), npm(['run', 'test:node']).finally(() => npm(['run', 'test:phones']))]);
+  await allSteps(['test:browser', 'test:node', 'test:phones'].map((suite) => npm(['run', suite])));
 });

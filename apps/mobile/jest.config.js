@@ -52,5 +52,7 @@ function phoneProject(system) {
 module.exports = {
   projects: ['ios', 'android'].map(phoneProject),
   globalSetup: require.resolve('./test/support/compile-styles.js'),
+  // Workers that start with an empty cache would each compile the whole app.
+  maxWorkers: 1,
   testTimeout: 60_000,
 };
