@@ -7,7 +7,7 @@ import { type PatientOptions, readPatientRows } from './patient-rows';
 import type { Holder, ImportRun } from './run';
 
 /** Each write holds up a server that is running beside it, which needs a moment between two to get its turn. */
-const PATIENTS_PER_WRITE = 250;
+const PATIENTS_PER_WRITE = 500;
 const PAUSE_MS = 10;
 const SAMPLES_SHOWN = 10;
 
@@ -28,8 +28,11 @@ export function objectionTo(details: PatientDetails, { patient, details: held }:
 }
 
 /** All of them or none, in one write. Resolves to their ids. */
-export async function addPatients(run: ImportRun, patients: readonly PatientDetails[]): Promise<string[]> {
-  const inputs = patients.map((details) => ({ ...details, id: randomUUID() }));
+export async function addPatients(
+  run: ImportRun,
+  patients: readonly (PatientDetails & { id?: string })[],
+): Promise<string[]> {
+  const inputs = patients.map(({ id = randomUUID(), ...details }) => ({ ...details, id }));
   const ids = inputs.map(({ id }) => id);
   if (!run.isDry) {
     await run.write((write) =>
@@ -79,7 +82,10 @@ export async function importPatients(run: ImportRun, file: string, options: Pati
   for (const { details } of run.isDry ? fresh.slice(0, SAMPLES_SHOWN) : []) {
     console.log(`Read as: MRN ${details.mrn}, ${describe(details)}`);
   }
-  async function add(some: readonly Row[]): Promise<void> {
+  // Ids in order fill the same few pages of each index, and every page that a write touches is encrypted again.
+  const ids = fresh.map(() => randomUUID()).sort();
+  const numbered = fresh.map(({ number, details }, at) => ({ number, details: { ...details, id: ids[at] } }));
+  async function add(some: typeof numbered): Promise<void> {
     try {
       await addPatients(
         run,
@@ -96,7 +102,7 @@ export async function importPatients(run: ImportRun, file: string, options: Pati
   }
   run.begin(fresh.length, 'patients');
   for (let at = 0; at < fresh.length; at += PATIENTS_PER_WRITE) {
-    const some = fresh.slice(at, at + PATIENTS_PER_WRITE);
+    const some = numbered.slice(at, at + PATIENTS_PER_WRITE);
     await add(some);
     run.advance(some.length);
     if (!run.isDry) await pause(PAUSE_MS);

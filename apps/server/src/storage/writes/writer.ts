@@ -122,8 +122,10 @@ export class Writer {
     let head = locked;
     let wakesDevices = false;
     const reports: (() => void)[] = [];
+    // Under a savepoint each statement of SQLite's slows with the size of the write, and a lone job needs none.
+    const isAlone = group.length === 1;
     for (const job of group) {
-      await sql`savepoint job`.execute(db);
+      if (!isAlone) await sql`savepoint job`.execute(db);
       try {
         const advanced = { ...head };
         const done = await job.run(db, advanced);
@@ -131,13 +133,14 @@ export class Writer {
         wakesDevices ||= done.wakesDevices;
         reports.push(done.report);
       } catch (error) {
+        if (isAlone) throw error;
         // A full disk ends the whole transaction, and is then the error worth reporting.
         await sql`rollback to savepoint job`.execute(db).catch(() => {
           throw error;
         });
         reports.push(() => job.fail(error));
       }
-      await sql`release savepoint job`.execute(db);
+      if (!isAlone) await sql`release savepoint job`.execute(db);
     }
     await saveHead({ db, clinicId }, head);
     if (wakesDevices) reports.push(() => this.feed.announce(clinicId));
