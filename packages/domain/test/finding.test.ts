@@ -2,14 +2,9 @@ import { expect, test } from 'vitest';
 import { dateHabitsOf, lastNameKey, matcherFor, otherSpellingOf, patientSearchKey, wordsToFind } from '../src';
 
 function match(query, { locale = 'en-GB', fullName = 'Jörg Müller', mrn = 'QC-157', dob = '1980-01-06' } = {}) {
-  const words = wordsToFind([
-    'EE60.1',
-    'Hypertrophic scar',
-    'Planned septo-rhinoplasty',
-    '鼻形成術',
-    otherSpellingOf(fullName),
-  ]);
-  return matcherFor(query, dateHabitsOf(locale))({ searchKey: patientSearchKey({ fullName, mrn }), dob, words });
+  const personWords = wordsToFind(['EE60.1', 'Hypertrophic scar', otherSpellingOf(fullName)]);
+  const chartWords = wordsToFind(['Planned septo-rhinoplasty', '鼻形成術']);
+  return matcherFor(query, dateHabitsOf(locale))(patientSearchKey({ fullName, mrn }), { dob, personWords, chartWords });
 }
 
 test.each([

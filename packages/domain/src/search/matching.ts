@@ -9,13 +9,13 @@ export interface DateHabits {
   months: readonly (readonly string[])[];
 }
 
-/** What a patient can be found by. */
+/** What a patient can be found by, besides their `patientSearchKey`. The words are from `wordsToFind`. */
 export interface Findable {
-  /** From `patientSearchKey`. */
-  searchKey: string;
   dob: string;
-  /** From `wordsToFind`: the diagnosis, episodes and sites. */
-  words: string;
+  /** The diagnosis, and the name's other spelling. */
+  personWords: string;
+  /** Episode titles and sites. */
+  chartWords: string;
 }
 
 const SPELLED_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
@@ -111,18 +111,23 @@ function birthDateIn(query: string, habits: DateHabits): { born: RegExp; rest: s
 /** How a patient matches a search, the better first. */
 export type SearchMatch = 'identity' | 'care' | null;
 
-function wordMatcher(query: string): (patient: Findable) => SearchMatch {
+type Matcher = (searchKey: string, about: Findable) => SearchMatch;
+
+const hasWord = (about: Findable, word: string): boolean =>
+  about.personWords.includes(word) || about.chartWords.includes(word);
+
+function wordMatcher(query: string): Matcher {
   const others = searchWords(spelledOut(query));
   const wanted = searchWords(query).map((word, at) => ({
     word,
     other: others[at] === word ? undefined : others[at],
     inWords: word.length >= MATCHES_ANYWHERE_FROM || UNSPACED_SCRIPT.test(word) ? word : ` ${word}`,
   }));
-  return ({ searchKey, words }) => {
+  return (searchKey, about) => {
     let match: SearchMatch = 'identity';
     for (const { word, other, inWords } of wanted) {
       if (searchKey.includes(word) || (other && searchKey.includes(other))) continue;
-      if (!words.includes(inWords) && !(other && words.includes(other))) return null;
+      if (!hasWord(about, inWords) && !(other && hasWord(about, other))) return null;
       match = 'care';
     }
     return match;
@@ -130,12 +135,12 @@ function wordMatcher(query: string): (patient: Findable) => SearchMatch {
 }
 
 /** Every word must match. What looks like a date may be a date of birth, and may as well be an MRN. */
-export function matcherFor(query: string, habits: DateHabits): (patient: Findable) => SearchMatch {
+export function matcherFor(query: string, habits: DateHabits): Matcher {
   const asWords = wordMatcher(query);
   const date = birthDateIn(query.normalize('NFKC').replace(/\s+/g, ' '), habits);
   if (!date) return asWords;
   const besidesDate = wordMatcher(date.rest);
-  return (patient) => (date.born.test(patient.dob) && besidesDate(patient)) || asWords(patient);
+  return (key, about) => (date.born.test(about.dob) && besidesDate(key, about)) || asWords(key, about);
 }
 
 /** The habits of a locale, or of this device's. English month names are always understood, since the app shows them. */

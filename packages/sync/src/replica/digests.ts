@@ -18,14 +18,12 @@ const TOLERATED_CLUTTER = 2000;
 export interface PersonDigest {
   dob: string;
   lastName: string;
-  /** The diagnosis, and the name's other spelling. */
   personWords: string;
   addedOn: string;
   addedBy: string;
 }
 
 export interface ChartDigest {
-  /** Episode titles and sites. */
   chartWords: string;
   /** The title of the episode with the latest procedure or photo. */
   episode: string | null;

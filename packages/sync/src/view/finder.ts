@@ -36,6 +36,7 @@ function sortedBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): 
 /** The search and the lists, over one state of the directory. It opens no chart. */
 export class Finder {
   private unsent: Map<string, Digest> | undefined;
+  private inOrder: Digest[] | undefined;
 
   constructor(private readonly source: FinderSource) {}
 
@@ -44,18 +45,27 @@ export class Finder {
     return this.unsent.get(patientId) ?? this.source.digests.get(patientId);
   }
 
+  /** Call it when a search is about to be typed, so that the first key does not pay for this. */
+  prepare(): void {
+    deviceHabits ??= dateHabitsOf();
+    this.digestsInOrder();
+  }
+
   /** An exact MRN first, then those who match by who they are, then by their care, then the deleted if asked for. */
   search(query: string, { withDeleted = false, habits = (deviceHabits ??= dateHabitsOf()) } = {}): Listing[] {
     const matches = matcherFor(query, habits);
     const exactId = this.source.findByMrn(query.trim())?.id;
     const found = { exact: [] as Listing[], identity: [] as Listing[], care: [] as Listing[], gone: [] as Listing[] };
-    for (const listing of withDeleted ? this.source.everyone : this.source.listed) {
-      const { dob, personWords, chartWords } = this.digestOf(listing.id);
-      const match = matches({ searchKey: listing.searchKey, dob, words: personWords + chartWords });
-      if (listing.id === exactId) found.exact.push(listing);
+    const { everyone } = this.source;
+    const digests = this.digestsInOrder();
+    for (let at = 0; at < everyone.length; at++) {
+      const listing = everyone[at] as Listing;
+      if (listing.deleted && !withDeleted) continue;
+      const match = matches(listing.searchKey, digests[at] as Digest);
+      if (exactId && listing.id === exactId) found.exact.push(listing);
       else if (match) found[listing.deleted ? 'gone' : match].push(listing);
     }
-    return Object.values(found).flat();
+    return found.exact.concat(found.identity, found.care, found.gone);
   }
 
   list(scope: ListScope, order: ListOrder, viewer: { userId: string; today: string }): readonly Listing[] {
@@ -95,6 +105,10 @@ export class Finder {
       this.digestOf(patientId).filed.map(([comparisonId, at]) => ({ patientId, comparisonId, at })),
     );
     return sortedBy(filed, ({ at }) => at).reverse();
+  }
+
+  private digestsInOrder(): Digest[] {
+    return (this.inOrder ??= this.source.everyone.map(({ id }) => this.digestOf(id)));
   }
 
   /** Unsent work only adds to a chart's digest. What it takes away goes once the server has answered. */

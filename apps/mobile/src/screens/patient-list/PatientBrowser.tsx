@@ -86,6 +86,7 @@ export function PatientBrowser({ onOpen, selectedId, inSight, children }: Patien
           selectTextOnFocus={typed !== ''}
           onChangeText={search}
           onKeyPress={point}
+          onFocus={() => setTimeout(() => finder.prepare())}
           onBlur={() => setPointedId(undefined)}
           onSubmitEditing={openChoice}
         />
