@@ -187,6 +187,8 @@ test('a photo whose original no device holds is lost, and shows the best copy un
   const putBack = await copyData(ward);
   const shot = await shoot(phone, chart);
   const [, seen] = (await untilChart(desk, chart.patientId, holdsStored(2))).media;
+  // As a screen does, and without waiting for it to be fetched ahead.
+  await desk.engine.files.read(seen, 'thumbnail');
   const preview = await desk.engine.files.read(seen, 'preview');
   await phone.untilRetired();
   await phone.goOffline();
